@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'core',
+          include: ['core/src/**/*.test.ts'],
+          setupFiles: ['test/setupPropertyTests.ts'],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['server/src/**/*.test.ts', 'dev/**/__tests__/*.test.ts'],
+          globalSetup: ['server/test/createTemplateDatabase.ts'],
+          setupFiles: ['test/setupPropertyTests.ts'],
+          testTimeout: 30_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 15_000 } },
+          // Ahead of UTC, so that code that reads the local calendar date fails.
+          env: { TZ: 'Pacific/Kiritimati' },
+        },
+      },
+    ],
+  },
+});
