@@ -1,0 +1,13 @@
+export const ACCOUNT_ERROR_STATUSES = {
+  // 400 and not 401, because a 401 signs the app out.
+  invalid_credentials: 400,
+  code_incorrect: 400,
+  code_expired: 400,
+  underage: 403,
+  profile_incomplete: 403,
+  account_suspended: 403,
+  account_banned: 403,
+  email_taken: 409,
+  username_taken: 409,
+  username_change_too_soon: 409,
+} as const;

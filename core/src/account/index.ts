@@ -1,0 +1,4 @@
+export * from './accountContract';
+export * from './age';
+export * from './authContract';
+export * from './language';

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+const DEFAULT_PAGE_SIZE = 20;
+const MAX_PAGE_SIZE = 50;
+
+/** Counts code points of the NFC form, so that an emoji or a Vietnamese letter counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(text.normalize('NFC')).length;
+}
+
+/** PostgreSQL stores neither NUL nor a lone surrogate. */
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text);
+}
+
+/** Text typed by a rider: trimmed, in NFC, with its length measured by `countCharacters`. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .min(minLength)
+    .refine(isStorableText, 'contains NUL or a lone surrogate')
+    .superRefine((text, context) => {
+      if (countCharacters(text) > maxLength) {
+        context.addIssue({
+          code: 'too_big',
+          origin: 'string',
+          maximum: maxLength,
+          inclusive: true,
+        });
+      }
+    })
+    .meta({ maxLength });
+}
+
+export const idSchema = z.uuid().toLowerCase();
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const timestampSchema = z.iso
+  .datetime()
+  .refine((timestamp) => timestamp >= '1900', 'is before the year 1900');
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(300).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

@@ -1,0 +1,4 @@
+export * from './distance';
+export * from './mapCamera';
+export * from './polyline';
+export * from './simplifyLine';

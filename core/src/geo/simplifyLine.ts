@@ -1,0 +1,50 @@
+import simplify from 'simplify-js';
+
+import { calculateDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE, type LatLng } from './distance';
+
+const INITIAL_TOLERANCE_M = 1;
+const TOLERANCE_GROWTH_FACTOR = 1.5;
+
+/** Douglas-Peucker simplification. Returns a subset of `line` that includes both ends. */
+export function simplifyLine<Vertex extends LatLng>(
+  line: readonly Vertex[],
+  toleranceM: number,
+): Vertex[] {
+  const longitudeScale = Math.cos((line[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
+  const projected = line.map((vertex) => ({
+    x: vertex.lng * longitudeScale,
+    y: vertex.lat,
+    vertex,
+  }));
+  // simplify-js returns the objects that it was given, although its types say otherwise.
+  const retained = simplify(projected, toleranceM / METERS_PER_DEGREE) as typeof projected;
+  return retained.map(({ vertex }) => vertex);
+}
+
+export function countVertices(segments: readonly (readonly unknown[])[]): number {
+  return segments.reduce((count, segment) => count + segment.length, 0);
+}
+
+function isLongerThan(segment: readonly LatLng[], distanceM: number): boolean {
+  const [start] = segment;
+  return !!start && segment.some((vertex) => calculateDistanceM(start, vertex) > distanceM);
+}
+
+/**
+ * Raises the tolerance until `segments` has at most `maxVertexCount` vertices. Segments smaller
+ * than the tolerance are dropped, so the bound holds for any number of segments.
+ */
+export function limitVertexCount<Vertex extends LatLng>(
+  segments: Vertex[][],
+  maxVertexCount: number,
+): Vertex[][] {
+  let result = segments;
+  let toleranceM = INITIAL_TOLERANCE_M;
+  while (countVertices(result) > maxVertexCount) {
+    result = result
+      .filter((segment) => isLongerThan(segment, toleranceM))
+      .map((segment) => simplifyLine(segment, toleranceM));
+    toleranceM *= TOLERANCE_GROWTH_FACTOR;
+  }
+  return result;
+}

@@ -1,0 +1,2 @@
+export * from './convertGpxToFixes';
+export * from './parseGpx';

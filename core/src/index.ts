@@ -1,0 +1,5 @@
+export * from './account';
+export * from './contract';
+export * from './geo';
+export * from './gpx';
+export * from './rides';

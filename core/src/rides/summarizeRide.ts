@@ -1,0 +1,54 @@
+import { limitVertexCount, simplifyLine } from '../geo/simplifyLine';
+import { filterFix, INITIAL_FIX_FILTER_STATE } from './fixFilter';
+import type { LocationFix, RidePoint } from './locationFix';
+import type { RideStats } from './rideContract';
+import { foldRidePoint, getRideStats, INITIAL_RIDE_STATS_STATE } from './rideStats';
+import {
+  encodeRideTrack,
+  MAX_TRACK_VERTEX_COUNT,
+  type RideTrack,
+  type TrackVertex,
+} from './rideTrack';
+
+const TRACK_TOLERANCE_M = 1.5;
+const MIN_SERIES_SAMPLE_COUNT = 400;
+
+/** Runs complete segments of fixes, such as a file's, through the recorder's filter. */
+export function filterSegments(segments: readonly (readonly LocationFix[])[]): RidePoint[] {
+  const points: RidePoint[] = [];
+  for (const segment of segments) {
+    let state = INITIAL_FIX_FILTER_STATE;
+    for (const fix of segment) {
+      const result = filterFix(state, fix);
+      state = result.state;
+      if (result.point) points.push(result.point);
+    }
+  }
+  return points;
+}
+
+export function calculateRideStats(points: readonly RidePoint[]): RideStats {
+  return getRideStats(points.reduce(foldRidePoint, INITIAL_RIDE_STATS_STATE));
+}
+
+export function groupPointsBySegment(points: readonly RidePoint[]): TrackVertex[][] {
+  const startTimeMs = points[0]?.t ?? 0;
+  const segments: TrackVertex[][] = [];
+  for (const { lat, lng, altM, t, isSegmentStart } of points) {
+    if (isSegmentStart) segments.push([]);
+    segments.at(-1)?.push({ lat, lng, elevationM: altM, timeOffsetS: (t - startTimeMs) / 1000 });
+  }
+  return segments;
+}
+
+/** Simplifies `points` for upload. Regular samples stay, so a straight road keeps its hills. */
+export function createRideTrack(points: readonly RidePoint[]): RideTrack {
+  const sampleInterval = Math.ceil(points.length / MIN_SERIES_SAMPLE_COUNT);
+  const segments = groupPointsBySegment(points)
+    .filter((segment) => segment.length > 1)
+    .map((segment) => {
+      const corners = new Set(simplifyLine(segment, TRACK_TOLERANCE_M));
+      return segment.filter((vertex, index) => corners.has(vertex) || index % sampleInterval === 0);
+    });
+  return encodeRideTrack(limitVertexCount(segments, MAX_TRACK_VERTEX_COUNT));
+}
