@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+
+import type { ServerContext } from '@kelok/server/context';
+import { createEmailAuthId, type UserRow } from '@kelok/server/features/account/userQueries';
+import { hashPassword } from '@kelok/server/features/auth/passwords';
+import { insertSession, type Viewer } from '@kelok/server/features/auth/sessionQueries';
+
+import { TEST_PASSWORD } from '../testLogins';
+
+export type TestUser = UserRow & Viewer & { username: string; token: string };
+
+const passwordHash = hashPassword(TEST_PASSWORD);
+
+/** Inserts a verified, signed-in rider whose password is `TEST_PASSWORD`. */
+export async function createUser(
+  { db, clock }: ServerContext,
+  overrides: Partial<UserRow> = {},
+): Promise<TestUser> {
+  const now = clock.now();
+  const username = overrides.username ?? `rider_${randomBytes(5).toString('hex')}`;
+  const email = overrides.email ?? `${username}@kelok.test`;
+  const [user] = await db('users')
+    .insert({
+      authId: createEmailAuthId(email),
+      email,
+      username,
+      passwordHash: await passwordHash,
+      birthDate: '1994-03-12',
+      language: 'en',
+      legalAcceptedAt: now,
+      createdAt: now,
+      ...overrides,
+    })
+    .returning<[UserRow & { username: string }]>('*');
+  const token = await insertSession(db, user.id, now);
+  const session = await db('sessions').where({ userId: user.id }).first<{ id: string }>('id');
+  return { ...user, token, sessionId: session.id };
+}

@@ -1,0 +1,56 @@
+import { SmtpMailSender } from '@kelok/server/adapters/SmtpMailSender';
+import { parseConfig, type Environment } from '@kelok/server/config';
+import type { ServerDependencies } from '@kelok/server/context';
+import { createServer, type KelokServer } from '@kelok/server/createServer';
+import { createLogger } from '@kelok/server/logger';
+
+import { FakeServerClock } from '../../test/fakes/FakeServerClock';
+import { FakeSmtpServer } from '../../test/fakes/FakeSmtpServer';
+import { findFreePort } from './findFreePort';
+
+export interface ServerFakes {
+  clock: FakeServerClock;
+  smtp: FakeSmtpServer;
+}
+
+export interface ServerWithFakes extends KelokServer {
+  url: string;
+  fakes: ServerFakes;
+}
+
+/** The real server with stand-ins for its gateways; for development, tests and benchmarks. */
+export async function startServerWithFakes(
+  environment: Environment & { DATABASE_URL: string },
+  overrides: Partial<ServerDependencies> = {},
+): Promise<ServerWithFakes> {
+  const fakes: ServerFakes = { clock: new FakeServerClock(), smtp: new FakeSmtpServer() };
+  const port = environment.PORT ?? String(await findFreePort());
+  const url = `http://127.0.0.1:${port}`;
+  const config = parseConfig({
+    HOST: '127.0.0.1',
+    PUBLIC_URL: url,
+    SECRET_KEY: 'development-only-secret-key-0000',
+    LOG_LEVEL: 'warn',
+    ...environment,
+    PORT: port,
+  });
+  const server = await createServer({
+    config,
+    logger: createLogger(config.LOG_LEVEL),
+    clock: fakes.clock,
+    mailSender: new SmtpMailSender({
+      SMTP_URL: await fakes.smtp.start(),
+      MAIL_FROM: 'Kelok <hello@kelok.test>',
+    }),
+    ...overrides,
+  });
+  return {
+    ...server,
+    url,
+    fakes,
+    async close() {
+      await server.close();
+      await fakes.smtp.close();
+    },
+  };
+}

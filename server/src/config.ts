@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+/** Settings of `createServer`. An adapter's own settings are declared beside the adapter. */
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  /** The address at which phones reach the server. */
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  SECRET_KEY: z.string().min(32),
+  /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+export type Config = z.infer<typeof configSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+/** Throws one error that names every missing or invalid variable, and none of their values. */
+export function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Environment,
+): Settings {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in variables ? `${name} is invalid (${message})` : `${name} is not set`;
+  });
+  throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}

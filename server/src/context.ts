@@ -1,0 +1,26 @@
+import type { Knex } from 'knex';
+import type { Logger } from 'pino';
+
+import type { MailSender } from './adapters/MailSender';
+import type { Config } from './config';
+import type { RateLimiter } from './http/RateLimiter';
+import type { JobQueue } from './jobs/JobQueue';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  mailSender: MailSender;
+}
+
+/** The first parameter of every service function and job handler. */
+export interface ServerContext extends ServerDependencies {
+  db: Knex;
+  jobs: JobQueue;
+  rateLimiter: RateLimiter;
+}

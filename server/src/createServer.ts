@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { ServerContext, ServerDependencies } from './context';
+import { connectDatabase } from './db/connectDatabase';
+import { migrateDatabase } from './db/migrateDatabase';
+import { jobDefinitions, routes } from './features';
+import { createApp } from './http/createApp';
+import { RateLimiter } from './http/RateLimiter';
+import { JobQueue } from './jobs/JobQueue';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface KelokServer {
+  context: ServerContext;
+  httpServer: Server;
+  port: number;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  close(): Promise<void>;
+}
+
+async function closeHttpServer(httpServer: Server): Promise<void> {
+  const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearTimeout(timeout);
+}
+
+/** Migrates the database, starts the job workers and listens on the configured port. */
+export async function createServer(dependencies: ServerDependencies): Promise<KelokServer> {
+  const { config, logger } = dependencies;
+  const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  await migrateDatabase(db);
+
+  const jobs = new JobQueue(config.DATABASE_URL, logger);
+  const context: ServerContext = { ...dependencies, db, jobs, rateLimiter: new RateLimiter(db) };
+  await jobs.start(jobDefinitions, context);
+
+  const httpServer = createHttpServer(createApp(context, routes));
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+
+  return {
+    context,
+    httpServer,
+    port: (httpServer.address() as AddressInfo).port,
+    async close() {
+      await closeHttpServer(httpServer);
+      await jobs.stop();
+      await db.destroy();
+    },
+  };
+}

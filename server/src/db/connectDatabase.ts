@@ -1,0 +1,35 @@
+import knex, { type Knex } from 'knex';
+
+/** Returns host, port and database name of `databaseUrl`, without its credentials. */
+export function formatDatabaseAddress(databaseUrl: string): string {
+  const { hostname, port, pathname } = new URL(databaseUrl);
+  return `${hostname}:${port || 5432}${pathname}`;
+}
+
+export function createConnectionError(databaseUrl: string, cause: unknown): Error {
+  // A refused connection to a name with several addresses has a code but no message.
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return new Error(
+    `Cannot connect to PostgreSQL at ${formatDatabaseAddress(databaseUrl)} (${message || code}). Start PostgreSQL, or set DATABASE_URL to its address and credentials.`,
+    { cause },
+  );
+}
+
+export async function connectDatabase(databaseUrl: string, poolSize: number): Promise<Knex> {
+  const db = knex({
+    client: 'pg',
+    connection: { connectionString: databaseUrl, connectionTimeoutMillis: 5000 },
+    pool: { min: 0, max: poolSize },
+    // Otherwise Knex writes the bound values, such as coordinates, into its error messages.
+    compileSqlOnError: false,
+    // Its only runtime warnings repeat connection errors that the caller also receives.
+    log: { warn: () => undefined },
+  });
+  try {
+    await db.raw('select 1');
+  } catch (error) {
+    await db.destroy();
+    throw createConnectionError(databaseUrl, error);
+  }
+  return db;
+}

@@ -1,0 +1,61 @@
+import { USERNAME_CHANGE_INTERVAL_DAYS, type Account, type ProfileFields } from '@kelok/core';
+import { addHours } from 'date-fns';
+
+import type { ServerContext } from '../../context';
+import { isUniqueViolation } from '../../db/isUniqueViolation';
+import { ApiError } from '../../http/ApiError';
+import { getSuspensionEnd } from './accountStatus';
+import { getUser, lockUser, updateUser, type UserRow } from './userQueries';
+
+export async function getAccount({ db, clock }: ServerContext, userId: string): Promise<Account> {
+  const user = await getUser(db, userId);
+  const suspensionEnd = getSuspensionEnd(user, clock.now());
+  return {
+    id: user.id,
+    email: user.email,
+    username: user.username,
+    bio: user.bio,
+    locationText: user.locationText,
+    language: user.language,
+    role: user.role,
+    status: user.status === 'suspended' && !suspensionEnd ? 'active' : user.status,
+    suspendedUntil: suspensionEnd?.toISOString() ?? null,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+function assertUsernameChangeAllowed({ usernameChangedAt }: UserRow, now: Date): void {
+  if (!usernameChangedAt) return;
+  // In hours, because addDays follows the daylight saving time of the server's zone.
+  const nextAllowedDate = addHours(usernameChangedAt, USERNAME_CHANGE_INTERVAL_DAYS * 24);
+  if (now >= nextAllowedDate) return;
+  const nextAllowedAt = nextAllowedDate.toISOString();
+  throw new ApiError('username_change_too_soon', `username cannot change until ${nextAllowedAt}`, {
+    nextAllowedAt,
+  });
+}
+
+export async function updateProfile(
+  context: ServerContext,
+  userId: string,
+  changes: Partial<ProfileFields>,
+): Promise<Account> {
+  const now = context.clock.now();
+  try {
+    await context.db.transaction(async (transaction) => {
+      const user = await lockUser(transaction, userId);
+      // The first choice of a username is not a change.
+      const isRename = !!user.username && !!changes.username && changes.username !== user.username;
+      if (isRename) assertUsernameChangeAllowed(user, now);
+      await updateUser(
+        transaction,
+        userId,
+        isRename ? { ...changes, usernameChangedAt: now } : changes,
+      );
+    });
+  } catch (error) {
+    if (!isUniqueViolation(error, 'users_username_unique')) throw error;
+    throw new ApiError('username_taken', `username ${changes.username} is taken`);
+  }
+  return getAccount(context, userId);
+}

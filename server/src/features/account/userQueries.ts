@@ -1,0 +1,62 @@
+import type { Account, Language } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import { ApiError } from '../../http/ApiError';
+
+export interface UserRow {
+  id: string;
+  authId: string;
+  email: string;
+  passwordHash: string | null;
+  username: string | null;
+  usernameChangedAt: Date | null;
+  bio: string;
+  locationText: string;
+  language: Language;
+  role: Account['role'];
+  status: Account['status'];
+  suspendedUntil: Date | null;
+  createdAt: Date;
+}
+
+export type NewUser = Pick<UserRow, 'authId' | 'email' | 'passwordHash' | 'language'> & {
+  birthDate: string;
+};
+
+export function createEmailAuthId(email: string): string {
+  return `email:${email}`;
+}
+
+export async function findUserByAuthId(db: Knex, authId: string): Promise<UserRow | undefined> {
+  return db<UserRow>('users').where({ authId }).first();
+}
+
+export async function getUser(db: Knex, userId: string): Promise<UserRow> {
+  const user = await db<UserRow>('users').where({ id: userId }).first();
+  if (!user) throw new ApiError('not_found', `user ${userId} does not exist`);
+  return user;
+}
+
+/** Returns the user's row, and keeps other writers out of it until `transaction` ends. */
+export async function lockUser(transaction: Knex.Transaction, userId: string): Promise<UserRow> {
+  await transaction('users').where({ id: userId }).forNoKeyUpdate().select('id');
+  return getUser(transaction, userId);
+}
+
+/** Returns undefined when `user.authId` already has an account. */
+export async function insertUser(db: Knex, user: NewUser, now: Date): Promise<UserRow | undefined> {
+  const [row] = await db('users')
+    .insert({ ...user, legalAcceptedAt: now, createdAt: now })
+    .onConflict('authId')
+    .ignore()
+    .returning<UserRow[]>('*');
+  return row;
+}
+
+export async function updateUser(
+  db: Knex,
+  userId: string,
+  changes: Partial<UserRow>,
+): Promise<void> {
+  if (Object.keys(changes).length > 0) await db('users').where({ id: userId }).update(changes);
+}

@@ -1,0 +1,43 @@
+import { authEndpoints } from '@kelok/core';
+
+import { defineRoute } from '../../http/defineRoute';
+import { ADDRESS_LIMIT } from './authLimits';
+import { resetPassword, signIn, signUp, verifyEmail } from './authService';
+import { resendCode, startChallenge } from './challengeService';
+import { deleteSession } from './sessionQueries';
+
+export const authRoutes = [
+  defineRoute(authEndpoints.signUp, 'public', async (context, { body, ipAddress }) => {
+    await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
+    return signUp(context, body);
+  }),
+  defineRoute(authEndpoints.verifyEmail, 'public', (context, { body }) =>
+    verifyEmail(context, body),
+  ),
+  defineRoute(authEndpoints.resendCode, 'public', async (context, { body, ipAddress }) => {
+    await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
+    await resendCode(context, body.challengeId);
+  }),
+  defineRoute(authEndpoints.signIn, 'public', async (context, { body, ipAddress }) => {
+    await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
+    return signIn(context, body, ipAddress);
+  }),
+  defineRoute(authEndpoints.signOut, 'signedIn', ({ db }, { viewer }) =>
+    deleteSession(db, viewer.sessionId),
+  ),
+  defineRoute(
+    authEndpoints.requestPasswordReset,
+    'public',
+    async (context, { body, ipAddress }) => {
+      await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
+      return startChallenge(context, {
+        purpose: 'password_reset',
+        email: body.email,
+        signUp: null,
+      });
+    },
+  ),
+  defineRoute(authEndpoints.confirmPasswordReset, 'public', (context, { body }) =>
+    resetPassword(context, body),
+  ),
+];

@@ -1,0 +1,40 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import type { Knex } from 'knex';
+
+import type { UserRow } from '../account/userQueries';
+
+const VIEWER_COLUMNS = ['id', 'username', 'language', 'role', 'status', 'suspendedUntil'] as const;
+
+/** The account that makes a request. */
+export type Viewer = Pick<UserRow, (typeof VIEWER_COLUMNS)[number]> & { sessionId: string };
+
+/** A token has 256 random bits, so a fast unsalted hash is sufficient. */
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+/** Returns the token; only its hash is stored. */
+export async function insertSession(db: Knex, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db('sessions').insert({ userId, tokenHash: hashToken(token), createdAt: now });
+  return token;
+}
+
+export async function findViewerByToken(db: Knex, token: string): Promise<Viewer | undefined> {
+  return db('sessions')
+    .join('users', 'users.id', 'sessions.userId')
+    .where('sessions.tokenHash', hashToken(token))
+    .first<Viewer | undefined>(
+      'sessions.id as sessionId',
+      ...VIEWER_COLUMNS.map((column) => `users.${column}`),
+    );
+}
+
+export async function deleteSession(db: Knex, sessionId: string): Promise<void> {
+  await db('sessions').where({ id: sessionId }).delete();
+}
+
+export async function deleteUserSessions(db: Knex, userId: string): Promise<void> {
+  await db('sessions').where({ userId }).delete();
+}

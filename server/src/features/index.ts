@@ -1,0 +1,16 @@
+import type { Route } from '../http/defineRoute';
+import type { JobDefinition } from '../jobs/JobQueue';
+import { accountRoutes } from './account/accountRoutes';
+import { authRoutes } from './auth/authRoutes';
+import { challengeJobs } from './auth/challengeJobs';
+import { healthRoutes } from './health/healthRoutes';
+import { rideRoutes } from './rides/rideRoutes';
+
+export const routes: readonly Route[] = [
+  ...accountRoutes,
+  ...authRoutes,
+  ...healthRoutes,
+  ...rideRoutes,
+];
+
+export const jobDefinitions: readonly JobDefinition[] = [...challengeJobs];

@@ -1,0 +1,28 @@
+import { SmtpMailSender, smtpSettingsSchema } from './adapters/SmtpMailSender';
+import { parseConfig, parseEnvironment } from './config';
+import { createServer } from './createServer';
+import { createLogger } from './logger';
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const server = await createServer({
+    config,
+    logger,
+    clock: { now: () => new Date() },
+    mailSender: new SmtpMailSender(parseEnvironment(smtpSettingsSchema, process.env)),
+  });
+  logger.info({ port: server.port }, 'server started');
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      logger.info({ signal }, 'server stopping');
+      void server.close().then(() => process.exit(0));
+    });
+  }
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});

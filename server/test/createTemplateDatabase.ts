@@ -1,0 +1,11 @@
+import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases';
+import { startServerWithFakes } from '../../dev/server/startServerWithFakes';
+
+/** Migrates one database and creates its job queues; every test file works on a clone. */
+export async function setup(project) {
+  const templateUrl = await createTemporaryDatabase();
+  const server = await startServerWithFakes({ DATABASE_URL: templateUrl });
+  await server.close();
+  project.provide('templateUrl', templateUrl);
+  return () => dropDatabase(templateUrl);
+}
