@@ -1,4 +1,4 @@
-import * as polylineCodec from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 
 import type { LatLng } from './distance';
 

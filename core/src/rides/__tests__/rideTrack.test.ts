@@ -2,7 +2,12 @@ import { describe, expect, test } from 'vitest';
 
 import { createStraightFixes, createWindingFixes } from '../../../../test/fakes/locationFixes';
 import { countVertices } from '../../geo/simplifyLine';
-import { extendLiveLine, MAX_LIVE_VERTEX_COUNT } from '../liveLine';
+import {
+  createLiveLine,
+  extendLiveLine,
+  getLiveSegments,
+  MAX_LIVE_VERTEX_COUNT,
+} from '../liveLine';
 import { createReplayTimeline, interpolateReplayFrame } from '../replayTimeline';
 import { decodeRideTrack, findTrackError } from '../rideTrack';
 import { calculateRideStats, createRideTrack, filterSegments } from '../summarizeRide';
@@ -22,9 +27,9 @@ describe('a 10-hour ride', () => {
   });
 
   test('has a bounded live line', () => {
-    const liveLine = points.reduce(extendLiveLine, []);
+    const liveLine = points.reduce(extendLiveLine, createLiveLine([]));
 
-    expect(countVertices(liveLine)).toBeLessThanOrEqual(MAX_LIVE_VERTEX_COUNT);
+    expect(countVertices(getLiveSegments(liveLine))).toBeLessThanOrEqual(MAX_LIVE_VERTEX_COUNT);
   });
 });
 
