@@ -1,3 +1,4 @@
+import type { RequestHandler } from 'express';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 
@@ -15,6 +16,8 @@ export interface ServerDependencies {
   config: Config;
   logger: Logger;
   clock: Clock;
+  /** Runs before the API's own middleware and routes. */
+  middleware?: RequestHandler;
   mailSender: MailSender;
 }
 

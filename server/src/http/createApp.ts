@@ -32,6 +32,7 @@ export function createApp(context: ServerContext, routes: readonly Route[]): Exp
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
+  if (context.middleware) app.use(context.middleware);
   app.use(createRequestLogger(context.logger), helmet(), compression());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
 

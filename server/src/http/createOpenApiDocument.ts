@@ -2,7 +2,7 @@ import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-ope
 import { errorResponseSchema } from '@kelok/core';
 import type { z } from 'zod';
 
-import packageJson from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import type { Route } from './defineRoute';
 
 function createJsonContent(schema: z.ZodType): { 'application/json': { schema: z.ZodType } } {
