@@ -1,0 +1,30 @@
+// Ahead of UTC, so that code that confuses the local day with the UTC day fails.
+process.env.TZ = 'Asia/Jakarta';
+
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@formatjs',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupTests.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transform: {
+      // React Compiler runs on the source as in the app, but it breaks jest.mock factories.
+      '[/\\\\](__tests__|test|node_modules)[/\\\\].*\\.[jt]sx?$': ['babel-jest', { caller }],
+      '\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
+    },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useAccountSync } from '@/hooks/queries/useAccountQueries';
+
+/** Puts the tabs beneath a screen that a link opens directly. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactNode {
+  useAccountSync();
+  // No screen uses a modal presentation, which on iOS would cover sheets and overlays.
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

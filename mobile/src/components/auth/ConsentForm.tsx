@@ -1,0 +1,38 @@
+import { isAdult } from '@kelok/core';
+import { formatISO } from 'date-fns/formatISO';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LegalChecklist } from '@/components/legal/LegalChecklist';
+import { LEGAL_DOCUMENTS, type LegalDocument } from '@/components/legal/legalDocuments';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useNow } from '@/hooks/useNow';
+import { useSignUpStore } from '@/store/signUpStore';
+
+import { BirthDateField } from './BirthDateField';
+
+/** Collects the date of birth and the acceptance of the legal documents for the next sign-up. */
+export function ConsentForm(): ReactNode {
+  const { t } = useTranslation();
+  const currentDate = formatISO(useNow(60_000), { representation: 'date' });
+  const [birthDate, setBirthDate] = useState<string | null>(null);
+  const [acceptedDocuments, setAcceptedDocuments] = useState<LegalDocument[]>([]);
+  const isUnderage = birthDate !== null && !isAdult(birthDate, currentDate);
+  const isComplete = birthDate !== null && acceptedDocuments.length === LEGAL_DOCUMENTS.length;
+  return (
+    <>
+      <BirthDateField
+        value={birthDate}
+        currentDate={currentDate}
+        error={isUnderage ? t('auth.errors.underage') : undefined}
+        onChange={setBirthDate}
+      />
+      <LegalChecklist acceptedDocuments={acceptedDocuments} onChange={setAcceptedDocuments} />
+      <ActionButton
+        label={t('common.continue')}
+        isDisabled={!isComplete || isUnderage}
+        onPress={() => useSignUpStore.setState({ hasCompletedWelcome: true, birthDate })}
+      />
+    </>
+  );
+}

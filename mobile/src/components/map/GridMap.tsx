@@ -1,0 +1,124 @@
+import { calculateMetersPerPoint, type ScreenPoint } from '@kelok/core';
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { Circle, Path, Svg } from 'react-native-svg';
+
+import type { MapMarker, MapRendererProps } from '@/device/MapRenderer';
+import { useTheme } from '@/theme/useTheme';
+
+import { createGridPath, getScreenPoint, moveCamera } from './gridGeometry';
+import { GridLine } from './GridLine';
+import { ScaleBar } from './ScaleBar';
+
+/** The cell size at a whole zoom level; it doubles towards the next one. */
+const MINOR_CELL_SIZE = 16;
+const MARKER_BOX_SIZE = 160;
+
+const GridMarker = memo(function GridMarker({
+  marker,
+  x,
+  y,
+}: { marker: MapMarker } & ScreenPoint): ReactNode {
+  return (
+    <View
+      testID={`map-marker-${marker.id}`}
+      style={[styles.marker, { left: x - MARKER_BOX_SIZE / 2, top: y - MARKER_BOX_SIZE / 2 }]}
+    >
+      {marker.onPress ? (
+        <Pressable role="button" onPress={marker.onPress}>
+          {marker.content}
+        </Pressable>
+      ) : (
+        marker.content
+      )}
+    </View>
+  );
+});
+
+/** The renderer that needs neither a network nor a stored region. */
+export function GridMap({
+  size,
+  camera,
+  lines,
+  circles,
+  markers,
+  onCameraChange,
+}: MapRendererProps): ReactNode {
+  const { colors } = useTheme();
+  // Several gesture events can arrive between two renders, so each builds on the last event.
+  const gestureCamera = useSharedValue(camera);
+
+  function applyGesture(translation: ScreenPoint, scale: number): void {
+    const nextCamera = moveCamera(gestureCamera.get(), translation, scale);
+    gestureCamera.set(nextCamera);
+    onCameraChange(nextCamera);
+  }
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .onBegin(() => gestureCamera.set(camera))
+    .onChange(({ changeX, changeY }) => applyGesture({ x: changeX, y: changeY }, 1));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => applyGesture({ x: 0, y: 0 }, scaleChange));
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(20)
+    .onStart(() => applyGesture({ x: 0, y: 0 }, 2));
+  const cellSize = MINOR_CELL_SIZE * 2 ** (camera.zoom % 1);
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pan, pinch, doubleTap)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Svg width={size.width} height={size.height}>
+          <Path
+            d={createGridPath(camera, size, cellSize)}
+            stroke={colors.mapGrid}
+            strokeOpacity={0.45}
+          />
+          <Path d={createGridPath(camera, size, cellSize * 4)} stroke={colors.mapGrid} />
+          {circles.map(({ id, center, radiusM, strokeColor, fillColor }) => {
+            const { x, y } = getScreenPoint(center, camera, size);
+            const radius = radiusM / calculateMetersPerPoint({ center, zoom: camera.zoom });
+            return (
+              <Circle
+                key={id}
+                cx={x}
+                cy={y}
+                r={radius}
+                stroke={strokeColor}
+                strokeWidth={1.5}
+                fill={fillColor}
+              />
+            );
+          })}
+          {lines.map((line) => (
+            <GridLine key={line.id} line={line} camera={camera} size={size} />
+          ))}
+        </Svg>
+        {markers.map((marker) => (
+          <GridMarker
+            key={marker.id}
+            marker={marker}
+            {...getScreenPoint(marker.position, camera, size)}
+          />
+        ))}
+        <ScaleBar camera={camera} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    position: 'absolute',
+    width: MARKER_BOX_SIZE,
+    height: MARKER_BOX_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});

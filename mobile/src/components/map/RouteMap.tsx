@@ -1,0 +1,107 @@
+import { fitCamera, type LatLng, type MapCamera, type ScreenSize } from '@kelok/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import type { MapRendererProps } from '@/device/MapRenderer';
+import { useIsOnline, useServices } from '@/hooks/useAppRuntime';
+import { SPACE, type TARGET_SIZE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { moveCamera } from './gridGeometry';
+import { GridMap } from './GridMap';
+
+const SOUTHEAST_ASIA_CAMERA: MapCamera = { center: { lat: 6, lng: 110 }, zoom: 4 };
+const FIT_PADDING = 36;
+
+/** What the map shows until the rider moves it: a fixed camera, or all of some positions. */
+type MapFocus =
+  MapCamera | { positions: readonly LatLng[]; topInset?: number; bottomInset?: number };
+
+interface RouteMapProps extends Partial<
+  Pick<MapRendererProps, 'lines' | 'circles' | 'markers' | 'onCameraChange'>
+> {
+  focus: MapFocus;
+  /** Controls stacked in the bottom right corner, beneath the Recentre button. */
+  controls?: ReactNode;
+  controlSize?: keyof typeof TARGET_SIZE;
+  style: StyleProp<ViewStyle>;
+}
+
+function resolveFocus(focus: MapFocus, { width, height }: ScreenSize): MapCamera {
+  if ('center' in focus) return focus;
+  const { positions, topInset = 0, bottomInset = 0 } = focus;
+  const camera = fitCamera(positions, {
+    width: width - 2 * FIT_PADDING,
+    height: height - 2 * FIT_PADDING - topInset - bottomInset,
+  });
+  return camera
+    ? moveCamera(camera, { x: 0, y: (topInset - bottomInset) / 2 }, 1)
+    : SOUTHEAST_ASIA_CAMERA;
+}
+
+/** The app's one map. It owns the camera, which therefore survives a change of renderer. */
+export function RouteMap({
+  focus,
+  lines = [],
+  circles = [],
+  markers = [],
+  onCameraChange,
+  controls,
+  controlSize,
+  style,
+}: RouteMapProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { OnlineMap } = useServices().maps;
+  const isOnline = useIsOnline();
+  const [size, setSize] = useState<ScreenSize>({ width: 0, height: 0 });
+  const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
+  const focusCamera = resolveFocus(focus, size);
+  const Renderer = isOnline && OnlineMap ? OnlineMap : GridMap;
+
+  function changeCamera(camera: MapCamera | null): void {
+    setMovedCamera(camera);
+    onCameraChange?.(camera ?? focusCamera);
+  }
+
+  return (
+    <View style={[styles.map, style]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      {size.width > 0 && (
+        <Renderer
+          size={size}
+          camera={movedCamera ?? focusCamera}
+          lines={lines}
+          circles={circles}
+          markers={markers}
+          onCameraChange={changeCamera}
+        />
+      )}
+      <View style={styles.controls}>
+        {movedCamera && (
+          <IconButton
+            icon="crosshair"
+            label={t('common.recenterMap')}
+            appearance="floating"
+            size={controlSize}
+            onPress={() => changeCamera(null)}
+          />
+        )}
+        {controls}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  map: { overflow: 'hidden', backgroundColor: colors.mapGround },
+  controls: {
+    position: 'absolute',
+    right: SPACE.x4,
+    bottom: SPACE.x4,
+    alignItems: 'flex-end',
+    gap: SPACE.x3,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { useRecorderStatus } from '@/hooks/useActiveRide';
+import { useErrorToast } from '@/hooks/useErrorText';
+import { useLocationAccess } from '@/hooks/useLocation';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+const BUTTONS = {
+  start: { icon: 'play', appearance: 'highlighted' },
+  resume: { icon: 'play', appearance: 'highlighted' },
+  pause: { icon: 'pause', appearance: 'filled' },
+  stop: { icon: 'square', appearance: 'outlined' },
+  save: { icon: 'check', appearance: 'filled' },
+} as const;
+type Command = keyof typeof BUTTONS;
+
+const COMMANDS_BY_STATUS = {
+  idle: ['start'],
+  recording: ['pause', 'stop'],
+  paused: ['resume', 'stop'],
+  interrupted: ['resume', 'save'],
+  stopped: ['resume', 'save'],
+} satisfies Record<string, Command[]>;
+
+export function RecorderControls(): ReactNode {
+  const { t } = useTranslation();
+  const { recorder } = useAccountRuntime();
+  const status = useRecorderStatus();
+  const { requestAccess } = useLocationAccess();
+
+  async function runCommand(command: Command): Promise<void> {
+    void impactAsync(ImpactFeedbackStyle.Heavy);
+    if (command === 'pause') {
+      await recorder.pause();
+    } else if (command === 'start' || command === 'resume') {
+      if ((await requestAccess()) === 'granted') await recorder[command]();
+    } else {
+      await recorder.stop();
+      router.navigate('/recorder/save');
+    }
+  }
+  const { mutate } = useMutation({ mutationFn: runCommand, onError: useErrorToast() });
+
+  return (
+    <View style={styles.row}>
+      {COMMANDS_BY_STATUS[status].map((command) => (
+        <ActionButton
+          key={command}
+          {...BUTTONS[command]}
+          size="glove"
+          label={t(`recorder.commands.${command}`)}
+          onPress={() => mutate(command)}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.x3, padding: GUTTER },
+  button: { flex: 1 },
+});

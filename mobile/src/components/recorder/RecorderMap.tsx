@@ -1,0 +1,67 @@
+import { getLiveSegments } from '@kelok/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RouteMap } from '@/components/map/RouteMap';
+import { createRouteMarkers } from '@/components/map/routeMarkers';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
+import { navigateBack } from '@/lib/navigateBack';
+import type { ActiveRide } from '@/lib/recorder/RideRecorder';
+import { SPACE } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+import { RecorderStatusPill } from './RecorderStatusPill';
+
+const FOLLOW_ZOOM = 14;
+
+export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { access, problem } = useLocationAccess();
+  const currentFix = useCurrentFix();
+  const position = ride?.recording.lastFix ?? currentFix;
+  const segments = ride ? getLiveSegments(ride.liveLine) : [];
+
+  return (
+    <View style={styles.container}>
+      <RouteMap
+        style={StyleSheet.absoluteFill}
+        focus={position ? { center: position, zoom: FOLLOW_ZOOM } : { positions: [] }}
+        lines={[{ id: 'live', segments, color: colors.accent }]}
+        markers={createRouteMarkers({ start: segments[0]?.[0], rider: position })}
+        controlSize="glove"
+      />
+      <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
+        <IconButton
+          icon="chevron-down"
+          label={t('recorder.minimize')}
+          appearance="floating"
+          size="glove"
+          onPress={navigateBack}
+        />
+        <View style={styles.statuses}>
+          {!problem && (
+            <RecorderStatusPill ride={ride} isLocating={access === 'granted' && !position} />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, minHeight: 200 },
+  topBar: {
+    position: 'absolute',
+    left: SPACE.x4,
+    right: SPACE.x4,
+    flexDirection: 'row',
+    gap: SPACE.x3,
+    pointerEvents: 'box-none',
+  },
+  statuses: { flex: 1, alignItems: 'flex-end', gap: SPACE.x2, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useRecorderStatus } from '@/hooks/useActiveRide';
+import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+export function StartRideCard(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const status = useRecorderStatus();
+  const title = t(status === 'idle' ? 'recorder.startRide' : 'recorder.backToRide');
+  return (
+    <Touchable label={title} onPress={() => router.push('/recorder')} style={styles.card}>
+      <View style={styles.text}>
+        <Typography variant="label" color="onInkSubtle">
+          {t(`recorder.status.${status}`)}
+        </Typography>
+        <Typography variant="heading" color="onInk">
+          {title}
+        </Typography>
+        <Typography variant="caption" color="onInkSubtle">
+          {t('recorder.worksOffline')}
+        </Typography>
+      </View>
+      <View style={styles.playCircle}>
+        <Icon name={status === 'idle' ? 'play' : 'navigation'} size={26} color="onHighlight" />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    padding: GUTTER,
+    borderRadius: CORNER.card,
+    backgroundColor: colors.ink,
+  },
+  text: { flex: 1, gap: 2 },
+  playCircle: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.pill,
+    backgroundColor: colors.highlight,
+  },
+}));

@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RecordingBanner } from '@/components/recorder/RecordingBanner';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { CORNER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+const TABS = [
+  { routeName: 'index', icon: 'home', labelKey: 'common.tabs.feed' },
+  { routeName: 'rides', icon: 'navigation', labelKey: 'common.tabs.rides' },
+  { routeName: 'groups', icon: 'users', labelKey: 'common.tabs.groups' },
+  { routeName: 'market', icon: 'tag', labelKey: 'common.tabs.market' },
+  { routeName: 'messages', icon: 'message-circle', labelKey: 'common.tabs.messages' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <RecordingBanner />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ routeName, icon, labelKey }) => {
+          const isSelected = state.routes[state.index]?.name === routeName;
+          const color = isSelected ? 'accent' : 'textSubtle';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+              <Icon name={icon} color={color} />
+              <Typography variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                {t(labelKey)}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
+  indicator: { width: 18, height: 2, borderRadius: CORNER.pill },
+  selectedIndicator: { backgroundColor: colors.accent },
+}));

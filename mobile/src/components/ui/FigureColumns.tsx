@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { GUTTER, NARROW_SCREEN_WIDTH, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { Figure } from './Figure';
+import { Typography } from './Typography';
+
+interface FigureColumn {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
+/** One edge-to-edge row of labelled figures, with rules between and beneath them. */
+export function FigureColumns({ columns }: { columns: readonly FigureColumn[] }): ReactNode {
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  return (
+    <View style={styles.row}>
+      {columns.map(({ label, value, unit }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+          style={[styles.column, index > 0 && styles.ruled, index > 0 && isNarrow && styles.narrow]}
+        >
+          <Typography variant="label" color="textSubtle">
+            {label}
+          </Typography>
+          <Figure
+            value={value}
+            unit={unit}
+            variant={isNarrow || value.length > 6 ? 'smallFigure' : 'figure'}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.divider },
+  column: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingLeft: GUTTER,
+    paddingTop: SPACE.x3,
+    paddingBottom: SPACE.x2,
+  },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+  narrow: { paddingLeft: SPACE.x3 },
+}));

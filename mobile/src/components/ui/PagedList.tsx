@@ -1,0 +1,77 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useErrorToast } from '@/hooks/useErrorText';
+import { SPACE } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+import { ActionButton } from './ActionButton';
+import { QueryFallback } from './QueryFallback';
+
+type ForwardedProp =
+  'renderItem' | 'ListHeaderComponent' | 'numColumns' | 'getItemType' | 'contentContainerStyle';
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProp> {
+  items: readonly Item[];
+  query: UseInfiniteQueryResult;
+  skeleton: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** A virtualized list with paging, pull to refresh, and the loading, empty and error states. */
+export function PagedList<Item extends { id: string }>({
+  items,
+  query,
+  skeleton,
+  emptyState,
+  ...listProps
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const showError = useErrorToast();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    const { error } = await query.refetch();
+    setIsRefreshing(false);
+    if (error) showError(error);
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={(item) => item.id}
+      // FlashList keeps the scroll position by default, which hides a new first row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={isRefreshing && !query.isPaused}
+      onRefresh={refreshList}
+      onEndReached={loadNextPage}
+      ListEmptyComponent={
+        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchingNextPage && <ActivityIndicator color={colors.textSubtle} />}
+          {query.hasNextPage && !query.isFetching && (
+            <ActionButton label={t('common.loadMore')} appearance="link" onPress={loadNextPage} />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { padding: SPACE.x4 },
+});

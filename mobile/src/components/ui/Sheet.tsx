@@ -1,0 +1,87 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+/** Open for as long as it is mounted. Typing belongs on a `FormPage`, not in a sheet. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useAndroidBack(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // An unmounted sheet also reports its dismissal, which must not close the next one.
+      onDismiss={() => sheetRef.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      topInset={insets.top + SPACE.x6}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView>
+        <View
+          aria-modal
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACE.x4 }]}
+        >
+          <View style={styles.header}>
+            <Typography variant="subheading" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Typography>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    backgroundColor: colors.card,
+    borderRadius: 0,
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+  },
+  handle: { backgroundColor: colors.controlBorder },
+  content: { paddingHorizontal: GUTTER },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.x3 },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CORNER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { ActionButton } from './ActionButton';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+interface StatusMessageProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Stands in place of content that is empty, failed, denied or gone, and offers one next step. */
+export function StatusMessage({ icon, title, message, action }: StatusMessageProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.iconTile}>
+        <Icon name={icon} size={26} color="highlight" />
+      </View>
+      <Typography variant="heading" align="center" role="heading">
+        {title}
+      </Typography>
+      <Typography color="textSubtle" align="center">
+        {message}
+      </Typography>
+      {action && <ActionButton {...action} appearance="outlined" style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.x1,
+    padding: SPACE.x8,
+  },
+  iconTile: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACE.x3,
+    borderRadius: CORNER.card,
+    backgroundColor: colors.ink,
+  },
+  action: { marginTop: SPACE.x4, paddingHorizontal: SPACE.x6 },
+}));

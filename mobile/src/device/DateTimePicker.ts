@@ -1,0 +1,10 @@
+/** The picker is open for as long as it is mounted. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  initialValue: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}

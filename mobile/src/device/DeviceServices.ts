@@ -1,0 +1,28 @@
+import type { CreateAxiosDefaults } from 'axios';
+import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand';
+
+import type { Clock } from './Clock';
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { FileStore } from './FileStore';
+import type { LocationProvider } from './LocationProvider';
+import type { MapRenderers } from './MapRenderer';
+import type { TokenStore } from './TokenStore';
+
+export interface DeviceStatus {
+  isOnline: boolean;
+  isForeground: boolean;
+}
+
+/** Everything that the app needs from the phone. An entry point constructs it. */
+export interface DeviceServices {
+  http: { baseURL: string; adapter: CreateAxiosDefaults['adapter'] };
+  status: Omit<StoreApi<DeviceStatus>, 'setState'>;
+  clock: Clock;
+  files: FileStore;
+  tokenStore: TokenStore;
+  location: LocationProvider;
+  maps: MapRenderers;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  openAppSettings(): Promise<void>;
+}

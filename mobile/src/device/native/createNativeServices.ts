@@ -1,0 +1,27 @@
+import { Linking } from 'react-native';
+
+import type { DeviceServices } from '../DeviceServices';
+import { createNativeStatus } from './createNativeStatus';
+import { nativeClock } from './nativeClock';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFileStore } from './nativeFileStore';
+import { nativeLocation } from './nativeLocation';
+import { nativeMaps } from './nativeMaps';
+import { nativeTokenStore } from './nativeTokenStore';
+
+export function createNativeServices(): DeviceServices {
+  const baseURL = process.env.EXPO_PUBLIC_API_URL;
+  if (!baseURL) throw new Error('EXPO_PUBLIC_API_URL was not set when the bundle was built');
+  return {
+    // The global fetch throws on form parts that name a file by URI.
+    http: { baseURL, adapter: 'xhr' },
+    status: createNativeStatus(),
+    clock: nativeClock,
+    files: nativeFileStore,
+    tokenStore: nativeTokenStore,
+    location: nativeLocation,
+    maps: nativeMaps,
+    DateTimePicker: NativeDateTimePicker,
+    openAppSettings: () => Linking.openSettings(),
+  };
+}

@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../FileStore';
+
+const MIN_FREE_BYTE_COUNT = 1_000_000;
+
+function prepareFile(path: string): File {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const nativeFileStore: FileStore = {
+  async readText(path) {
+    const file = new File(Paths.document, path);
+    // File.text() throws on iOS when a kill has cut a multi-byte character in half.
+    return file.exists ? new TextDecoder().decode(await file.bytes()) : null;
+  },
+  async writeText(path, text) {
+    prepareFile(path).write(text);
+  },
+  async appendText(path, text) {
+    // On a full disk iOS's append raises an Objective-C exception, which ends the process.
+    if (Paths.availableDiskSpace < MIN_FREE_BYTE_COUNT + text.length) {
+      throw new Error(`cannot append to ${path}: under ${MIN_FREE_BYTE_COUNT} bytes would be free`);
+    }
+    prepareFile(path).write(text, { append: true });
+  },
+  async moveFile(sourcePath, destinationPath) {
+    await new File(Paths.document, sourcePath).move(prepareFile(destinationPath), {
+      overwrite: true,
+    });
+  },
+  async listFileNames(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  async deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+  async deleteDirectory(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (directory.exists) directory.delete();
+  },
+};

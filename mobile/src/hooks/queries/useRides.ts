@@ -1,0 +1,108 @@
+import {
+  rideEndpoints,
+  type Ride,
+  type RideFields,
+  type RideSummary,
+  type RideTotals,
+} from '@kelok/core';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { createRideUpload } from '@/lib/rides/createRideUpload';
+import { applyPendingChanges, listPendingRides } from '@/lib/rides/pendingRides';
+import {
+  createRideOperation,
+  deleteRideOperation,
+  updateRideOperation,
+} from '@/lib/rides/rideOperations';
+import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
+import { useSettingsStore } from '@/store/settingsStore';
+
+/** `rides` includes the writes that are still in the outbox. */
+export function useRideHistory(): { rides: RideSummary[]; query: UseInfiniteQueryResult } {
+  const { api, accountId } = useAccountRuntime();
+  const entries = useOutboxEntries();
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: rideQueryKeys.history,
+    queryFn: ({ pageParam }) => api.call(rideEndpoints.listOwn, { query: { cursor: pageParam } }),
+    select: flattenPages<RideSummary>,
+  });
+  const rides = [...listPendingRides(entries, accountId), ...(query.data ?? [])];
+  return { rides: applyPendingChanges(rides, entries), query };
+}
+
+export function useRide(rideId: string): { ride: Ride | undefined; query: UseQueryResult } {
+  const { api, accountId } = useAccountRuntime();
+  const entries = useOutboxEntries();
+  const pendingRide = listPendingRides(entries, accountId).find(({ id }) => id === rideId);
+  const query = useQuery({
+    queryKey: rideQueryKeys.detail(rideId),
+    queryFn: () => api.call(rideEndpoints.get, { params: { rideId } }),
+    enabled: !pendingRide,
+  });
+  const storedRide = pendingRide ?? query.data;
+  return { ride: storedRide && applyPendingChanges([storedRide], entries)[0], query };
+}
+
+/** Includes the rides that are waiting to upload. Undefined until the server's totals are known. */
+export function useRideTotals(since: string): RideTotals | undefined {
+  const { api, accountId } = useAccountRuntime();
+  const pendingRides = listPendingRides(useOutboxEntries(), accountId);
+  const { data } = useQuery({
+    queryKey: rideQueryKeys.totals(since),
+    queryFn: () => api.call(rideEndpoints.getOwnTotals, { query: { since } }),
+  });
+  if (!data) return undefined;
+  return pendingRides
+    .filter(({ startedAt }) => startedAt >= since)
+    .reduce(
+      (totals, ride) => ({
+        rideCount: totals.rideCount + 1,
+        distanceM: totals.distanceM + ride.distanceM,
+        movingTimeS: totals.movingTimeS + ride.movingTimeS,
+      }),
+      data,
+    );
+}
+
+export function useSaveRecordingMutation(): UseMutationResult<void, Error, RideFields> {
+  const { recorder, outbox, accountId } = useAccountRuntime();
+  return useMutation({
+    async mutationFn(fields) {
+      await recorder.finish((ride) =>
+        outbox.enqueue(createRideOperation, ride.rideId, createRideUpload(ride, fields)),
+      );
+      useSettingsStore.setState({
+        lastRideVisibility: { accountId, visibility: fields.visibility },
+      });
+    },
+  });
+}
+
+export function useUpdateRideMutation(rideId: string): UseMutationResult<void, Error, RideFields> {
+  const { outbox } = useAccountRuntime();
+  return useMutation({
+    mutationFn: (fields) => outbox.enqueue(updateRideOperation, rideId, { rideId, fields }),
+  });
+}
+
+export function useDeleteRideMutation(rideId: string): UseMutationResult<void, Error, void> {
+  const { outbox } = useAccountRuntime();
+  return useMutation({
+    async mutationFn() {
+      await outbox.discardResource(rideId);
+      // Also for a ride that was waiting to upload: only the server's reply may have been lost.
+      await outbox.enqueue(deleteRideOperation, rideId, { rideId });
+    },
+  });
+}

@@ -1,0 +1,7 @@
+export { auth } from './auth';
+export { common } from './common';
+export { legal } from './legal';
+export { profile } from './profile';
+export { recorder } from './recorder';
+export { rides } from './rides';
+export { settings } from './settings';

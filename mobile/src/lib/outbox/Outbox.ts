@@ -1,0 +1,163 @@
+import { createStore } from 'zustand';
+
+import { hasErrorCode, isTransientError, RequestError } from '@/api/RequestError';
+import { calculateBackoffMs } from '@/lib/calculateBackoffMs';
+import { describeError } from '@/lib/describeError';
+import { logError } from '@/lib/logError';
+import { OutboxStorage } from '@/storage/OutboxStorage';
+
+import type { OutboxContext, OutboxEntry, OutboxOperation } from './outboxEntry';
+
+interface Backoff {
+  failureCount: number;
+  retryAtMs: number;
+  cancelTimer: () => void;
+}
+
+/** Stores each write on the phone, then sends it until the server accepts or refuses it. */
+export class Outbox {
+  readonly store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
+  private readonly storage: OutboxStorage;
+  private readonly sendingResourceIds = new Set<string>();
+  private readonly backoffByResourceId = new Map<string, Backoff>();
+  private lastSequence = 0;
+  private isEnabled = false;
+
+  constructor(
+    private readonly context: OutboxContext,
+    private readonly operations: readonly OutboxOperation[],
+  ) {
+    this.storage = new OutboxStorage(context.files);
+  }
+
+  async restore(): Promise<void> {
+    const entries = await this.storage.readEntries();
+    this.lastSequence = entries.at(-1)?.sequence ?? 0;
+    this.store.setState({ entries });
+  }
+
+  /** Entries are stored at any time, but sent only while enabled, that is, signed in. */
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    this.sendAllEntries();
+  }
+
+  /** Resolves once the entry is on disk. */
+  async enqueue<Payload>(
+    operation: OutboxOperation<Payload>,
+    resourceId: string,
+    payload: Payload,
+  ): Promise<void> {
+    const sequence = ++this.lastSequence;
+    const entry: OutboxEntry = {
+      version: 1,
+      sequence,
+      type: operation.type,
+      resourceId,
+      payload,
+      failure: null,
+    };
+    await this.storage.writeEntry(entry);
+    this.store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+    this.sendDueEntries();
+  }
+
+  async retryEntry(entry: OutboxEntry): Promise<void> {
+    await this.replaceEntry({ ...entry, failure: null });
+    this.sendAllEntries();
+  }
+
+  async discardEntry(entry: OutboxEntry): Promise<void> {
+    await this.removeEntry(entry);
+    await this.getOperation(entry).discard?.(entry.payload, this.context);
+  }
+
+  async discardResource(resourceId: string): Promise<void> {
+    await Promise.all(this.listEntries(resourceId).map((entry) => this.discardEntry(entry)));
+  }
+
+  /** Ends every backoff, for when the connection has returned. */
+  sendAllEntries(): void {
+    for (const backoff of this.backoffByResourceId.values()) backoff.cancelTimer();
+    this.backoffByResourceId.clear();
+    this.sendDueEntries();
+  }
+
+  sendDueEntries(): void {
+    const nowMs = this.context.services.clock.now();
+    for (const { resourceId } of this.store.getState().entries) {
+      const retryAtMs = this.backoffByResourceId.get(resourceId)?.retryAtMs ?? nowMs;
+      if (retryAtMs <= nowMs) void this.sendFirstEntry(resourceId);
+    }
+  }
+
+  private async sendFirstEntry(resourceId: string): Promise<void> {
+    const { isOnline } = this.context.services.status.getState();
+    if (!this.isEnabled || !isOnline || this.sendingResourceIds.has(resourceId)) return;
+    const [entry] = this.listEntries(resourceId);
+    if (!entry || entry.failure) return;
+
+    this.sendingResourceIds.add(resourceId);
+    await this.sendEntry(entry).catch((error: unknown) =>
+      logError(`cannot store the result of outbox entry ${entry.sequence}`, error),
+    );
+    this.sendingResourceIds.delete(resourceId);
+    this.sendDueEntries();
+  }
+
+  private async sendEntry(entry: OutboxEntry): Promise<void> {
+    try {
+      await this.getOperation(entry).send(entry.payload, this.context);
+    } catch (error) {
+      // After a 401 the entry waits for the same rider to sign in again.
+      if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) {
+        return this.scheduleRetry(entry.resourceId, Number(error.details.retryAfterS ?? 0) * 1000);
+      }
+      if (!(error instanceof RequestError))
+        logError(`outbox operation ${entry.type} failed`, error);
+      return this.replaceEntry({ ...entry, failure: describeError(error) });
+    }
+    this.backoffByResourceId.delete(entry.resourceId);
+    await this.removeEntry(entry);
+  }
+
+  private scheduleRetry(resourceId: string, minDelayMs: number): void {
+    const { clock } = this.context.services;
+    const previous = this.backoffByResourceId.get(resourceId);
+    previous?.cancelTimer();
+    const failureCount = (previous?.failureCount ?? 0) + 1;
+    const delayMs = Math.max(minDelayMs, calculateBackoffMs(failureCount));
+    this.backoffByResourceId.set(resourceId, {
+      failureCount,
+      retryAtMs: clock.now() + delayMs,
+      cancelTimer: clock.startTimer(() => void this.sendFirstEntry(resourceId), delayMs),
+    });
+  }
+
+  private listEntries(resourceId: string): OutboxEntry[] {
+    return this.store.getState().entries.filter((entry) => entry.resourceId === resourceId);
+  }
+
+  private getOperation({ type }: OutboxEntry): OutboxOperation {
+    const operation = this.operations.find((candidate) => candidate.type === type);
+    if (!operation) throw new Error(`outbox operation ${type} is not registered`);
+    return operation;
+  }
+
+  /** Does nothing for an entry that was discarded while it was being sent. */
+  private async replaceEntry(replacement: OutboxEntry): Promise<void> {
+    const entries = this.store
+      .getState()
+      .entries.map((entry) => (entry.sequence === replacement.sequence ? replacement : entry));
+    if (!entries.includes(replacement)) return;
+    this.store.setState({ entries });
+    await this.storage.writeEntry(replacement);
+  }
+
+  private async removeEntry(removed: OutboxEntry): Promise<void> {
+    this.store.setState(({ entries }) => ({
+      entries: entries.filter(({ sequence }) => sequence !== removed.sequence),
+    }));
+    await this.storage.deleteEntry(removed);
+  }
+}

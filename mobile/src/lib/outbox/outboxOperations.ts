@@ -1,0 +1,5 @@
+import { rideOperations } from '@/lib/rides/rideOperations';
+
+import type { OutboxOperation } from './outboxEntry';
+
+export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [...rideOperations];

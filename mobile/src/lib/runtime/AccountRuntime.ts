@@ -1,0 +1,77 @@
+import type { LocationFix } from '@kelok/core';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
+import { createQueryClient } from '@/api/createQueryClient';
+import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
+import { logError } from '@/lib/logError';
+import { Outbox } from '@/lib/outbox/Outbox';
+import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
+import { RideRecorder } from '@/lib/recorder/RideRecorder';
+import { AccountFileStore } from '@/storage/AccountFileStore';
+import { persistQueryCache } from '@/storage/persistQueryCache';
+
+/** All that belongs to one account on this phone. It runs outside React and outlives a 401. */
+export class AccountRuntime {
+  readonly api: ApiClient;
+  readonly files: AccountFileStore;
+  readonly queryClient: QueryClient = createQueryClient();
+  readonly outbox: Outbox;
+  readonly recorder: RideRecorder;
+  private readonly subscriptions: (() => void)[] = [];
+
+  constructor(
+    readonly services: DeviceServices,
+    readonly accountId: string,
+    credentials: ApiCredentials,
+  ) {
+    this.api = new ApiClient(services.http, credentials);
+    this.files = new AccountFileStore(services.files, accountId);
+    this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
+    this.recorder = new RideRecorder(services, this.files);
+  }
+
+  async open(): Promise<void> {
+    await this.recorder.restore();
+    await this.outbox.restore();
+    this.subscriptions.push(
+      await persistQueryCache(this.queryClient, this.files),
+      this.services.status.subscribe((status, previous) =>
+        this.handleStatusChange(status, previous),
+      ),
+    );
+  }
+
+  handleSessionStart(): void {
+    this.outbox.setEnabled(true);
+  }
+
+  /** The recording and the outbox stay, for when the same rider signs in again. */
+  handleSessionEnd(): void {
+    this.outbox.setEnabled(false);
+    this.queryClient.clear();
+  }
+
+  /** Fixes keep arriving while timers are held, so deadlines are checked here too. */
+  async handleFixes(fixes: readonly LocationFix[]): Promise<void> {
+    await this.recorder.handleFixes(fixes);
+    this.outbox.sendDueEntries();
+  }
+
+  async close(): Promise<void> {
+    this.handleSessionEnd();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    await this.services.location.stopUpdates();
+  }
+
+  private handleStatusChange(status: DeviceStatus, previous: DeviceStatus): void {
+    const hasReconnected = status.isOnline && !previous.isOnline;
+    const hasResumed = status.isForeground && !previous.isForeground;
+    if (hasReconnected || hasResumed) this.outbox.sendAllEntries();
+    if (hasResumed) {
+      this.recorder
+        .handleForeground()
+        .catch((error: unknown) => logError('cannot restart location updates', error));
+    }
+  }
+}

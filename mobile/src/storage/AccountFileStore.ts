@@ -1,0 +1,64 @@
+import type { FileStore } from '@/device/FileStore';
+
+/** A write that failed, which on a phone almost always means that the storage is full. */
+export class StorageError extends Error {}
+
+/** One account's directory. No other account's code receives it. */
+export class AccountFileStore implements FileStore {
+  private isErased = false;
+
+  constructor(
+    private readonly files: FileStore,
+    private readonly accountId: string,
+  ) {}
+
+  /** Returns the path that the device's own `FileStore` knows the file by. */
+  resolvePath(path: string): string {
+    return `accounts/${this.accountId}/${path}`;
+  }
+
+  readText(path: string): Promise<string | null> {
+    return this.files.readText(this.resolvePath(path));
+  }
+
+  writeText(path: string, text: string): Promise<void> {
+    return this.runWrite(path, () => this.files.writeText(this.resolvePath(path), text));
+  }
+
+  appendText(path: string, text: string): Promise<void> {
+    return this.runWrite(path, () => this.files.appendText(this.resolvePath(path), text));
+  }
+
+  moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    return this.runWrite(destinationPath, () =>
+      this.files.moveFile(this.resolvePath(sourcePath), this.resolvePath(destinationPath)),
+    );
+  }
+
+  listFileNames(directoryPath: string): Promise<string[]> {
+    return this.files.listFileNames(this.resolvePath(directoryPath));
+  }
+
+  deleteFile(path: string): Promise<void> {
+    return this.files.deleteFile(this.resolvePath(path));
+  }
+
+  deleteDirectory(directoryPath: string): Promise<void> {
+    return this.files.deleteDirectory(this.resolvePath(directoryPath));
+  }
+
+  /** Deletes every file, and ignores later writes so that work in progress cannot restore one. */
+  async eraseAll(): Promise<void> {
+    this.isErased = true;
+    await this.files.deleteDirectory(`accounts/${this.accountId}`);
+  }
+
+  private async runWrite(path: string, write: () => Promise<void>): Promise<void> {
+    if (this.isErased) return;
+    try {
+      await write();
+    } catch (cause) {
+      throw new StorageError(`cannot write ${path}`, { cause });
+    }
+  }
+}

@@ -1,0 +1,19 @@
+import { resolveLanguage, type Language, type Visibility } from '@kelok/core';
+import { getLocales } from 'expo-localization';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+interface Settings {
+  language: Language;
+  themePreference: (typeof THEME_PREFERENCES)[number];
+  /** Names its account, so that one rider's choice of Public never becomes another's default. */
+  lastRideVisibility: { accountId: string; visibility: Visibility } | null;
+}
+
+export const useSettingsStore = createPersistedStore<Settings>('settings', {
+  language: resolveLanguage(getLocales().map(({ languageTag }) => languageTag)),
+  themePreference: 'system',
+  lastRideVisibility: null,
+});

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterEach } from '@jest/globals';
+import { accountSchema } from '@kelok/core';
+import { timeoutManager } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+
+import { createAppRuntime } from '@/lib/runtime/createAppRuntime';
+
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { INITIAL_PHONE_STATE } from '../../dev/fakes/phoneState';
+import { FakeApi } from './FakeApi';
+
+// React Query's garbage collection timers would otherwise keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  clearInterval: (interval) => clearInterval(interval),
+});
+
+const phones = [];
+afterEach(() => phones.splice(0).forEach((phone) => phone.services.clock.cancelTimers()));
+
+export function createSession(accountId = randomUUID()) {
+  const account = accountSchema.parse({
+    id: accountId,
+    email: 'sari@kelok.test',
+    username: 'sari',
+    bio: '',
+    locationText: '',
+    language: 'en',
+    role: 'rider',
+    status: 'active',
+    suspendedUntil: null,
+    createdAt: '2026-01-01T00:00:00.000Z',
+  });
+  return { token: randomUUID(), account };
+}
+
+/** Lets every promise chain that waits on no timer finish. */
+export function flushPromises() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** The real runtime on fake hardware. */
+class TestPhone {
+  api = new FakeApi();
+  disk = new Map();
+
+  get session() {
+    return this.runtime.session;
+  }
+
+  get accountRuntime() {
+    return this.session.store.getState().accountRuntime;
+  }
+
+  /** Starts a new process; only the disk and the phone's state survive. */
+  async restartApp() {
+    this.services?.clock.cancelTimers();
+    const state = createStore(() => this.services?.status.getState() ?? INITIAL_PHONE_STATE);
+    this.disk = new Map(this.disk);
+    this.services = createFakeServices({
+      state,
+      disk: this.disk,
+      apiUrl: '',
+      sendRequest: this.api.sendRequest,
+    });
+    this.runtime = createAppRuntime(this.services);
+    await this.runtime.restoration;
+    await flushPromises();
+  }
+
+  async setState(state) {
+    this.services.status.setState(state);
+    await flushPromises();
+  }
+
+  async advanceTime(durationMs) {
+    this.services.clock.advanceTime(durationMs);
+    await flushPromises();
+  }
+}
+
+export async function createSignedInPhone() {
+  const phone = new TestPhone();
+  phones.push(phone);
+  await phone.restartApp();
+  await phone.session.signIn(createSession());
+  return phone;
+}
