@@ -4,14 +4,9 @@ import type { ServerDependencies } from '@kelok/server/context';
 import { createServer, type KelokServer } from '@kelok/server/createServer';
 import { createLogger } from '@kelok/server/logger';
 
-import { FakeServerClock } from '../../test/fakes/FakeServerClock';
-import { FakeSmtpServer } from '../../test/fakes/FakeSmtpServer';
+import { createDevRouter } from './createDevRouter';
+import { createServerFakes, type ServerFakes } from './createServerFakes';
 import { findFreePort } from './findFreePort';
-
-export interface ServerFakes {
-  clock: FakeServerClock;
-  smtp: FakeSmtpServer;
-}
 
 export interface ServerWithFakes extends KelokServer {
   url: string;
@@ -23,7 +18,7 @@ export async function startServerWithFakes(
   environment: Environment & { DATABASE_URL: string },
   overrides: Partial<ServerDependencies> = {},
 ): Promise<ServerWithFakes> {
-  const fakes: ServerFakes = { clock: new FakeServerClock(), smtp: new FakeSmtpServer() };
+  const fakes = createServerFakes();
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const config = parseConfig({
@@ -38,6 +33,7 @@ export async function startServerWithFakes(
     config,
     logger: createLogger(config.LOG_LEVEL),
     clock: fakes.clock,
+    middleware: createDevRouter(fakes),
     mailSender: new SmtpMailSender({
       SMTP_URL: await fakes.smtp.start(),
       MAIL_FROM: 'Kelok <hello@kelok.test>',

@@ -1,13 +1,17 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { ServerContext } from '@kelok/server/context';
-import { createEmailAuthId, type UserRow } from '@kelok/server/features/account/userQueries';
+import {
+  createEmailAuthId,
+  getUser,
+  type UserRow,
+} from '@kelok/server/features/account/userQueries';
 import { hashPassword } from '@kelok/server/features/auth/passwords';
 import { insertSession, type Viewer } from '@kelok/server/features/auth/sessionQueries';
 
 import { TEST_PASSWORD } from '../testLogins';
 
-export type TestUser = UserRow & Viewer & { username: string; token: string };
+export type TestUser = UserRow & Viewer & { token: string };
 
 const passwordHash = hashPassword(TEST_PASSWORD);
 
@@ -19,20 +23,20 @@ export async function createUser(
   const now = clock.now();
   const username = overrides.username ?? `rider_${randomBytes(5).toString('hex')}`;
   const email = overrides.email ?? `${username}@kelok.test`;
-  const [user] = await db('users')
-    .insert({
-      authId: createEmailAuthId(email),
-      email,
-      username,
-      passwordHash: await passwordHash,
-      birthDate: '1994-03-12',
-      language: 'en',
-      legalAcceptedAt: now,
-      createdAt: now,
-      ...overrides,
-    })
-    .returning<[UserRow & { username: string }]>('*');
-  const token = await insertSession(db, user.id, now);
-  const session = await db('sessions').where({ userId: user.id }).first<{ id: string }>('id');
-  return { ...user, token, sessionId: session.id };
+  const id = overrides.id ?? randomUUID();
+  await db('users').insert({
+    id,
+    authId: createEmailAuthId(email),
+    email,
+    username,
+    passwordHash: await passwordHash,
+    birthDate: '1994-03-12',
+    language: 'en',
+    legalAcceptedAt: now,
+    createdAt: now,
+    ...overrides,
+  });
+  const token = await insertSession(db, id, now);
+  const session = await db('sessions').where({ userId: id }).first<{ id: string }>('id');
+  return { ...(await getUser(db, id)), token, sessionId: session.id };
 }

@@ -1,0 +1,50 @@
+import { AxiosError, type AxiosAdapter } from 'axios';
+
+import type { DeviceServices } from '@/device/DeviceServices';
+
+import { FakeClock } from './FakeClock';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeFileStore, type FakeDisk } from './FakeFileStore';
+import { FakeLocationProvider } from './FakeLocationProvider';
+import { FakeTokenStore } from './FakeTokenStore';
+import type { PhoneStateStore } from './phoneState';
+
+/** The fakes that have controls beyond their interface. */
+export interface FakeServices extends DeviceServices {
+  status: PhoneStateStore;
+  clock: FakeClock;
+  location: FakeLocationProvider;
+}
+
+/** What outlives the app's process. Passing the same values again simulates a restart. */
+interface FakeHardware {
+  state: PhoneStateStore;
+  disk: FakeDisk;
+  apiUrl: string;
+  sendRequest: AxiosAdapter;
+}
+
+export function createFakeServices({
+  state,
+  disk,
+  apiUrl,
+  sendRequest,
+}: FakeHardware): FakeServices {
+  const clock = new FakeClock(state);
+  const adapter: AxiosAdapter = (config) =>
+    state.getState().isOnline
+      ? sendRequest(config)
+      : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+  return {
+    http: { baseURL: apiUrl, adapter },
+    status: state,
+    clock,
+    files: new FakeFileStore(state, disk),
+    tokenStore: new FakeTokenStore(state),
+    location: new FakeLocationProvider(state, clock),
+    maps: { OnlineMap: null },
+    DateTimePicker: FakeDateTimePicker,
+    // Stands for a rider who goes to Settings and allows everything.
+    openAppSettings: async () => void state.setState({ locationAccess: 'granted' }),
+  };
+}

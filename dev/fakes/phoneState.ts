@@ -1,0 +1,25 @@
+import type { StoreApi } from 'zustand';
+
+import type { DeviceStatus } from '@/device/DeviceServices';
+import type { LocationAccess } from '@/device/LocationProvider';
+
+/** The conditions of the fake phone, which the panel and tests set and the fakes obey. */
+export interface PhoneState extends DeviceStatus {
+  clockOffsetMs: number;
+  hasGpsSignal: boolean;
+  isStorageFull: boolean;
+  locationAccess: LocationAccess;
+  sessionToken: string | null;
+}
+
+export type PhoneStateStore = StoreApi<PhoneState>;
+
+export const INITIAL_PHONE_STATE: PhoneState = {
+  isOnline: true,
+  isForeground: true,
+  clockOffsetMs: 0,
+  hasGpsSignal: true,
+  isStorageFull: false,
+  locationAccess: 'granted',
+  sessionToken: null,
+};

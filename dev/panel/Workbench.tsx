@@ -1,0 +1,51 @@
+import './panel.css';
+
+import { useRef, useState, type ReactNode } from 'react';
+
+import type { PreviewPhone } from '../preview/startPreviewPhone';
+import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { PhoneSection } from './PhoneSection';
+import { SentMessagesSection } from './SentMessagesSection';
+import { TrackSection } from './TrackSection';
+
+export function Workbench(): ReactNode {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [phone, setPhone] = useState<PreviewPhone>();
+  return (
+    <div className="workbench">
+      <iframe
+        ref={frameRef}
+        title="Kelok"
+        src={window.location.href}
+        onLoad={(event) => setPhone(event.currentTarget.contentWindow?.kelokPhone)}
+      />
+      <aside>
+        <h1>Kelok dev panel</h1>
+        <section>
+          <h2>Test logins</h2>
+          {TEST_LOGINS.map(({ email, description }) => (
+            <p key={email}>
+              <code>{email}</code> {description}
+            </p>
+          ))}
+          <p>
+            Password <code>{TEST_PASSWORD}</code>
+          </p>
+        </section>
+        {phone && (
+          <>
+            <TrackSection trackPlayer={phone.trackPlayer} />
+            <PhoneSection
+              state={phone.services.status}
+              onKill={() => frameRef.current?.contentWindow?.location.replace('/')}
+            />
+            <SentMessagesSection
+              title="Sent e-mail"
+              url={`${phone.services.http.baseURL}/dev/mail`}
+            />
+          </>
+        )}
+      </aside>
+    </div>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ServerContext } from '@kelok/server/context';
+
+import { seedRiders } from './seedRiders';
+import { seedRides } from './seedRides';
+import { TEST_LOGINS } from './testLogins';
+
+/** Adds the sample community, wholly or not at all, unless a test login already exists. */
+export async function seedDatabase(serverContext: ServerContext): Promise<void> {
+  const emails = TEST_LOGINS.map(({ email }) => email);
+  if (await serverContext.db('users').whereIn('email', emails).first('id')) return;
+  await serverContext.db.transaction(async (db) => {
+    const context = { ...serverContext, db };
+    const riders = await seedRiders(context);
+    await seedRides(context, riders);
+  });
+}
