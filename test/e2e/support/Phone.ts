@@ -1,0 +1,76 @@
+/** One rider's phone: the app in a browser page, with the controls of its fakes. */
+export class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** Screens beneath the current one stay mounted, so every lookup is limited to what is visible. */
+  getByRole(role, name) {
+    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true });
+  }
+
+  getButton(name) {
+    return this.getByRole('button', name);
+  }
+
+  getField(name) {
+    return this.getByRole('textbox', name);
+  }
+
+  getText(text) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** A labelled figure, for example `Distance: 2.0 km`. */
+  getFigure(name) {
+    return this.getByRole('group', name);
+  }
+
+  tapButton(name) {
+    return this.getButton(name).click();
+  }
+
+  tapDialogButton(name) {
+    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+  }
+
+  openTab(name) {
+    return this.getByRole('tab', name).click();
+  }
+
+  /** Sets fields of `PhoneState`, for example `{ isOnline: false }`. */
+  setState(state) {
+    return this.page.evaluate(
+      (value) => void window.kelokPhone.services.status.setState(value),
+      state,
+    );
+  }
+
+  advanceTime(durationMs) {
+    return this.page.evaluate(
+      (value) => window.kelokPhone.services.clock.advanceTime(value),
+      durationMs,
+    );
+  }
+
+  /** Puts the phone at `fix`, so that a recording starts there. */
+  moveTo(fix) {
+    return this.page.evaluate((value) => {
+      const { location, clock } = window.kelokPhone.services;
+      return location.emitFixes([{ ...value, t: clock.now() }]);
+    }, fix);
+  }
+
+  playTrack(fixes) {
+    return this.page.evaluate(
+      (track) => window.kelokPhone.trackPlayer.playTrack(track, 100),
+      fixes,
+    );
+  }
+
+  /** Kills the app and opens it at `path`; stored data survives. */
+  async restartApp(path = '/') {
+    await this.page.goto(path);
+    await this.page.evaluate(() => window.kelokPhone.runtime.restoration);
+  }
+}

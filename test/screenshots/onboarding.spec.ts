@@ -1,0 +1,48 @@
+import { createUser } from '../../dev/seed/factories/users';
+import { test } from './fixtures';
+
+test('welcome and sign-in', async ({ openPhone, captureScreen, translate }) => {
+  const phone = await openPhone();
+  async function chooseBirthDate(date) {
+    await phone.tapButton(new RegExp(`^${translate('auth.welcome.birthDate')}`));
+    await phone.getField(translate('auth.welcome.birthDate')).fill(date);
+    await phone.tapButton(translate('common.done'));
+  }
+
+  await captureScreen(phone, 'auth-welcome');
+  await chooseBirthDate('2020-01-01');
+  for (const checkbox of await phone.page.getByRole('checkbox').all()) await checkbox.click();
+  await captureScreen(phone, 'auth-welcome-underage');
+  await chooseBirthDate('1990-01-01');
+  await phone.tapButton(translate('common.continue'));
+  await captureScreen(phone, 'auth-sign-in');
+
+  await phone.tapButton(translate('auth.signUp.title'));
+  await phone.getField(translate('auth.email')).fill('sari');
+  await phone.tapButton(translate('auth.signUp.title'));
+  await captureScreen(phone, 'auth-sign-up-invalid');
+
+  await phone.restartApp('/forgot-password');
+  await phone.setState({ isOnline: false });
+  await phone.getField(translate('auth.email')).fill('sari@kelok.test');
+  await phone.tapButton(translate('auth.reset.sendCode'));
+  await captureScreen(phone, 'auth-forgot-password-offline');
+  await phone.setState({ isOnline: true });
+  await phone.tapButton(translate('common.retry'));
+  await captureScreen(phone, 'auth-enter-code');
+
+  await phone.restartApp('/legal/privacy');
+  await captureScreen(phone, 'auth-legal');
+});
+
+test('profile setup', async ({ openPhone, server, captureScreen }) => {
+  const phone = await openPhone(await createUser(server.context, { username: null }));
+  await captureScreen(phone, 'auth-profile-setup');
+});
+
+test('settings', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/settings');
+  await captureScreen(phone, 'settings');
+  await phone.tapButton(new RegExp(`^${translate('settings.language')}`));
+  await captureScreen(phone, 'settings-language');
+});

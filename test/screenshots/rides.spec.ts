@@ -1,0 +1,48 @@
+import { createUser } from '../../dev/seed/factories/users';
+import { createRoadFixes } from '../../dev/tracks/createRoadFixes';
+import { ROADS } from '../../dev/tracks/roads';
+import { test } from './fixtures';
+
+test('history and detail', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/rides');
+  await captureScreen(phone, 'rides');
+  await phone.tapButton(/^Hai Van Pass/);
+  await captureScreen(phone, 'ride-detail');
+  await phone.page.getByTestId('elevation-chart').click({ position: { x: 110, y: 20 } });
+  await captureScreen(phone, 'ride-replay');
+  await phone.tapButton(translate('common.moreActions'));
+  await captureScreen(phone, 'ride-menu');
+  await phone.tapButton(translate('rides.delete'));
+  await captureScreen(phone, 'ride-delete');
+});
+
+test('history states', async ({ openPhone, server, captureScreen, captureQueryStates }) => {
+  const phone = await openPhone(await createUser(server.context), '/rides');
+  await captureScreen(phone, 'rides-empty');
+  await captureQueryStates(phone, '/rides', 'rides');
+});
+
+test('recorder', async ({ openSeededPhone, captureScreen, translate }) => {
+  const track = createRoadFixes(ROADS.haiVan).slice(0, 700);
+  const phone = await openSeededPhone('/recorder');
+  await captureScreen(phone, 'recorder-ready');
+  await phone.setState({ locationAccess: 'denied' });
+  await phone.tapButton(translate('recorder.commands.start'));
+  await captureScreen(phone, 'recorder-denied');
+
+  await phone.setState({ locationAccess: 'granted' });
+  await phone.moveTo(track[0]);
+  await phone.tapButton(translate('recorder.commands.start'));
+  await phone.playTrack(track);
+  await phone.setState({ hasGpsSignal: false });
+  await captureScreen(phone, 'recorder');
+  await phone.advanceTime(15_000);
+  await captureScreen(phone, 'recorder-weak-signal');
+
+  await phone.restartApp('/rides');
+  await captureScreen(phone, 'recorder-banner');
+  await phone.restartApp('/recorder');
+  await captureScreen(phone, 'recorder-interrupted');
+  await phone.tapButton(translate('recorder.commands.save'));
+  await captureScreen(phone, 'recorder-save');
+});
