@@ -6,6 +6,7 @@ import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeFileStore, type FakeDisk } from './FakeFileStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
+import { FakeNotifier } from './FakeNotifier';
 import { FakeTokenStore } from './FakeTokenStore';
 import type { PhoneStateStore } from './phoneState';
 
@@ -14,6 +15,7 @@ export interface FakeServices extends DeviceServices {
   status: PhoneStateStore;
   clock: FakeClock;
   location: FakeLocationProvider;
+  notifier: FakeNotifier;
 }
 
 /** What outlives the app's process. Passing the same values again simulates a restart. */
@@ -42,6 +44,7 @@ export function createFakeServices({
     files: new FakeFileStore(state, disk),
     tokenStore: new FakeTokenStore(state),
     location: new FakeLocationProvider(state, clock),
+    notifier: new FakeNotifier(state),
     maps: { OnlineMap: null },
     DateTimePicker: FakeDateTimePicker,
     // Stands for a rider who goes to Settings and allows everything.

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import type { DeviceStatus } from '@/device/DeviceServices';
+import type { NotificationAccess, NotificationResponse } from '@/device/LocalNotifier';
 import type { LocationAccess } from '@/device/LocationProvider';
 
 /** The conditions of the fake phone, which the panel and tests set and the fakes obey. */
@@ -9,6 +10,8 @@ export interface PhoneState extends DeviceStatus {
   hasGpsSignal: boolean;
   isStorageFull: boolean;
   locationAccess: LocationAccess;
+  notificationAccess: NotificationAccess;
+  lastNotificationResponse: NotificationResponse | null;
   sessionToken: string | null;
 }
 
@@ -21,5 +24,7 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   hasGpsSignal: true,
   isStorageFull: false,
   locationAccess: 'granted',
+  notificationAccess: 'granted',
+  lastNotificationResponse: null,
   sessionToken: null,
 };

@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStore } from './FileStore';
+import type { LocalNotifier } from './LocalNotifier';
 import type { LocationProvider } from './LocationProvider';
 import type { MapRenderers } from './MapRenderer';
 import type { TokenStore } from './TokenStore';
@@ -22,6 +23,7 @@ export interface DeviceServices {
   files: FileStore;
   tokenStore: TokenStore;
   location: LocationProvider;
+  notifier: LocalNotifier;
   maps: MapRenderers;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   openAppSettings(): Promise<void>;

@@ -7,6 +7,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeLocation } from './nativeLocation';
 import { nativeMaps } from './nativeMaps';
+import { nativeNotifier } from './nativeNotifier';
 import { nativeTokenStore } from './nativeTokenStore';
 
 export function createNativeServices(): DeviceServices {
@@ -20,6 +21,7 @@ export function createNativeServices(): DeviceServices {
     files: nativeFileStore,
     tokenStore: nativeTokenStore,
     location: nativeLocation,
+    notifier: nativeNotifier,
     maps: nativeMaps,
     DateTimePicker: NativeDateTimePicker,
     openAppSettings: () => Linking.openSettings(),
