@@ -2,4 +2,5 @@ export * from './account';
 export * from './contract';
 export * from './geo';
 export * from './gpx';
+export * from './moderation';
 export * from './rides';

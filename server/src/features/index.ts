@@ -4,12 +4,14 @@ import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
 import { healthRoutes } from './health/healthRoutes';
+import { moderationRoutes } from './moderation/moderationRoutes';
 import { rideRoutes } from './rides/rideRoutes';
 
 export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...moderationRoutes,
   ...rideRoutes,
 ];
 

@@ -1,5 +1,9 @@
+import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { rideOperations } from '@/lib/rides/rideOperations';
 
 import type { OutboxOperation } from './outboxEntry';
 
-export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [...rideOperations];
+export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
+  ...moderationOperations,
+  ...rideOperations,
+];

@@ -1,0 +1,52 @@
+import type { Report, ReportTarget } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import type { Snapshot } from './reportTargets';
+
+export interface CaseRow extends ReportTarget {
+  id: string;
+  authorId: string;
+  state: Report['state'];
+  /** Each version of the target that was reported, oldest first. */
+  snapshots: Snapshot[];
+  createdAt: Date;
+}
+
+export type ReportRow = Omit<Report, 'createdAt'> & Pick<CaseRow, 'snapshots' | 'createdAt'>;
+
+export async function findOpenCase(db: Knex, target: ReportTarget): Promise<CaseRow | undefined> {
+  return db<CaseRow>('report_cases')
+    .where({ ...target, state: 'open' })
+    .first();
+}
+
+export async function saveCase(db: Knex, reportCase: CaseRow): Promise<void> {
+  await db('report_cases')
+    .insert({ ...reportCase, snapshots: JSON.stringify(reportCase.snapshots) })
+    .onConflict('id')
+    .merge(['snapshots', 'state']);
+}
+
+export async function findLatestReport(
+  db: Knex,
+  reporterId: string,
+  target: ReportTarget,
+): Promise<ReportRow | undefined> {
+  return db('reports')
+    .join('report_cases', 'report_cases.id', 'reports.caseId')
+    .where({ reporterId, ...target })
+    .orderBy('reports.createdAt', 'desc')
+    .orderByRaw(`state = 'open' desc`)
+    .first<ReportRow | undefined>(
+      'reports.id',
+      'reports.createdAt',
+      ...['reporterId', 'reason', 'targetType', 'targetId', 'state', 'snapshots'],
+    );
+}
+
+export async function countCaseReports(db: Knex, caseId: string): Promise<number> {
+  const { reportCount } = await db('reports')
+    .where({ caseId })
+    .first<{ reportCount: number }>(db.raw('count(*)::int as "reportCount"'));
+  return reportCount;
+}

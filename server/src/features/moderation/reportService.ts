@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { AUTO_HIDE_REPORTER_COUNT, type NewReport, type Report } from '@kelok/core';
+
+import type { ServerContext } from '../../context';
+import { insertOnce } from '../../db/insertOnce';
+import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
+import { ApiError } from '../../http/ApiError';
+import type { RateLimit } from '../../http/RateLimiter';
+import {
+  countCaseReports,
+  findLatestReport,
+  findOpenCase,
+  saveCase,
+  type CaseRow,
+  type ReportRow,
+} from './reportQueries';
+import { findReportedContent, setTargetHidden, type Snapshot } from './reportTargets';
+
+const REPORT_LIMIT: RateLimit = { name: 'report', maxCount: 60, windowS: 3600 };
+
+function includesSnapshot(snapshots: readonly Snapshot[], snapshot: Snapshot): boolean {
+  return snapshots.some((stored) => isDeepStrictEqual(stored, snapshot));
+}
+
+function serializeReport(row: ReportRow): Report {
+  const { id, reporterId, targetType, targetId, reason, state } = row;
+  const createdAt = row.createdAt.toISOString();
+  return { id, reporterId, targetType, targetId, reason, state, createdAt };
+}
+
+export async function createReport(
+  context: ServerContext,
+  reporterId: string,
+  { id, reason, ...target }: NewReport,
+): Promise<Report> {
+  await context.rateLimiter.consume(REPORT_LIMIT, reporterId);
+  const createdAt = context.clock.now();
+
+  return runWithAdvisoryLock(context.db, `report:${target.targetId}`, async (transaction) => {
+    const previous = await findLatestReport(transaction, reporterId, target);
+    if (previous?.state === 'open' || previous?.id === id) return serializeReport(previous);
+
+    const content = await findReportedContent(transaction, reporterId, target);
+    if (!content) {
+      throw new ApiError('not_found', `targetId ${target.targetId} is not a visible target`);
+    }
+    const { authorId, ...snapshot } = content;
+    if (authorId === reporterId) throw new ApiError('forbidden', 'targetId is the own content');
+    // Otherwise the same riders could hide unchanged content again after each dismissal.
+    if (previous?.state === 'dismissed' && includesSnapshot(previous.snapshots, snapshot)) {
+      if (target.targetType !== 'user') return serializeReport(previous);
+    }
+
+    const reportCase: CaseRow = (await findOpenCase(transaction, target)) ?? {
+      ...target,
+      id: randomUUID(),
+      authorId,
+      state: 'open',
+      snapshots: [],
+      createdAt,
+    };
+    if (!includesSnapshot(reportCase.snapshots, snapshot)) reportCase.snapshots.push(snapshot);
+    await saveCase(transaction, reportCase);
+    const row = { id, caseId: reportCase.id, reporterId, reason, createdAt };
+    await insertOnce(transaction, 'reports', row, 'reporterId');
+
+    if ((await countCaseReports(transaction, reportCase.id)) >= AUTO_HIDE_REPORTER_COUNT) {
+      await setTargetHidden(transaction, target, true);
+    }
+    return serializeReport({ ...reportCase, ...row });
+  });
+}
