@@ -2,5 +2,6 @@ export * from './account';
 export * from './contract';
 export * from './geo';
 export * from './gpx';
+export * from './media';
 export * from './moderation';
 export * from './rides';

@@ -1,3 +1,4 @@
+import { createMediaStorage } from '@kelok/server/adapters/createMediaStorage';
 import { SmtpMailSender } from '@kelok/server/adapters/SmtpMailSender';
 import { parseConfig, type Environment } from '@kelok/server/config';
 import type { ServerDependencies } from '@kelok/server/context';
@@ -6,6 +7,7 @@ import { createLogger } from '@kelok/server/logger';
 
 import { createDevRouter } from './createDevRouter';
 import { createServerFakes, type ServerFakes } from './createServerFakes';
+import { getMediaDirectory } from './dataDirectories';
 import { findFreePort } from './findFreePort';
 
 export interface ServerWithFakes extends KelokServer {
@@ -34,6 +36,7 @@ export async function startServerWithFakes(
     logger: createLogger(config.LOG_LEVEL),
     clock: fakes.clock,
     middleware: createDevRouter(fakes),
+    mediaStorage: createMediaStorage({ MEDIA_DIRECTORY: getMediaDirectory(config.DATABASE_URL) }),
     mailSender: new SmtpMailSender({
       SMTP_URL: await fakes.smtp.start(),
       MAIL_FROM: 'Kelok <hello@kelok.test>',

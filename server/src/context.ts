@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 
 import type { MailSender } from './adapters/MailSender';
+import type { MediaStorage } from './adapters/MediaStorage';
 import type { Config } from './config';
 import type { RateLimiter } from './http/RateLimiter';
 import type { JobQueue } from './jobs/JobQueue';
@@ -19,6 +20,7 @@ export interface ServerDependencies {
   /** Runs before the API's own middleware and routes. */
   middleware?: RequestHandler;
   mailSender: MailSender;
+  mediaStorage: MediaStorage;
 }
 
 /** The first parameter of every service function and job handler. */

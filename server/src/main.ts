@@ -1,15 +1,19 @@
+import { createMediaStorage } from './adapters/createMediaStorage';
 import { SmtpMailSender, smtpSettingsSchema } from './adapters/SmtpMailSender';
 import { parseConfig, parseEnvironment } from './config';
 import { createServer } from './createServer';
+import { restrictImageDecoders } from './features/media/processImage';
 import { createLogger } from './logger';
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  restrictImageDecoders();
   const server = await createServer({
     config,
     logger,
     clock: { now: () => new Date() },
+    mediaStorage: createMediaStorage(process.env),
     mailSender: new SmtpMailSender(parseEnvironment(smtpSettingsSchema, process.env)),
   });
   logger.info({ port: server.port }, 'server started');

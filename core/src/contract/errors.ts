@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
+import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
 
 /** The HTTP status of every error code. The app shows the translation of `errors.<code>`. */
 export const ERROR_STATUSES = {
@@ -13,6 +14,7 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   unavailable: 503,
   ...ACCOUNT_ERROR_STATUSES,
+  ...MEDIA_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

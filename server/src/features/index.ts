@@ -4,6 +4,8 @@ import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
 import { healthRoutes } from './health/healthRoutes';
+import { purgeMediaJob } from './media/mediaJobs';
+import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
 import { rideRoutes } from './rides/rideRoutes';
 
@@ -11,8 +13,9 @@ export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...mediaRoutes,
   ...moderationRoutes,
   ...rideRoutes,
 ];
 
-export const jobDefinitions: readonly JobDefinition[] = [...challengeJobs];
+export const jobDefinitions: readonly JobDefinition[] = [...challengeJobs, purgeMediaJob];

@@ -1,4 +1,5 @@
 // The export names are stored in the database, and give the order. Never change a released one.
 export * as m010_accounts from './010_accounts';
 export * as m020_rides from './020_rides';
+export * as m030_media from './030_media';
 export * as m110_moderation from './110_moderation';

@@ -1,0 +1,2 @@
+export * from './mediaContract';
+export * from './photoUrl';
