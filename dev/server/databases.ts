@@ -1,8 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 
 import { createConnectionError } from '@kelok/server/db/connectDatabase';
 import pg from 'pg';
+
+import { getMediaDirectory } from './dataDirectories';
 
 const DEFAULT_DATABASE_URL = 'postgres://kelok:kelok@127.0.0.1:5432/kelok';
 const UNKNOWN_DATABASE_ERROR_CODE = '3D000';
@@ -73,4 +76,5 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceSql(databaseUrl, `drop database ${quoteDatabaseName(databaseUrl)}`);
+  await rm(getMediaDirectory(databaseUrl), { recursive: true, force: true });
 }
