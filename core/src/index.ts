@@ -4,4 +4,5 @@ export * from './geo';
 export * from './gpx';
 export * from './media';
 export * from './moderation';
+export * from './realtime';
 export * from './rides';

@@ -24,6 +24,7 @@ interface FakeHardware {
   disk: FakeDisk;
   apiUrl: string;
   sendRequest: AxiosAdapter;
+  createSocket: DeviceServices['createSocket'];
 }
 
 export function createFakeServices({
@@ -31,6 +32,7 @@ export function createFakeServices({
   disk,
   apiUrl,
   sendRequest,
+  createSocket,
 }: FakeHardware): FakeServices {
   const clock = new FakeClock(state);
   const adapter: AxiosAdapter = (config) =>
@@ -39,6 +41,7 @@ export function createFakeServices({
       : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
   return {
     http: { baseURL: apiUrl, adapter },
+    createSocket,
     status: state,
     clock,
     files: new FakeFileStore(state, disk),

@@ -34,6 +34,7 @@ export function startPreviewPhone(): PreviewPhone {
     state,
     disk: { get, set, delete: del, keys },
     apiUrl: window.kelokApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? '',
+    createSocket: (url) => new WebSocket(url),
     sendRequest: getAdapter('xhr'),
   });
   const { clock, location } = services;

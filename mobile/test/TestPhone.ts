@@ -9,6 +9,7 @@ import { createAppRuntime } from '@/lib/runtime/createAppRuntime';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { INITIAL_PHONE_STATE } from '../../dev/fakes/phoneState';
+import { FakeSocketServer } from '../../test/fakes/FakeSocketServer';
 import { FakeApi } from './FakeApi';
 
 // React Query's garbage collection timers would otherwise keep the test process alive.
@@ -46,6 +47,7 @@ export function flushPromises() {
 /** The real runtime on fake hardware. */
 class TestPhone {
   api = new FakeApi();
+  socketServer = new FakeSocketServer();
   disk = new Map();
 
   get session() {
@@ -66,6 +68,7 @@ class TestPhone {
       disk: this.disk,
       apiUrl: '',
       sendRequest: this.api.sendRequest,
+      createSocket: this.socketServer.createSocket,
     });
     this.runtime = createAppRuntime(this.services);
     await this.runtime.restoration;

@@ -7,6 +7,7 @@ import type { MediaStorage } from './adapters/MediaStorage';
 import type { Config } from './config';
 import type { RateLimiter } from './http/RateLimiter';
 import type { JobQueue } from './jobs/JobQueue';
+import type { RealtimeHub } from './realtime/RealtimeHub';
 
 export interface Clock {
   now(): Date;
@@ -28,4 +29,5 @@ export interface ServerContext extends ServerDependencies {
   db: Knex;
   jobs: JobQueue;
   rateLimiter: RateLimiter;
+  realtime: RealtimeHub;
 }

@@ -5,10 +5,12 @@ import type { AddressInfo } from 'node:net';
 import type { ServerContext, ServerDependencies } from './context';
 import { connectDatabase } from './db/connectDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
-import { jobDefinitions, routes } from './features';
+import { eventHandlers, jobDefinitions, routes } from './features';
 import { createApp } from './http/createApp';
 import { RateLimiter } from './http/RateLimiter';
 import { JobQueue } from './jobs/JobQueue';
+import { attachSocketServer } from './realtime/attachSocketServer';
+import { RealtimeHub } from './realtime/RealtimeHub';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -33,19 +35,30 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
   await migrateDatabase(db);
 
   const jobs = new JobQueue(config.DATABASE_URL, logger);
-  const context: ServerContext = { ...dependencies, db, jobs, rateLimiter: new RateLimiter(db) };
+  const realtime = new RealtimeHub(config.DATABASE_URL, logger);
+  await realtime.start();
+  const context: ServerContext = {
+    ...dependencies,
+    db,
+    jobs,
+    realtime,
+    rateLimiter: new RateLimiter(db),
+  };
   await jobs.start(jobDefinitions, context);
 
   const httpServer = createHttpServer(createApp(context, routes));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const closeSockets = attachSocketServer(httpServer, context, eventHandlers);
 
   return {
     context,
     httpServer,
     port: (httpServer.address() as AddressInfo).port,
     async close() {
+      closeSockets();
       await closeHttpServer(httpServer);
       await jobs.stop();
+      await realtime.stop();
       await db.destroy();
     },
   };

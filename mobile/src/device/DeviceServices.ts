@@ -2,6 +2,7 @@ import type { CreateAxiosDefaults } from 'axios';
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand';
 
+import type { ClientSocket } from './ClientSocket';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStore } from './FileStore';
@@ -18,6 +19,7 @@ export interface DeviceStatus {
 /** Everything that the app needs from the phone. An entry point constructs it. */
 export interface DeviceServices {
   http: { baseURL: string; adapter: CreateAxiosDefaults['adapter'] };
+  createSocket(url: string): ClientSocket;
   status: Omit<StoreApi<DeviceStatus>, 'setState'>;
   clock: Clock;
   files: FileStore;

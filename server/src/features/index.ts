@@ -1,5 +1,6 @@
 import type { Route } from '../http/defineRoute';
 import type { JobDefinition } from '../jobs/JobQueue';
+import type { EventHandler } from '../realtime/defineEventHandler';
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
@@ -17,5 +18,7 @@ export const routes: readonly Route[] = [
   ...moderationRoutes,
   ...rideRoutes,
 ];
+
+export const eventHandlers: readonly EventHandler[] = [];
 
 export const jobDefinitions: readonly JobDefinition[] = [...challengeJobs, purgeMediaJob];

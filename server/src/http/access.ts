@@ -18,13 +18,17 @@ export async function authorizeToken(
 ): Promise<Viewer> {
   const viewer = token ? await findViewerByToken(context.db, token) : undefined;
   if (!viewer) throw new ApiError('unauthenticated', 'the session token is missing or revoked');
-  assertNotBanned(viewer);
-  if (access === 'signedIn') return viewer;
+  assertAccess(viewer, access, context.clock.now());
+  return viewer;
+}
 
-  assertNotSuspended(viewer, context.clock.now());
+export function assertAccess(viewer: Viewer, access: Exclude<Access, 'public'>, now: Date): void {
+  assertNotBanned(viewer);
+  if (access === 'signedIn') return;
+
+  assertNotSuspended(viewer, now);
   if (viewer.username === null) throw new ApiError('profile_incomplete', 'username is not set');
   if (access === 'moderator' && viewer.role !== 'moderator') {
     throw new ApiError('forbidden', `role is ${viewer.role}; the route requires moderator`);
   }
-  return viewer;
 }

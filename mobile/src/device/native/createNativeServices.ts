@@ -16,6 +16,7 @@ export function createNativeServices(): DeviceServices {
   return {
     // The global fetch throws on form parts that name a file by URI.
     http: { baseURL, adapter: 'xhr' },
+    createSocket: (url) => new WebSocket(url),
     status: createNativeStatus(),
     clock: nativeClock,
     files: nativeFileStore,

@@ -7,6 +7,7 @@ import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { logError } from '@/lib/logError';
 import { Outbox } from '@/lib/outbox/Outbox';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
+import { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import { RideRecorder } from '@/lib/recorder/RideRecorder';
 import { AccountFileStore } from '@/storage/AccountFileStore';
 import { persistQueryCache } from '@/storage/persistQueryCache';
@@ -17,6 +18,7 @@ export class AccountRuntime {
   readonly files: AccountFileStore;
   readonly queryClient: QueryClient = createQueryClient();
   readonly outbox: Outbox;
+  readonly realtime: RealtimeClient;
   readonly recorder: RideRecorder;
   private readonly subscriptions: (() => void)[] = [];
 
@@ -27,6 +29,7 @@ export class AccountRuntime {
   ) {
     this.api = new ApiClient(services.http, credentials);
     this.files = new AccountFileStore(services.files, accountId);
+    this.realtime = new RealtimeClient(services, credentials);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
     this.recorder = new RideRecorder(services, this.files);
   }
@@ -44,11 +47,13 @@ export class AccountRuntime {
 
   handleSessionStart(): void {
     this.outbox.setEnabled(true);
+    this.realtime.setEnabled(true);
   }
 
   /** The recording and the outbox stay, for when the same rider signs in again. */
   handleSessionEnd(): void {
     this.outbox.setEnabled(false);
+    this.realtime.setEnabled(false);
     this.queryClient.clear();
   }
 
@@ -56,6 +61,7 @@ export class AccountRuntime {
   async handleFixes(fixes: readonly LocationFix[]): Promise<void> {
     await this.recorder.handleFixes(fixes);
     this.outbox.sendDueEntries();
+    this.realtime.checkDeadline();
   }
 
   async close(): Promise<void> {
@@ -65,6 +71,7 @@ export class AccountRuntime {
   }
 
   private handleStatusChange(status: DeviceStatus, previous: DeviceStatus): void {
+    this.realtime.updateConnection();
     const hasReconnected = status.isOnline && !previous.isOnline;
     const hasResumed = status.isForeground && !previous.isForeground;
     if (hasReconnected || hasResumed) this.outbox.sendAllEntries();

@@ -22,9 +22,10 @@ export const authRoutes = [
     await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
     return signIn(context, body, ipAddress);
   }),
-  defineRoute(authEndpoints.signOut, 'signedIn', ({ db }, { viewer }) =>
-    deleteSession(db, viewer.sessionId),
-  ),
+  defineRoute(authEndpoints.signOut, 'signedIn', async ({ db, realtime }, { viewer }) => {
+    await deleteSession(db, viewer.sessionId);
+    realtime.disconnectSession(db, viewer.id, viewer.sessionId);
+  }),
   defineRoute(
     authEndpoints.requestPasswordReset,
     'public',

@@ -97,6 +97,7 @@ export async function resetPassword(
   await context.db.transaction(async (transaction) => {
     await updateUser(transaction, user.id, { passwordHash });
     await deleteUserSessions(transaction, user.id);
+    context.realtime.disconnectUser(transaction, user.id);
   });
   return startSession(context, user);
 }

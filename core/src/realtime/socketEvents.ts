@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { chatClientEventSchemas, chatServerEventSchemas } from '../chat/chatEvents';
+import { errorResponseSchema } from '../contract';
+
+/** Each frame is one event as JSON text. The first frame of a client is `authenticate`. */
+export const clientEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
+  z.object({ type: z.literal('ping') }),
+  ...chatClientEventSchemas,
+]);
+
+export const serverEventSchema = z.discriminatedUnion('type', [
+  // Events published before `ready` are not replayed, so the client fetches what it missed.
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('pong') }),
+  errorResponseSchema.extend({ type: z.literal('error') }),
+  ...chatServerEventSchemas,
+]);
+
+type AnyClientEvent = z.output<typeof clientEventSchema>;
+type AnyServerEvent = z.output<typeof serverEventSchema>;
+
+export type ClientEventType = AnyClientEvent['type'];
+export type ServerEventType = AnyServerEvent['type'];
+
+export type ClientEvent<Type extends ClientEventType = ClientEventType> = Extract<
+  AnyClientEvent,
+  { type: Type }
+>;
+export type ServerEvent<Type extends ServerEventType = ServerEventType> = Extract<
+  AnyServerEvent,
+  { type: Type }
+>;
