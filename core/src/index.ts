@@ -2,6 +2,7 @@ export * from './account';
 export * from './contract';
 export * from './geo';
 export * from './gpx';
+export * from './market';
 export * from './media';
 export * from './moderation';
 export * from './realtime';

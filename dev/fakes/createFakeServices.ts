@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
+import { TextInput } from 'react-native';
 
 import type { DeviceServices } from '@/device/DeviceServices';
 
@@ -50,6 +51,7 @@ export function createFakeServices({
     notifier: new FakeNotifier(state),
     maps: { OnlineMap: null },
     DateTimePicker: FakeDateTimePicker,
+    SheetTextInput: TextInput,
     // Stands for a rider who goes to Settings and allows everything.
     openAppSettings: async () => void state.setState({ locationAccess: 'granted' }),
   };

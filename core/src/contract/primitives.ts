@@ -34,6 +34,9 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .meta({ maxLength });
 }
 
+export const MAX_SEARCH_TEXT_LENGTH = 80;
+export const searchTextSchema = createTextSchema(0, MAX_SEARCH_TEXT_LENGTH);
+
 export const idSchema = z.uuid().toLowerCase();
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

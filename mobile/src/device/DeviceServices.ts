@@ -9,6 +9,7 @@ import type { FileStore } from './FileStore';
 import type { LocalNotifier } from './LocalNotifier';
 import type { LocationProvider } from './LocationProvider';
 import type { MapRenderers } from './MapRenderer';
+import type { TextInputComponent } from './TextInputComponent';
 import type { TokenStore } from './TokenStore';
 
 export interface DeviceStatus {
@@ -28,5 +29,6 @@ export interface DeviceServices {
   notifier: LocalNotifier;
   maps: MapRenderers;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  SheetTextInput: TextInputComponent;
   openAppSettings(): Promise<void>;
 }

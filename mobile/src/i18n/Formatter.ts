@@ -1,4 +1,10 @@
-import type { Language } from '@kelok/core';
+import {
+  convertToMajorAmount,
+  CURRENCY_DEFINITIONS,
+  type Currency,
+  type DecimalSeparator,
+  type Language,
+} from '@kelok/core';
 
 const LOCALES: Record<Language, string> = {
   en: 'en-GB',
@@ -39,6 +45,19 @@ export class Formatter {
       maximumFractionDigits: fractionDigits,
     });
     return this.numberFormats[fractionDigits].format(value);
+  }
+
+  getDecimalSeparator(): DecimalSeparator {
+    return this.formatNumber(0, 1).includes(',') ? ',' : '.';
+  }
+
+  /** With the currency's symbol; a whole amount has no decimals. */
+  formatPrice(priceMinor: number, currency: Currency): string {
+    const { value, fractionDigits } = convertToMajorAmount(priceMinor, currency);
+    return CURRENCY_DEFINITIONS[currency].pattern.replace(
+      '#',
+      this.formatNumber(value, fractionDigits),
+    );
   }
 
   /** Without the unit; one decimal below 1,000 km. */

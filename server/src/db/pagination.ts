@@ -29,16 +29,23 @@ function decodeCursor<Row>(cursor: string, order: SortOrder<Row>): [string | num
   }
 }
 
+export function filterAfterCursor<Row>(
+  query: Knex.QueryBuilder,
+  order: SortOrder<Row>,
+  cursor: string | undefined,
+): void {
+  if (!cursor) return;
+  const operator = order.direction === 'desc' ? '<' : '>';
+  query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...order.columns, ...decodeCursor(cursor, order)]);
+}
+
 export async function fetchPage<Row>(
   query: Knex.QueryBuilder,
   order: SortOrder<Row>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
   const { columns, direction } = order;
-  if (cursor) {
-    const operator = direction === 'desc' ? '<' : '>';
-    query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...columns, ...decodeCursor(cursor, order)]);
-  }
+  filterAfterCursor(query, order, cursor);
   const rows: Row[] = await query
     .orderByRaw(`?? ${direction}, ?? ${direction}`, columns)
     .limit(limit + 1);

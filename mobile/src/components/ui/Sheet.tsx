@@ -10,10 +10,12 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useServices } from '@/hooks/useAppRuntime';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { IconButton } from './IconButton';
+import { TextInputContext } from './ThemedTextInput';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -28,11 +30,12 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-/** Open for as long as it is mounted. Typing belongs on a `FormPage`, not in a sheet. */
+/** Open for as long as it is mounted. It moves above the keyboard for a text field inside it. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { SheetTextInput } = useServices();
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useAndroidBack(onClose);
@@ -47,13 +50,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       // An unmounted sheet also reports its dismissal, which must not close the next one.
       onDismiss={() => sheetRef.current && onClose()}
       stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
       accessible={false}
       topInset={insets.top + SPACE.x6}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           aria-modal
           role="dialog"
@@ -66,7 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             </Typography>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
-          {children}
+          <TextInputContext value={{ Input: SheetTextInput }}>{children}</TextInputContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

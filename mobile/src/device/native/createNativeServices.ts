@@ -1,6 +1,8 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Linking } from 'react-native';
 
 import type { DeviceServices } from '../DeviceServices';
+import type { TextInputComponent } from '../TextInputComponent';
 import { createNativeStatus } from './createNativeStatus';
 import { nativeClock } from './nativeClock';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -25,6 +27,8 @@ export function createNativeServices(): DeviceServices {
     notifier: nativeNotifier,
     maps: nativeMaps,
     DateTimePicker: NativeDateTimePicker,
+    // Its ref is a TextInput, which the library declares with Gesture Handler's type.
+    SheetTextInput: BottomSheetTextInput as TextInputComponent,
     openAppSettings: () => Linking.openSettings(),
   };
 }

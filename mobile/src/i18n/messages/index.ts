@@ -1,5 +1,6 @@
 export { auth } from './auth';
 export { common } from './common';
+export { filters } from './filters';
 export { legal } from './legal';
 export { profile } from './profile';
 export { recorder } from './recorder';

@@ -1,5 +1,7 @@
 // The export names are stored in the database, and give the order. Never change a released one.
 export * as m010_accounts from './010_accounts';
 export * as m020_rides from './020_rides';
+export * as m025_search from './025_search';
 export * as m030_media from './030_media';
+export * as m090_listings from './090_listings';
 export * as m110_moderation from './110_moderation';

@@ -1,0 +1,3 @@
+export * from './listingContract';
+export * from './money';
+export * from './priceInput';

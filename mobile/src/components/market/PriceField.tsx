@@ -1,0 +1,31 @@
+import { CURRENCY_DEFINITIONS, formatPriceInput, type Currency } from '@kelok/core';
+import type { ReactNode } from 'react';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useFormatter } from '@/hooks/useFormatter';
+
+const MAX_INPUT_LENGTH = 40;
+
+interface PriceFieldProps extends TextFieldProps {
+  currency: Currency;
+  /** The field's text, which `parsePriceInput` converts to minor units. */
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Groups digits as the rider types. */
+export function PriceField({ currency, onChangeText, ...fieldProps }: PriceFieldProps): ReactNode {
+  const decimalSeparator = useFormatter().getDecimalSeparator();
+  const previousText = fieldProps.value;
+  return (
+    <TextField
+      {...fieldProps}
+      unit={CURRENCY_DEFINITIONS[currency].symbol}
+      inputMode={CURRENCY_DEFINITIONS[currency].exponent > 0 ? 'decimal' : 'numeric'}
+      maxLength={MAX_INPUT_LENGTH}
+      onChangeText={(text) =>
+        onChangeText(formatPriceInput({ previousText, text }, currency, decimalSeparator))
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { EARTH_RADIUS_M, type LatLng, type Page, type PageQuery } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import { fetchPage, filterAfterCursor, type SortOrder } from './pagination';
+
+export interface SearchArea extends LatLng {
+  radiusM: number;
+}
+
+/**
+ * Returns the straight-line distance in metres from `center`. `earthPoint` is a column or an
+ * expression `create_earth_point(lat, lng)`, with a GiST index.
+ */
+export function createDistanceExpression(
+  db: Knex,
+  earthPoint: string | Knex.Raw,
+  { lat, lng }: LatLng,
+): Knex.Raw {
+  return db.raw('(?? <-> create_earth_point(?, ?))', [earthPoint, lat, lng]);
+}
+
+/** A query modifier. The index finds the bounding box, and the distance cuts off its corners. */
+export function filterWithinRadius(
+  query: Knex.QueryBuilder,
+  earthPoint: string | Knex.Raw,
+  { lat, lng, radiusM }: SearchArea,
+): void {
+  const chordM = 2 * EARTH_RADIUS_M * Math.sin(radiusM / (2 * EARTH_RADIUS_M));
+  const bindings = [earthPoint, lat, lng, chordM];
+  query
+    .whereRaw('?? <@ cube_enlarge(create_earth_point(?, ?), ?, 3)', bindings)
+    .whereRaw('?? <-> create_earth_point(?, ?) <= ?', bindings);
+}
+
+/**
+ * Pages `query`, which selects an `id`, in ascending order of `distance`: an expression that a GiST
+ * index can order by. Before PostgreSQL 17 a second sort key disables that ordering, so the inner
+ * query takes a page with its ties and the outer one breaks them.
+ */
+export async function fetchNearestPage<Row extends { id: string }>(
+  db: Knex,
+  query: Knex.QueryBuilder,
+  { distance, idColumn }: { distance: Knex.Raw; idColumn: string },
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row & { sortDistance: number }>> {
+  const order: SortOrder<Row & { sortDistance: number }> = {
+    columns: ['sortDistance', 'id'],
+    direction: 'asc',
+    valueType: 'number',
+    getCursorValues: (row) => [row.sortDistance, row.id],
+  };
+  filterAfterCursor(query, { ...order, columns: [distance, idColumn] }, cursor);
+  const candidates = db.raw('(? fetch first (?) rows with ties) as candidates', [
+    query.select({ sortDistance: distance }).orderBy('sortDistance'),
+    limit + 1,
+  ]);
+  return fetchPage(db.from(candidates), order, { limit });
+}
