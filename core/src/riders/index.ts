@@ -1,0 +1,2 @@
+export * from './relationshipContract';
+export * from './riderContract';

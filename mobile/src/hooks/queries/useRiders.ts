@@ -1,0 +1,36 @@
+import { MAX_RIDER_SEARCH_LENGTH, riderEndpoints, type ListedRider } from '@kelok/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
+
+export type RiderListQuery = UseInfiniteQueryResult<ListedRider[]>;
+
+/** Empty `text` gives the followed riders. The previous results stay while the next ones load. */
+export function useRiderSearchQuery(text: string): RiderListQuery {
+  const { api } = useAccountRuntime();
+  const query = { text: Array.from(text.trim()).slice(0, MAX_RIDER_SEARCH_LENGTH).join('') };
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: riderQueryKeys.search(query.text),
+    queryFn: ({ signal }) => api.call(riderEndpoints.search, { query }, { signal }),
+    select: flattenPages<ListedRider>,
+    placeholderData: keepPreviousData,
+    meta: { isTransient: query.text !== '' },
+  });
+}
+
+export function useSuggestedRidersQuery(): RiderListQuery {
+  const { api } = useAccountRuntime();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: riderQueryKeys.suggested,
+    queryFn: () => api.call(riderEndpoints.listSuggested, {}),
+    select: flattenPages<ListedRider>,
+  });
+}
