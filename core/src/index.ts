@@ -6,4 +6,5 @@ export * from './market';
 export * from './media';
 export * from './moderation';
 export * from './realtime';
+export * from './riders';
 export * from './rides';

@@ -1,5 +1,6 @@
 import type { ServerContext } from '@kelok/server/context';
 
+import { seedFollows } from './seedFollows';
 import { seedRiders } from './seedRiders';
 import { seedRides } from './seedRides';
 import { TEST_LOGINS } from './testLogins';
@@ -11,6 +12,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
   await serverContext.db.transaction(async (db) => {
     const context = { ...serverContext, db };
     const riders = await seedRiders(context);
+    await seedFollows(context, riders);
     await seedRides(context, riders);
   });
 }

@@ -18,6 +18,7 @@ const FOLLOWS: [follower: Username, followees: Username[]][] = [
 
 export async function seedFollows(context: ServerContext, riders: SeededRiders): Promise<void> {
   for (const [follower, followees] of FOLLOWS) {
-    for (const followee of followees) await createFollow(context, riders[follower], riders[followee]);
+    for (const followee of followees)
+      await createFollow(context, riders[follower], riders[followee]);
   }
 }

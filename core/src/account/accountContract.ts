@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
 import { createTextSchema, idSchema, timestampSchema } from '../contract/primitives';
+import { photoUrlSchema } from '../media/mediaContract';
 import { languageSchema } from './language';
 
 export const MAX_BIO_LENGTH = 200;
@@ -14,15 +15,25 @@ export const usernameSchema = z
   .overwrite((username) => username.replace(/^@/, ''))
   .regex(/^[a-z0-9_]{3,20}$/);
 
+export const privacySchema = z.object({
+  /** The widest audience of any ride; a ride's own visibility can only narrow it. */
+  ridesVisibility: z.enum(['private', 'followers', 'public']),
+  messagesFrom: z.enum(['followers', 'everyone']),
+  approveFollowers: z.boolean(),
+});
+export type Privacy = z.infer<typeof privacySchema>;
+
 /** The signed-in rider's own record. It is never sent to another rider. */
 export const accountSchema = z.object({
   id: idSchema,
   email: z.string(),
   /** Null until profile setup is complete. */
   username: z.string().nullable(),
+  avatarUrl: photoUrlSchema.nullable(),
   bio: z.string(),
   locationText: z.string(),
   language: languageSchema,
+  privacy: privacySchema,
   role: z.enum(['rider', 'moderator']),
   status: z.enum(['active', 'warned', 'suspended', 'banned']),
   suspendedUntil: timestampSchema.nullable(),

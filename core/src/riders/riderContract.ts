@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
 import { createPageSchema, createTextSchema, idSchema } from '../contract/primitives';
-import { photoSchema } from '../media/mediaContract';
+import { photoUrlSchema } from '../media/mediaContract';
 
 export const MAX_RIDER_SEARCH_LENGTH = 60;
 
@@ -10,7 +10,7 @@ export const MAX_RIDER_SEARCH_LENGTH = 60;
 export const riderSummarySchema = z.object({
   id: idSchema,
   username: z.string(),
-  avatar: photoSchema.nullable(),
+  avatarUrl: photoUrlSchema.nullable(),
 });
 export type RiderSummary = z.infer<typeof riderSummarySchema>;
 

@@ -23,7 +23,11 @@ export async function createBlock(
   blocker: Rider,
   blocked: Rider,
 ): Promise<void> {
-  await db('blocks').insert({ blockerId: blocker.id, blockedId: blocked.id, createdAt: clock.now() });
+  await db('blocks').insert({
+    blockerId: blocker.id,
+    blockedId: blocked.id,
+    createdAt: clock.now(),
+  });
 }
 
 export async function setPrivacy(

@@ -4,6 +4,6 @@ import { useAccount } from './useAccount';
 
 /** The signed-in rider, as the server names them in a response. */
 export function useOwnRiderSummary(): RiderSummary {
-  const { id, username, avatar } = useAccount();
-  return { id, username: username ?? '', avatar };
+  const { id, username, avatarUrl } = useAccount();
+  return { id, username: username ?? '', avatarUrl };
 }

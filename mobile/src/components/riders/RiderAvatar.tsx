@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 
 interface RiderAvatarProps {
-  rider: Pick<RiderSummary, 'username' | 'avatar'>;
+  rider: Pick<RiderSummary, 'username' | 'avatarUrl'>;
   size: number;
 }
 

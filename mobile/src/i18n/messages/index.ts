@@ -5,5 +5,6 @@ export { legal } from './legal';
 export { profile } from './profile';
 export { recorder } from './recorder';
 export { reports } from './reports';
+export { riders } from './riders';
 export { rides } from './rides';
 export { settings } from './settings';

@@ -1,9 +1,11 @@
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
+import { relationshipOperations } from '@/lib/riders/relationshipOperations';
 import { rideOperations } from '@/lib/rides/rideOperations';
 
 import type { OutboxOperation } from './outboxEntry';
 
 export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...moderationOperations,
+  ...relationshipOperations,
   ...rideOperations,
 ];

@@ -6,7 +6,11 @@ import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { riderQueryKeys } from './riderQueryKeys';
 
-function cacheFollowState(queryClient: QueryClient, userId: string, followState: FollowState): void {
+function cacheFollowState(
+  queryClient: QueryClient,
+  userId: string,
+  followState: FollowState,
+): void {
   updateCachedPages<ListedRider>(queryClient, riderQueryKeys.lists, (riders) =>
     riders.map((rider) => (rider.id === userId ? { ...rider, followState } : rider)),
   );

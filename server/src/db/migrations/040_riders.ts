@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 
 import { addOwnerReference, addTimestamp } from './columns';
+import { addPhotoColumn } from './photoColumns';
 
 const DEFAULT_PRIVACY = {
   ridesVisibility: 'public',
@@ -13,6 +14,7 @@ export async function up(db: Knex): Promise<void> {
     table.jsonb('privacy').notNullable().defaultTo(JSON.stringify(DEFAULT_PRIVACY));
     addTimestamp(table, 'deletedAt');
   });
+  await addPhotoColumn(db, 'users', 'avatar');
   await db.raw(`
     create extension if not exists pg_trgm;
     create index users_username_prefix_index on users (username collate "C");
@@ -50,6 +52,6 @@ export async function down(db: Knex): Promise<void> {
   await db.raw(`
     drop table blocks, follow_requests, follows;
     drop index users_username_prefix_index, users_username_trigram_index, users_inactive_index;
+    alter table users drop avatar cascade, drop privacy, drop "deletedAt";
   `);
-  await db.schema.alterTable('users', (table) => table.dropColumns('privacy', 'deletedAt'));
 }

@@ -3,5 +3,6 @@ export * as m010_accounts from './010_accounts';
 export * as m020_rides from './020_rides';
 export * as m025_search from './025_search';
 export * as m030_media from './030_media';
+export * as m040_riders from './040_riders';
 export * as m090_listings from './090_listings';
 export * as m110_moderation from './110_moderation';

@@ -4,19 +4,22 @@ import { addHours } from 'date-fns';
 import type { ServerContext } from '../../context';
 import { isUniqueViolation } from '../../db/isUniqueViolation';
 import { ApiError } from '../../http/ApiError';
+import { signPhotoUrl } from '../media/photoUrls';
 import { getSuspensionEnd } from './accountStatus';
 import { getUser, lockUser, updateUser, type UserRow } from './userQueries';
 
-export async function getAccount({ db, clock }: ServerContext, userId: string): Promise<Account> {
-  const user = await getUser(db, userId);
-  const suspensionEnd = getSuspensionEnd(user, clock.now());
+export async function getAccount(context: ServerContext, userId: string): Promise<Account> {
+  const user = await getUser(context.db, userId);
+  const suspensionEnd = getSuspensionEnd(user, context.clock.now());
   return {
     id: user.id,
     email: user.email,
     username: user.username,
+    avatarUrl: signPhotoUrl(context, user.avatar),
     bio: user.bio,
     locationText: user.locationText,
     language: user.language,
+    privacy: user.privacy,
     role: user.role,
     status: user.status === 'suspended' && !suspensionEnd ? 'active' : user.status,
     suspendedUntil: suspensionEnd?.toISOString() ?? null,

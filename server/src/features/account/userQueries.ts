@@ -1,4 +1,4 @@
-import type { Account, Language } from '@kelok/core';
+import type { Account, Language, Privacy, StoredPhoto } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { ApiError } from '../../http/ApiError';
@@ -10,13 +10,17 @@ export interface UserRow {
   passwordHash: string | null;
   username: string | null;
   usernameChangedAt: Date | null;
+  avatar: StoredPhoto | null;
   bio: string;
   locationText: string;
   language: Language;
+  privacy: Privacy;
   role: Account['role'];
   status: Account['status'];
   suspendedUntil: Date | null;
   createdAt: Date;
+  /** Set from the deletion of the account until its rows are purged. */
+  deletedAt: Date | null;
 }
 
 export type NewUser = Pick<UserRow, 'authId' | 'email' | 'passwordHash' | 'language'> & {

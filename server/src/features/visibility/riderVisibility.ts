@@ -16,6 +16,10 @@ export function createRiderNotFoundError(riderId: string): ApiError {
   return new ApiError('not_found', `rider ${riderId} does not exist or is not visible`);
 }
 
-export async function assertRiderVisible(db: Knex, viewerId: string, riderId: string): Promise<void> {
+export async function assertRiderVisible(
+  db: Knex,
+  viewerId: string,
+  riderId: string,
+): Promise<void> {
   if (!(await canSeeRider(db, viewerId, riderId))) throw createRiderNotFoundError(riderId);
 }
