@@ -8,6 +8,8 @@ import { healthRoutes } from './health/healthRoutes';
 import { purgeMediaJob } from './media/mediaJobs';
 import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
+import { relationshipRoutes } from './relationships/relationshipRoutes';
+import { riderRoutes } from './riders/riderRoutes';
 import { rideRoutes } from './rides/rideRoutes';
 
 export const routes: readonly Route[] = [
@@ -16,6 +18,8 @@ export const routes: readonly Route[] = [
   ...healthRoutes,
   ...mediaRoutes,
   ...moderationRoutes,
+  ...relationshipRoutes,
+  ...riderRoutes,
   ...rideRoutes,
 ];
 

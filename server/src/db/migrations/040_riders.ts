@@ -13,6 +13,7 @@ export async function up(db: Knex): Promise<void> {
   await db.schema.alterTable('users', (table) => {
     table.jsonb('privacy').notNullable().defaultTo(JSON.stringify(DEFAULT_PRIVACY));
     addTimestamp(table, 'deletedAt');
+    table.index('createdAt');
   });
   await addPhotoColumn(db, 'users', 'avatar');
   await db.raw(`
@@ -36,6 +37,7 @@ export async function up(db: Knex): Promise<void> {
   }
   await db.schema.alterTable('follows', (table) => {
     table.index(['followerId', 'createdAt', 'followeeId']);
+    table.index('createdAt');
   });
 
   await db.schema.createTable('blocks', (table) => {
