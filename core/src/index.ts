@@ -5,6 +5,8 @@ export * from './gpx';
 export * from './market';
 export * from './media';
 export * from './moderation';
+export * from './notifications';
 export * from './realtime';
 export * from './riders';
 export * from './rides';
+export * from './support';

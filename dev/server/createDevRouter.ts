@@ -10,5 +10,6 @@ export function createDevRouter(fakes: ServerFakes): Router {
   const router = Router();
   router.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, maxAge: 3600 }));
   router.get('/dev/mail', (_request, response) => response.json(fakes.smtp.messages));
+  router.get('/dev/pushes', (_request, response) => response.json(fakes.push.messages));
   return router;
 }

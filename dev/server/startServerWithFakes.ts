@@ -27,6 +27,7 @@ export async function startServerWithFakes(
     HOST: '127.0.0.1',
     PUBLIC_URL: url,
     SECRET_KEY: 'development-only-secret-key-0000',
+    SUPPORT_EMAIL: 'support@kelok.test',
     LOG_LEVEL: 'warn',
     ...environment,
     PORT: port,
@@ -41,6 +42,7 @@ export async function startServerWithFakes(
       SMTP_URL: await fakes.smtp.start(),
       MAIL_FROM: 'Kelok <hello@kelok.test>',
     }),
+    pushGateway: fakes.push,
     ...overrides,
   });
   return {

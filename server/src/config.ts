@@ -9,6 +9,8 @@ const configSchema = z.object({
   /** The address at which phones reach the server. */
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   SECRET_KEY: z.string().min(32),
+  /** Receives the messages of Help & Support, and is shown to riders. */
+  SUPPORT_EMAIL: z.email(),
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

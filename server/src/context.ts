@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 
 import type { MailSender } from './adapters/MailSender';
 import type { MediaStorage } from './adapters/MediaStorage';
+import type { PushGateway } from './adapters/PushGateway';
 import type { Config } from './config';
 import type { RateLimiter } from './http/RateLimiter';
 import type { JobQueue } from './jobs/JobQueue';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   middleware?: RequestHandler;
   mailSender: MailSender;
   mediaStorage: MediaStorage;
+  pushGateway: PushGateway;
 }
 
 /** The first parameter of every service function and job handler. */

@@ -1,4 +1,5 @@
 import { createMediaStorage } from './adapters/createMediaStorage';
+import { GorushPushGateway, gorushSettingsSchema } from './adapters/GorushPushGateway';
 import { SmtpMailSender, smtpSettingsSchema } from './adapters/SmtpMailSender';
 import { parseConfig, parseEnvironment } from './config';
 import { createServer } from './createServer';
@@ -14,6 +15,7 @@ async function main(): Promise<void> {
     logger,
     clock: { now: () => new Date() },
     mediaStorage: createMediaStorage(process.env),
+    pushGateway: new GorushPushGateway(parseEnvironment(gorushSettingsSchema, process.env), logger),
     mailSender: new SmtpMailSender(parseEnvironment(smtpSettingsSchema, process.env)),
   });
   logger.info({ port: server.port }, 'server started');

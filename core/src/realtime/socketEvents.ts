@@ -14,6 +14,8 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   // Events published before `ready` are not replayed, so the client fetches what it missed.
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
+  // The rider's list of notifications changed.
+  z.object({ type: z.literal('notification') }),
   errorResponseSchema.extend({ type: z.literal('error') }),
   ...chatServerEventSchemas,
 ]);

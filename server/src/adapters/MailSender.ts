@@ -1,5 +1,6 @@
 export interface MailMessage {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
 }

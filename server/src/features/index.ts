@@ -10,7 +10,11 @@ import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
 import { relationshipRoutes } from './relationships/relationshipRoutes';
 import { riderRoutes } from './riders/riderRoutes';
+import { notificationJobs } from './notifications/notificationJobs';
+import { notificationRoutes } from './notifications/notificationRoutes';
 import { rideRoutes } from './rides/rideRoutes';
+import { supportRoutes } from './support/supportRoutes';
+import { sendSupportMailJob } from './support/supportService';
 
 export const routes: readonly Route[] = [
   ...accountRoutes,
@@ -20,9 +24,16 @@ export const routes: readonly Route[] = [
   ...moderationRoutes,
   ...relationshipRoutes,
   ...riderRoutes,
+  ...notificationRoutes,
   ...rideRoutes,
+  ...supportRoutes,
 ];
 
 export const eventHandlers: readonly EventHandler[] = [];
 
-export const jobDefinitions: readonly JobDefinition[] = [...challengeJobs, purgeMediaJob];
+export const jobDefinitions: readonly JobDefinition[] = [
+  ...challengeJobs,
+  ...notificationJobs,
+  sendSupportMailJob,
+  purgeMediaJob,
+];

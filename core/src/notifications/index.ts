@@ -1,0 +1,3 @@
+export * from './notificationContract';
+export * from './notificationTexts';
+export * from './notificationTypes';
