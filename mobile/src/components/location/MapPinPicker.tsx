@@ -1,0 +1,70 @@
+import type { LatLng } from '@kelok/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { Page } from '@/components/ui/Page';
+import { Typography } from '@/components/ui/Typography';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+import { PinMap, type PinMapProps } from './PinMap';
+
+interface MapPinPickerProps extends Pick<PinMapProps, 'radiusM'> {
+  title: string;
+  initialPosition: LatLng;
+  onConfirm: (position: LatLng) => void;
+  onClose: () => void;
+}
+
+/** A full-screen `PinMap`, open for as long as it is mounted. */
+export function MapPinPicker({
+  title,
+  initialPosition,
+  radiusM,
+  onConfirm,
+  onClose,
+}: MapPinPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [{ lat, lng }, setPosition] = useState(initialPosition);
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a separate native root, which the app's gesture root does not reach. */}
+      <GestureHandlerRootView>
+        <Page>
+          <View style={styles.header}>
+            <Typography variant="heading" role="heading" style={styles.fill}>
+              {title}
+            </Typography>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </View>
+          <PinMap
+            position={{ lat, lng }}
+            radiusM={radiusM}
+            onChange={setPosition}
+            style={styles.fill}
+          />
+          <View style={styles.footer}>
+            <Typography variant="caption" color="textSubtle" align="center">
+              {t('places.pinHint')}
+            </Typography>
+            <ActionButton label={t('places.confirmPin')} onPress={() => onConfirm({ lat, lng })} />
+          </View>
+        </Page>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.x3, paddingLeft: GUTTER },
+  footer: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
+});

@@ -1,0 +1,34 @@
+import { getTownName, sortTownsByDistance, type LatLng, type Town } from '@kelok/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import type { MapMarker } from '@/device/MapRenderer';
+import { useSettingsStore } from '@/store/settingsStore';
+import { CORNER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+const MARKER_COUNT = 8;
+
+function TownLabel({ town }: { town: Town }): ReactNode {
+  const styles = useStyles();
+  const language = useSettingsStore((settings) => settings.language);
+  return (
+    <View style={styles.label}>
+      <Typography variant="captionStrong" color="textSubtle">
+        {getTownName(town, language)}
+      </Typography>
+    </View>
+  );
+}
+
+/** Landmarks around `position`, which are all that a rider can orient by without a base map. */
+export function createTownMarkers(position: LatLng): MapMarker[] {
+  return sortTownsByDistance(position)
+    .slice(0, MARKER_COUNT)
+    .map((town) => ({ id: town.name, position: town, content: <TownLabel town={town} /> }));
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  label: { paddingHorizontal: SPACE.x2, borderRadius: CORNER.pill, backgroundColor: colors.card },
+}));
