@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 
 import { addOwnerReference, addTimestamp } from './columns';
+import { addPhotoListColumn } from './photoColumns';
 
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('listings', (table) => {
@@ -12,7 +13,6 @@ export async function up(db: Knex): Promise<void> {
     table.bigint('priceMinor').notNullable();
     table.enum('currency', ['IDR', 'VND', 'THB', 'PHP', 'MYR', 'SGD']).notNullable();
     table.enum('condition', ['new', 'used']).notNullable();
-    table.specificType('photoIds', 'uuid[]').notNullable();
     table.double('lat').notNullable();
     table.double('lng').notNullable();
     table.text('placeName').notNullable();
@@ -24,6 +24,7 @@ export async function up(db: Knex): Promise<void> {
     addTimestamp(table, 'createdAt').notNullable();
     table.index(['sellerId', 'createdAt', 'id']);
   });
+  await addPhotoListColumn(db, 'listings', 'photos');
 
   await db.schema.createTable('saved_listings', (table) => {
     addOwnerReference(table, 'listingId', 'listings');
