@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
 import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
+import { RIDE_ERROR_STATUSES } from '../rides/errorCodes';
 
 /** The HTTP status of every error code. The app shows the translation of `errors.<code>`. */
 export const ERROR_STATUSES = {
@@ -15,6 +16,7 @@ export const ERROR_STATUSES = {
   unavailable: 503,
   ...ACCOUNT_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,
+  ...RIDE_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

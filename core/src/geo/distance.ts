@@ -23,3 +23,23 @@ export function offsetPosition(origin: LatLng, eastM: number, northM: number): L
     lng: origin.lng + eastM / (METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
   };
 }
+
+export interface Offset {
+  eastM: number;
+  northM: number;
+}
+
+/** The inverse of `offsetPosition`. */
+export function calculateOffset(origin: LatLng, { lat, lng }: LatLng): Offset {
+  return {
+    eastM: (lng - origin.lng) * METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    northM: (lat - origin.lat) * METERS_PER_DEGREE,
+  };
+}
+
+export function calculateLengthM(line: readonly LatLng[]): number {
+  return line.reduce(
+    (lengthM, vertex, index) => lengthM + calculateDistanceM(line[index - 1] ?? vertex, vertex),
+    0,
+  );
+}

@@ -1,3 +1,4 @@
+export * from './bounds';
 export * from './distance';
 export * from './mapCamera';
 export * from './polyline';

@@ -25,7 +25,8 @@ export function countVertices(segments: readonly (readonly unknown[])[]): number
   return segments.reduce((count, segment) => count + segment.length, 0);
 }
 
-function isLongerThan(segment: readonly LatLng[], distanceM: number): boolean {
+/** True when `segment` gets further than `distanceM` from its start. */
+export function isLongerThan(segment: readonly LatLng[], distanceM: number): boolean {
   const [start] = segment;
   return !!start && segment.some((vertex) => calculateDistanceM(start, vertex) > distanceM);
 }

@@ -8,6 +8,8 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from '../contract/primitives';
+import { riderParamsSchema, riderSummarySchema } from '../riders/riderContract';
+import { curvatureSchema } from './curvature';
 import { findTrackError, rideTrackSchema } from './rideTrack';
 
 export const DIFFICULTIES = ['easy', 'moderate', 'hard'] as const;
@@ -36,37 +38,56 @@ const rideStatsSchema = z.object({
 });
 export type RideStats = z.infer<typeof rideStatsSchema>;
 
-const rideHeaderSchema = z.object({
-  id: idSchema,
+const rideFiguresSchema = rideStatsSchema.extend({
   startedAt: timestampSchema,
   endedAt: timestampSchema,
-  ...rideFieldsSchema.shape,
-  ...rideStatsSchema.shape,
 });
 
-export const rideUploadSchema = rideHeaderSchema
-  .extend(rideTrackSchema.shape)
+export const rideMeasurementsSchema = rideFiguresSchema.extend(rideTrackSchema.shape);
+export type RideMeasurements = z.infer<typeof rideMeasurementsSchema>;
+
+export const rideUploadSchema = z
+  .object({ id: idSchema, ...rideFieldsSchema.shape, ...rideMeasurementsSchema.shape })
   .superRefine((ride, context) => {
     const message = findTrackError(ride);
     if (message) context.addIssue({ code: 'custom', path: ['polyline'], message });
     if (Date.parse(ride.endedAt) < Date.parse(ride.startedAt)) {
       context.addIssue({ code: 'custom', path: ['endedAt'], message: 'is before startedAt' });
     }
+    if (ride.endedAt >= '3000') {
+      context.addIssue({ code: 'custom', path: ['endedAt'], message: 'is after the year 2999' });
+    }
   });
 export type RideUpload = z.infer<typeof rideUploadSchema>;
 
-export const rideSummarySchema = rideHeaderSchema.extend({
+/** One coarse encoded polyline per segment, for list rows. */
+export const outlineSchema = z.array(z.string());
+
+/** All that differs between the owner's whole ride and the trimmed one that others get. */
+const rideViewSchema = rideMeasurementsSchema.extend({
+  ...curvatureSchema.shape,
+  outline: outlineSchema,
+  /** Null when the track is empty. */
+  startLat: z.number().nullable(),
+  startLng: z.number().nullable(),
+});
+export type RideView = z.infer<typeof rideViewSchema>;
+
+export const rideSummarySchema = z.object({
+  id: idSchema,
   userId: idSchema,
-  /** One coarse encoded polyline per segment, for list rows. */
-  outline: z.array(z.string()),
+  ...rideFieldsSchema.shape,
+  ...rideFiguresSchema.shape,
+  ...curvatureSchema.shape,
+  outline: outlineSchema,
 });
 export type RideSummary = z.infer<typeof rideSummarySchema>;
 
 export const rideSchema = rideSummarySchema.extend({
-  ...rideTrackSchema.shape,
-  /** Null when the track is empty. */
-  startLat: z.number().nullable(),
-  startLng: z.number().nullable(),
+  ...rideViewSchema.shape,
+  rider: riderSummarySchema,
+  /** For the owner, the ride as others get it; for others, null. */
+  sharedView: rideViewSchema.nullable(),
 });
 export type Ride = z.infer<typeof rideSchema>;
 
@@ -94,6 +115,14 @@ export const rideEndpoints = {
     query: pageQuerySchema,
     response: createPageSchema(rideSummarySchema),
   },
+  listByRider: {
+    method: 'get',
+    path: '/riders/:userId/rides',
+    summary: 'List the rides of a rider that the viewer may see, newest first',
+    params: riderParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(rideSummarySchema),
+  },
   getOwnTotals: {
     method: 'get',
     path: '/me/ride-totals',
@@ -104,7 +133,7 @@ export const rideEndpoints = {
   get: {
     method: 'get',
     path: '/rides/:rideId',
-    summary: 'Get a ride with its track',
+    summary: 'Get a ride with its track, trimmed unless the viewer owns it',
     params: rideParamsSchema,
     response: rideSchema,
   },

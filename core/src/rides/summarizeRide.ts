@@ -1,6 +1,7 @@
+import { calculateDistanceM } from '../geo/distance';
 import { limitVertexCount, simplifyLine } from '../geo/simplifyLine';
 import { filterFix, INITIAL_FIX_FILTER_STATE } from './fixFilter';
-import type { LocationFix, RidePoint } from './locationFix';
+import { MIN_MOVING_SPEED_MS, type LocationFix, type RidePoint } from './locationFix';
 import type { RideStats } from './rideContract';
 import { foldRidePoint, getRideStats, INITIAL_RIDE_STATS_STATE } from './rideStats';
 import {
@@ -41,14 +42,28 @@ export function groupPointsBySegment(points: readonly RidePoint[]): TrackVertex[
   return segments;
 }
 
-/** Simplifies `points` for upload. Regular samples stay, so a straight road keeps its hills. */
+function isStop(from: TrackVertex | undefined, to: TrackVertex | undefined): boolean {
+  if (!from || !to) return false;
+  return calculateDistanceM(from, to) < MIN_MOVING_SPEED_MS * (to.timeOffsetS - from.timeOffsetS);
+}
+
+/**
+ * Simplifies `points` for upload. Regular samples stay, so that a straight road keeps its hills,
+ * and so do stops, so that moving time can be measured again on the trimmed line.
+ */
 export function createRideTrack(points: readonly RidePoint[]): RideTrack {
   const sampleInterval = Math.ceil(points.length / MIN_SERIES_SAMPLE_COUNT);
   const segments = groupPointsBySegment(points)
     .filter((segment) => segment.length > 1)
     .map((segment) => {
       const corners = new Set(simplifyLine(segment, TRACK_TOLERANCE_M));
-      return segment.filter((vertex, index) => corners.has(vertex) || index % sampleInterval === 0);
+      return segment.filter(
+        (vertex, index) =>
+          corners.has(vertex) ||
+          index % sampleInterval === 0 ||
+          isStop(segment[index - 1], vertex) ||
+          isStop(vertex, segment[index + 1]),
+      );
     });
   return encodeRideTrack(limitVertexCount(segments, MAX_TRACK_VERTEX_COUNT));
 }

@@ -15,7 +15,8 @@ import {
 } from '@tanstack/react-query';
 
 import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
-import { useAccountRuntime } from '@/hooks/useAccount';
+import { hasErrorCode } from '@/api/RequestError';
+import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { createRideUpload } from '@/lib/rides/createRideUpload';
 import { applyPendingChanges, listPendingRides } from '@/lib/rides/pendingRides';
@@ -29,7 +30,8 @@ import { useSettingsStore } from '@/store/settingsStore';
 
 /** `rides` includes the writes that are still in the outbox. */
 export function useRideHistory(): { rides: RideSummary[]; query: UseInfiniteQueryResult } {
-  const { api, accountId } = useAccountRuntime();
+  const { api } = useAccountRuntime();
+  const account = useAccount();
   const entries = useOutboxEntries();
   const query = useInfiniteQuery({
     ...CURSOR_PAGINATION,
@@ -37,27 +39,43 @@ export function useRideHistory(): { rides: RideSummary[]; query: UseInfiniteQuer
     queryFn: ({ pageParam }) => api.call(rideEndpoints.listOwn, { query: { cursor: pageParam } }),
     select: flattenPages<RideSummary>,
   });
-  const rides = [...listPendingRides(entries, accountId), ...(query.data ?? [])];
+  const rides = [...listPendingRides(entries, account), ...(query.data ?? [])];
   return { rides: applyPendingChanges(rides, entries), query };
 }
 
+/** The rides of any rider that the viewer may see; all of them when it is the viewer. */
+export function useRiderRidesQuery(userId: string): UseInfiniteQueryResult<RideSummary[]> {
+  const { api } = useAccountRuntime();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: rideQueryKeys.byRider(userId),
+    queryFn: ({ pageParam }) =>
+      api.call(rideEndpoints.listByRider, { params: { userId }, query: { cursor: pageParam } }),
+    select: flattenPages<RideSummary>,
+  });
+}
+
 export function useRide(rideId: string): { ride: Ride | undefined; query: UseQueryResult } {
-  const { api, accountId } = useAccountRuntime();
+  const { api } = useAccountRuntime();
+  const account = useAccount();
   const entries = useOutboxEntries();
-  const pendingRide = listPendingRides(entries, accountId).find(({ id }) => id === rideId);
+  const pendingRide = listPendingRides(entries, account).find(({ id }) => id === rideId);
   const query = useQuery({
     queryKey: rideQueryKeys.detail(rideId),
     queryFn: () => api.call(rideEndpoints.get, { params: { rideId } }),
     enabled: !pendingRide,
   });
-  const storedRide = pendingRide ?? query.data;
+  // The cache keeps its copy of a ride that has since been hidden from the viewer.
+  const isWithdrawn = hasErrorCode(query.error, 'not_found');
+  const storedRide = pendingRide ?? (isWithdrawn ? undefined : query.data);
   return { ride: storedRide && applyPendingChanges([storedRide], entries)[0], query };
 }
 
 /** Includes the rides that are waiting to upload. Undefined until the server's totals are known. */
 export function useRideTotals(since: string): RideTotals | undefined {
-  const { api, accountId } = useAccountRuntime();
-  const pendingRides = listPendingRides(useOutboxEntries(), accountId);
+  const { api } = useAccountRuntime();
+  const account = useAccount();
+  const pendingRides = listPendingRides(useOutboxEntries(), account);
   const { data } = useQuery({
     queryKey: rideQueryKeys.totals(since),
     queryFn: () => api.call(rideEndpoints.getOwnTotals, { query: { since } }),

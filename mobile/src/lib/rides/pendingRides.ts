@@ -1,4 +1,4 @@
-import { createTrackPreview, decodeRideTrack, type Ride, type RideSummary } from '@kelok/core';
+import { createFullView, type Account, type Ride, type RideSummary } from '@kelok/core';
 
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
@@ -7,13 +7,17 @@ import { createRideOperation, deleteRideOperation, updateRideOperation } from '.
 /** Decoding a long track is too slow to repeat whenever any outbox entry changes. */
 const rideByEntry = new WeakMap<OutboxEntry, Ride>();
 
-/** Returns the rides that are waiting to upload, as the server will return them. */
-export function listPendingRides(entries: readonly OutboxEntry[], userId: string): Ride[] {
+/** Returns the rides that are waiting to upload, which have no shared view until the server trims them. */
+export function listPendingRides(
+  entries: readonly OutboxEntry[],
+  { id, username, avatarUrl }: Account,
+): Ride[] {
   return selectEntries(entries, createRideOperation).map((entry) => {
     const ride = rideByEntry.get(entry) ?? {
-      ...entry.payload,
-      ...createTrackPreview(decodeRideTrack(entry.payload)),
-      userId,
+      ...createFullView(entry.payload),
+      userId: id,
+      rider: { id, username: username ?? '', avatarUrl },
+      sharedView: null,
     };
     rideByEntry.set(entry, ride);
     return ride;

@@ -1,65 +1,77 @@
 import {
-  rideSummarySchema,
+  calculateBounds,
+  decodePolyline,
+  rideMeasurementsSchema,
   rideTrackSchema,
-  type Page,
-  type PageQuery,
-  type Ride,
+  type Bounds,
   type RideFields,
-  type RideSummary,
+  type RideMeasurements,
   type RideTotals,
+  type RideUpload,
+  type RideView,
 } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { insertOnce } from '../../db/insertOnce';
-import { fetchPage, type SortOrder } from '../../db/pagination';
-
-export interface RideTimes {
-  startedAt: Date;
-  endedAt: Date;
-}
-export type RideSummaryRow = Omit<RideSummary, keyof RideTimes> & RideTimes;
-export type RideRow = Omit<Ride, keyof RideTimes> & RideTimes;
+import { createSharedColumnValues, serializeRideTimes, type RowOf } from './rideColumns';
 
 /** Identifies a ride together with its owner, so that a query cannot reach another rider's. */
-export interface OwnRideKey {
+interface OwnRideKey {
   id: string;
   userId: string;
 }
 
-const SUMMARY_COLUMNS = Object.keys(rideSummarySchema.shape);
-const TRACK_COLUMNS = Object.keys(rideTrackSchema.shape);
-
-const NEWEST_FIRST: SortOrder<RideSummaryRow> = {
-  columns: ['startedAt', 'id'],
-  direction: 'desc',
-  valueType: 'timestamp',
-  getCursorValues: (ride) => [ride.startedAt, ride.id],
-};
-
 /** Returns false when the ride is already stored. */
-export async function insertRide(transaction: Knex.Transaction, ride: Ride): Promise<boolean> {
+export async function insertRide(
+  transaction: Knex.Transaction,
+  ride: RideUpload & RideView & OwnRideKey,
+  sharedView: RideView,
+): Promise<boolean> {
   const { polyline, segmentStartIndexes, elevationsM, timeOffsetsS, ...columns } = ride;
-  const isNew = await insertOnce(transaction, 'rides', columns, 'userId');
-  if (isNew) {
-    const track = { polyline, segmentStartIndexes, elevationsM, timeOffsetsS };
-    await transaction('ride_tracks').insert({ rideId: ride.id, ...track });
-  }
-  return isNew;
+  const row = { ...createSharedColumnValues(sharedView), ...columns };
+  if (!(await insertOnce(transaction, 'rides', row, 'userId'))) return false;
+
+  const track = { polyline, segmentStartIndexes, elevationsM, timeOffsetsS };
+  const bounds = calculateBounds(decodePolyline(polyline));
+  await transaction('ride_tracks').insert({ rideId: ride.id, ...track, ...bounds });
+  await transaction('shared_ride_tracks').insert({
+    rideId: ride.id,
+    ...rideTrackSchema.parse(sharedView),
+  });
+  return true;
 }
 
-export async function findOwnRide(db: Knex, key: OwnRideKey): Promise<RideRow | undefined> {
-  return db('rides')
-    .join('ride_tracks', 'ride_tracks.rideId', 'rides.id')
-    .where(key)
-    .first<RideRow | undefined>(...SUMMARY_COLUMNS, ...TRACK_COLUMNS, 'startLat', 'startLng');
+export async function updateSharedView(
+  transaction: Knex.Transaction,
+  rideId: string,
+  sharedView: RideView,
+): Promise<void> {
+  await transaction('rides').where({ id: rideId }).update(createSharedColumnValues(sharedView));
+  await transaction('shared_ride_tracks')
+    .where({ rideId })
+    .update(rideTrackSchema.parse(sharedView));
 }
 
-export function fetchOwnRidePage(
+/** Yields the untrimmed rides whose box overlaps `bounds`, one at a time to bound memory. */
+export async function* iterateOwnRides(
   db: Knex,
   userId: string,
-  pageQuery: PageQuery,
-): Promise<Page<RideSummaryRow>> {
-  return fetchPage(db('rides').where({ userId }).select(SUMMARY_COLUMNS), NEWEST_FIRST, pageQuery);
+  bounds: Bounds,
+): AsyncGenerator<RideMeasurements & { id: string }> {
+  const selectRides = (): Knex.QueryBuilder =>
+    db('rides').join('ride_tracks', 'ride_tracks.rideId', 'rides.id').where({ userId });
+  const rideIds: string[] = await selectRides()
+    .where('south', '<=', bounds.north)
+    .where('north', '>=', bounds.south)
+    .where('west', '<=', bounds.east)
+    .where('east', '>=', bounds.west)
+    .pluck('id');
+  for (const id of rideIds) {
+    const row: RowOf<RideMeasurements> | undefined = await selectRides()
+      .where({ id })
+      .first(Object.keys(rideMeasurementsSchema.shape));
+    if (row) yield { id, ...serializeRideTimes(row) };
+  }
 }
 
 export async function sumOwnRides(db: Knex, userId: string, since: string): Promise<RideTotals> {

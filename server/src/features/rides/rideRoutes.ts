@@ -1,15 +1,21 @@
-import { rideEndpoints } from '@kelok/core';
+import { discoverEndpoints, privacyZoneEndpoints, rideEndpoints } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
+import { discoverRides } from './discoverService';
+import { listPrivacyZones } from './privacyZoneQueries';
+import { createPrivacyZone, deletePrivacyZone } from './privacyZoneService';
 import { deleteOwnRide, sumOwnRides } from './rideQueries';
-import { createRide, getRide, listOwnRides, updateRide } from './rideService';
+import { createRide, getRide, listRiderRides, updateRide } from './rideService';
 
 export const rideRoutes = [
   defineRoute(rideEndpoints.create, 'signedIn', (context, { viewer, body }) =>
     createRide(context, viewer, body),
   ),
   defineRoute(rideEndpoints.listOwn, 'signedIn', (context, { viewer, query }) =>
-    listOwnRides(context, viewer, query),
+    listRiderRides(context, viewer, viewer.id, query),
+  ),
+  defineRoute(rideEndpoints.listByRider, 'signedIn', (context, { viewer, params, query }) =>
+    listRiderRides(context, viewer, params.userId, query),
   ),
   defineRoute(rideEndpoints.getOwnTotals, 'signedIn', ({ db }, { viewer, query }) =>
     sumOwnRides(db, viewer.id, query.since),
@@ -22,5 +28,17 @@ export const rideRoutes = [
   ),
   defineRoute(rideEndpoints.delete, 'signedIn', ({ db }, { viewer, params }) =>
     deleteOwnRide(db, { id: params.rideId, userId: viewer.id }),
+  ),
+  defineRoute(discoverEndpoints.list, 'signedIn', (context, { viewer, query }) =>
+    discoverRides(context, viewer, query),
+  ),
+  defineRoute(privacyZoneEndpoints.list, 'signedIn', async ({ db }, { viewer }) => ({
+    items: await listPrivacyZones(db, viewer.id),
+  })),
+  defineRoute(privacyZoneEndpoints.create, 'signedIn', (context, { viewer, body }) =>
+    createPrivacyZone(context, viewer, body),
+  ),
+  defineRoute(privacyZoneEndpoints.delete, 'signedIn', (context, { viewer, params }) =>
+    deletePrivacyZone(context, viewer, params.zoneId),
   ),
 ];

@@ -1,6 +1,6 @@
 import {
-  createTrackPreview,
-  decodeRideTrack,
+  createFullView,
+  createSharedView,
   type Page,
   type PageQuery,
   type Ride,
@@ -14,28 +14,26 @@ import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended, getSuspensionEnd } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
-import {
-  fetchOwnRidePage,
-  findOwnRide,
-  insertRide,
-  updateOwnRide,
-  type RideTimes,
-} from './rideQueries';
+import { serializeRiderSummary } from '../riders/riderSummaries';
+import { ensureAutomaticZones, runWithZoneLock } from './privacyZoneService';
+import { serializeRideTimes } from './rideColumns';
+import { insertRide, updateOwnRide } from './rideQueries';
+import { fetchRiderRidePage, findSharedView, findVisibleRide } from './visibleRides';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'ride-upload', maxCount: 300, windowS: 3600 };
 
-function serializeTimes({ startedAt, endedAt }: RideTimes): Record<keyof RideTimes, string> {
-  return { startedAt: startedAt.toISOString(), endedAt: endedAt.toISOString() };
-}
-
 export async function getRide(
-  { db }: ServerContext,
+  context: ServerContext,
   viewer: Viewer,
   rideId: string,
 ): Promise<Ride> {
-  const ride = await findOwnRide(db, { id: rideId, userId: viewer.id });
+  const ride = await findVisibleRide(context.db, viewer.id, rideId);
   if (!ride) throw new ApiError('not_found', `ride ${rideId} does not exist or is not visible`);
-  return { ...ride, ...serializeTimes(ride) };
+  return {
+    ...serializeRideTimes(ride),
+    rider: serializeRiderSummary(context, ride.rider),
+    sharedView: ride.userId === viewer.id ? await findSharedView(context.db, rideId) : null,
+  };
 }
 
 export async function createRide(
@@ -44,25 +42,28 @@ export async function createRide(
   upload: RideUpload,
 ): Promise<Ride> {
   await context.rateLimiter.consume(UPLOAD_LIMIT, viewer.id);
+  const now = context.clock.now();
   // A suspended rider cannot publish, but a refusal would leave the ride stranded on the phone.
-  const isSuspended = getSuspensionEnd(viewer, context.clock.now()) !== null;
-  const ride: Ride = {
-    ...upload,
-    ...createTrackPreview(decodeRideTrack(upload)),
-    userId: viewer.id,
-    visibility: isSuspended ? 'private' : upload.visibility,
-  };
-  await context.db.transaction((transaction) => insertRide(transaction, ride));
+  const visibility = getSuspensionEnd(viewer, now) === null ? upload.visibility : 'private';
+  const ride = { ...createFullView(upload), userId: viewer.id, visibility };
+
+  await runWithZoneLock(context.db, viewer.id, async (transaction) => {
+    const zoneCenters = await ensureAutomaticZones(transaction, viewer.id, upload, now);
+    const isNew = await insertRide(transaction, ride, createSharedView(upload, zoneCenters));
+    if (!isNew) return;
+    // The steps that other features take for a new ride go here.
+  });
   return getRide(context, viewer, ride.id);
 }
 
-export async function listOwnRides(
+export async function listRiderRides(
   { db }: ServerContext,
   viewer: Viewer,
+  userId: string,
   pageQuery: PageQuery,
 ): Promise<Page<RideSummary>> {
-  const page = await fetchOwnRidePage(db, viewer.id, pageQuery);
-  return { ...page, items: page.items.map((ride) => ({ ...ride, ...serializeTimes(ride) })) };
+  const page = await fetchRiderRidePage(db, viewer.id, userId, pageQuery);
+  return { ...page, items: page.items.map(serializeRideTimes) };
 }
 
 export async function updateRide(
@@ -72,6 +73,9 @@ export async function updateRide(
   changes: Partial<RideFields>,
 ): Promise<Ride> {
   const ride = { ...(await getRide(context, viewer, rideId)), ...changes };
+  if (ride.userId !== viewer.id) {
+    throw new ApiError('forbidden', `ride ${rideId} belongs to another account`);
+  }
   if (ride.visibility !== 'private') assertNotSuspended(viewer, context.clock.now());
   await updateOwnRide(context.db, { id: rideId, userId: viewer.id }, changes);
   return ride;
