@@ -39,6 +39,22 @@ export class FakeFileStore implements FileStore {
     await this.disk.delete(sourcePath);
   }
 
+  /** An imported file is stored as its data URL. */
+  importFile(dataUrl: string, path: string): Promise<void> {
+    return this.writeText(path, dataUrl);
+  }
+
+  async getUri(path: string): Promise<string> {
+    return (await this.readText(path)) ?? '';
+  }
+
+  async createFormPart(path: string, mimeType: string): Promise<Blob | null> {
+    const dataUrl = await this.readText(path);
+    if (dataUrl === null) return null;
+    const binary = atob(dataUrl.slice(dataUrl.indexOf(',') + 1));
+    return new Blob([Uint8Array.from(binary, (byte) => byte.charCodeAt(0))], { type: mimeType });
+  }
+
   async listFileNames(directoryPath: string): Promise<string[]> {
     const paths = await this.listPaths(directoryPath);
     return [

@@ -8,6 +8,7 @@ import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeFileStore, type FakeDisk } from './FakeFileStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
+import { FakePhotoService, type FakeGallery } from './FakePhotoService';
 import { FakeTokenStore } from './FakeTokenStore';
 import type { PhoneStateStore } from './phoneState';
 
@@ -23,6 +24,7 @@ export interface FakeServices extends DeviceServices {
 interface FakeHardware {
   state: PhoneStateStore;
   disk: FakeDisk;
+  gallery?: FakeGallery;
   apiUrl: string;
   sendRequest: AxiosAdapter;
   createSocket: DeviceServices['createSocket'];
@@ -31,6 +33,7 @@ interface FakeHardware {
 export function createFakeServices({
   state,
   disk,
+  gallery,
   apiUrl,
   sendRequest,
   createSocket,
@@ -50,9 +53,15 @@ export function createFakeServices({
     location: new FakeLocationProvider(state, clock),
     notifier: new FakeNotifier(state),
     maps: { OnlineMap: null },
+    photos: new FakePhotoService(state, gallery),
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
     // Stands for a rider who goes to Settings and allows everything.
-    openAppSettings: async () => void state.setState({ locationAccess: 'granted' }),
+    openAppSettings: async () =>
+      void state.setState({
+        locationAccess: 'granted',
+        isCameraDenied: false,
+        isPhotoLibraryDenied: false,
+      }),
   };
 }

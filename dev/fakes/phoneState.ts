@@ -4,8 +4,10 @@ import type { DeviceStatus } from '@/device/DeviceServices';
 import type { NotificationAccess, NotificationResponse } from '@/device/LocalNotifier';
 import type { LocationAccess } from '@/device/LocationProvider';
 
+import { INITIAL_PHOTO_STATE, type FakePhotoState } from './photoState';
+
 /** The conditions of the fake phone, which the panel and tests set and the fakes obey. */
-export interface PhoneState extends DeviceStatus {
+export interface PhoneState extends DeviceStatus, FakePhotoState {
   clockOffsetMs: number;
   hasGpsSignal: boolean;
   isStorageFull: boolean;
@@ -18,6 +20,7 @@ export interface PhoneState extends DeviceStatus {
 export type PhoneStateStore = StoreApi<PhoneState>;
 
 export const INITIAL_PHONE_STATE: PhoneState = {
+  ...INITIAL_PHOTO_STATE,
   isOnline: true,
   isForeground: true,
   clockOffsetMs: 0,

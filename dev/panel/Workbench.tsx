@@ -5,6 +5,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { PreviewPhone } from '../preview/startPreviewPhone';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { PhoneSection } from './PhoneSection';
+import { PhotoSection } from './PhotoSection';
 import { SentMessagesSection } from './SentMessagesSection';
 import { TrackSection } from './TrackSection';
 
@@ -39,6 +40,7 @@ export function Workbench(): ReactNode {
               state={phone.services.status}
               onKill={() => frameRef.current?.contentWindow?.location.replace('/')}
             />
+            <PhotoSection state={phone.services.status} />
             <SentMessagesSection
               title="Sent e-mail"
               url={`${phone.services.http.baseURL}/dev/mail`}

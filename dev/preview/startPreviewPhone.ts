@@ -8,6 +8,7 @@ import { createAppRuntime, type AppRuntime } from '@/lib/runtime/createAppRuntim
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { INITIAL_PHONE_STATE, type PhoneState } from '../fakes/phoneState';
 import { TrackPlayer } from '../fakes/TrackPlayer';
+import { browserGallery } from './browserGallery';
 
 export interface PreviewPhone {
   services: FakeServices;
@@ -33,6 +34,7 @@ export function startPreviewPhone(): PreviewPhone {
   const services = createFakeServices({
     state,
     disk: { get, set, delete: del, keys },
+    gallery: browserGallery,
     apiUrl: window.kelokApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? '',
     createSocket: (url) => new WebSocket(url),
     sendRequest: getAdapter('xhr'),

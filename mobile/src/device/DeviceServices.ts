@@ -10,6 +10,7 @@ import type { LocalNotifier } from './LocalNotifier';
 import type { LocationProvider } from './LocationProvider';
 import type { MapRenderers } from './MapRenderer';
 import type { TextInputComponent } from './TextInputComponent';
+import type { PhotoService } from './PhotoService';
 import type { TokenStore } from './TokenStore';
 
 export interface DeviceStatus {
@@ -28,6 +29,7 @@ export interface DeviceServices {
   location: LocationProvider;
   notifier: LocalNotifier;
   maps: MapRenderers;
+  photos: PhotoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SheetTextInput: TextInputComponent;
   openAppSettings(): Promise<void>;

@@ -7,6 +7,12 @@ export interface FileStore {
   appendText(path: string, text: string): Promise<void>;
   /** Deletes an existing `destinationPath` first, so a kill can leave only `sourcePath`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Moves a file from outside the store, such as the system's cache, to `path`. */
+  importFile(sourceUri: string, path: string): Promise<void>;
+  /** For native views. Never store it: on iOS it changes with each update of the app. */
+  getUri(path: string): Promise<string>;
+  /** Returns a value for `FormData.append`, or null when the file does not exist. */
+  createFormPart(path: string, mimeType: string): Promise<Blob | null>;
   /** Returns an empty list when the directory does not exist. */
   listFileNames(directoryPath: string): Promise<string[]>;
   /** Does nothing when the file does not exist. */

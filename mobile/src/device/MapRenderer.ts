@@ -20,6 +20,8 @@ export interface MapMarker {
   position: LatLng;
   /** Drawn centred on `position`. A renderer repaints it only when this element changes. */
   content: ReactElement;
+  /** What a screen reader announces for a marker that can be pressed. */
+  label?: string;
   onPress?: () => void;
 }
 

@@ -35,6 +35,18 @@ export class AccountFileStore implements FileStore {
     );
   }
 
+  importFile(sourceUri: string, path: string): Promise<void> {
+    return this.runWrite(path, () => this.files.importFile(sourceUri, this.resolvePath(path)));
+  }
+
+  getUri(path: string): Promise<string> {
+    return this.files.getUri(this.resolvePath(path));
+  }
+
+  createFormPart(path: string, mimeType: string): Promise<Blob | null> {
+    return this.files.createFormPart(this.resolvePath(path), mimeType);
+  }
+
   listFileNames(directoryPath: string): Promise<string[]> {
     return this.files.listFileNames(this.resolvePath(directoryPath));
   }

@@ -25,6 +25,8 @@ export const LIGHT_COLORS = {
   mapGround: '#E9EFE7',
   mapGrid: '#D3DDD2',
   scrim: '#0C141D99',
+  photoBackdrop: '#05090E',
+  photoOverlay: '#0C141DBF',
 };
 
 export type ColorRole = keyof typeof LIGHT_COLORS;
@@ -56,4 +58,6 @@ export const DARK_COLORS: Colors = {
   mapGround: '#111D27',
   mapGrid: '#22333F',
   scrim: '#000000B3',
+  photoBackdrop: '#05090E',
+  photoOverlay: '#0C141DBF',
 };

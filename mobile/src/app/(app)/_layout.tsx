@@ -12,6 +12,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="photo-viewer" options={{ animation: 'fade' }} />
       <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );

@@ -27,7 +27,7 @@ const GridMarker = memo(function GridMarker({
       style={[styles.marker, { left: x - MARKER_BOX_SIZE / 2, top: y - MARKER_BOX_SIZE / 2 }]}
     >
       {marker.onPress ? (
-        <Pressable role="button" onPress={marker.onPress}>
+        <Pressable role="button" aria-label={marker.label} onPress={marker.onPress}>
           {marker.content}
         </Pressable>
       ) : (

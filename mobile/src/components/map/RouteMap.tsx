@@ -19,10 +19,10 @@ const FIT_PADDING = 36;
 type MapFocus =
   MapCamera | { positions: readonly LatLng[]; topInset?: number; bottomInset?: number };
 
-interface RouteMapProps extends Partial<
-  Pick<MapRendererProps, 'lines' | 'circles' | 'markers' | 'onCameraChange'>
-> {
+interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circles' | 'markers'>> {
   focus: MapFocus;
+  /** Called for the rider's gestures and for Recentre, not for a change of `focus`. */
+  onCameraChange?: (camera: MapCamera, size: ScreenSize) => void;
   /** Controls stacked in the bottom right corner, beneath the Recentre button. */
   controls?: ReactNode;
   controlSize?: keyof typeof TARGET_SIZE;
@@ -63,7 +63,7 @@ export function RouteMap({
 
   function changeCamera(camera: MapCamera | null): void {
     setMovedCamera(camera);
-    onCameraChange?.(camera ?? focusCamera);
+    onCameraChange?.(camera ?? focusCamera, size);
   }
 
   return (

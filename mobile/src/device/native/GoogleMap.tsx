@@ -50,7 +50,7 @@ function GoogleLine({ line, zIndex }: { line: MapLine; zIndex: number }): ReactN
 
 /** While `tracksViewChanges` is on, the marker is rasterized on every frame. */
 const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker }): ReactNode {
-  const { position, content, onPress } = marker;
+  const { position, content, label, onPress } = marker;
   const [paintedContent, setPaintedContent] = useState<ReactNode>(null);
   useEffect(() => {
     const timeout = setTimeout(() => setPaintedContent(content), MARKER_PAINT_TIMEOUT_MS);
@@ -62,6 +62,7 @@ const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker 
       coordinate={convertPosition(position)}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={paintedContent !== content}
+      accessibilityLabel={label}
       onPress={onPress}
     >
       {content}

@@ -10,6 +10,7 @@ import { nativeFileStore } from './nativeFileStore';
 import { nativeLocation } from './nativeLocation';
 import { nativeMaps } from './nativeMaps';
 import { nativeNotifier } from './nativeNotifier';
+import { nativePhotos } from './nativePhotos';
 import { nativeTokenStore } from './nativeTokenStore';
 
 export function createNativeServices(): DeviceServices {
@@ -26,6 +27,7 @@ export function createNativeServices(): DeviceServices {
     location: nativeLocation,
     notifier: nativeNotifier,
     maps: nativeMaps,
+    photos: nativePhotos,
     DateTimePicker: NativeDateTimePicker,
     // Its ref is a TextInput, which the library declares with Gesture Handler's type.
     SheetTextInput: BottomSheetTextInput as TextInputComponent,

@@ -31,6 +31,17 @@ export const nativeFileStore: FileStore = {
       overwrite: true,
     });
   },
+  async importFile(sourceUri, path) {
+    await new File(sourceUri).move(prepareFile(path), { overwrite: true });
+  },
+  async getUri(path) {
+    return new File(Paths.document, path).uri;
+  },
+  async createFormPart(path, mimeType) {
+    const { exists, uri, name } = new File(Paths.document, path);
+    // React Native's FormData streams a part of this shape from disk; its DOM typing omits it.
+    return exists ? ({ uri, name, type: mimeType } as unknown as Blob) : null;
+  },
   async listFileNames(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     return directory.exists ? directory.list().map(({ name }) => name) : [];

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { filters } from './filters';
 export { legal } from './legal';
+export { media } from './media';
 export { places } from './places';
 export { profile } from './profile';
 export { recorder } from './recorder';

@@ -5,6 +5,7 @@ import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
 import { createQueryClient } from '@/api/createQueryClient';
 import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { logError } from '@/lib/logError';
+import { deleteAbandonedPhotos } from '@/lib/media/localPhotos';
 import { Outbox } from '@/lib/outbox/Outbox';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
 import { RealtimeClient } from '@/lib/realtime/RealtimeClient';
@@ -37,6 +38,9 @@ export class AccountRuntime {
   async open(): Promise<void> {
     await this.recorder.restore();
     await this.outbox.restore();
+    deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
+      logError('cannot delete abandoned photos', error),
+    );
     this.subscriptions.push(
       await persistQueryCache(this.queryClient, this.files),
       this.services.status.subscribe((status, previous) =>

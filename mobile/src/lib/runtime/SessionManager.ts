@@ -76,6 +76,7 @@ export class SessionManager {
       await this.file.delete();
       await this.deleteToken();
       void this.revokeToken(token);
+      await this.services.photos.clearImageCache();
     });
   }
 

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Touchable } from '@/components/ui/Touchable';
+import { getDisplayAspectRatio, getPhotoId, type Photo } from '@/lib/media/photo';
+import { openPhotoViewer } from '@/store/photoViewerStore';
+import { SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { PhotoImage } from './PhotoImage';
+import { PhotoPill } from './PhotoPill';
+import { PhotoUploadProgress } from './PhotoUploadProgress';
+
+interface PhotoCarouselProps {
+  photos: readonly Photo[];
+  /** By default, the shape of the first photo. */
+  aspectRatio?: number;
+  /** `bottom` leaves the top corner to a screen's own buttons. */
+  counterPosition?: 'top' | 'bottom';
+  onLongPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+function CarouselPages({
+  photos,
+  width,
+  counterPosition = 'top',
+  onLongPress,
+}: PhotoCarouselProps & { width: number }): ReactNode {
+  const { t } = useTranslation();
+  const [pageIndex, setPageIndex] = useState(0);
+  const total = photos.length;
+  return (
+    <>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        scrollEnabled={total > 1}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+      >
+        {photos.map((photo, index) => (
+          <Touchable
+            key={getPhotoId(photo)}
+            label={t('media.photoPosition', { position: index + 1, total })}
+            onPress={() => openPhotoViewer(photos, index)}
+            onLongPress={onLongPress}
+            style={{ width }}
+          >
+            {/* Later photos cost the rider data only when they are one swipe away. */}
+            {index <= pageIndex + 1 && <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />}
+          </Touchable>
+        ))}
+      </ScrollView>
+      {total > 1 && (
+        <PhotoPill
+          text={`${pageIndex + 1} / ${total}`}
+          style={{ right: SPACE.x3, [counterPosition]: SPACE.x3 }}
+        />
+      )}
+    </>
+  );
+}
+
+/** One or more photos that open the viewer, with upload progress for those still on the phone. */
+export function PhotoCarousel({ aspectRatio, style, ...pageProps }: PhotoCarouselProps): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [firstPhoto] = pageProps.photos;
+  if (!firstPhoto) return null;
+  return (
+    <View
+      style={[
+        styles.carousel,
+        { aspectRatio: aspectRatio ?? getDisplayAspectRatio(firstPhoto) },
+        style,
+      ]}
+      // A covered screen can report no width, which must not reset the page.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      {/* The key returns a recycled list row to its first photo. */}
+      {width > 0 && <CarouselPages key={getPhotoId(firstPhoto)} {...pageProps} width={width} />}
+      <PhotoUploadProgress photos={pageProps.photos} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  carousel: { overflow: 'hidden', backgroundColor: colors.control },
+}));
