@@ -6,5 +6,6 @@ export * as m030_media from './030_media';
 export * as m040_riders from './040_riders';
 export * as m060_notifications from './060_notifications';
 export * as m065_support from './065_support';
+export * as m070_ride_privacy from './070_ride_privacy';
 export * as m090_listings from './090_listings';
 export * as m110_moderation from './110_moderation';
