@@ -7,6 +7,11 @@ export interface SearchArea extends LatLng {
   radiusM: number;
 }
 
+/** Converts a distance along the surface to the straight line between its ends. */
+export function calculateChordM(distanceM: number): number {
+  return 2 * EARTH_RADIUS_M * Math.sin(distanceM / (2 * EARTH_RADIUS_M));
+}
+
 /**
  * Returns the straight-line distance in metres from `center`. `earthPoint` is a column or an
  * expression `create_earth_point(lat, lng)`, with a GiST index.
@@ -25,10 +30,9 @@ export function filterWithinRadius(
   earthPoint: string | Knex.Raw,
   { lat, lng, radiusM }: SearchArea,
 ): void {
-  const chordM = 2 * EARTH_RADIUS_M * Math.sin(radiusM / (2 * EARTH_RADIUS_M));
-  const bindings = [earthPoint, lat, lng, chordM];
+  const bindings = [earthPoint, lat, lng, calculateChordM(radiusM)];
   query
-    .whereRaw('?? <@ cube_enlarge(create_earth_point(?, ?), ?, 3)', bindings)
+    .whereRaw('?? && cube_enlarge(create_earth_point(?, ?), ?, 3)', bindings)
     .whereRaw('?? <-> create_earth_point(?, ?) <= ?', bindings);
 }
 
@@ -50,7 +54,9 @@ export async function fetchNearestPage<Row extends { id: string }>(
     getCursorValues: (row) => [row.sortDistance, row.id],
   };
   filterAfterCursor(query, { ...order, columns: [distance, idColumn] }, cursor);
-  const candidates = db.raw('(? fetch first (?) rows with ties) as candidates', [
+  // `cube` has no statistics, so the planner expects a city to hold about one page of rows and would
+  // sort them all. With the count in a subquery, it chooses the plan that starts fastest.
+  const candidates = db.raw('(? fetch first (select ?::int) rows with ties) as candidates', [
     query.select({ sortDistance: distance }).orderBy('sortDistance'),
     limit + 1,
   ]);

@@ -5,6 +5,7 @@ import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
 import { healthRoutes } from './health/healthRoutes';
+import { marketRoutes } from './market/marketRoutes';
 import { purgeMediaJob } from './media/mediaJobs';
 import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
@@ -20,6 +21,7 @@ export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...healthRoutes,
+  ...marketRoutes,
   ...mediaRoutes,
   ...moderationRoutes,
   ...relationshipRoutes,

@@ -8,4 +8,5 @@ export * as m060_notifications from './060_notifications';
 export * as m065_support from './065_support';
 export * as m070_ride_privacy from './070_ride_privacy';
 export * as m090_listings from './090_listings';
+export * as m091_listingSearch from './091_listingSearch';
 export * as m110_moderation from './110_moderation';
