@@ -49,6 +49,11 @@ export const profileFieldsSchema = z.object({
 });
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 
+const accountChangesSchema = profileFieldsSchema
+  .extend({ avatarId: idSchema.nullable(), privacy: privacySchema.partial() })
+  .partial();
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
 export const accountEndpoints = {
   get: {
     method: 'get',
@@ -59,8 +64,8 @@ export const accountEndpoints = {
   update: {
     method: 'patch',
     path: '/me',
-    summary: 'Update profile fields',
-    body: profileFieldsSchema.partial(),
+    summary: 'Update profile fields and privacy settings',
+    body: accountChangesSchema,
     response: accountSchema,
   },
 } satisfies Record<string, Endpoint>;

@@ -4,11 +4,13 @@ import type { EventHandler } from '../realtime/defineEventHandler';
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
+import { garageRoutes } from './garage/garageRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { marketRoutes } from './market/marketRoutes';
 import { purgeMediaJob } from './media/mediaJobs';
 import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
+import { profileRoutes } from './profiles/profileRoutes';
 import { relationshipRoutes } from './relationships/relationshipRoutes';
 import { riderRoutes } from './riders/riderRoutes';
 import { notificationJobs } from './notifications/notificationJobs';
@@ -20,10 +22,12 @@ import { sendSupportMailJob } from './support/supportService';
 export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...garageRoutes,
   ...healthRoutes,
   ...marketRoutes,
   ...mediaRoutes,
   ...moderationRoutes,
+  ...profileRoutes,
   ...relationshipRoutes,
   ...riderRoutes,
   ...notificationRoutes,

@@ -48,11 +48,18 @@ export async function up(db: Knex): Promise<void> {
     table.index(['blockedId', 'blockerId']);
     table.check('"blockerId" <> "blockedId"');
   });
+
+  await db.schema.createTable('achievements', (table) => {
+    addOwnerReference(table, 'userId', 'users');
+    table.text('code').notNullable();
+    addTimestamp(table, 'earnedAt').notNullable();
+    table.primary(['userId', 'code']);
+  });
 }
 
 export async function down(db: Knex): Promise<void> {
   await db.raw(`
-    drop table blocks, follow_requests, follows;
+    drop table achievements, blocks, follow_requests, follows;
     drop index users_username_prefix_index, users_username_trigram_index, users_inactive_index;
     alter table users drop avatar cascade, drop privacy, drop "deletedAt";
   `);

@@ -1,11 +1,13 @@
-import { USERNAME_CHANGE_INTERVAL_DAYS, type Account, type ProfileFields } from '@kelok/core';
+import { USERNAME_CHANGE_INTERVAL_DAYS, type Account, type AccountChanges } from '@kelok/core';
 import { addHours } from 'date-fns';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { isUniqueViolation } from '../../db/isUniqueViolation';
 import { ApiError } from '../../http/ApiError';
+import { claimPhoto } from '../media/claimPhotos';
 import { signPhotoUrl } from '../media/photoUrls';
-import { getSuspensionEnd } from './accountStatus';
+import { assertNotSuspended, getSuspensionEnd } from './accountStatus';
 import { getUser, lockUser, updateUser, type UserRow } from './userQueries';
 
 export async function getAccount(context: ServerContext, userId: string): Promise<Account> {
@@ -38,24 +40,42 @@ function assertUsernameChangeAllowed({ usernameChangedAt }: UserRow, now: Date):
   });
 }
 
+async function applyAccountChanges(
+  context: ServerContext,
+  transaction: Knex.Transaction,
+  userId: string,
+  { privacy, language, ...publicChanges }: AccountChanges,
+): Promise<void> {
+  const now = context.clock.now();
+  const user = await lockUser(transaction, userId);
+  if (Object.keys(publicChanges).length > 0) assertNotSuspended(user, now);
+
+  const { avatarId, ...fields } = publicChanges;
+  const columns: Partial<UserRow> = {
+    ...fields,
+    language,
+    privacy: { ...user.privacy, ...privacy },
+  };
+  // The first choice of a username is not a change.
+  if (user.username && fields.username && fields.username !== user.username) {
+    assertUsernameChangeAllowed(user, now);
+    columns.usernameChangedAt = now;
+  }
+  if (avatarId !== undefined) {
+    columns.avatar = await claimPhoto({ ...context, db: transaction }, userId, avatarId);
+  }
+  await updateUser(transaction, userId, columns);
+}
+
 export async function updateProfile(
   context: ServerContext,
   userId: string,
-  changes: Partial<ProfileFields>,
+  changes: AccountChanges,
 ): Promise<Account> {
-  const now = context.clock.now();
   try {
-    await context.db.transaction(async (transaction) => {
-      const user = await lockUser(transaction, userId);
-      // The first choice of a username is not a change.
-      const isRename = !!user.username && !!changes.username && changes.username !== user.username;
-      if (isRename) assertUsernameChangeAllowed(user, now);
-      await updateUser(
-        transaction,
-        userId,
-        isRename ? { ...changes, usernameChangedAt: now } : changes,
-      );
-    });
+    await context.db.transaction((transaction) =>
+      applyAccountChanges(context, transaction, userId, changes),
+    );
   } catch (error) {
     if (!isUniqueViolation(error, 'users_username_unique')) throw error;
     throw new ApiError('username_taken', `username ${changes.username} is taken`);

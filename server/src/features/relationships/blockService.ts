@@ -7,16 +7,22 @@ interface Block {
 }
 
 /** Succeeds whether or not the rider exists or is visible, so that a block can be returned. */
-export function blockRider({ db, clock }: ServerContext, block: Block): Promise<void> {
+export function blockRider(context: ServerContext, block: Block): Promise<void> {
   const { blockerId, blockedId } = block;
-  return changeRelationship(db, [blockerId, blockedId], async (transaction) => {
+  return changeRelationship(context.db, [blockerId, blockedId], async (transaction) => {
     if (!(await transaction('users').where({ id: blockedId }).first('id'))) return;
     await transaction('blocks')
-      .insert({ ...block, createdAt: clock.now() })
+      .insert({ ...block, createdAt: context.clock.now() })
       .onConflict()
       .ignore();
-    await deleteFollowAndRequest(transaction, { followerId: blockerId, followeeId: blockedId });
-    await deleteFollowAndRequest(transaction, { followerId: blockedId, followeeId: blockerId });
+    await deleteFollowAndRequest(context, transaction, {
+      followerId: blockerId,
+      followeeId: blockedId,
+    });
+    await deleteFollowAndRequest(context, transaction, {
+      followerId: blockedId,
+      followeeId: blockerId,
+    });
   });
 }
 

@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { getUser } from '../account/userQueries';
+import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
 import { assertRiderVisible } from '../visibility/riderVisibility';
 
 const FOLLOW_LIMIT: RateLimit = { name: 'follow', maxCount: 200, windowS: 3600 };
@@ -29,6 +30,25 @@ export function changeRelationship<Result>(
   });
 }
 
+const NOTIFICATION_TYPES = { follows: 'follow', follow_requests: 'follow_request' } as const;
+type FollowTable = keyof typeof NOTIFICATION_TYPES;
+
+/** Also withdraws the row's notification. Returns false when there was no row. */
+async function deleteFollowRow(
+  context: ServerContext,
+  transaction: Knex.Transaction,
+  table: FollowTable,
+  follow: Follow,
+): Promise<boolean> {
+  if ((await transaction(table).where(follow).delete()) === 0) return false;
+  await withdrawNotifications(context, transaction, {
+    type: NOTIFICATION_TYPES[table],
+    refId: follow.followerId,
+    userId: follow.followeeId,
+  });
+  return true;
+}
+
 export async function followRider(context: ServerContext, follow: Follow): Promise<FollowState> {
   const { followerId, followeeId } = follow;
   await context.rateLimiter.consume(FOLLOW_LIMIT, followerId);
@@ -37,45 +57,48 @@ export async function followRider(context: ServerContext, follow: Follow): Promi
     if (await transaction('follows').where(follow).first()) return 'following';
 
     const { approveFollowers } = (await getUser(transaction, followeeId)).privacy;
-    await transaction(approveFollowers ? 'follow_requests' : 'follows')
+    // A request can remain from the time when the followee approved followers.
+    if (!approveFollowers) await deleteFollowRow(context, transaction, 'follow_requests', follow);
+    const table = approveFollowers ? 'follow_requests' : 'follows';
+    await transaction(table)
       .insert({ ...follow, createdAt: context.clock.now() })
       .onConflict()
       .ignore();
+    await notifyRiders(context, transaction, {
+      type: NOTIFICATION_TYPES[table],
+      actorId: followerId,
+      refId: followerId,
+      recipientIds: [followeeId],
+    });
     return approveFollowers ? 'requested' : 'following';
   });
 }
 
-/** Approves one request, or without `followerId` every request to `followeeId`. */
-export async function approveFollowRequests(
-  context: ServerContext,
-  transaction: Knex.Transaction,
-  filter: Follow | Pick<Follow, 'followeeId'>,
-): Promise<void> {
-  const follows = await transaction('follow_requests')
-    .where(filter)
-    .delete()
-    .returning<Follow[]>(['followerId', 'followeeId']);
-  for (const follow of follows) {
-    await transaction('follows').insert({ ...follow, createdAt: context.clock.now() });
-  }
-}
-
 export function approveFollower(context: ServerContext, follow: Follow): Promise<void> {
-  return changeRelationship(context.db, [follow.followerId, follow.followeeId], (transaction) =>
-    approveFollowRequests(context, transaction, follow),
-  );
+  const { followerId, followeeId } = follow;
+  return changeRelationship(context.db, [followerId, followeeId], async (transaction) => {
+    if (!(await deleteFollowRow(context, transaction, 'follow_requests', follow))) return;
+    await transaction('follows').insert({ ...follow, createdAt: context.clock.now() });
+    await notifyRiders(context, transaction, {
+      type: 'follow_accepted',
+      actorId: followeeId,
+      refId: followeeId,
+      recipientIds: [followerId],
+    });
+  });
 }
 
 export async function deleteFollowAndRequest(
+  context: ServerContext,
   transaction: Knex.Transaction,
   follow: Follow,
 ): Promise<void> {
-  await transaction('follow_requests').where(follow).delete();
-  await transaction('follows').where(follow).delete();
+  await deleteFollowRow(context, transaction, 'follow_requests', follow);
+  await deleteFollowRow(context, transaction, 'follows', follow);
 }
 
-export function endFollow({ db }: ServerContext, follow: Follow): Promise<void> {
-  return changeRelationship(db, [follow.followerId, follow.followeeId], (transaction) =>
-    deleteFollowAndRequest(transaction, follow),
+export function endFollow(context: ServerContext, follow: Follow): Promise<void> {
+  return changeRelationship(context.db, [follow.followerId, follow.followeeId], (transaction) =>
+    deleteFollowAndRequest(context, transaction, follow),
   );
 }

@@ -1,4 +1,5 @@
 import type { ListedRider, Page, PageQuery } from '@kelok/core';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { fetchPage, type SortOrder } from '../../db/pagination';
@@ -16,32 +17,48 @@ const RELATIONSHIPS = {
   requests: { table: 'follow_requests', ownerColumn: 'followeeId', riderColumn: 'followerId' },
   blocked: { table: 'blocks', ownerColumn: 'blockerId', riderColumn: 'blockedId' },
 };
+export type Relationship = keyof typeof RELATIONSHIPS;
 
-interface RiderListRequest extends PageQuery {
-  viewerId: string;
-  /** Whose list it is; the viewer's unless given. */
-  ownerId?: string;
+const NEWEST_FIRST: SortOrder<ListedRiderRow & { createdAt: Date }> = {
+  columns: ['related.createdAt', 'related.riderId'],
+  direction: 'desc',
+  valueType: 'timestamp',
+  getCursorValues: (row) => [row.createdAt, row.id],
+};
+
+/** The rows of `ownerId`'s list that the viewer may see. A list and its count share it. */
+export function buildRelationshipQuery(
+  db: Knex,
+  relationship: Relationship,
+  { viewerId, ownerId }: { viewerId: string; ownerId: string },
+): Knex.QueryBuilder {
+  const { table, ownerColumn, riderColumn } = RELATIONSHIPS[relationship];
+  const rider = `${table}.${riderColumn}`;
+  return db(table)
+    .where(ownerColumn, ownerId)
+    .where(relationship === 'blocked' ? isActiveRider(rider) : isVisibleRider(viewerId, rider));
 }
 
+/** The list is the viewer's own unless `ownerId` is given. */
 export async function listRelatedRiders(
   context: ServerContext,
-  relationship: keyof typeof RELATIONSHIPS,
-  { viewerId, ownerId = viewerId, ...pageQuery }: RiderListRequest,
+  relationship: Relationship,
+  {
+    viewerId,
+    ownerId = viewerId,
+    ...pageQuery
+  }: PageQuery & { viewerId: string; ownerId?: string },
 ): Promise<Page<ListedRider>> {
-  if (ownerId !== viewerId) await assertRiderVisible(context.db, viewerId, ownerId);
-  const { table, ownerColumn, riderColumn } = RELATIONSHIPS[relationship];
-  const query = selectListedRiders(context.db, viewerId)
-    .select('relationship.createdAt')
-    .join({ relationship: table }, `relationship.${riderColumn}`, 'users.id')
-    .where(`relationship.${ownerColumn}`, ownerId)
-    .where(
-      relationship === 'blocked' ? isActiveRider('users.id') : isVisibleRider(viewerId, 'users.id'),
-    );
-  const newestFirst: SortOrder<ListedRiderRow & { createdAt: Date }> = {
-    columns: ['relationship.createdAt', `relationship.${riderColumn}`],
-    direction: 'desc',
-    valueType: 'timestamp',
-    getCursorValues: (row) => [row.createdAt, row.id],
-  };
-  return serializeRiderPage(context, await fetchPage(query, newestFirst, pageQuery));
+  const { db } = context;
+  if (ownerId !== viewerId) await assertRiderVisible(db, viewerId, ownerId);
+  const related = buildRelationshipQuery(db, relationship, { viewerId, ownerId }).select(
+    'createdAt',
+    {
+      riderId: RELATIONSHIPS[relationship].riderColumn,
+    },
+  );
+  const query = selectListedRiders(db, viewerId)
+    .join(related.as('related'), 'related.riderId', 'users.id')
+    .select('related.createdAt');
+  return serializeRiderPage(context, await fetchPage(query, NEWEST_FIRST, pageQuery));
 }

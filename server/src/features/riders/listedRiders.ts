@@ -6,6 +6,18 @@ import { serializeRiderSummary, type RiderSummaryRow } from './riderSummaries';
 
 export type ListedRiderRow = Omit<ListedRider, 'avatarUrl'> & RiderSummaryRow;
 
+/** A select-list item that gives a `FollowState` named `alias`. */
+export function selectFollowState(
+  db: Knex,
+  follow: { followerId: string; followeeId: string | Knex.Raw },
+  alias: string,
+): Knex.Raw {
+  return db.raw(
+    `case when exists ? then 'following' when exists ? then 'requested' else 'none' end as ??`,
+    [db('follows').where(follow), db('follow_requests').where(follow), alias],
+  );
+}
+
 /** Selects a `ListedRiderRow` from `users`. The caller adds the visibility condition. */
 export function selectListedRiders(db: Knex, viewerId: string): Knex.QueryBuilder {
   return db('users').select(
@@ -14,15 +26,7 @@ export function selectListedRiders(db: Knex, viewerId: string): Knex.QueryBuilde
     'users.avatar',
     'users.locationText',
     db.raw(`users.privacy -> 'approveFollowers' as "approveFollowers"`),
-    db.raw(
-      `coalesce(
-        (select 'following' from follows own
-          where own."followerId" = :viewerId and own."followeeId" = users.id),
-        (select 'requested' from follow_requests own
-          where own."followerId" = :viewerId and own."followeeId" = users.id),
-        'none') as "followState"`,
-      { viewerId },
-    ),
+    selectFollowState(db, { followerId: viewerId, followeeId: db.ref('users.id') }, 'followState'),
   );
 }
 

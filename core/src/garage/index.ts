@@ -1,0 +1,4 @@
+export * from './garageContract';
+export * from './garageInput';
+export * from './reminderStatus';
+export * from './serviceSchemas';
