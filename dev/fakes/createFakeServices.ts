@@ -9,6 +9,7 @@ import { FakeFileStore, type FakeDisk } from './FakeFileStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoService, type FakeGallery } from './FakePhotoService';
+import { FakePushReceiver } from './FakePushReceiver';
 import { FakeTokenStore } from './FakeTokenStore';
 import type { PhoneStateStore } from './phoneState';
 
@@ -18,6 +19,7 @@ export interface FakeServices extends DeviceServices {
   clock: FakeClock;
   location: FakeLocationProvider;
   notifier: FakeNotifier;
+  push: FakePushReceiver;
 }
 
 /** What outlives the app's process. Passing the same values again simulates a restart. */
@@ -52,6 +54,7 @@ export function createFakeServices({
     tokenStore: new FakeTokenStore(state),
     location: new FakeLocationProvider(state, clock),
     notifier: new FakeNotifier(state),
+    push: new FakePushReceiver(state),
     maps: { OnlineMap: null },
     photos: new FakePhotoService(state, gallery),
     DateTimePicker: FakeDateTimePicker,
@@ -60,6 +63,7 @@ export function createFakeServices({
     openAppSettings: async () =>
       void state.setState({
         locationAccess: 'granted',
+        notificationAccess: 'granted',
         isCameraDenied: false,
         isPhotoLibraryDenied: false,
       }),

@@ -14,6 +14,7 @@ export interface PhoneState extends DeviceStatus, FakePhotoState {
   locationAccess: LocationAccess;
   notificationAccess: NotificationAccess;
   lastNotificationResponse: NotificationResponse | null;
+  pushToken: string | null;
   sessionToken: string | null;
 }
 
@@ -29,5 +30,6 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   locationAccess: 'granted',
   notificationAccess: 'granted',
   lastNotificationResponse: null,
+  pushToken: null,
   sessionToken: null,
 };

@@ -6,6 +6,7 @@ import type { PreviewPhone } from '../preview/startPreviewPhone';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { PhoneSection } from './PhoneSection';
 import { PhotoSection } from './PhotoSection';
+import { PushSection } from './PushSection';
 import { SentMessagesSection } from './SentMessagesSection';
 import { TrackSection } from './TrackSection';
 
@@ -41,6 +42,7 @@ export function Workbench(): ReactNode {
               onKill={() => frameRef.current?.contentWindow?.location.replace('/')}
             />
             <PhotoSection state={phone.services.status} />
+            <PushSection services={phone.services} />
             <SentMessagesSection
               title="Sent e-mail"
               url={`${phone.services.http.baseURL}/dev/mail`}

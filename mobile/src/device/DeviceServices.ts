@@ -9,6 +9,7 @@ import type { FileStore } from './FileStore';
 import type { LocalNotifier } from './LocalNotifier';
 import type { LocationProvider } from './LocationProvider';
 import type { MapRenderers } from './MapRenderer';
+import type { PushReceiver } from './PushReceiver';
 import type { TextInputComponent } from './TextInputComponent';
 import type { PhotoService } from './PhotoService';
 import type { TokenStore } from './TokenStore';
@@ -28,6 +29,7 @@ export interface DeviceServices {
   tokenStore: TokenStore;
   location: LocationProvider;
   notifier: LocalNotifier;
+  push: PushReceiver;
   maps: MapRenderers;
   photos: PhotoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;

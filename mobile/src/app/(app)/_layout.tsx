@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PushHandler } from '@/components/notifications/PushHandler';
 import { useAccountSync } from '@/hooks/queries/useAccountQueries';
 
 /** Puts the tabs beneath a screen that a link opens directly. */
@@ -10,10 +11,13 @@ export default function SignedInLayout(): ReactNode {
   useAccountSync();
   // No screen uses a modal presentation, which on iOS would cover sheets and overlays.
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="photo-viewer" options={{ animation: 'fade' }} />
-      <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="photo-viewer" options={{ animation: 'fade' }} />
+        <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <PushHandler />
+    </>
   );
 }

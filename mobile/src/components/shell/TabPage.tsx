@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -22,13 +23,16 @@ export function TabPage({ eyebrow, title, children }: TabPageProps): ReactNode {
   const { t } = useTranslation();
   const { username } = useAccount();
   const actions = (
-    <Touchable
-      label={t('settings.title')}
-      onPress={() => router.push('/settings')}
-      style={styles.avatarButton}
-    >
-      <Avatar username={username ?? ''} size={34} />
-    </Touchable>
+    <>
+      <NotificationBell />
+      <Touchable
+        label={t('settings.title')}
+        onPress={() => router.push('/settings')}
+        style={styles.avatarButton}
+      >
+        <Avatar username={username ?? ''} size={34} />
+      </Touchable>
+    </>
   );
   return (
     <Page safeEdges="top">

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import type { DeviceServices } from '../DeviceServices';
 import type { TextInputComponent } from '../TextInputComponent';
+import { createNativePushReceiver } from './createNativePushReceiver';
 import { createNativeStatus } from './createNativeStatus';
 import { nativeClock } from './nativeClock';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -26,6 +27,7 @@ export function createNativeServices(): DeviceServices {
     tokenStore: nativeTokenStore,
     location: nativeLocation,
     notifier: nativeNotifier,
+    push: createNativePushReceiver(),
     maps: nativeMaps,
     photos: nativePhotos,
     DateTimePicker: NativeDateTimePicker,

@@ -3,6 +3,7 @@ export { common } from './common';
 export { filters } from './filters';
 export { legal } from './legal';
 export { media } from './media';
+export { notifications } from './notifications';
 export { places } from './places';
 export { profile } from './profile';
 export { recorder } from './recorder';

@@ -1,4 +1,5 @@
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
+import { notificationOperations } from '@/lib/notifications/notificationOperations';
 import { relationshipOperations } from '@/lib/riders/relationshipOperations';
 import { rideOperations } from '@/lib/rides/rideOperations';
 
@@ -6,6 +7,7 @@ import type { OutboxOperation } from './outboxEntry';
 
 export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...moderationOperations,
+  ...notificationOperations,
   ...relationshipOperations,
   ...rideOperations,
 ];

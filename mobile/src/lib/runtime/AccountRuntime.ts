@@ -6,6 +6,7 @@ import { createQueryClient } from '@/api/createQueryClient';
 import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { logError } from '@/lib/logError';
 import { deleteAbandonedPhotos } from '@/lib/media/localPhotos';
+import { NotificationClient } from '@/lib/notifications/NotificationClient';
 import { Outbox } from '@/lib/outbox/Outbox';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
 import { RealtimeClient } from '@/lib/realtime/RealtimeClient';
@@ -18,6 +19,7 @@ export class AccountRuntime {
   readonly api: ApiClient;
   readonly files: AccountFileStore;
   readonly queryClient: QueryClient = createQueryClient();
+  readonly notifications: NotificationClient;
   readonly outbox: Outbox;
   readonly realtime: RealtimeClient;
   readonly recorder: RideRecorder;
@@ -31,6 +33,7 @@ export class AccountRuntime {
     this.api = new ApiClient(services.http, credentials);
     this.files = new AccountFileStore(services.files, accountId);
     this.realtime = new RealtimeClient(services, credentials);
+    this.notifications = new NotificationClient(this);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
     this.recorder = new RideRecorder(services, this.files);
   }
@@ -52,12 +55,14 @@ export class AccountRuntime {
   handleSessionStart(): void {
     this.outbox.setEnabled(true);
     this.realtime.setEnabled(true);
+    this.notifications.start();
   }
 
   /** The recording and the outbox stay, for when the same rider signs in again. */
   handleSessionEnd(): void {
     this.outbox.setEnabled(false);
     this.realtime.setEnabled(false);
+    this.notifications.stop();
     this.queryClient.clear();
   }
 

@@ -1,0 +1,31 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import type { NotificationAccess } from '@/device/LocalNotifier';
+
+import { useServices } from './useAppRuntime';
+import { useErrorToast } from './useErrorText';
+
+/** `requestAccess` shows the system prompt, or opens Settings once the system allows no prompt. */
+export function useNotificationAccess(): {
+  access: NotificationAccess | undefined;
+  requestAccess: () => void;
+} {
+  const services = useServices();
+  const showError = useErrorToast();
+  const { data: access, refetch } = useQuery({
+    queryKey: ['notificationAccess'],
+    queryFn: () => services.notifier.getAccess(),
+    // Read again on each return to the app, because the rider can change it in Settings.
+    staleTime: 0,
+    networkMode: 'always',
+    meta: { isTransient: true },
+  });
+  const request = useMutation({
+    async mutationFn() {
+      await (access === 'denied' ? services.openAppSettings() : services.notifier.requestAccess());
+      await refetch();
+    },
+    onError: (error) => showError(error),
+  });
+  return { access, requestAccess: () => request.mutate() };
+}

@@ -1,0 +1,93 @@
+import {
+  buildNotificationPath,
+  notificationEndpoints,
+  pushPayloadSchema,
+  type PushDevice,
+} from '@kelok/core';
+
+import { RequestError } from '@/api/RequestError';
+import { logError } from '@/lib/logError';
+import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
+
+import { notificationQueryKeys } from './notificationQueryKeys';
+
+type NotificationContext = OutboxContext & { accountId: string; realtime: RealtimeClient };
+
+/** While the rider is signed in, keeps the push token registered and the list current. */
+export class NotificationClient {
+  private subscriptions: (() => void)[] | null = null;
+  private registeredToken: string | null = null;
+  private openPath: string | null = null;
+
+  constructor(private readonly context: NotificationContext) {}
+
+  start(): void {
+    const { services, realtime } = this.context;
+    this.registeredToken = null;
+    this.subscriptions ??= [
+      realtime.subscribe('notification', () => this.refreshQueries()),
+      realtime.subscribe('ready', () => {
+        this.refreshQueries();
+        void this.ensureRegistration();
+      }),
+      services.status.subscribe((status, previous) => {
+        if (status.isOnline && !previous.isOnline) void this.ensureRegistration();
+      }),
+    ];
+    services.push.setListener({
+      handleToken: (device) => void this.registerDevice(device),
+      handleForegroundPush: (data) => this.handleForegroundPush(data),
+    });
+    void this.ensureRegistration();
+  }
+
+  /** Gives up the token, because after an offline sign-out the server still holds it. */
+  stop(): void {
+    if (!this.subscriptions) return;
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.subscriptions = null;
+    const { push } = this.context.services;
+    push.setListener(null);
+    push.unregister().catch((error: unknown) => logError('cannot give up the push token', error));
+  }
+
+  /** A push for the open screen is not shown. */
+  setOpenPath(path: string): void {
+    this.openPath = path;
+  }
+
+  /** Returns the screen that a push opens, or null when `data` is not a push to this account. */
+  resolvePushPath(data: unknown): string | null {
+    const payload = pushPayloadSchema.safeParse(data).data;
+    return payload?.userId === this.context.accountId ? buildNotificationPath(payload) : null;
+  }
+
+  refreshQueries(): void {
+    void this.context.queryClient.invalidateQueries({ queryKey: notificationQueryKeys.all });
+  }
+
+  private handleForegroundPush(data: unknown): boolean {
+    this.refreshQueries();
+    const path = this.resolvePushPath(data);
+    return path !== null && path !== this.openPath;
+  }
+
+  private async ensureRegistration(): Promise<void> {
+    if (this.registeredToken) return;
+    const device = await this.context.services.push.getDevice();
+    if (device) await this.registerDevice(device);
+  }
+
+  private async registerDevice(device: PushDevice): Promise<void> {
+    if (!this.subscriptions || device.token === this.registeredToken) return;
+    this.registeredToken = device.token;
+    try {
+      await this.context.api.call(notificationEndpoints.registerPushToken, { body: device });
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      // The next reconnection tries again.
+      this.registeredToken = null;
+    }
+  }
+}
