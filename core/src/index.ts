@@ -11,4 +11,5 @@ export * from './profiles';
 export * from './realtime';
 export * from './riders';
 export * from './rides';
+export * from './safety';
 export * from './support';

@@ -3,6 +3,7 @@ import type { ServerContext } from '@kelok/server/context';
 import { seedFollows } from './seedFollows';
 import { seedRiders } from './seedRiders';
 import { seedRides } from './seedRides';
+import { seedSafety } from './seedSafety';
 import { TEST_LOGINS } from './testLogins';
 
 /** Adds the sample community, wholly or not at all, unless a test login already exists. */
@@ -14,5 +15,6 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     const riders = await seedRiders(context);
     await seedFollows(context, riders);
     await seedRides(context, riders);
+    await seedSafety(context, riders);
   });
 }

@@ -38,6 +38,7 @@ export async function startServerWithFakes(
     clock: fakes.clock,
     middleware: createDevRouter(fakes),
     mediaStorage: createMediaStorage({ MEDIA_DIRECTORY: getMediaDirectory(config.DATABASE_URL) }),
+    smsSender: fakes.sms,
     mailSender: new SmtpMailSender({
       SMTP_URL: await fakes.smtp.start(),
       MAIL_FROM: 'Kelok <hello@kelok.test>',

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { MailSender } from './adapters/MailSender';
 import type { MediaStorage } from './adapters/MediaStorage';
 import type { PushGateway } from './adapters/PushGateway';
+import type { SmsSender } from './adapters/SmsSender';
 import type { Config } from './config';
 import type { RateLimiter } from './http/RateLimiter';
 import type { JobQueue } from './jobs/JobQueue';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   /** Runs before the API's own middleware and routes. */
   middleware?: RequestHandler;
   mailSender: MailSender;
+  smsSender: SmsSender;
   mediaStorage: MediaStorage;
   pushGateway: PushGateway;
 }

@@ -6,6 +6,7 @@ import type { ServerContext, ServerDependencies } from './context';
 import { connectDatabase } from './db/connectDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
 import { eventHandlers, jobDefinitions, routes } from './features';
+import { AlertDispatcher } from './features/safety/AlertDispatcher';
 import { createApp } from './http/createApp';
 import { RateLimiter } from './http/RateLimiter';
 import { JobQueue } from './jobs/JobQueue';
@@ -45,6 +46,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     rateLimiter: new RateLimiter(db),
   };
   await jobs.start(jobDefinitions, context);
+  const alertDispatcher = await AlertDispatcher.start(context);
 
   const httpServer = createHttpServer(createApp(context, routes));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -57,6 +59,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     async close() {
       closeSockets();
       await closeHttpServer(httpServer);
+      await alertDispatcher.stop();
       await jobs.stop();
       await realtime.stop();
       await db.destroy();

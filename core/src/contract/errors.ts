@@ -4,6 +4,7 @@ import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
 import { GARAGE_ERROR_STATUSES } from '../garage/errorCodes';
 import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
 import { RIDE_ERROR_STATUSES } from '../rides/errorCodes';
+import { SAFETY_ERROR_STATUSES } from '../safety/errorCodes';
 
 /** The HTTP status of every error code. The app shows the translation of `errors.<code>`. */
 export const ERROR_STATUSES = {
@@ -19,6 +20,7 @@ export const ERROR_STATUSES = {
   ...GARAGE_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,
   ...RIDE_ERROR_STATUSES,
+  ...SAFETY_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -16,6 +16,7 @@ import { riderRoutes } from './riders/riderRoutes';
 import { notificationJobs } from './notifications/notificationJobs';
 import { notificationRoutes } from './notifications/notificationRoutes';
 import { rideRoutes } from './rides/rideRoutes';
+import { safetyRoutes } from './safety/safetyRoutes';
 import { supportRoutes } from './support/supportRoutes';
 import { sendSupportMailJob } from './support/supportService';
 
@@ -32,6 +33,7 @@ export const routes: readonly Route[] = [
   ...riderRoutes,
   ...notificationRoutes,
   ...rideRoutes,
+  ...safetyRoutes,
   ...supportRoutes,
 ];
 

@@ -5,6 +5,7 @@ export * as m025_search from './025_search';
 export * as m030_media from './030_media';
 export * as m040_riders from './040_riders';
 export * as m045_garage from './045_garage';
+export * as m050_safety from './050_safety';
 export * as m060_notifications from './060_notifications';
 export * as m065_support from './065_support';
 export * as m070_ride_privacy from './070_ride_privacy';

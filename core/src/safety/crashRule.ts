@@ -1,0 +1,107 @@
+import type { MotionWindow } from './motionWindow';
+import {
+  addVectors,
+  calculateAngleDeg,
+  calculateDistance,
+  calculateMagnitude,
+  ZERO_VECTOR,
+  type Vector,
+} from './vector';
+
+const IMPACT_THRESHOLD_G = 4;
+const MAX_MOVEMENT_G = 0.5;
+const MAX_REST_SPEED_KMH = 5;
+const REST_DURATION_MS = 10_000;
+/** 15 s for the slide, and 1 s for the gravity estimate to follow it. */
+const MAX_SETTLING_MS = 16_000;
+/** A bike goes over within this time, before or after it hits. */
+const FALL_DURATION_MS = 2000;
+/** Above a side stand with the bars turned, and below a bike that lies on its foot peg. */
+const MIN_TILT_DEG = 45;
+/** In one second; more than steering to full lock in a U-turn produces. */
+const MIN_TUMBLE_RAD = (120 * Math.PI) / 180;
+const ORIENTATION_DURATION_MS = 10_000;
+const VIBRATION_DURATION_MS = 60_000;
+/** One or two earlier peaks are potholes, and say nothing of the mount. */
+const MIN_VIBRATION_PEAK_COUNT = 3;
+const VIBRATION_MARGIN = 1.5;
+
+export const HISTORY_DURATION_MS =
+  VIBRATION_DURATION_MS + FALL_DURATION_MS + MAX_SETTLING_MS + REST_DURATION_MS;
+
+type Windows = readonly MotionWindow[];
+
+function selectWindows(windows: Windows, startMs: number, endMs: number): Windows {
+  return windows.filter((window) => window.endMs > startMs && window.endMs <= endMs);
+}
+
+function sumGravity(windows: Windows): Vector {
+  return windows.reduce((sum, { meanG }) => addVectors(sum, meanG), ZERO_VECTOR);
+}
+
+/** A sensor whose range ends at 4 g cannot report more, so a clipped axis counts. */
+function hasPeak(window: MotionWindow): boolean {
+  return window.peakG > IMPACT_THRESHOLD_G || window.isClipped;
+}
+
+function isStopped(rest: Windows): boolean {
+  return rest.every(({ maxSpeedKmh }) => maxSpeedKmh < MAX_REST_SPEED_KMH);
+}
+
+function isStill(rest: Windows): boolean {
+  return rest.every(({ peakMovementG }) => peakMovementG < MAX_MOVEMENT_G);
+}
+
+/** A window spans ten or more turns of an idling engine, so its mean cancels the vibration. */
+function isStillOnAverage(rest: Windows): boolean {
+  return rest.every(
+    ({ meanG }, index) =>
+      calculateDistance(meanG, rest[index - 1]?.meanG ?? meanG) < MAX_MOVEMENT_G,
+  );
+}
+
+function isTilted(windows: Windows, ridingGravity: Vector): boolean {
+  return calculateAngleDeg(sumGravity(windows), ridingGravity) >= MIN_TILT_DEG;
+}
+
+function hasTumbled(fall: Windows): boolean {
+  return fall.some(({ rotationRad }, index) => {
+    const previousRotationRad = fall[index - 1]?.rotationRad ?? ZERO_VECTOR;
+    return calculateMagnitude(addVectors(previousRotationRad, rotationRad)) >= MIN_TUMBLE_RAD;
+  });
+}
+
+function isMountVibration(peak: MotionWindow, riding: Windows): boolean {
+  const peaksG = riding.filter(hasPeak).map(({ peakG }) => peakG);
+  return (
+    peaksG.length >= MIN_VIBRATION_PEAK_COUNT && peak.peakG < Math.max(...peaksG) * VIBRATION_MARGIN
+  );
+}
+
+function isCrashPeak(peak: MotionWindow, history: Windows, restStartMs: number): boolean {
+  const fallStartMs = peak.startMs - FALL_DURATION_MS;
+  const fallEndMs = peak.endMs + FALL_DURATION_MS;
+  const riding = selectWindows(history, fallStartMs - VIBRATION_DURATION_MS, fallStartMs);
+  const ridingGravity = sumGravity(
+    selectWindows(riding, fallStartMs - ORIENTATION_DURATION_MS, fallStartMs),
+  );
+  const isTiltedFrom = (startMs: number): boolean =>
+    isTilted(selectWindows(history, startMs, startMs + FALL_DURATION_MS), ridingGravity);
+
+  if (hasTumbled(selectWindows(history, fallStartMs, fallEndMs))) return true;
+  // A tilt that comes long after an ordinary peak is a rider taking the phone off its mount.
+  if (isMountVibration(peak, riding)) return isTiltedFrom(fallEndMs) && isTiltedFrom(restStartMs);
+  return isTiltedFrom(restStartMs) || isStill(selectWindows(history, restStartMs, Infinity));
+}
+
+/** True when `history` ends with 10 s of rest that an impact preceded. */
+export function endsInCrash(history: Windows): boolean {
+  const endMs = history.at(-1)?.endMs ?? 0;
+  const rest = selectWindows(history, endMs - REST_DURATION_MS, endMs);
+  if (!isStopped(rest) || !isStillOnAverage(rest)) return false;
+
+  const restStartMs = rest[0]?.startMs ?? endMs;
+  return selectWindows(history, restStartMs - MAX_SETTLING_MS, restStartMs)
+    .filter(hasPeak)
+    .some((peak) => isCrashPeak(peak, history, restStartMs));
+}

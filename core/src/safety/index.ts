@@ -1,0 +1,7 @@
+export * from './alertContract';
+export * from './alertText';
+export * from './countries';
+export * from './crashDetector';
+export * from './emergencyContactContract';
+export type { MotionSample } from './motionWindow';
+export * from './phoneNumber';

@@ -1,0 +1,82 @@
+import {
+  addVectors,
+  calculateDistance,
+  calculateMagnitude,
+  scaleVector,
+  ZERO_VECTOR,
+  type Vector,
+} from './vector';
+
+/** A saturated axis reads slightly under the nominal range. */
+const CLIPPING_RATIO = 0.98;
+
+export interface MotionSample {
+  /** The sensor's own clock, which is unrelated to the time of day. A value can repeat. */
+  timeMs: number;
+  /** Includes gravity, so rest reads 1 g. */
+  accelerationG: Vector;
+  /** Null on a phone with no gyroscope. */
+  rotationRadS: Vector | null;
+}
+
+export interface MotionConditions {
+  /** Null when the speed is unknown or stale. */
+  speedKmh: number | null;
+  /** The largest value that one axis of the accelerometer can report. */
+  rangeG: number;
+}
+
+/** A summary of consecutive samples. Its times count only time for which samples arrived. */
+export interface MotionWindow {
+  startMs: number;
+  endMs: number;
+  sampleCount: number;
+  meanG: Vector;
+  peakG: number;
+  /** The largest acceleration with gravity removed. */
+  peakMovementG: number;
+  isClipped: boolean;
+  rotationRad: Vector;
+  maxSpeedKmh: number;
+}
+
+export function createMotionWindow(startMs: number): MotionWindow {
+  return {
+    startMs,
+    endMs: startMs,
+    sampleCount: 0,
+    meanG: ZERO_VECTOR,
+    peakG: 0,
+    peakMovementG: 0,
+    isClipped: false,
+    rotationRad: ZERO_VECTOR,
+    maxSpeedKmh: 0,
+  };
+}
+
+function hasClippedAxis({ x, y, z }: Vector, rangeG: number): boolean {
+  return Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) >= rangeG * CLIPPING_RATIO;
+}
+
+export function extendMotionWindow(
+  window: MotionWindow,
+  { accelerationG, rotationRadS }: MotionSample,
+  { speedKmh, rangeG }: MotionConditions,
+  intervalMs: number,
+  gravityG: Vector,
+): MotionWindow {
+  const sampleCount = window.sampleCount + 1;
+  const sumG = addVectors(scaleVector(window.meanG, window.sampleCount), accelerationG);
+  const rotationRad = scaleVector(rotationRadS ?? ZERO_VECTOR, intervalMs / 1000);
+  return {
+    startMs: window.startMs,
+    endMs: window.endMs + intervalMs,
+    sampleCount,
+    meanG: scaleVector(sumG, 1 / sampleCount),
+    peakG: Math.max(window.peakG, calculateMagnitude(accelerationG)),
+    peakMovementG: Math.max(window.peakMovementG, calculateDistance(accelerationG, gravityG)),
+    isClipped: window.isClipped || hasClippedAxis(accelerationG, rangeG),
+    rotationRad: addVectors(window.rotationRad, rotationRad),
+    maxSpeedKmh: Math.max(window.maxSpeedKmh, speedKmh ?? 0),
+  };
+}

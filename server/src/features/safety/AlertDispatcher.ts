@@ -1,0 +1,64 @@
+import type { ServerContext } from '../../context';
+import { connectDatabase } from '../../db/connectDatabase';
+import { claimDueMessages } from './alertMessageQueries';
+import { listDueAlertIds } from './alertQueries';
+import { dispatchDueAlert } from './alertService';
+import { sendAlertMessage } from './sendAlertMessage';
+
+const POLLING_INTERVAL_MS = 500;
+const POOL_SIZE = 2;
+
+/**
+ * Sends due alerts from every server process. It polls the alert tables and is not a job, because
+ * pg-boss recovers a dead process's jobs only in its maintenance pass over all queues, and fetches
+ * no further job while one of a batch waits for the gateway.
+ */
+export class AlertDispatcher {
+  private readonly tasks = new Set<Promise<void>>();
+  private timeout: ReturnType<typeof setTimeout> | undefined;
+  private isStopped = false;
+
+  private constructor(private readonly context: ServerContext) {
+    this.schedulePoll();
+  }
+
+  /** Takes a pool of its own, so that requests that fill the main one delay no alert. */
+  static async start(context: ServerContext): Promise<AlertDispatcher> {
+    const db = await connectDatabase(context.config.DATABASE_URL, POOL_SIZE);
+    return new AlertDispatcher({ ...context, db });
+  }
+
+  /** Finishes the attempts in progress. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.timeout);
+    while (this.tasks.size > 0) await Promise.all(this.tasks);
+    await this.context.db.destroy();
+  }
+
+  private schedulePoll(): void {
+    if (this.isStopped) return;
+    this.timeout = setTimeout(
+      () => this.trackTask(this.startDueTasks().finally(() => this.schedulePoll())),
+      POLLING_INTERVAL_MS,
+    );
+  }
+
+  private async startDueTasks(): Promise<void> {
+    const { db, clock } = this.context;
+    for (const alertId of await listDueAlertIds(db, clock.now())) {
+      this.trackTask(dispatchDueAlert(this.context, alertId));
+    }
+    for (const message of await claimDueMessages(db, clock.now())) {
+      this.trackTask(sendAlertMessage(this.context, message));
+    }
+  }
+
+  /** A task that fails leaves its row due, so a later poll repeats it. */
+  private trackTask(task: Promise<void>): void {
+    const trackedTask = task
+      .catch((error: unknown) => this.context.logger.error({ err: error }, 'alert dispatch failed'))
+      .finally(() => this.tasks.delete(trackedTask));
+    this.tasks.add(trackedTask);
+  }
+}

@@ -1,0 +1,91 @@
+import type { AlertPosition, Page, PageQuery, SafetyAlert } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import { insertOnce } from '../../db/insertOnce';
+import { fetchPage, type SortOrder } from '../../db/pagination';
+import { ApiError } from '../../http/ApiError';
+
+export interface PositionColumns {
+  lat: number | null;
+  lng: number | null;
+  locatedAt: Date | null;
+}
+
+export interface NewAlert
+  extends Pick<SafetyAlert, 'id' | 'kind' | 'test' | 'state'>, PositionColumns {
+  userId: string;
+  utcOffsetMinutes: number;
+  createdAt: Date;
+  /** When the server sends an alert that is still `counting`. */
+  dueAt: Date;
+}
+
+export interface AlertRow extends NewAlert {
+  failureReason: SafetyAlert['failureReason'];
+  /** When the first texts were created. */
+  dispatchedAt: Date | null;
+  resolvedAt: Date | null;
+}
+
+const NEWEST_FIRST: SortOrder<AlertRow> = {
+  columns: ['createdAt', 'id'],
+  direction: 'desc',
+  valueType: 'timestamp',
+  getCursorValues: (alert) => [alert.createdAt, alert.id],
+};
+
+export function getAlertPosition({ lat, lng, locatedAt }: PositionColumns): AlertPosition | null {
+  if (lat === null || lng === null || locatedAt === null) return null;
+  return { lat, lng, locatedAtMs: locatedAt.getTime() };
+}
+
+/** A `counting` row is all that it takes to raise an alert: the dispatcher sends it at `dueAt`. */
+export async function insertAlert(db: Knex, alert: NewAlert): Promise<void> {
+  await insertOnce(db, 'safety_alerts', alert, 'userId');
+}
+
+export async function getAlert(db: Knex, alertId: string): Promise<AlertRow> {
+  const alert = await db<AlertRow>('safety_alerts').where({ id: alertId }).first();
+  if (!alert) throw new ApiError('not_found', `alert ${alertId} does not exist`);
+  return alert;
+}
+
+/** Every change to an alert, or to the result of one of its messages, holds this lock. */
+export async function lockAlert(transaction: Knex.Transaction, alertId: string): Promise<AlertRow> {
+  await transaction('safety_alerts').where({ id: alertId }).forNoKeyUpdate().select('id');
+  return getAlert(transaction, alertId);
+}
+
+export async function updateAlert(
+  db: Knex,
+  alertId: string,
+  changes: Partial<AlertRow>,
+): Promise<void> {
+  await db('safety_alerts').where({ id: alertId }).update(changes);
+}
+
+export async function listDueAlertIds(db: Knex, now: Date): Promise<string[]> {
+  return db('safety_alerts').where({ state: 'counting' }).where('dueAt', '<=', now).pluck('id');
+}
+
+/** Leaves out alerts that were cancelled or reached no one. */
+export async function countSentAlerts(
+  db: Knex,
+  { userId, kind }: Pick<AlertRow, 'userId' | 'kind'>,
+  since: Date,
+): Promise<number> {
+  const { alertCount } = await db('safety_alerts')
+    .where({ userId, kind })
+    .whereIn('state', ['sending', 'sent'])
+    .where('dispatchedAt', '>', since)
+    .first<{ alertCount: number }>(db.raw('count(*)::int as "alertCount"'));
+  return alertCount;
+}
+
+export function fetchAlertPage(
+  db: Knex,
+  userId: string,
+  pageQuery: PageQuery,
+): Promise<Page<AlertRow>> {
+  return fetchPage(db('safety_alerts').where({ userId }), NEWEST_FIRST, pageQuery);
+}

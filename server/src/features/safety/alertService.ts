@@ -1,0 +1,124 @@
+import {
+  COUNTDOWN_DURATION_MS,
+  type AlertDelivery,
+  type AlertRequest,
+  type Page,
+  type PageQuery,
+  type SafetyAlert,
+} from '@kelok/core';
+import { addMilliseconds, subMilliseconds } from 'date-fns';
+
+import type { ServerContext } from '../../context';
+import { listAlertMessages, type AlertMessageRow } from './alertMessageQueries';
+import {
+  fetchAlertPage,
+  getAlert,
+  insertAlert,
+  lockAlert,
+  type AlertRow,
+  type NewAlert,
+  type PositionColumns,
+} from './alertQueries';
+import {
+  cancelAlert,
+  dispatchAlert,
+  updateAlertPosition,
+  type LockedAlertContext,
+} from './alertTransitions';
+
+/** Lets a cancel from the countdown's last second arrive over a slow link. */
+const GRACE_PERIOD_MS = 10_000;
+
+function serializeAlert(alert: AlertRow, messages: readonly AlertMessageRow[]): SafetyAlert {
+  const { id, kind, test, lat, lng, failureReason } = alert;
+  const listDeliveries = (purpose: AlertMessageRow['purpose']): AlertDelivery[] =>
+    messages
+      .filter((message) => message.alertId === id && message.purpose === purpose)
+      // A message that a cancel stopped before its first attempt has no result.
+      .filter(({ attemptCount, nextAttemptAt }) => attemptCount > 0 || nextAttemptAt !== null)
+      .map(({ name, phoneE164, language, state }) => ({ name, phoneE164, language, state }));
+  return {
+    id,
+    kind,
+    test,
+    lat,
+    lng,
+    state: alert.state,
+    failureReason,
+    createdAt: alert.createdAt.toISOString(),
+    resolvedAt: alert.resolvedAt?.toISOString() ?? null,
+    deliveries: listDeliveries('alert'),
+    resolutionDeliveries: listDeliveries('resolution'),
+  };
+}
+
+function createPositionColumns({ position }: AlertRequest, now: Date): PositionColumns {
+  // A receiver with no fix can report 0,0.
+  if (!position || (position.lat === 0 && position.lng === 0)) {
+    return { lat: null, lng: null, locatedAt: null };
+  }
+  return { lat: position.lat, lng: position.lng, locatedAt: subMilliseconds(now, position.ageMs) };
+}
+
+function createAlertRow(userId: string, request: AlertRequest, now: Date): NewAlert {
+  const { id, kind, test, utcOffsetMinutes } = request;
+  const createdAt = subMilliseconds(now, request.ageMs);
+  return {
+    id,
+    userId,
+    kind,
+    test,
+    ...createPositionColumns(request, now),
+    utcOffsetMinutes,
+    state: test ? 'cancelled' : 'counting',
+    createdAt,
+    dueAt: addMilliseconds(createdAt, COUNTDOWN_DURATION_MS + GRACE_PERIOD_MS),
+  };
+}
+
+async function applyRequest(
+  context: LockedAlertContext,
+  alert: AlertRow,
+  request: AlertRequest,
+  receivedAt: Date,
+): Promise<void> {
+  if (alert.state === 'cancelled' || alert.resolvedAt) return;
+  if (request.state === 'cancelled') return cancelAlert(context, alert.id);
+  await updateAlertPosition(context, alert, createPositionColumns(request, receivedAt));
+  if (request.state === 'sending') await dispatchAlert(context, alert);
+}
+
+/** Any request creates the alert, so a cancel that overtakes the first request still wins. */
+export function submitAlert(
+  context: ServerContext,
+  userId: string,
+  request: AlertRequest,
+): Promise<SafetyAlert> {
+  const now = context.clock.now();
+  return context.db.transaction(async (db) => {
+    await insertAlert(db, createAlertRow(userId, request, now));
+    await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);
+    return serializeAlert(
+      await getAlert(db, request.id),
+      await listAlertMessages(db, [request.id]),
+    );
+  });
+}
+
+export function dispatchDueAlert(context: ServerContext, alertId: string): Promise<void> {
+  return context.db.transaction(async (db) => {
+    const alert = await lockAlert(db, alertId);
+    if (alert.state === 'counting') await dispatchAlert({ ...context, db }, alert);
+  });
+}
+
+export async function listAlerts(
+  { db }: ServerContext,
+  userId: string,
+  pageQuery: PageQuery,
+): Promise<Page<SafetyAlert>> {
+  const page = await fetchAlertPage(db, userId, pageQuery);
+  const alertIds = page.items.map(({ id }) => id);
+  const messages = await listAlertMessages(db, alertIds);
+  return { ...page, items: page.items.map((alert) => serializeAlert(alert, messages)) };
+}

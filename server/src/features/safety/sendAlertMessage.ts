@@ -1,0 +1,47 @@
+import { canReceiveLinks, createAlertText, createResolutionText } from '@kelok/core';
+
+import type { ServerContext } from '../../context';
+import { getUser } from '../account/userQueries';
+import type { AlertMessageRow } from './alertMessageQueries';
+import { getAlert, getAlertPosition } from './alertQueries';
+import { recordAttemptResult } from './attemptResults';
+import { createReportUrl } from './deliveryReports';
+
+/** Runs for each attempt, so that a retry carries the newest position. */
+async function createMessageText(
+  { db }: ServerContext,
+  { alertId, purpose, language, phoneE164 }: AlertMessageRow,
+): Promise<string> {
+  const alert = await getAlert(db, alertId);
+  const username = (await getUser(db, alert.userId)).username ?? '';
+  if (purpose === 'resolution') return createResolutionText(username, language);
+  return createAlertText(
+    {
+      username,
+      test: alert.test,
+      createdAtMs: alert.createdAt.getTime(),
+      utcOffsetMinutes: alert.utcOffsetMinutes,
+      position: getAlertPosition(alert),
+    },
+    { language, hasLink: purpose === 'link' || canReceiveLinks(phoneE164) },
+  );
+}
+
+/** Makes the attempt that `claimDueMessages` started. */
+export async function sendAlertMessage(
+  context: ServerContext,
+  message: AlertMessageRow,
+): Promise<void> {
+  const { alertId, id: messageId, attemptCount: attemptNumber } = message;
+  const attempt = { alertId, messageId, attemptNumber };
+  const sms = {
+    to: message.phoneE164,
+    text: await createMessageText(context, message),
+    reportUrl: createReportUrl(context.config, attempt),
+  };
+  const state = await context.smsSender.sendSms(sms).catch((error: unknown) => {
+    context.logger.error({ err: error, ...attempt }, 'SMS attempt failed');
+    return 'failed' as const;
+  });
+  await recordAttemptResult(context, { ...attempt, state, source: 'reply' });
+}
