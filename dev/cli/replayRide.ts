@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { calculateRideStats, convertGpxToFixes, filterSegments, parseGpx } from '@kelok/core';
+import { createFullView, importGpx, runSteps } from '@kelok/core';
 
+import { createByteSource } from '../../test/fakes/createByteSource';
 import { runCommand } from './runCommand';
 
 function roundFigure(value: number | null): number | null {
@@ -13,16 +14,21 @@ runCommand(() => {
   const [path] = process.argv.slice(2);
   if (!path) throw new Error('usage: npm run -s replay:ride -- FILE.gpx');
 
-  const xml = readFileSync(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
-  const { segments, hasTimes } = convertGpxToFixes(parseGpx(xml));
-  const stats = calculateRideStats(filterSegments(segments));
+  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', path));
+  const { name, hasTimes, measurements } = runSteps(importGpx(createByteSource(bytes)));
+  const ride = createFullView(measurements);
   console.log(
     JSON.stringify({
-      distanceM: roundFigure(stats.distanceM),
-      movingTimeS: hasTimes ? stats.movingTimeS : null,
-      maxSpeedKmh: hasTimes ? roundFigure(stats.maxSpeedKmh) : null,
-      avgSpeedKmh: hasTimes ? roundFigure(stats.avgSpeedKmh) : null,
-      elevGainM: roundFigure(stats.elevGainM),
+      name,
+      startedAt: hasTimes ? ride.startedAt : null,
+      segmentCount: ride.segmentStartIndexes.length,
+      distanceM: roundFigure(ride.distanceM),
+      movingTimeS: hasTimes ? ride.movingTimeS : null,
+      maxSpeedKmh: hasTimes ? roundFigure(ride.maxSpeedKmh) : null,
+      avgSpeedKmh: hasTimes ? roundFigure(ride.avgSpeedKmh) : null,
+      elevGainM: roundFigure(ride.elevGainM),
+      curvatureScore: ride.curvatureScore,
+      bendCount: ride.bendCount,
     }),
   );
 });

@@ -10,6 +10,7 @@ import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoService, type FakeGallery } from './FakePhotoService';
 import { FakePushReceiver } from './FakePushReceiver';
+import { FakeShareSheet, type ViewCapture } from './FakeShareSheet';
 import { FakeTokenStore } from './FakeTokenStore';
 import type { PhoneStateStore } from './phoneState';
 
@@ -19,6 +20,7 @@ export interface FakeServices extends DeviceServices {
   clock: FakeClock;
   location: FakeLocationProvider;
   notifier: FakeNotifier;
+  shareSheet: FakeShareSheet;
   push: FakePushReceiver;
 }
 
@@ -27,6 +29,8 @@ interface FakeHardware {
   state: PhoneStateStore;
   disk: FakeDisk;
   gallery?: FakeGallery;
+  documentPicker?: DeviceServices['documentPicker'];
+  captureView?: ViewCapture;
   apiUrl: string;
   sendRequest: AxiosAdapter;
   createSocket: DeviceServices['createSocket'];
@@ -36,6 +40,8 @@ export function createFakeServices({
   state,
   disk,
   gallery,
+  documentPicker = { pickDocument: async () => null },
+  captureView,
   apiUrl,
   sendRequest,
   createSocket,
@@ -57,6 +63,8 @@ export function createFakeServices({
     push: new FakePushReceiver(state),
     maps: { OnlineMap: null },
     photos: new FakePhotoService(state, gallery),
+    documentPicker,
+    shareSheet: new FakeShareSheet(captureView),
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
     // Stands for a rider who goes to Settings and allows everything.

@@ -13,7 +13,7 @@ async function loadTrack(trackName: string, file: File | undefined): Promise<Loc
   const road = Object.values(ROADS).find(({ name }) => name === trackName);
   if (road) return createRoadFixes(road);
   if (!file) throw new Error('no GPX file is selected');
-  return convertGpxToFixes(parseGpx(await file.text())).segments.flat();
+  return [...convertGpxToFixes(parseGpx(await file.text()).segments.flat())];
 }
 
 export function TrackSection({ trackPlayer }: { trackPlayer: TrackPlayer }): ReactNode {

@@ -8,6 +8,7 @@ import { PhoneSection } from './PhoneSection';
 import { PhotoSection } from './PhotoSection';
 import { PushSection } from './PushSection';
 import { SentMessagesSection } from './SentMessagesSection';
+import { SharedItemsSection } from './SharedItemsSection';
 import { TrackSection } from './TrackSection';
 
 export function Workbench(): ReactNode {
@@ -42,6 +43,7 @@ export function Workbench(): ReactNode {
               onKill={() => frameRef.current?.contentWindow?.location.replace('/')}
             />
             <PhotoSection state={phone.services.status} />
+            <SharedItemsSection shareSheet={phone.services.shareSheet} />
             <PushSection services={phone.services} />
             <SentMessagesSection
               title="Sent e-mail"

@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 import { del, get, keys, set } from 'idb-keyval';
+import { captureRef } from 'react-native-view-shot';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -8,6 +9,7 @@ import { createAppRuntime, type AppRuntime } from '@/lib/runtime/createAppRuntim
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { INITIAL_PHONE_STATE, type PhoneState } from '../fakes/phoneState';
 import { TrackPlayer } from '../fakes/TrackPlayer';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserGallery } from './browserGallery';
 
 export interface PreviewPhone {
@@ -35,6 +37,8 @@ export function startPreviewPhone(): PreviewPhone {
     state,
     disk: { get, set, delete: del, keys },
     gallery: browserGallery,
+    documentPicker: browserDocumentPicker,
+    captureView: (view) => captureRef(view, { result: 'data-uri' }),
     apiUrl: window.kelokApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? '',
     createSocket: (url) => new WebSocket(url),
     sendRequest: getAdapter('xhr'),

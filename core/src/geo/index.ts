@@ -3,6 +3,7 @@ export * from './distance';
 export * from './mapCamera';
 export * from './polyline';
 export * from './simplifyLine';
+export * from './steps';
 export * from './snapPosition';
 export * from './towns';
 export * from './townSearch';

@@ -1,9 +1,11 @@
 import simplify from 'simplify-js';
 
 import { calculateDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE, type LatLng } from './distance';
+import { runSteps, type Steps } from './steps';
 
 const INITIAL_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
+const VERTICES_PER_STEP = 1000;
 
 /** Douglas-Peucker simplification. Returns a subset of `line` that includes both ends. */
 export function simplifyLine<Vertex extends LatLng>(
@@ -31,21 +33,45 @@ export function isLongerThan(segment: readonly LatLng[], distanceM: number): boo
   return !!start && segment.some((vertex) => calculateDistanceM(start, vertex) > distanceM);
 }
 
+/** Joins what `selectVertices` keeps of each batch of `line`. It must keep a batch's two ends. */
+export function* selectVerticesInSteps<Vertex>(
+  line: readonly Vertex[],
+  selectVertices: (batch: Vertex[]) => Vertex[],
+): Steps<Vertex[]> {
+  const selected = line.slice(0, 1);
+  for (let index = 0; index < line.length - 1; index += VERTICES_PER_STEP) {
+    selected.push(...selectVertices(line.slice(index, index + VERTICES_PER_STEP + 1)).slice(1));
+    yield;
+  }
+  return selected;
+}
+
 /**
  * Raises the tolerance until `segments` has at most `maxVertexCount` vertices. Segments smaller
  * than the tolerance are dropped, so the bound holds for any number of segments.
  */
+export function* limitVertexCountInSteps<Vertex extends LatLng>(
+  segments: Vertex[][],
+  maxVertexCount: number,
+): Steps<Vertex[][]> {
+  let result = segments;
+  let toleranceM = INITIAL_TOLERANCE_M;
+  while (countVertices(result) > maxVertexCount) {
+    const longSegments = result.filter((segment) => isLongerThan(segment, toleranceM));
+    result = [];
+    for (const segment of longSegments) {
+      result.push(
+        yield* selectVerticesInSteps(segment, (batch) => simplifyLine(batch, toleranceM)),
+      );
+    }
+    toleranceM *= TOLERANCE_GROWTH_FACTOR;
+  }
+  return result;
+}
+
 export function limitVertexCount<Vertex extends LatLng>(
   segments: Vertex[][],
   maxVertexCount: number,
 ): Vertex[][] {
-  let result = segments;
-  let toleranceM = INITIAL_TOLERANCE_M;
-  while (countVertices(result) > maxVertexCount) {
-    result = result
-      .filter((segment) => isLongerThan(segment, toleranceM))
-      .map((segment) => simplifyLine(segment, toleranceM));
-    toleranceM *= TOLERANCE_GROWTH_FACTOR;
-  }
-  return result;
+  return runSteps(limitVertexCountInSteps(segments, maxVertexCount));
 }

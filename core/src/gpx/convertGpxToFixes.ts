@@ -1,57 +1,59 @@
 import { calculateDistanceM } from '../geo/distance';
 import { KMH_PER_MS, type LocationFix } from '../rides/locationFix';
-import type { GpxDocument, GpxPoint } from './parseGpx';
+import type { GpxPoint } from './parseGpx';
 
 const NOMINAL_SPEED_MS = 50 / KMH_PER_MS;
 
-export interface GpxFixes {
-  segments: LocationFix[][];
-  /** False when all times are generated, so that time and speed statistics are meaningless. */
-  hasTimes: boolean;
+/** How far a point's recorded time is from its nominal one. */
+interface TimeAnchor {
+  nominalMs: number;
+  shiftMs: number;
+}
+
+export function findFirstTimeMs(points: readonly GpxPoint[]): number | null {
+  return points.find(({ timeMs }) => timeMs !== null)?.timeMs ?? null;
 }
 
 /** Planners stamp every point with the export time, which is the same as having no times. */
-function hasDistinctTimes(points: readonly GpxPoint[]): boolean {
-  const firstTimeMs = points.find(({ timeMs }) => timeMs !== null)?.timeMs;
+export function hasRecordedTimes(points: readonly GpxPoint[]): boolean {
+  const firstTimeMs = findFirstTimeMs(points);
   return points.some(({ timeMs }) => timeMs !== null && timeMs !== firstTimeMs);
 }
 
-/** Returns fixes timed as if `points` were ridden at the nominal speed from `startTimeMs`. */
-function createNominalFixes(points: readonly GpxPoint[], startTimeMs: number): LocationFix[] {
-  let t = startTimeMs;
-  return points.map((point, index) => {
-    const stepM = calculateDistanceM(points[index - 1] ?? point, point);
-    t += Math.round((stepM / NOMINAL_SPEED_MS) * 1000);
-    const { lat, lng, elevationM: altM } = point;
-    return { t, lat, lng, altM, speedMs: null, accuracyM: null, altAccuracyM: null };
-  });
-}
-
-/** Moves `fixes` to the times of `points`; a point with no time is interpolated by distance. */
-function applyRecordedTimes(fixes: LocationFix[], points: readonly GpxPoint[]): LocationFix[] {
-  const anchors = fixes.flatMap((fix, index) => {
-    const timeMs = points[index]?.timeMs ?? null;
-    return timeMs === null ? [] : [{ index, nominalMs: fix.t, shiftMs: timeMs - fix.t }];
-  });
-  let nextAnchorIndex = 0;
-  return fixes.map((fix, index) => {
-    if (anchors[nextAnchorIndex]?.index === index) nextAnchorIndex += 1;
-    const previous = anchors[nextAnchorIndex - 1] ?? anchors[0];
-    const next = anchors[nextAnchorIndex] ?? previous;
-    if (!previous || !next) return fix;
-    const spanMs = next.nominalMs - previous.nominalMs;
-    const fraction = spanMs > 0 ? (fix.t - previous.nominalMs) / spanMs : 0;
-    const shiftMs = previous.shiftMs + (next.shiftMs - previous.shiftMs) * fraction;
-    return { ...fix, t: Math.round(fix.t + shiftMs) };
-  });
-}
-
-/** Gives every point a time, which the fix filter needs. */
-export function convertGpxToFixes(document: GpxDocument): GpxFixes {
-  const segments: LocationFix[][] = [];
-  for (const points of document.segments) {
-    const fixes = createNominalFixes(points, segments.at(-1)?.at(-1)?.t ?? 0);
-    segments.push(hasDistinctTimes(points) ? applyRecordedTimes(fixes, points) : fixes);
+function shiftFixes(fixes: LocationFix[], previous: TimeAnchor, next: TimeAnchor): LocationFix[] {
+  const spanMs = next.nominalMs - previous.nominalMs;
+  for (const fix of fixes) {
+    const fraction = spanMs > 0 ? (fix.t - previous.nominalMs) / spanMs : 1;
+    fix.t = Math.round(fix.t + previous.shiftMs + (next.shiftMs - previous.shiftMs) * fraction);
   }
-  return { segments, hasTimes: document.segments.some(hasDistinctTimes) };
+  return fixes;
+}
+
+/**
+ * Gives every point a time, which the fix filter needs. A missing one is interpolated by distance;
+ * with none at all, the points are timed from 0 as if ridden at a nominal speed.
+ */
+export function* convertGpxToFixes(points: readonly GpxPoint[]): Generator<LocationFix> {
+  const isRecorded = hasRecordedTimes(points);
+  let t = 0;
+  let previousPoint: GpxPoint | null = null;
+  let previousAnchor: TimeAnchor | null = null;
+  let unshiftedFixes: LocationFix[] = [];
+  for (const point of points) {
+    t += Math.round((calculateDistanceM(previousPoint ?? point, point) / NOMINAL_SPEED_MS) * 1000);
+    previousPoint = point;
+    const { lat, lng, elevationM: altM, timeMs } = point;
+    const fix = { t, lat, lng, altM, speedMs: null, accuracyM: null, altAccuracyM: null };
+    if (!isRecorded) {
+      yield fix;
+      continue;
+    }
+    unshiftedFixes.push(fix);
+    if (timeMs === null) continue;
+    const anchor = { nominalMs: t, shiftMs: timeMs - t };
+    yield* shiftFixes(unshiftedFixes, previousAnchor ?? anchor, anchor);
+    unshiftedFixes = [];
+    previousAnchor = anchor;
+  }
+  if (previousAnchor) yield* shiftFixes(unshiftedFixes, previousAnchor, previousAnchor);
 }

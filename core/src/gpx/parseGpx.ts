@@ -1,17 +1,12 @@
-import { SaxesParser } from 'saxes';
+import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
 import type { LatLng } from '../geo/distance';
+import { GpxError } from './GpxError';
 
-export type GpxErrorReason = 'not_gpx' | 'malformed_xml' | 'waypoints_only' | 'no_points';
-
-export class GpxError extends Error {
-  constructor(
-    readonly reason: GpxErrorReason,
-    message: string,
-  ) {
-    super(message);
-  }
-}
+/** A receiver whose clock is not set yet writes 1970 or 1980. */
+const MIN_TIME_MS = Date.UTC(1995, 0);
+/** A track stores the seconds since its start in 32 bits, which cover 68 years. */
+const MAX_TIME_MS = Date.UTC(2060, 0);
 
 export interface GpxPoint extends LatLng {
   elevationM: number | null;
@@ -30,69 +25,103 @@ function parseDecimal(text: string | undefined): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
+/** Exporters mark an unknown elevation with values such as -32768 and 1e25. */
+function parseElevation(text: string): number | null {
+  const elevationM = parseDecimal(text);
+  return elevationM !== null && elevationM > -500 && elevationM < 9000 ? elevationM : null;
+}
+
 /** GPX times are UTC, whereas `Date.parse` reads a time with no zone as local. */
 function parseTime(text: string): number | null {
   const timestamp = text.trim();
   const timeMs = Date.parse(/(Z|[+-]\d\d:?\d\d)$/i.test(timestamp) ? timestamp : `${timestamp}Z`);
-  return Number.isNaN(timeMs) ? null : timeMs;
+  return timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : null;
 }
 
-/** Reads GPX 1.0 or 1.1. Throws a `GpxError` when `xml` holds no track or route. */
-export function parseGpx(xml: string): GpxDocument {
-  const parser = new SaxesParser();
-  const openElements: string[] = [];
-  const tracks: GpxPoint[][] = [];
-  const routes: GpxPoint[][] = [];
-  let hasRoot = false;
-  let waypointCount = 0;
-  let name: string | null = null;
-  let point: GpxPoint | null = null;
-  let text = '';
+/** Reads GPX 1.0 or 1.1 in chunks. Both methods throw a `GpxError` for a file it cannot use. */
+export class GpxReader {
+  private readonly parser = new SaxesParser();
+  private readonly openElements: string[] = [];
+  private readonly tracks: GpxPoint[][] = [];
+  private readonly routes: GpxPoint[][] = [];
+  private hasText = false;
+  private hasRoot = false;
+  private waypointCount = 0;
+  private lineName: string | null = null;
+  private documentName: string | null = null;
+  private point: GpxPoint | null = null;
+  private text = '';
 
-  function addPoint(segments: GpxPoint[][], attributes: Record<string, string>): void {
-    const lat = parseDecimal(attributes.lat);
-    const lng = parseDecimal(attributes.lon);
-    point = lat === null || lng === null ? null : { lat, lng, elevationM: null, timeMs: null };
-    if (point) segments.at(-1)?.push(point);
+  constructor() {
+    this.parser.on('error', (error) => {
+      throw this.hasRoot
+        ? new GpxError('malformed_xml', `the XML is truncated or malformed at ${error.message}`)
+        : new GpxError('not_gpx', 'the file is not GPX: it has no <gpx> root element in UTF-8');
+    });
+    this.parser.on('opentag', (tag) => this.openElement(tag));
+    this.parser.on('text', (chunk) => (this.text += chunk));
+    this.parser.on('cdata', (chunk) => (this.text += chunk));
+    this.parser.on('closetag', () => this.closeElement());
   }
 
-  parser.on('error', (error) => {
-    throw hasRoot
-      ? new GpxError('malformed_xml', `the XML is truncated or malformed at ${error.message}`)
-      : new GpxError('not_gpx', 'the file is not GPX: it has no <gpx> root element');
-  });
-  parser.on('opentag', (tag) => {
-    const element = tag.name.slice(tag.name.indexOf(':') + 1);
-    if (!hasRoot && element !== 'gpx') parser.fail('unexpected root element');
-    hasRoot = true;
-    openElements.push(element);
-    text = '';
-    if (element === 'trkseg') tracks.push([]);
-    if (element === 'rte') routes.push([]);
-    if (element === 'trkpt') addPoint(tracks, tag.attributes);
-    if (element === 'rtept') addPoint(routes, tag.attributes);
-    if (element === 'wpt') waypointCount += 1;
-  });
-  parser.on('text', (chunk) => (text += chunk));
-  parser.on('cdata', (chunk) => (text += chunk));
-  parser.on('closetag', () => {
-    const element = openElements.pop();
-    const parent = openElements.at(-1);
-    if (point && (parent === 'trkpt' || parent === 'rtept')) {
-      if (element === 'ele') point.elevationM = parseDecimal(text);
-      if (element === 'time') point.timeMs = parseTime(text);
-    }
-    if (element === 'name' && (parent === 'trk' || parent === 'rte')) name ??= text.trim() || null;
-  });
-  parser.write(xml.trimStart()).close();
+  writeChunk(chunk: string): void {
+    // XML allows nothing before its declaration, but a saved file often has a BOM or a blank line.
+    const text = this.hasText ? chunk : chunk.trimStart();
+    this.hasText ||= text !== '';
+    this.parser.write(text);
+  }
 
-  const hasTrackPoints = tracks.some((segment) => segment.length > 0);
-  const segments = (hasTrackPoints ? tracks : routes).filter((segment) => segment.length > 0);
-  if (segments.length > 0) return { name, segments };
-  throw waypointCount > 0
-    ? new GpxError(
-        'waypoints_only',
-        `the file has ${waypointCount} waypoints, but no track or route`,
-      )
-    : new GpxError('no_points', 'the file has no track or route points');
+  finishDocument(): GpxDocument {
+    this.parser.close();
+    const hasTrackPoints = this.tracks.some((segment) => segment.length > 0);
+    const segments = (hasTrackPoints ? this.tracks : this.routes).filter(
+      ({ length }) => length > 0,
+    );
+    if (segments.length > 0) return { name: this.lineName ?? this.documentName, segments };
+    if (this.waypointCount === 0) {
+      throw new GpxError('no_points', 'the file has no track or route points');
+    }
+    throw new GpxError(
+      'waypoints_only',
+      `the file has ${this.waypointCount} waypoints, but no track or route`,
+    );
+  }
+
+  private openElement({ name, attributes }: SaxesTagPlain): void {
+    const element = name.slice(name.indexOf(':') + 1);
+    if (!this.hasRoot && element !== 'gpx') this.parser.fail('unexpected root element');
+    this.hasRoot = true;
+    this.openElements.push(element);
+    this.text = '';
+    if (element === 'trkseg') this.tracks.push([]);
+    if (element === 'rte') this.routes.push([]);
+    if (element === 'trkpt') this.addPoint(this.tracks, attributes);
+    if (element === 'rtept') this.addPoint(this.routes, attributes);
+    if (element === 'wpt') this.waypointCount += 1;
+  }
+
+  private addPoint(segments: GpxPoint[][], attributes: Record<string, string>): void {
+    const lat = parseDecimal(attributes.lat);
+    const lng = parseDecimal(attributes.lon);
+    this.point = lat === null || lng === null ? null : { lat, lng, elevationM: null, timeMs: null };
+    if (this.point) segments.at(-1)?.push(this.point);
+  }
+
+  private closeElement(): void {
+    const element = this.openElements.pop();
+    const parent = this.openElements.at(-1);
+    if (this.point && (parent === 'trkpt' || parent === 'rtept')) {
+      if (element === 'ele') this.point.elevationM = parseElevation(this.text);
+      if (element === 'time') this.point.timeMs = parseTime(this.text);
+    }
+    if (element !== 'name') return;
+    if (parent === 'trk' || parent === 'rte') this.lineName ??= this.text.trim() || null;
+    if (parent === 'metadata' || parent === 'gpx') this.documentName ??= this.text.trim() || null;
+  }
+}
+
+export function parseGpx(xml: string): GpxDocument {
+  const reader = new GpxReader();
+  reader.writeChunk(xml);
+  return reader.finishDocument();
 }

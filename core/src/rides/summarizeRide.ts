@@ -1,5 +1,11 @@
 import { calculateDistanceM } from '../geo/distance';
-import { limitVertexCount, simplifyLine } from '../geo/simplifyLine';
+import {
+  countVertices,
+  limitVertexCountInSteps,
+  selectVerticesInSteps,
+  simplifyLine,
+} from '../geo/simplifyLine';
+import { runSteps, type Steps } from '../geo/steps';
 import { filterFix, INITIAL_FIX_FILTER_STATE } from './fixFilter';
 import { MIN_MOVING_SPEED_MS, type LocationFix, type RidePoint } from './locationFix';
 import type { RideStats } from './rideContract';
@@ -48,22 +54,32 @@ function isStop(from: TrackVertex | undefined, to: TrackVertex | undefined): boo
 }
 
 /**
- * Simplifies `points` for upload. Regular samples stay, so that a straight road keeps its hills,
- * and so do stops, so that moving time can be measured again on the trimmed line.
+ * Regular samples stay, so that a straight road keeps its hills, and so do stops, so that moving
+ * time can be measured again on the trimmed line.
  */
+function selectTrackVertices(line: readonly TrackVertex[], sampleInterval: number): TrackVertex[] {
+  const corners = new Set(simplifyLine(line, TRACK_TOLERANCE_M));
+  return line.filter(
+    (vertex, index) =>
+      corners.has(vertex) ||
+      index % sampleInterval === 0 ||
+      isStop(line[index - 1], vertex) ||
+      isStop(vertex, line[index + 1]),
+  );
+}
+
+export function* createTrackInSteps(segments: readonly TrackVertex[][]): Steps<RideTrack> {
+  const sampleInterval = Math.ceil(countVertices(segments) / MIN_SERIES_SAMPLE_COUNT);
+  const simplified: TrackVertex[][] = [];
+  for (const segment of segments.filter(({ length }) => length > 1)) {
+    simplified.push(
+      yield* selectVerticesInSteps(segment, (batch) => selectTrackVertices(batch, sampleInterval)),
+    );
+  }
+  return encodeRideTrack(yield* limitVertexCountInSteps(simplified, MAX_TRACK_VERTEX_COUNT));
+}
+
+/** Simplifies `points` for upload. */
 export function createRideTrack(points: readonly RidePoint[]): RideTrack {
-  const sampleInterval = Math.ceil(points.length / MIN_SERIES_SAMPLE_COUNT);
-  const segments = groupPointsBySegment(points)
-    .filter((segment) => segment.length > 1)
-    .map((segment) => {
-      const corners = new Set(simplifyLine(segment, TRACK_TOLERANCE_M));
-      return segment.filter(
-        (vertex, index) =>
-          corners.has(vertex) ||
-          index % sampleInterval === 0 ||
-          isStop(segment[index - 1], vertex) ||
-          isStop(vertex, segment[index + 1]),
-      );
-    });
-  return encodeRideTrack(limitVertexCount(segments, MAX_TRACK_VERTEX_COUNT));
+  return runSteps(createTrackInSteps(groupPointsBySegment(points)));
 }

@@ -1,3 +1,5 @@
+import { GpxError, MAX_GPX_SIZE_MB } from '@kelok/core';
+
 import { RequestError } from '@/api/RequestError';
 import { StorageError } from '@/storage/AccountFileStore';
 
@@ -8,6 +10,9 @@ export interface ErrorDescription {
 }
 
 export function describeError(error: unknown): ErrorDescription {
+  if (error instanceof GpxError) {
+    return { code: `gpx_${error.reason}`, details: { maxSizeMb: MAX_GPX_SIZE_MB } };
+  }
   if (error instanceof RequestError) return { code: error.code, details: error.details };
   return { code: error instanceof StorageError ? 'storage_full' : 'unknown', details: {} };
 }

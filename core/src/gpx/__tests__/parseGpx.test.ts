@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { convertGpxToFixes } from '../convertGpxToFixes';
+import { convertGpxToFixes, hasRecordedTimes } from '../convertGpxToFixes';
 import { parseGpx } from '../parseGpx';
 
 const GPX = `<?xml version="1.0" encoding="UTF-8"?>
@@ -39,11 +39,11 @@ test.each([
 });
 
 test('interpolates a missing time by distance', () => {
-  const [fixes] = convertGpxToFixes(parseGpx(GPX)).segments;
+  const fixes = [...convertGpxToFixes(parseGpx(GPX).segments[0])];
 
   expect(fixes[1].t).toBeCloseTo(Date.parse('2026-06-14T01:01:00Z'), -1);
 });
 
 test('treats a file whose times are all equal as having no times', () => {
-  expect(convertGpxToFixes(parseGpx(GPX.replace('01:04', '01:00'))).hasTimes).toBe(false);
+  expect(hasRecordedTimes(parseGpx(GPX.replace('01:04', '01:00')).segments[0])).toBe(false);
 });

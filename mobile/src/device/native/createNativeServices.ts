@@ -7,11 +7,13 @@ import { createNativePushReceiver } from './createNativePushReceiver';
 import { createNativeStatus } from './createNativeStatus';
 import { nativeClock } from './nativeClock';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeLocation } from './nativeLocation';
 import { nativeMaps } from './nativeMaps';
 import { nativeNotifier } from './nativeNotifier';
 import { nativePhotos } from './nativePhotos';
+import { nativeShareSheet } from './nativeShareSheet';
 import { nativeTokenStore } from './nativeTokenStore';
 
 export function createNativeServices(): DeviceServices {
@@ -29,6 +31,8 @@ export function createNativeServices(): DeviceServices {
     notifier: nativeNotifier,
     push: createNativePushReceiver(),
     maps: nativeMaps,
+    documentPicker: nativeDocumentPicker,
+    shareSheet: nativeShareSheet,
     photos: nativePhotos,
     DateTimePicker: NativeDateTimePicker,
     // Its ref is a TextInput, which the library declares with Gesture Handler's type.
