@@ -1,4 +1,5 @@
 export * from './account';
+export * from './chat';
 export * from './contract';
 export * from './garage';
 export * from './geo';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
+import { CHAT_ERROR_STATUSES } from '../chat/errorCodes';
 import { GARAGE_ERROR_STATUSES } from '../garage/errorCodes';
 import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
 import { RIDE_ERROR_STATUSES } from '../rides/errorCodes';
@@ -17,6 +18,7 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   unavailable: 503,
   ...ACCOUNT_ERROR_STATUSES,
+  ...CHAT_ERROR_STATUSES,
   ...GARAGE_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,
   ...RIDE_ERROR_STATUSES,

@@ -9,13 +9,14 @@ export interface SortOrder<Row> {
   /** The sort column and its unique tie-breaker. */
   columns: [value: string | Knex.Raw, id: string];
   direction: 'asc' | 'desc';
-  valueType: 'timestamp' | 'number';
+  valueType: 'timestamp' | 'number' | 'int32';
   getCursorValues(row: Row): [value: Date | number, id: string];
 }
 
 const CURSOR_SCHEMAS = {
   timestamp: z.tuple([timestampSchema, idSchema]),
   number: z.tuple([z.number(), idSchema]),
+  int32: z.tuple([z.int32(), idSchema]),
 };
 
 function decodeCursor<Row>(cursor: string, order: SortOrder<Row>): [string | number, string] {

@@ -5,6 +5,7 @@ import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
 import { garageRoutes } from './garage/garageRoutes';
+import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { marketRoutes } from './market/marketRoutes';
 import { purgeMediaJob } from './media/mediaJobs';
@@ -24,6 +25,7 @@ export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...garageRoutes,
+  ...chatRoutes,
   ...healthRoutes,
   ...marketRoutes,
   ...mediaRoutes,
@@ -37,7 +39,7 @@ export const routes: readonly Route[] = [
   ...supportRoutes,
 ];
 
-export const eventHandlers: readonly EventHandler[] = [];
+export const eventHandlers: readonly EventHandler[] = [...chatEventHandlers];
 
 export const jobDefinitions: readonly JobDefinition[] = [
   ...challengeJobs,

@@ -17,7 +17,7 @@ afterAll(() => otherServer.close());
 const { db, realtime } = context;
 
 function createEvent() {
-  return { type: 'typing', threadId: randomUUID(), userId: randomUUID() };
+  return { type: 'typing', threadId: randomUUID(), userId: randomUUID(), username: 'sari' };
 }
 
 async function connectUserToOtherServer() {

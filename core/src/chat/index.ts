@@ -1,0 +1,4 @@
+export * from './chatContract';
+export * from './chatEvents';
+export * from './chatSchemas';
+export * from './conversation';

@@ -1,0 +1,48 @@
+import type { Currency, ListingState, OfferTerms } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import { ApiError } from '../../http/ApiError';
+import { isVisibleContent } from '../visibility/visibilityConditions';
+
+export interface LockedListing {
+  id: string;
+  sellerId: string;
+  title: string;
+  currency: Currency;
+  state: ListingState;
+  hidden: boolean;
+}
+
+export function buildVisibleListingsQuery(db: Knex, viewerId: string): Knex.QueryBuilder {
+  return db('listings')
+    .whereNot('listings.state', 'removed')
+    .where(isVisibleContent(viewerId, 'listings.sellerId', 'listings.hidden'));
+}
+
+/** Every change to a listing's offers takes this lock, and takes it before any thread's. */
+export async function lockListing(
+  transaction: Knex,
+  listingId: string | null,
+): Promise<LockedListing> {
+  const listing = await transaction('listings')
+    .where({ id: listingId })
+    .forNoKeyUpdate()
+    .first<LockedListing | undefined>('id', 'sellerId', 'title', 'currency', 'state', 'hidden');
+  if (!listing) throw new ApiError('not_found', `listingId ${listingId} names no listing`);
+  return listing;
+}
+
+export function assertListingActive({ state, hidden }: LockedListing): void {
+  if (state !== 'active' || hidden) {
+    throw new ApiError('listing_not_active', 'the listing is reserved, sold or not available');
+  }
+}
+
+export function assertSameCurrency({ currency }: LockedListing, offer: OfferTerms): void {
+  if (offer.currency !== currency) {
+    throw new ApiError(
+      'listing_currency_changed',
+      `offer.currency is ${offer.currency}; the listing's currency is ${currency}`,
+    );
+  }
+}

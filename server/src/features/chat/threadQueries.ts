@@ -1,0 +1,128 @@
+import {
+  MAX_UNREAD_MESSAGE_COUNT,
+  type Page,
+  type PageQuery,
+  type StoredPhoto,
+  type Thread,
+  type ThreadListing,
+} from '@kelok/core';
+import type { Knex } from 'knex';
+
+import type { ServerContext } from '../../context';
+import { fetchPage, type SortOrder } from '../../db/pagination';
+import { signPhotoUrl } from '../media/photoUrls';
+import {
+  selectRiderSummary,
+  serializeRiderSummary,
+  type RiderSummaryRow,
+} from '../riders/riderSummaries';
+import { buildVisibleListingsQuery } from './listingQueries';
+import {
+  buildMemberThreadsQuery,
+  createThreadNotFoundError,
+  type MemberKey,
+} from './memberQueries';
+import {
+  buildVisibleMessagesQuery,
+  listMessageColumns,
+  serializeMessage,
+  type MessageRow,
+} from './messageQueries';
+
+type ListingRow = Omit<ThreadListing, 'photoUrl'> & { photo: StoredPhoto | null };
+
+type ThreadRow = Pick<Thread, 'id' | 'kind' | 'unreadCount' | 'isMuted'> & {
+  peer: RiderSummaryRow | null;
+  listing: ListingRow | null;
+  lastMessage: MessageRow | null;
+  lastMessageAt: Date | null;
+};
+
+const NEWEST_FIRST: SortOrder<ThreadRow & { lastMessageAt: Date }> = {
+  columns: ['member.lastMessageAt', 'member.threadId'],
+  direction: 'desc',
+  valueType: 'timestamp',
+  getCursorValues: (row) => [row.lastMessageAt, row.id],
+};
+
+function serializeListing(context: ServerContext, { photo, ...fields }: ListingRow): ThreadListing {
+  return { ...fields, photoUrl: signPhotoUrl(context, photo) };
+}
+
+function serializeThread(context: ServerContext, row: ThreadRow): Thread {
+  return {
+    ...row,
+    peer: row.peer && serializeRiderSummary(context, row.peer),
+    listing: row.listing && serializeListing(context, row.listing),
+    lastMessage: row.lastMessage && serializeMessage(context, row.lastMessage),
+    lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
+  };
+}
+
+function buildUnreadMessagesQuery(db: Knex, userId: string): Knex.QueryBuilder {
+  return buildVisibleMessagesQuery(db, userId, db.ref('member.threadId'))
+    .where('messages.sequence', '>', db.ref('member.readSequence'))
+    .where('messages.sequence', '<=', db.ref('member.receivedSequence'))
+    .whereNot('messages.senderId', userId)
+    .select('messages.id');
+}
+
+function buildThreadsQuery(db: Knex, userId: string): Knex.QueryBuilder {
+  const listing = buildVisibleListingsQuery(db, userId)
+    .where('listings.id', db.ref('threads.listingId'))
+    .select('listings.id', 'sellerId', 'title', 'priceMinor', 'currency', 'state')
+    .select(db.raw('photos -> 0 as photo'));
+  const lastMessage = buildVisibleMessagesQuery(db, userId, db.ref('member.threadId'))
+    .select(listMessageColumns(db))
+    .orderBy('messages.sequence', 'desc')
+    .limit(1);
+  const unreadMessages = buildUnreadMessagesQuery(db, userId).limit(MAX_UNREAD_MESSAGE_COUNT);
+  return buildMemberThreadsQuery(db, userId).select(
+    'threads.id',
+    'threads.kind',
+    'member.isMuted',
+    'member.lastMessageAt',
+    selectRiderSummary(db, 'peer.id', 'peer'),
+    db.raw('(select to_json(listing) from ? as listing) as listing', [listing]),
+    db.raw('(select to_json(message) from ? as message) as "lastMessage"', [lastMessage]),
+    db.raw('(select count(*)::int from ? as unread) as "unreadCount"', [unreadMessages]),
+  );
+}
+
+export function buildThreadListQuery(db: Knex, userId: string): Knex.QueryBuilder {
+  return buildThreadsQuery(db, userId).whereNotNull('member.lastMessageAt');
+}
+
+export async function fetchThreadPage(
+  context: ServerContext,
+  userId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Thread>> {
+  const page = await fetchPage(buildThreadListQuery(context.db, userId), NEWEST_FIRST, pageQuery);
+  return { ...page, items: page.items.map((row) => serializeThread(context, row)) };
+}
+
+export async function getThread(
+  context: ServerContext,
+  { threadId, userId }: MemberKey,
+): Promise<Thread> {
+  const row = await buildThreadsQuery(context.db, userId)
+    .where('member.threadId', threadId)
+    .first<ThreadRow | undefined>();
+  if (!row) throw createThreadNotFoundError(threadId);
+  return serializeThread(context, row);
+}
+
+export async function countUnreadThreads(
+  db: Knex,
+  userId: string,
+): Promise<{ threadCount: number }> {
+  const unreadThreads = buildMemberThreadsQuery(db, userId)
+    .whereRaw('member."receivedSequence" > member."readSequence" and not member."isMuted"')
+    .whereExists(buildUnreadMessagesQuery(db, userId))
+    .limit(MAX_UNREAD_MESSAGE_COUNT)
+    .select('threads.id');
+  return db(unreadThreads.as('unread')).first<{ threadCount: number }>(
+    db.raw('count(*)::int as "threadCount"'),
+  );
+}
