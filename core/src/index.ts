@@ -1,6 +1,7 @@
 export * from './account';
 export * from './chat';
 export * from './contract';
+export * from './feed';
 export * from './garage';
 export * from './geo';
 export * from './gpx';

@@ -4,6 +4,7 @@ import type { EventHandler } from '../realtime/defineEventHandler';
 import { accountRoutes } from './account/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
+import { feedRoutes } from './feed/feedRoutes';
 import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
 import { healthRoutes } from './health/healthRoutes';
@@ -24,17 +25,18 @@ import { sendSupportMailJob } from './support/supportService';
 export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...feedRoutes,
   ...garageRoutes,
   ...chatRoutes,
   ...healthRoutes,
   ...marketRoutes,
   ...mediaRoutes,
   ...moderationRoutes,
+  ...notificationRoutes,
   ...profileRoutes,
   ...relationshipRoutes,
-  ...riderRoutes,
-  ...notificationRoutes,
   ...rideRoutes,
+  ...riderRoutes,
   ...safetyRoutes,
   ...supportRoutes,
 ];

@@ -9,6 +9,7 @@ export * as m050_safety from './050_safety';
 export * as m060_notifications from './060_notifications';
 export * as m065_support from './065_support';
 export * as m070_ride_privacy from './070_ride_privacy';
+export * as m080_feed from './080_feed';
 export * as m090_listings from './090_listings';
 export * as m091_listingSearch from './091_listingSearch';
 export * as m100_chat from './100_chat';

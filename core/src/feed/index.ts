@@ -1,0 +1,4 @@
+export * from './commentContract';
+export * from './postContract';
+export * from './postListContract';
+export * from './textTokens';

@@ -1,0 +1,65 @@
+import type { PageQuery } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import { filterAfterCursor } from '../../db/pagination';
+import { NEWEST_POST_FIRST, selectPostColumns } from './postQueries';
+import { isVisiblePost } from './postVisibility';
+
+/** Reading this many index entries in a row costs about as much as 100 separate index lookups. */
+const SCANNED_POST_COUNT = 3000;
+
+function selectNewestPosts(db: Knex, cursor: string | undefined, count: number): Knex.QueryBuilder {
+  return db('posts')
+    .modify(filterAfterCursor, NEWEST_POST_FIRST, cursor)
+    .orderByRaw('posts."createdAt" desc, posts.id desc')
+    .limit(count)
+    .select('posts.id', 'posts.createdAt', 'posts.authorId');
+}
+
+/**
+ * Gives the `PostRow`s of one feed page, for `fetchPostPage`. A rider who follows many fills the page
+ * from a bounded scan of everyone's newest posts. Only if that falls short is each followed author
+ * looked up, which is cheap for a rider who follows few. Neither plan depends on statistics.
+ */
+export function buildFeedQuery(
+  db: Knex,
+  viewerId: string,
+  { cursor, limit }: PageQuery,
+): Knex.QueryBuilder {
+  // fetchPage reads one more row than it returns.
+  const rowCount = limit + 1;
+  const selectCandidates = (): Knex.QueryBuilder =>
+    selectNewestPosts(db, cursor, rowCount).where(isVisiblePost(viewerId));
+
+  const authors = db.raw(
+    'select "followeeId" as id from follows where "followerId" = ? union all select ?::uuid',
+    [viewerId, viewerId],
+  );
+  const scannedIds = db
+    .from(selectNewestPosts(db, cursor, SCANNED_POST_COUNT).as('newest'))
+    // `is true` makes this a hashed filter, which keeps the index order and stops at the limit.
+    .whereRaw('("authorId" in (select id from authors)) is true')
+    .orderByRaw('"createdAt" desc, id desc')
+    .limit(2 * rowCount)
+    .select('id');
+  const scanned = selectCandidates().whereRaw('posts.id = any(array?)', [scannedIds]);
+  const lookedUp = db('authors')
+    .crossJoin(
+      db.raw('lateral ? candidate', [
+        selectCandidates().where('posts.authorId', db.ref('authors.id')),
+      ]),
+    )
+    .whereRaw('(select count(*) from scanned) < ?', [rowCount])
+    .select('candidate.*');
+
+  const pageIds = db
+    .from(db.union([db('scanned'), lookedUp], true).as('candidates'))
+    .orderByRaw('"createdAt" desc, id desc')
+    .limit(rowCount)
+    .select('id');
+  return db('posts')
+    .with('authors', authors)
+    .with('scanned', scanned)
+    .whereRaw('posts.id = any(array?)', [pageIds])
+    .select(selectPostColumns(db, viewerId));
+}

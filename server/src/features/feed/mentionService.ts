@@ -1,0 +1,51 @@
+import { extractMentions } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import type { ServerContext } from '../../context';
+import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
+import { isVisibleRider } from '../visibility/visibilityConditions';
+import { isVisiblePost } from './postVisibility';
+
+/** A post, or one of its comments. */
+interface MentionSource {
+  postId: string;
+  commentId: string | null;
+  authorId: string;
+  text: string;
+  hidden: boolean;
+}
+
+/** Stores the mentions in `source.text` and notifies their riders, whose ids it returns. */
+export async function replaceMentions(
+  context: ServerContext,
+  transaction: Knex.Transaction,
+  { postId, commentId, authorId, text, hidden }: MentionSource,
+): Promise<string[]> {
+  const sourceId = commentId ?? postId;
+  const event = { type: 'mention', actorId: authorId, refId: postId, sourceId } as const;
+  const mentions = await transaction('users')
+    .whereIn('username', extractMentions(text))
+    .where(isVisibleRider(authorId, 'users.id'))
+    .select<{ mentionedUserId: string }[]>('id as mentionedUserId', 'username as writtenUsername');
+  const userIds = mentions.map(({ mentionedUserId }) => mentionedUserId);
+
+  await transaction('mentions').where({ sourceId }).whereNotIn('mentionedUserId', userIds).delete();
+  // A rider who is still mentioned gets the notification back with the new text, and no second push.
+  await withdrawNotifications(context, transaction, event);
+  if (userIds.length === 0) return userIds;
+
+  const createdAt = context.clock.now();
+  await transaction('mentions')
+    .insert(mentions.map((mention) => ({ ...mention, postId, commentId, createdAt })))
+    .onConflict(['sourceId', 'mentionedUserId'])
+    .merge(['writtenUsername']);
+  if (hidden) return userIds;
+
+  const recipientIds = await transaction('users as recipient')
+    .joinRaw('join posts on posts.id = ?', [postId])
+    .whereIn('recipient.id', userIds)
+    .where(isVisiblePost(transaction.ref('recipient.id')))
+    .pluck<string[]>('recipient.id');
+  await notifyRiders(context, transaction, { ...event, recipientIds, detail: text });
+  return userIds;
+}

@@ -1,0 +1,87 @@
+import { extractHashtags, type LikeState, type Post, type StoredPhoto } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import type { ServerContext } from '../../context';
+import type { SortOrder } from '../../db/pagination';
+import { ApiError } from '../../http/ApiError';
+import { signPhotoUrls } from '../media/photoUrls';
+import { findVisibleRideSummaries } from '../rides/visibleRides';
+import { selectAuthoredText, serializeAuthoredText, type AuthoredTextRow } from './authoredText';
+import { isVisibleComment, isVisiblePost } from './postVisibility';
+
+export interface PostRow extends AuthoredTextRow, LikeState {
+  commentCount: number;
+  photos: StoredPhoto[];
+  rideId: string | null;
+}
+
+export const NEWEST_POST_FIRST: SortOrder<PostRow> = {
+  columns: ['posts.createdAt', 'posts.id'],
+  direction: 'desc',
+  valueType: 'timestamp',
+  getCursorValues: (post) => [post.createdAt, post.id],
+};
+
+export function createPostNotFoundError(postId: string): ApiError {
+  return new ApiError('not_found', `post ${postId} does not exist or is not visible`);
+}
+
+/** The select list that gives a `PostRow`. */
+export function selectPostColumns(db: Knex, viewerId: string): (string | Knex.Raw)[] {
+  const commentCount = db('comments')
+    .where('comments.postId', db.ref('posts.id'))
+    .where(isVisibleComment(viewerId))
+    .count();
+  return [
+    ...selectAuthoredText(db, viewerId, 'posts'),
+    'posts.photos',
+    'posts.rideId',
+    'posts.likeCount',
+    db.raw('?::int as "commentCount"', [commentCount]),
+    db.raw('exists (select from likes where "postId" = posts.id and "userId" = ?) as "isLiked"', [
+      viewerId,
+    ]),
+  ];
+}
+
+/** Gives `PostRow`s. A list adds its own condition and passes the result to `fetchPostPage`. */
+export function buildVisiblePostsQuery(db: Knex, viewerId: string): Knex.QueryBuilder {
+  return db('posts').where(isVisiblePost(viewerId)).select(selectPostColumns(db, viewerId));
+}
+
+/** Returns the post's author. Inside a transaction, the post cannot be deleted until it ends. */
+export async function lockVisiblePost(
+  transaction: Knex.Transaction,
+  viewerId: string,
+  postId: string,
+): Promise<{ authorId: string }> {
+  const post = await transaction('posts')
+    .where('posts.id', postId)
+    .where(isVisiblePost(viewerId))
+    .forKeyShare('posts')
+    .first<{ authorId: string } | undefined>('posts.authorId');
+  if (!post) throw createPostNotFoundError(postId);
+  return post;
+}
+
+/** Runs at most one query, for the attached rides. */
+export async function serializePosts(
+  context: ServerContext,
+  viewerId: string,
+  rows: readonly PostRow[],
+): Promise<Post[]> {
+  const rideIds = rows.flatMap(({ rideId }) => rideId ?? []);
+  const rideById = await findVisibleRideSummaries(context.db, viewerId, rideIds);
+  return rows.map((row) => {
+    const ride = row.rideId ? rideById.get(row.rideId) : undefined;
+    return {
+      ...serializeAuthoredText(context, row),
+      likeCount: row.likeCount,
+      isLiked: row.isLiked,
+      commentCount: row.commentCount,
+      hashtags: extractHashtags(row.text),
+      photoUrls: signPhotoUrls(context, row.photos),
+      ride: ride?.userId === row.author.id ? ride : null,
+    };
+  });
+}
