@@ -1,6 +1,11 @@
-import { PICTURE_SUBJECTS, type PictureSubject } from './pictureSubjects';
+import { PICTURE_DRAWERS, type PictureSubject } from './pictureSubjects';
+import { AVATAR_SIDE } from './rider';
+import { createDocument, PICTURE_HEIGHT, PICTURE_WIDTH } from './svg';
 
+/** Returns an SVG document. */
 export function drawPicture(subject: PictureSubject): string {
-  const fill = `hsl(${PICTURE_SUBJECTS.indexOf(subject) * 7}, 40%, 50%)`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900"><rect width="1200" height="900" fill="${fill}"/></svg>`;
+  return createDocument(
+    subject.startsWith('avatar') ? [AVATAR_SIDE, AVATAR_SIDE] : [PICTURE_WIDTH, PICTURE_HEIGHT],
+    PICTURE_DRAWERS[subject](),
+  );
 }
