@@ -1,3 +1,4 @@
 export * from './listingContract';
+export * from './localCurrency';
 export * from './money';
 export * from './priceInput';

@@ -13,6 +13,7 @@ export const TONES = {
   info: { surface: 'accentSurface', content: 'accent' },
   success: { surface: 'statusOkSurface', content: 'statusOk' },
   warning: { surface: 'highlightSurface', content: 'text' },
+  highlight: { surface: 'highlight', content: 'onHighlight' },
   error: { surface: 'statusErrorSurface', content: 'statusError' },
 } satisfies Record<string, { surface: ColorRole; content: ColorRole }>;
 export type Tone = keyof typeof TONES;

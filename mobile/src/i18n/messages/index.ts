@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { filters } from './filters';
 export { legal } from './legal';
+export { market } from './market';
 export { media } from './media';
 export { notifications } from './notifications';
 export { places } from './places';

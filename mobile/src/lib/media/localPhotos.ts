@@ -5,7 +5,7 @@ import type { OutboxContext, OutboxEntry } from '@/lib/outbox/outboxEntry';
 
 import type { LocalPhoto } from './photo';
 
-const PHOTO_DIRECTORY = 'photos';
+export const PHOTO_DIRECTORY = 'photos';
 /** How long a photo outside the outbox is kept, for a draft that may still use it. */
 const UNSENT_PHOTO_TTL_MS = 30 * 24 * 3_600_000;
 

@@ -1,7 +1,62 @@
-import type { ReactNode } from 'react';
+import { getLocalCurrency } from '@kelok/core';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { UnopenedTab } from '@/components/shell/UnopenedTab';
+import { PlacePicker } from '@/components/location/PlacePicker';
+import { MarketBrowser } from '@/components/market/MarketBrowser';
+import { TabPage } from '@/components/shell/TabPage';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { usePlaceLabel, type Place } from '@/hooks/usePlace';
+import { DEFAULT_FILTERS } from '@/lib/market/listingFilters';
 
-export default function MarketScreen(): ReactNode {
-  return <UnopenedTab name="market" icon="tag" />;
+export default function MarketTab(): ReactNode {
+  const { t } = useTranslation();
+  const { place, isLoading, setPlace } = useMarketPlace();
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const area = `${usePlaceLabel(place)} · ${t('market.kilometers', { value: filters.radiusKm })}`;
+
+  function changePlace(nextPlace: Place): void {
+    setPlace(nextPlace);
+    const { category, condition, radiusKm, currency } = filters;
+    // A price range in another country's currency would match nothing there.
+    if (currency !== getLocalCurrency(nextPlace)) setFilters({ category, condition, radiusKm });
+  }
+
+  return (
+    <TabPage eyebrow={place ? area : t('market.eyebrow')} title={t('common.tabs.market')}>
+      {place && (
+        <MarketBrowser
+          place={place}
+          filters={filters}
+          onFiltersChange={setFilters}
+          onPlacePress={() => setIsPickerOpen(true)}
+        />
+      )}
+      {!place && !isLoading && (
+        <StatusMessage
+          icon="map-pin"
+          title={t('market.noPlaceTitle')}
+          message={t('market.noPlaceMessage')}
+          action={{ label: t('places.choose'), onPress: () => setIsPickerOpen(true) }}
+        />
+      )}
+      <FloatingButton
+        icon="plus"
+        label={t('market.sell')}
+        onPress={() => router.push('/market/new')}
+      />
+      {isPickerOpen && (
+        <PlacePicker
+          title={t('market.searchNear')}
+          value={place}
+          onChange={changePlace}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </TabPage>
+  );
 }

@@ -1,0 +1,18 @@
+import type { LatLng } from '../geo/distance';
+import type { Town } from '../geo/towns';
+import { findNearestTown } from '../geo/townSearch';
+import type { Currency } from './money';
+
+const CURRENCY_BY_COUNTRY: Record<Town['country'], Currency> = {
+  ID: 'IDR',
+  MY: 'MYR',
+  PH: 'PHP',
+  SG: 'SGD',
+  TH: 'THB',
+  VN: 'VND',
+};
+
+/** A default only: near a border, the nearest listed town can be on its other side. */
+export function getLocalCurrency(position: LatLng): Currency {
+  return CURRENCY_BY_COUNTRY[findNearestTown(position).country];
+}

@@ -1,0 +1,103 @@
+import { LISTING_SORTS, type ListingSort } from '@kelok/core';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { usePlaceLabel, type Place } from '@/hooks/usePlace';
+import { SPACE, TARGET_SIZE } from '@/theme/metrics';
+
+import { CARD_PADDING } from './ListingCard';
+
+interface ToolbarButtonProps {
+  icon: IconName;
+  /** Names the setting whose value is `text`. */
+  name?: string;
+  text: string;
+  onPress: () => void;
+}
+
+function ToolbarButton({ icon, name, text, onPress }: ToolbarButtonProps): ReactNode {
+  return (
+    <Touchable
+      label={name ? `${name}: ${text}` : text}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} size={15} color="accent" />
+      <Typography variant="captionStrong" color="accent" numberOfLines={1} style={styles.text}>
+        {text}
+      </Typography>
+    </Touchable>
+  );
+}
+
+interface BrowseToolbarProps {
+  place: Place;
+  sort: ListingSort;
+  onPlacePress: () => void;
+  onSortChange: (sort: ListingSort) => void;
+}
+
+export function BrowseToolbar({
+  place,
+  sort,
+  onPlacePress,
+  onSortChange,
+}: BrowseToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const placeLabel = usePlaceLabel(place);
+  const [isSortOpen, setIsSortOpen] = useState(false);
+  return (
+    <View style={styles.toolbar}>
+      <ToolbarButton
+        icon="map-pin"
+        name={t('market.searchNear')}
+        text={placeLabel}
+        onPress={onPlacePress}
+      />
+      <ToolbarButton
+        icon="chevrons-down"
+        name={t('market.sortBy')}
+        text={t(`market.sorts.${sort}`)}
+        onPress={() => setIsSortOpen(true)}
+      />
+      <View style={styles.end}>
+        <ToolbarButton
+          icon="tag"
+          text={t('market.myItems')}
+          onPress={() => router.push('/market/mine')}
+        />
+      </View>
+      {isSortOpen && (
+        <MenuSheet
+          title={t('market.sortBy')}
+          onClose={() => setIsSortOpen(false)}
+          items={LISTING_SORTS.map((option) => ({
+            label: t(`market.sorts.${option}`),
+            isSelected: option === sort,
+            onPress: () => onSortChange(option),
+          }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: SPACE.x3, paddingHorizontal: CARD_PADDING },
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACE.x1,
+    minWidth: TARGET_SIZE.finger,
+    minHeight: TARGET_SIZE.finger,
+  },
+  text: { flexShrink: 1 },
+  end: { marginLeft: 'auto' },
+});

@@ -1,0 +1,134 @@
+import {
+  createPriceInput,
+  CURRENCIES,
+  LISTING_CATEGORIES,
+  LISTING_CONDITIONS,
+  MAX_LISTING_RADIUS_KM,
+  parsePriceInput,
+  type Currency,
+} from '@kelok/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipsField } from '@/components/ui/FilterChips';
+import { FilterSheet } from '@/components/ui/FilterSheet';
+import { useFormatter } from '@/hooks/useFormatter';
+import { DEFAULT_FILTERS, type ListingFilters } from '@/lib/market/listingFilters';
+import { SPACE } from '@/theme/metrics';
+
+import { PriceField } from './PriceField';
+
+const RADIUS_OPTIONS_KM = [5, 25, 100, MAX_LISTING_RADIUS_KM];
+
+interface ListingFilterSheetProps {
+  filters: ListingFilters;
+  localCurrency: Currency;
+  onApply: (filters: ListingFilters) => void;
+  onClose: () => void;
+}
+
+/** Undefined for an empty field, and null for text that is not a price. */
+function parsePriceBound(text: string, currency: Currency): number | null | undefined {
+  return text.trim() === '' ? undefined : parsePriceInput(text, currency);
+}
+
+export function ListingFilterSheet({
+  filters,
+  localCurrency,
+  onApply,
+  onClose,
+}: ListingFilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const decimalSeparator = useFormatter().getDecimalSeparator();
+  const [values, setValues] = useState(filters);
+  const currency = values.currency ?? localCurrency;
+  const formatBound = (priceMinor: number | undefined): string =>
+    priceMinor === undefined ? '' : createPriceInput(priceMinor, currency, decimalSeparator);
+  const [minText, setMinText] = useState(formatBound(filters.minPriceMinor));
+  const [maxText, setMaxText] = useState(formatBound(filters.maxPriceMinor));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const minPriceMinor = parsePriceBound(minText, currency);
+  const maxPriceMinor = parsePriceBound(maxText, currency);
+  const isReversed = (minPriceMinor ?? 0) > (maxPriceMinor ?? Infinity);
+
+  function getBoundError(
+    priceMinor: number | null | undefined,
+    isBelowMinimum = false,
+  ): string | undefined {
+    if (!isSubmitted) return undefined;
+    if (priceMinor === null) return t('market.form.priceInvalid');
+    return isBelowMinimum ? t('market.priceRangeReversed') : undefined;
+  }
+
+  function applyFilters(): void {
+    setIsSubmitted(true);
+    if (minPriceMinor === null || maxPriceMinor === null || isReversed) return;
+    const hasPriceFilter =
+      minPriceMinor !== undefined || maxPriceMinor !== undefined || currency !== localCurrency;
+    onApply({
+      ...values,
+      minPriceMinor,
+      maxPriceMinor,
+      currency: hasPriceFilter ? currency : undefined,
+    });
+  }
+
+  return (
+    <FilterSheet onReset={() => onApply(DEFAULT_FILTERS)} onApply={applyFilters} onClose={onClose}>
+      <View style={styles.prices}>
+        <View style={styles.price}>
+          <PriceField
+            label={t('market.minPrice')}
+            currency={currency}
+            value={minText}
+            onChangeText={setMinText}
+            error={getBoundError(minPriceMinor)}
+          />
+        </View>
+        <View style={styles.price}>
+          <PriceField
+            label={t('market.maxPrice')}
+            currency={currency}
+            value={maxText}
+            onChangeText={setMaxText}
+            error={getBoundError(maxPriceMinor, isReversed)}
+          />
+        </View>
+      </View>
+      <ChipsField
+        label={t('market.currency')}
+        options={CURRENCIES}
+        getOptionLabel={(option) => option}
+        value={currency}
+        onChange={(option) => setValues({ ...values, currency: option })}
+      />
+      <ChipsField
+        label={t('market.radius')}
+        options={RADIUS_OPTIONS_KM}
+        getOptionLabel={(value) => t('market.kilometers', { value })}
+        value={values.radiusKm}
+        onChange={(radiusKm) => setValues({ ...values, radiusKm })}
+      />
+      <ChipsField
+        label={t('market.category')}
+        options={[null, ...LISTING_CATEGORIES]}
+        getOptionLabel={(option) => t(option ? `market.categories.${option}` : 'filters.all')}
+        value={values.category ?? null}
+        onChange={(option) => setValues({ ...values, category: option ?? undefined })}
+      />
+      <ChipsField
+        label={t('market.condition')}
+        options={[null, ...LISTING_CONDITIONS]}
+        getOptionLabel={(option) => t(option ? `market.conditions.${option}` : 'filters.all')}
+        value={values.condition ?? null}
+        onChange={(option) => setValues({ ...values, condition: option ?? undefined })}
+      />
+    </FilterSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  prices: { flexDirection: 'row', gap: SPACE.x2 },
+  price: { flex: 1 },
+});

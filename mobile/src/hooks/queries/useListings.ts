@@ -1,0 +1,137 @@
+import {
+  getLocalCurrency,
+  isCurrencyRequired,
+  listingEndpoints,
+  type LatLng,
+  type ListingSort,
+  type ListingSummary,
+  type Page,
+} from '@kelok/core';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
+import { hasErrorCode } from '@/api/RequestError';
+import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useAppRuntime';
+import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import type { ListingFilters } from '@/lib/market/listingFilters';
+import { listingQueryKeys } from '@/lib/market/listingQueryKeys';
+import {
+  applyPendingWrites,
+  listPendingListings,
+  type DisplayedListing,
+  type DisplayedSummary,
+} from '@/lib/market/pendingListings';
+import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
+
+export interface ListingList {
+  /** Includes the writes that are still in the outbox. */
+  listings: DisplayedSummary[];
+  query: UseInfiniteQueryResult;
+}
+
+export function useListingSearch(
+  { lat, lng }: LatLng,
+  search: ListingFilters & { text: string; sort: ListingSort },
+): ListingList {
+  const { api, queryClient } = useAccountRuntime();
+  const entries = useOutboxEntries();
+  const isOnline = useIsOnline();
+  const currency =
+    search.currency ?? (isCurrencyRequired(search) ? getLocalCurrency({ lat, lng }) : undefined);
+  // A string, because an object in a key prefix also matches objects with more fields.
+  const searchKey = [...listingQueryKeys.browse, JSON.stringify(search)];
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: [...searchKey, lat, lng],
+    queryFn: ({ pageParam }) =>
+      api.call(listingEndpoints.browse, {
+        query: { ...search, currency, lat, lng, cursor: pageParam },
+      }),
+    select: flattenPages<ListingSummary>,
+    // A rider who has moved since losing the signal still sees the results of the last centre.
+    placeholderData: isOnline
+      ? undefined
+      : () =>
+          queryClient
+            .getQueriesData<InfiniteData<Page<ListingSummary>, string | undefined>>({
+              queryKey: searchKey,
+            })
+            .findLast(([, data]) => data)?.[1],
+    meta: { isTransient: search.text !== '' },
+  });
+  return { listings: applyPendingWrites(query.data ?? [], entries), query };
+}
+
+export function useOwnListings(): ListingList {
+  const { api } = useAccountRuntime();
+  const entries = useOutboxEntries();
+  const pendingListings = listPendingListings(entries, useAccount());
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: listingQueryKeys.own,
+    queryFn: ({ pageParam }) =>
+      api.call(listingEndpoints.listOwn, { query: { cursor: pageParam } }),
+    select: flattenPages<ListingSummary>,
+  });
+  return {
+    listings: applyPendingWrites([...pendingListings, ...(query.data ?? [])], entries),
+    query,
+  };
+}
+
+export function useSavedListings(): ListingList {
+  const { api } = useAccountRuntime();
+  const entries = useOutboxEntries();
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: listingQueryKeys.saved,
+    queryFn: ({ pageParam }) =>
+      api.call(listingEndpoints.listSaved, { query: { cursor: pageParam } }),
+    select: (data) =>
+      flattenPages<ListingSummary>(data).map((item) => ({ ...item, isSaved: true })),
+  });
+  return {
+    listings: applyPendingWrites(query.data ?? [], entries).filter(({ isSaved }) => isSaved),
+    query,
+  };
+}
+
+export function useListing(listingId: string): {
+  listing: DisplayedListing | undefined;
+  query: UseQueryResult;
+} {
+  const { api } = useAccountRuntime();
+  const entries = useOutboxEntries();
+  const pendingListing = listPendingListings(entries, useAccount()).find(
+    ({ id }) => id === listingId,
+  );
+  const query = useQuery({
+    queryKey: listingQueryKeys.detail(listingId),
+    queryFn: () => api.call(listingEndpoints.get, { params: { listingId } }),
+    enabled: !pendingListing,
+    // A buyer acts on the price and the state, so they are checked on each visit.
+    staleTime: 0,
+  });
+  const listing =
+    pendingListing ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
+  return { listing: listing && applyPendingWrites<DisplayedListing>([listing], entries)[0], query };
+}
+
+/** Queues one of `listingOperations`. */
+export function useListingMutation<Payload extends { listingId: string }>(
+  operation: OutboxOperation<Payload>,
+): UseMutationResult<void, Error, Payload> {
+  const { outbox } = useAccountRuntime();
+  return useMutation({
+    mutationFn: (payload) => outbox.enqueue(operation, payload.listingId, payload),
+  });
+}
