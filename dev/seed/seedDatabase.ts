@@ -1,6 +1,7 @@
 import type { ServerContext } from '@kelok/server/context';
 
 import { seedFollows } from './seedFollows';
+import { seedListings } from './seedListings';
 import { seedRiders } from './seedRiders';
 import { seedRides } from './seedRides';
 import { seedSafety } from './seedSafety';
@@ -14,6 +15,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     const context = { ...serverContext, db };
     const riders = await seedRiders(context);
     await seedFollows(context, riders);
+    await seedListings(context, riders);
     await seedRides(context, riders);
     await seedSafety(context, riders);
   });

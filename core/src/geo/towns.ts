@@ -1,7 +1,8 @@
+import type { SupportedCountry } from '../safety/countries';
 import type { LatLng } from './distance';
 
 export interface Town extends LatLng {
-  country: 'ID' | 'MY' | 'PH' | 'SG' | 'TH' | 'VN';
+  country: SupportedCountry;
   name: string;
   /** In the country's language, where that differs. */
   localName?: string;

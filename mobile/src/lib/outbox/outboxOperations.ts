@@ -1,3 +1,4 @@
+import { listingOperations } from '@/lib/market/listingOperations';
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
 import { relationshipOperations } from '@/lib/riders/relationshipOperations';
@@ -6,6 +7,7 @@ import { rideOperations } from '@/lib/rides/rideOperations';
 import type { OutboxOperation } from './outboxEntry';
 
 export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
+  ...listingOperations,
   ...moderationOperations,
   ...notificationOperations,
   ...relationshipOperations,

@@ -1,0 +1,83 @@
+import { createListing } from '../../dev/seed/factories/listings';
+import { createUser } from '../../dev/seed/factories/users';
+import { expect, test } from './support/fixtures';
+
+test('publishes a listing that was written offline once the signal returns', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(
+    await createUser(server.context, { locationText: 'Da Nang' }),
+    '/market',
+  );
+  await phone.setState({ isOnline: false });
+  await phone.tapButton('Sell');
+  await phone.tapButton('Gallery');
+  await phone.getButton('Remove photo 1').waitFor();
+  await phone.getField('Title').fill('Gold Wing Tour');
+  await phone.getField('Price').pressSequentially('2500000000');
+  await phone.tapButton('Publish');
+  await phone.getText('Waiting to send').waitFor();
+  await phone.tapButton('Back');
+
+  await phone.setState({ isOnline: true });
+
+  await expect(phone.getButton('Gold Wing Tour, 2,500,000,000 ₫, Used · 1 km')).toBeVisible();
+});
+
+test('searches around a chosen town when location is denied', async ({ server, openPhone }) => {
+  const seller = await createUser(server.context);
+  const position = { lat: 11.94, lng: 108.44 };
+  await createListing(server.context, seller, { ...position, title: 'Mũ bảo hiểm' });
+  await createListing(server.context, seller, { ...position, title: 'Áo giáp' });
+  const phone = await openPhone(await createUser(server.context));
+  await phone.setState({ locationAccess: 'denied' });
+  await phone.restartApp('/market');
+  await phone.tapButton('Choose a place');
+  await phone.getByRole('searchbox', 'Search towns').fill('dalat');
+  await phone.tapButton('Da Lat, Vietnam');
+
+  await phone.getByRole('searchbox', 'Search gear, parts, bikes').fill('bao hiem');
+
+  await expect(phone.getButton(/₫/)).toHaveText([/Mũ bảo hiểm/]);
+});
+
+test('filters by a maximum price in the local currency', async ({ server, openPhone }) => {
+  const seller = await createUser(server.context);
+  await createListing(server.context, seller, { title: 'Mirror', priceMinor: 90_000 });
+  await createListing(server.context, seller, { title: 'Exhaust', priceMinor: 4_000_000 });
+  const phone = await openPhone(await createUser(server.context), '/market');
+  await phone.tapButton('Filters');
+  await phone.getField('Maximum price').fill('100.000');
+
+  await phone.tapButton('Apply');
+
+  await expect(phone.getButton(/₫/)).toHaveText([/Mirror/]);
+});
+
+test('keeps a saved draft when the form is opened with prefilled values', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createUser(server.context), '/market/new');
+  await phone.getField('Title').fill('Old boots');
+  await phone.restartApp('/market/new?title=Honda%20CB500X&category=motorcycles');
+
+  await phone.tapButton('Continue the draft');
+
+  await expect(phone.getField('Title')).toHaveValue('Old boots');
+});
+
+test('shows an edit in My listings after a restart', async ({ server, openPhone }) => {
+  const seller = await createUser(server.context);
+  const listing = await createListing(server.context, seller, { title: 'Top box' });
+  const phone = await openPhone(seller, `/market/${listing.id}`);
+  await phone.tapButton('Edit listing');
+  await phone.getField('Price').fill('1200000');
+  await phone.tapButton('Save');
+  await phone.getButton('Mark as sold').waitFor();
+
+  await phone.restartApp('/market/mine');
+
+  await expect(phone.getButton('Top box, 1,200,000 ₫, Used · Da Nang')).toBeVisible();
+});

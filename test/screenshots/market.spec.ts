@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { createListing } from '../../dev/seed/factories/listings';
+import { createUser } from '../../dev/seed/factories/users';
+import { test } from './fixtures';
+
+test('browse and detail', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/market');
+  await phone.getButton(/^KTM RC 390/).waitFor();
+  await captureScreen(phone, 'market');
+  await phone.tapButton(/^KTM RC 390/);
+  await captureScreen(phone, 'market-listing');
+  await phone.getText(translate('market.paymentMessage')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'market-listing-end');
+  await phone.tapButton(translate('common.back'));
+
+  await phone.tapButton(translate('filters.title'));
+  await phone.getField(translate('market.minPrice')).fill('185000000');
+  await captureScreen(phone, 'market-filters');
+  await phone.tapButton(translate('filters.apply'));
+  await captureScreen(phone, 'market-no-match');
+});
+
+test('own and saved listings', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/market/mine', 'linh_danang');
+  await captureScreen(phone, 'market-mine');
+  await phone.tapButton(/^Vespa Sprint/);
+  await captureScreen(phone, 'market-own-reserved');
+  await phone.tapButton(translate('market.edit'));
+  await captureScreen(phone, 'market-edit');
+  await phone.restartApp('/market/mine');
+  await phone.getByRole('radio', translate('market.saved.title')).click();
+  await captureScreen(phone, 'market-saved-empty');
+});
+
+test('new listing', async ({ server, openPhone, captureScreen, translate }) => {
+  const phone = await openPhone(await createUser(server.context), '/market/new');
+  await captureScreen(phone, 'market-new');
+  await phone.getField(translate('market.form.title')).fill('Touring boots, size 42');
+  await phone.tapButton(translate('market.form.publish'));
+  await phone.getText(translate('market.draft.autosave')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'market-new-invalid');
+  await phone.restartApp('/market/new?title=Honda%20CB500X');
+  await captureScreen(phone, 'market-draft-conflict');
+});
+
+test('place picker', async ({ server, openPhone, captureScreen, translate }) => {
+  const phone = await openPhone(await createUser(server.context));
+  await phone.setState({ locationAccess: 'denied' });
+  await phone.restartApp('/market');
+  await captureScreen(phone, 'market-no-place');
+  await phone.tapButton(translate('places.choose'));
+  await phone.tapButton(translate('places.useMyLocation'));
+  await captureScreen(phone, 'market-place-denied');
+  await phone.tapButton(translate('places.dropPin'));
+  await captureScreen(phone, 'market-place-pin');
+});
+
+test('longest values, under review', async ({ server, openPhone, captureScreen }) => {
+  const seller = await createUser(server.context);
+  await createListing(server.context, seller, {
+    title: 'Harley-Davidson CVO Road Glide Limited 2023, full paper, kilometer rendah sekali',
+    currency: 'IDR',
+    priceMinor: 250_000_000_000,
+    hidden: true,
+  });
+  const phone = await openPhone(seller, '/market/mine');
+  await captureScreen(phone, 'market-long-card');
+  await phone.tapButton(/^Harley/);
+  await captureScreen(phone, 'market-long');
+});
+
+test('market states', async ({ server, openPhone, captureScreen, captureQueryStates }) => {
+  const phone = await openPhone(await createUser(server.context), `/market/${randomUUID()}`);
+  await captureScreen(phone, 'market-unavailable');
+  await captureQueryStates(phone, '/market', 'market');
+});
