@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RecordingBanner } from '@/components/recorder/RecordingBanner';
+import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useUnreadThreadCount } from '@/hooks/queries/useThreads';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -21,6 +23,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unreadThreadCount = useUnreadThreadCount();
   return (
     <View>
       <RecordingBanner />
@@ -28,12 +31,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         {TABS.map(({ routeName, icon, labelKey }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'accent' : 'textSubtle';
+          const unreadCount = routeName === 'messages' ? unreadThreadCount : 0;
           return (
             <Touchable
               key={routeName}
               role="tab"
               label={t(labelKey)}
               aria-selected={isSelected}
+              aria-valuetext={unreadCount > 0 ? t('chat.unreadCount', { unreadCount }) : undefined}
               onPress={() => navigation.navigate(routeName)}
               style={styles.tab}
             >
@@ -42,6 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Typography variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {t(labelKey)}
               </Typography>
+              <CountBadge count={unreadCount} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -59,5 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
   indicator: { width: 18, height: 2, borderRadius: CORNER.pill },
+  badge: { position: 'absolute', top: 7, left: '50%', marginLeft: SPACE.x1 },
   selectedIndicator: { backgroundColor: colors.accent },
 }));

@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { chat } from './chat';
 export { common } from './common';
 export { filters } from './filters';
 export { legal } from './legal';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ApiClient } from '@/api/ApiClient';
 import type { DeviceServices } from '@/device/DeviceServices';
+import type { ChatSync } from '@/lib/chat/ChatSync';
 import type { AccountFileStore } from '@/storage/AccountFileStore';
 
 export const outboxEntrySchema = z.object({
@@ -26,6 +27,7 @@ export interface OutboxContext {
   api: ApiClient;
   queryClient: QueryClient;
   files: AccountFileStore;
+  chat: ChatSync;
 }
 
 /** One kind of write. `type` and the shape of `Payload` are stored, so later releases must read them. */

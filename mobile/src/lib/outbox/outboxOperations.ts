@@ -1,3 +1,4 @@
+import { chatOperations } from '@/lib/chat/chatOperations';
 import { listingOperations } from '@/lib/market/listingOperations';
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
@@ -7,6 +8,7 @@ import { rideOperations } from '@/lib/rides/rideOperations';
 import type { OutboxOperation } from './outboxEntry';
 
 export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
+  ...chatOperations,
   ...listingOperations,
   ...moderationOperations,
   ...notificationOperations,

@@ -4,6 +4,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
 import { createQueryClient } from '@/api/createQueryClient';
 import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
+import { ChatSync } from '@/lib/chat/ChatSync';
+import { MessageDrafts } from '@/lib/chat/MessageDrafts';
 import { logError } from '@/lib/logError';
 import { deleteAbandonedPhotos } from '@/lib/media/localPhotos';
 import { NotificationClient } from '@/lib/notifications/NotificationClient';
@@ -17,7 +19,9 @@ import { persistQueryCache } from '@/storage/persistQueryCache';
 /** All that belongs to one account on this phone. It runs outside React and outlives a 401. */
 export class AccountRuntime {
   readonly api: ApiClient;
+  readonly chat: ChatSync;
   readonly files: AccountFileStore;
+  readonly messageDrafts: MessageDrafts;
   readonly queryClient: QueryClient = createQueryClient();
   readonly notifications: NotificationClient;
   readonly outbox: Outbox;
@@ -34,6 +38,8 @@ export class AccountRuntime {
     this.files = new AccountFileStore(services.files, accountId);
     this.realtime = new RealtimeClient(services, credentials);
     this.notifications = new NotificationClient(this);
+    this.chat = new ChatSync(this);
+    this.messageDrafts = new MessageDrafts(this.files);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
     this.recorder = new RideRecorder(services, this.files);
   }
@@ -41,6 +47,7 @@ export class AccountRuntime {
   async open(): Promise<void> {
     await this.recorder.restore();
     await this.outbox.restore();
+    await this.messageDrafts.restore();
     deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
       logError('cannot delete abandoned photos', error),
     );

@@ -1,0 +1,148 @@
+import { countCharacters, MAX_MESSAGE_LENGTH, MAX_PHOTO_COUNT, type Thread } from '@kelok/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PhotoSourceSheet } from '@/components/media/PhotoSourceSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
+import { Typography } from '@/components/ui/Typography';
+import type { PhotoSource } from '@/device/PhotoService';
+import { useEnqueueMessage } from '@/hooks/queries/useConversation';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { useMessageDraft, useSendDraft } from '@/hooks/useMessageDraft';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useTypingReporter } from '@/hooks/useTyping';
+import { showToast } from '@/store/toastStore';
+import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { DraftPhotos } from './DraftPhotos';
+import { OfferSheet } from './OfferSheet';
+
+export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { messageDrafts } = useAccountRuntime();
+  const { id: threadId, listing } = thread;
+  const { body, photos } = useMessageDraft(threadId);
+  const sendDraft = useSendDraft(threadId);
+  const enqueueMessage = useEnqueueMessage();
+  const reportTyping = useTypingReporter(threadId);
+  const showPhotoLimit = (): void => showToast(t('media.limit', { maxCount: MAX_PHOTO_COUNT }));
+  const { isBusy, pickPhotos } = usePhotoPicker(showPhotoLimit);
+  const [openSheet, setOpenSheet] = useState<'photo' | 'offer' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const characterCount = countCharacters(body.trim());
+  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    const pickedPhotos = await pickPhotos(source, MAX_PHOTO_COUNT - photos.length);
+    messageDrafts.updateDraft(threadId, {
+      photos: [...messageDrafts.getDraft(threadId).photos, ...pickedPhotos],
+    });
+  }
+
+  function changeText(text: string): void {
+    messageDrafts.updateDraft(threadId, { body: text });
+    reportTyping(text);
+  }
+
+  function sendMessage(): void {
+    sendDraft();
+    reportTyping('');
+  }
+
+  return (
+    <View style={styles.composer}>
+      <DraftPhotos
+        photos={photos}
+        isBusy={isBusy}
+        onRemove={(removed) =>
+          messageDrafts.updateDraft(threadId, {
+            photos: photos.filter((photo) => photo !== removed),
+          })
+        }
+      />
+      {isTooLong && (
+        <Typography role="alert" variant="caption" color="statusError" style={styles.error}>
+          {t('common.validation.tooLong', { maximum: MAX_MESSAGE_LENGTH })}
+        </Typography>
+      )}
+      <View style={styles.controls}>
+        <IconButton
+          icon="image"
+          label={t('chat.addPhoto')}
+          isDisabled={isBusy}
+          onPress={() =>
+            photos.length < MAX_PHOTO_COUNT ? setOpenSheet('photo') : showPhotoLimit()
+          }
+        />
+        {listing?.state === 'active' && (
+          <IconButton
+            icon="tag"
+            label={t('chat.offer.make')}
+            onPress={() => setOpenSheet('offer')}
+          />
+        )}
+        <ThemedTextInput
+          multiline
+          // Only while empty: with text, a line count would keep the field from growing.
+          numberOfLines={body === '' ? 1 : undefined}
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          value={body}
+          onChangeText={changeText}
+          style={[styles.input, isTooLong && styles.invalidInput]}
+        />
+        <IconButton
+          icon="arrow-up"
+          appearance="filled"
+          label={t('chat.send')}
+          isDisabled={isBusy || isTooLong || (characterCount === 0 && photos.length === 0)}
+          onPress={sendMessage}
+        />
+      </View>
+      {openSheet === 'photo' && (
+        <PhotoSourceSheet
+          title={t('chat.addPhoto')}
+          onSelect={(source) => void addPhotos(source)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'offer' && listing && (
+        <OfferSheet
+          listing={listing}
+          onSubmit={(offer) => enqueueMessage({ threadId, body: '', offer })}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: { borderTopWidth: 1, borderTopColor: colors.divider },
+  error: { paddingHorizontal: GUTTER, paddingTop: SPACE.x2 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: SPACE.x3,
+    paddingLeft: SPACE.x2,
+  },
+  input: {
+    minHeight: TARGET_SIZE.finger,
+    maxHeight: 132,
+    marginLeft: SPACE.x1,
+    marginRight: SPACE.x2,
+    paddingHorizontal: SPACE.x4,
+    // iOS gives a multiline input a top padding of its own, which paddingVertical does not replace.
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    borderRadius: CORNER.sheet,
+    backgroundColor: colors.card,
+  },
+  invalidInput: { borderColor: colors.statusError },
+}));

@@ -1,0 +1,92 @@
+import type { Conversation } from '@kelok/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useIsMuted } from '@/hooks/queries/useThreads';
+import { useTypingUsernames } from '@/hooks/useTyping';
+import { navigateBack } from '@/lib/navigateBack';
+import { openRiderProfile } from '@/lib/riders/openRiderProfile';
+import { SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { ThreadAvatar } from './ThreadAvatar';
+import { ThreadMenuButton } from './ThreadMenuButton';
+import { useThreadTitle } from './useThreadTitle';
+
+export function ThreadHeader({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { thread } = conversation;
+  const { peer } = thread;
+  const title = useThreadTitle(thread);
+  const isMuted = useIsMuted(thread);
+  const typingUsernames = useTypingUsernames(thread.id);
+  const isTyping = typingUsernames.length > 0;
+  const typingText = peer
+    ? t('chat.typing')
+    : t('chat.typingInGroup', { usernames: typingUsernames.join(', ') });
+
+  const identity = (
+    <>
+      <ThreadAvatar thread={thread} size={40} />
+      <View aria-live="polite" style={styles.titles}>
+        <Typography variant="bodyStrong" role="heading" numberOfLines={1}>
+          {title}
+        </Typography>
+        {(isTyping || isMuted) && (
+          <Typography
+            variant="caption"
+            color={isTyping ? 'accent' : 'textSubtle'}
+            numberOfLines={1}
+          >
+            {isTyping ? typingText : t('chat.muted')}
+          </Typography>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
+      {peer ? (
+        <Touchable
+          label={isTyping ? `${title}, ${typingText}` : title}
+          onPress={() => openRiderProfile(peer.id)}
+          style={styles.identity}
+        >
+          {identity}
+        </Touchable>
+      ) : (
+        <View style={styles.identity}>{identity}</View>
+      )}
+      <ThreadMenuButton
+        thread={thread}
+        isPeerBlocked={conversation.sendRestriction === 'blocked_by_viewer'}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x1,
+    minHeight: 66,
+    padding: SPACE.x2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    minHeight: TARGET_SIZE.finger,
+  },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,55 @@
+import type { Conversation } from '@kelok/core';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Page } from '@/components/ui/Page';
+import { useConversation, useMarkRead, useUnsentMessages } from '@/hooks/queries/useConversation';
+
+import { ListingBanner } from './ListingBanner';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+import { SendRestrictionNotice } from './SendRestrictionNotice';
+import { ThreadFallback } from './ThreadFallback';
+import { ThreadHeader } from './ThreadHeader';
+import { UnsentMessageRow } from './UnsentMessageRow';
+
+function ConversationPage({ conversation }: { conversation: Conversation }): ReactNode {
+  const { thread, sendRestriction } = conversation;
+  useMarkRead(conversation, useIsFocused());
+  return (
+    <Page>
+      {/* It measures from its parent, so it must be a child of the page, which fills the screen. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <ThreadHeader conversation={conversation} />
+        {thread.kind === 'listing' && <ListingBanner listing={thread.listing} />}
+        <OfflineNotice />
+        <MessageList conversation={conversation} />
+        {sendRestriction && thread.peer ? (
+          <SendRestrictionNotice restriction={sendRestriction} peer={thread.peer} />
+        ) : (
+          <MessageComposer thread={thread} />
+        )}
+      </KeyboardAvoidingView>
+    </Page>
+  );
+}
+
+export function ThreadPage({ threadId }: { threadId: string }): ReactNode {
+  const { conversation, query } = useConversation(threadId);
+  const unsentEntries = useUnsentMessages(threadId);
+  if (conversation) return <ConversationPage key={threadId} conversation={conversation} />;
+  return (
+    <ThreadFallback query={query}>
+      {unsentEntries.map((entry) => (
+        <UnsentMessageRow key={entry.sequence} entry={entry} />
+      ))}
+    </ThreadFallback>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
