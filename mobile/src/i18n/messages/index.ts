@@ -1,6 +1,7 @@
 export { auth } from './auth';
 export { chat } from './chat';
 export { common } from './common';
+export { feed } from './feed';
 export { filters } from './filters';
 export { legal } from './legal';
 export { market } from './market';

@@ -1,4 +1,6 @@
 import { chatOperations } from '@/lib/chat/chatOperations';
+import { commentOperations } from '@/lib/feed/commentOperations';
+import { postOperations } from '@/lib/feed/postOperations';
 import { listingOperations } from '@/lib/market/listingOperations';
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
@@ -9,9 +11,11 @@ import type { OutboxOperation } from './outboxEntry';
 
 export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...chatOperations,
+  ...commentOperations,
   ...listingOperations,
   ...moderationOperations,
   ...notificationOperations,
+  ...postOperations,
   ...relationshipOperations,
   ...rideOperations,
 ];

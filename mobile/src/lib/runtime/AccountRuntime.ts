@@ -14,6 +14,7 @@ import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
 import { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import { RideRecorder } from '@/lib/recorder/RideRecorder';
 import { AccountFileStore } from '@/storage/AccountFileStore';
+import { DraftStore } from '@/storage/DraftStore';
 import { persistQueryCache } from '@/storage/persistQueryCache';
 
 /** All that belongs to one account on this phone. It runs outside React and outlives a 401. */
@@ -21,6 +22,7 @@ export class AccountRuntime {
   readonly api: ApiClient;
   readonly chat: ChatSync;
   readonly files: AccountFileStore;
+  readonly drafts: DraftStore;
   readonly messageDrafts: MessageDrafts;
   readonly queryClient: QueryClient = createQueryClient();
   readonly notifications: NotificationClient;
@@ -40,6 +42,7 @@ export class AccountRuntime {
     this.notifications = new NotificationClient(this);
     this.chat = new ChatSync(this);
     this.messageDrafts = new MessageDrafts(this.files);
+    this.drafts = new DraftStore(accountId);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
     this.recorder = new RideRecorder(services, this.files);
   }
@@ -47,6 +50,7 @@ export class AccountRuntime {
   async open(): Promise<void> {
     await this.recorder.restore();
     await this.outbox.restore();
+    await this.drafts.restore();
     await this.messageDrafts.restore();
     deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
       logError('cannot delete abandoned photos', error),

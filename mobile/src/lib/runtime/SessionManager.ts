@@ -73,6 +73,7 @@ export class SessionManager {
       this.store.setState(SIGNED_OUT);
       await accountRuntime.close();
       await accountRuntime.files.eraseAll();
+      accountRuntime.drafts.eraseAll();
       await this.file.delete();
       await this.deleteToken();
       void this.revokeToken(token);

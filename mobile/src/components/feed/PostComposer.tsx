@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { useCreatePostMutation } from '@/hooks/queries/usePosts';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { useDraft } from '@/hooks/useDraft';
+import { useErrorToast } from '@/hooks/useErrorText';
+import {
+  EMPTY_POST_DRAFT,
+  isPostDraftEmpty,
+  postDraftSchema,
+  type PostDraft,
+} from '@/lib/feed/postDraft';
+import { discardPhotos } from '@/lib/media/sendWithPhotos';
+import { requestConfirmation } from '@/store/confirmationStore';
+
+import { PostForm } from './PostForm';
+
+/** Continues the stored draft, with `initialFields` applied to it. */
+export function PostComposer({ initialFields }: { initialFields: Partial<PostDraft> }): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useAccountRuntime();
+  const showError = useErrorToast();
+  const creation = useCreatePostMutation();
+  const [storedDraft, setStoredDraft] = useDraft('post', postDraftSchema);
+  const [draft, setDraft] = useState({ ...EMPTY_POST_DRAFT, ...storedDraft, ...initialFields });
+  // A ride alone is not kept: it would reappear, unasked, on the next post.
+  const isWorthKeeping = !isPostDraftEmpty({ ...draft, rideId: null });
+
+  const storeDraft = useEffectEvent(setStoredDraft);
+  useEffect(() => storeDraft(isWorthKeeping ? draft : undefined), [draft, isWorthKeeping]);
+
+  function showFeed(): void {
+    setStoredDraft(undefined);
+    router.dismissTo('/');
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.discardUnsentTitle'),
+      message: t('common.discardUnsentMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setDraft(EMPTY_POST_DRAFT);
+    await discardPhotos(runtime, draft.photos);
+  }
+
+  return (
+    <PostForm
+      title={t('feed.composer.title')}
+      submitLabel={t('feed.composer.submit')}
+      draft={draft}
+      onChange={(changes) => setDraft((current) => ({ ...current, ...changes }))}
+      mutation={creation}
+      onSubmit={() => creation.mutate(draft, { onSuccess: showFeed })}
+    >
+      {isWorthKeeping && (
+        <Notice tone="neutral" icon="save" message={t('feed.composer.draftKept')}>
+          <ActionButton
+            label={t('feed.composer.discardDraft')}
+            appearance="link"
+            size="compact"
+            onPress={() => confirmDiscard().catch(showError)}
+          />
+        </Notice>
+      )}
+    </PostForm>
+  );
+}

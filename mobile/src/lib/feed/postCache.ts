@@ -1,0 +1,40 @@
+import type { Post } from '@kelok/core';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { updateCachedPages } from '@/api/pagedQueries';
+
+import { feedQueryKeys } from './feedQueryKeys';
+
+// Results are written to the cache directly, so that they stay on screen if the signal drops again.
+
+export function addCachedPost(queryClient: QueryClient, post: Post): void {
+  for (const queryKey of [feedQueryKeys.home, feedQueryKeys.byRider(post.author.id)]) {
+    updateCachedPages<Post>(queryClient, queryKey, (posts, pageIndex) => {
+      const otherPosts = posts.filter(({ id }) => id !== post.id);
+      return pageIndex === 0 ? [post, ...otherPosts] : otherPosts;
+    });
+  }
+  queryClient.setQueryData(feedQueryKeys.post(post.id), post);
+}
+
+export function updateCachedPost(
+  queryClient: QueryClient,
+  postId: string,
+  getChanges: (post: Post) => Partial<Post>,
+): void {
+  const updatePost = (post: Post): Post =>
+    post.id === postId ? { ...post, ...getChanges(post) } : post;
+  updateCachedPages<Post>(queryClient, feedQueryKeys.lists, (posts) => posts.map(updatePost));
+  queryClient.setQueryData<Post>(feedQueryKeys.post(postId), (post) => post && updatePost(post));
+}
+
+export function removeCachedPost(queryClient: QueryClient, postId: string): void {
+  updateCachedPages<Post>(queryClient, feedQueryKeys.lists, (posts) =>
+    posts.filter(({ id }) => id !== postId),
+  );
+  void queryClient.resetQueries({ queryKey: feedQueryKeys.post(postId) });
+}
+
+export function refreshFeedQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: feedQueryKeys.all });
+}

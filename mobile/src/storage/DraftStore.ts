@@ -1,0 +1,24 @@
+import { createPersistedStore } from '@/store/createPersistedStore';
+
+/** One account's unsent input, by name. It survives a restart, and is erased with the account. */
+export class DraftStore {
+  readonly store;
+
+  constructor(accountId: string) {
+    this.store = createPersistedStore<Record<string, unknown>>(`drafts/${accountId}`, {});
+  }
+
+  async restore(): Promise<void> {
+    await this.store.persist.rehydrate();
+  }
+
+  /** `undefined` deletes the draft. */
+  setDraft(name: string, draft: unknown): void {
+    this.store.setState({ [name]: draft });
+  }
+
+  eraseAll(): void {
+    this.store.setState({}, true);
+    this.store.persist.clearStorage();
+  }
+}
