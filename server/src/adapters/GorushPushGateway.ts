@@ -14,7 +14,7 @@ const DEAD_TOKEN_PATTERN =
 
 export const gorushSettingsSchema = z.object({
   GORUSH_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  IOS_BUNDLE_ID: z.string(),
+  APP_ID: z.string(),
 });
 
 /** `logs` lists the failures, and is empty unless Gorush runs with `core.sync: true`. */
@@ -92,7 +92,7 @@ export class GorushPushGateway implements PushGateway {
     }
     return {
       ...commonFields,
-      topic: this.settings.IOS_BUNDLE_ID,
+      topic: this.settings.APP_ID,
       push_type: 'alert',
       collapse_id: message.collapseId,
       'thread-id': message.payload.refId,
