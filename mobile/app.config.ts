@@ -8,6 +8,16 @@ const LANGUAGES = ['en', 'id', 'th', 'vi', 'fil', 'ms'];
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const googleClientIds = {
+  webClientId: process.env.GOOGLE_WEB_CLIENT_ID,
+  iosClientId: process.env.GOOGLE_IOS_CLIENT_ID,
+};
+
+/** The plugin only registers the reversed iOS client id as a URL scheme, and throws without one. */
+function listGoogleSignInPlugins(): NonNullable<ExpoConfig['plugins']> {
+  const iosUrlScheme = googleClientIds.iosClientId?.split('.').reverse().join('.');
+  return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
+}
 
 const config: ExpoConfig = {
   name: 'Kelok',
@@ -23,12 +33,14 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: 'app.kelok',
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
     privacyManifests: { NSPrivacyTracking: false },
   },
   android: {
     package: 'app.kelok',
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Raw ride points show where the rider lives, so they stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -49,6 +61,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
+    ...listGoogleSignInPlugins(),
+    ['expo-notifications', { icon: './assets/mark.png', color: INK }],
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
@@ -68,7 +83,10 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
-  extra: { hasGoogleMapsKey: { android: !!androidGoogleMapsApiKey, ios: !!iosGoogleMapsApiKey } },
+  extra: {
+    googleClientIds,
+    hasGoogleMapsKey: { android: !!androidGoogleMapsApiKey, ios: !!iosGoogleMapsApiKey },
+  },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -9,6 +9,7 @@ import { FakeFileStore, type FakeDisk } from './FakeFileStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoService, type FakeGallery } from './FakePhotoService';
+import { FakePlatformSignIn } from './FakePlatformSignIn';
 import { FakePushReceiver } from './FakePushReceiver';
 import { FakeShareSheet, type ViewCapture } from './FakeShareSheet';
 import { FakeTokenStore } from './FakeTokenStore';
@@ -61,6 +62,7 @@ export function createFakeServices({
     location: new FakeLocationProvider(state, clock),
     notifier: new FakeNotifier(state),
     push: new FakePushReceiver(state),
+    platformSignIn: new FakePlatformSignIn(state, { baseURL: apiUrl, adapter }),
     maps: { OnlineMap: null },
     photos: new FakePhotoService(state, gallery),
     documentPicker,

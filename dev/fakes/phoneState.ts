@@ -14,6 +14,9 @@ export interface PhoneState extends DeviceStatus, FakePhotoState {
   locationAccess: LocationAccess;
   notificationAccess: NotificationAccess;
   lastNotificationResponse: NotificationResponse | null;
+  /** The address of the phone's Apple and Google accounts. */
+  platformEmail: string;
+  platformDialogOutcome: 'approved' | 'cancelled' | 'unavailable';
   pushToken: string | null;
   sessionToken: string | null;
 }
@@ -30,6 +33,8 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   locationAccess: 'granted',
   notificationAccess: 'granted',
   lastNotificationResponse: null,
+  platformEmail: 'new.rider@kelok.test',
+  platformDialogOutcome: 'approved',
   pushToken: null,
   sessionToken: null,
 };

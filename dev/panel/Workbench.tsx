@@ -6,6 +6,7 @@ import type { PreviewPhone } from '../preview/startPreviewPhone';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { PhoneSection } from './PhoneSection';
 import { PhotoSection } from './PhotoSection';
+import { PlatformAccountSection } from './PlatformAccountSection';
 import { PushSection } from './PushSection';
 import { SentMessagesSection } from './SentMessagesSection';
 import { SharedItemsSection } from './SharedItemsSection';
@@ -44,6 +45,7 @@ export function Workbench(): ReactNode {
             />
             <PhotoSection state={phone.services.status} />
             <SharedItemsSection shareSheet={phone.services.shareSheet} />
+            <PlatformAccountSection state={phone.services.status} />
             <PushSection services={phone.services} />
             <SentMessagesSection
               title="Sent e-mail"

@@ -1,5 +1,6 @@
+import type { IdentityProvider } from '@kelok/core';
 import cors from 'cors';
-import { Router } from 'express';
+import { json, Router } from 'express';
 
 import type { ServerFakes } from './createServerFakes';
 import { createSmsRouter } from './createSmsRouter';
@@ -13,5 +14,9 @@ export function createDevRouter(fakes: ServerFakes): Router {
   router.get('/dev/mail', (_request, response) => response.json(fakes.smtp.messages));
   router.get('/dev/pushes', (_request, response) => response.json(fakes.push.messages));
   router.use(createSmsRouter(fakes.sms));
+  router.post('/dev/identity-tokens', json(), async (request, response) => {
+    const body = request.body as { provider: IdentityProvider; claims: Record<string, string> };
+    response.json(await fakes.identity.issueTokens(body.provider, body.claims));
+  });
   return router;
 }

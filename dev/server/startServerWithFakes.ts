@@ -8,6 +8,7 @@ import { createLogger } from '@kelok/server/logger';
 import { createDevRouter } from './createDevRouter';
 import { createServerFakes, type ServerFakes } from './createServerFakes';
 import { getMediaDirectory } from './dataDirectories';
+import { FAKE_IDENTITY_ENVIRONMENT } from './FakeIdentityProvider';
 import { findFreePort } from './findFreePort';
 
 export interface ServerWithFakes extends KelokServer {
@@ -29,6 +30,7 @@ export async function startServerWithFakes(
     SECRET_KEY: 'development-only-secret-key-0000',
     SUPPORT_EMAIL: 'support@kelok.test',
     LOG_LEVEL: 'warn',
+    ...FAKE_IDENTITY_ENVIRONMENT,
     ...environment,
     PORT: port,
   });
@@ -43,6 +45,7 @@ export async function startServerWithFakes(
       SMTP_URL: await fakes.smtp.start(),
       MAIL_FROM: 'Kelok <hello@kelok.test>',
     }),
+    identityProviders: fakes.identity.createProviders(),
     pushGateway: fakes.push,
     ...overrides,
   });

@@ -9,6 +9,15 @@ const configSchema = z.object({
   /** The address at which phones reach the server. */
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   SECRET_KEY: z.string().min(32),
+  /** The iOS bundle identifier, which is also the Android package name. */
+  APP_ID: z.string().regex(/^[\w.]+$/),
+  /** The client id of Apple's web flow, which Android uses. */
+  APPLE_SERVICES_ID: z.string().optional(),
+  /** The audiences of Google's identity tokens, separated by commas. */
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .default('')
+    .transform((ids) => ids.split(/[\s,]+/).filter(Boolean)),
   /** Receives the messages of Help & Support, and is shown to riders. */
   SUPPORT_EMAIL: z.email(),
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */

@@ -2,6 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 
+import type { IdentityProviders } from './adapters/IdentityProviders';
 import type { MailSender } from './adapters/MailSender';
 import type { MediaStorage } from './adapters/MediaStorage';
 import type { PushGateway } from './adapters/PushGateway';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   clock: Clock;
   /** Runs before the API's own middleware and routes. */
   middleware?: RequestHandler;
+  identityProviders: IdentityProviders;
   mailSender: MailSender;
   smsSender: SmsSender;
   mediaStorage: MediaStorage;

@@ -1,5 +1,6 @@
 import { createMediaStorage } from './adapters/createMediaStorage';
 import { GorushPushGateway, gorushSettingsSchema } from './adapters/GorushPushGateway';
+import { createIdentityProviders } from './adapters/IdentityProviders';
 import { kannelSettingsSchema, KannelSmsSender } from './adapters/KannelSmsSender';
 import { SmtpMailSender, smtpSettingsSchema } from './adapters/SmtpMailSender';
 import { parseConfig, parseEnvironment } from './config';
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
     logger,
     clock: { now: () => new Date() },
     mediaStorage: createMediaStorage(process.env),
+    identityProviders: createIdentityProviders(process.env),
     pushGateway: new GorushPushGateway(parseEnvironment(gorushSettingsSchema, process.env), logger),
     smsSender: new KannelSmsSender(parseEnvironment(kannelSettingsSchema, process.env)),
     mailSender: new SmtpMailSender(parseEnvironment(smtpSettingsSchema, process.env)),

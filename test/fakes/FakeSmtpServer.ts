@@ -13,9 +13,9 @@ export class FakeSmtpServer {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData: (stream, session, callback) => {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream).then(({ subject = '', text = '', replyTo }) => {
         for (const { address } of session.envelope.rcptTo) {
-          this.messages.push({ to: address, subject, text });
+          this.messages.push({ to: address, replyTo: replyTo?.text, subject, text });
         }
         callback();
       }, callback);

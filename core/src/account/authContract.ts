@@ -36,6 +36,18 @@ export type Session = z.infer<typeof sessionSchema>;
 
 const challengeSchema = z.object({ challengeId: idSchema });
 
+export const securitySummarySchema = z.object({
+  signInMethod: z.enum(['email', 'apple', 'google']),
+  otherSessionCount: z.int(),
+});
+export type SecuritySummary = z.infer<typeof securitySummarySchema>;
+
+const passwordChangeSchema = z.object({
+  currentPassword: enteredPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 export const authEndpoints = {
   signUp: {
     method: 'post',
@@ -82,5 +94,22 @@ export const authEndpoints = {
     summary: 'Set a new password from a code and revoke all other sessions',
     body: challengeSchema.extend({ code: emailCodeSchema, password: newPasswordSchema }),
     response: sessionSchema,
+  },
+  changePassword: {
+    method: 'post',
+    path: '/auth/change-password',
+    summary: 'Change the password and revoke all other sessions',
+    body: passwordChangeSchema,
+  },
+  signOutOthers: {
+    method: 'post',
+    path: '/auth/sign-out-others',
+    summary: 'Revoke all sessions except the current one',
+  },
+  getSecuritySummary: {
+    method: 'get',
+    path: '/me/security',
+    summary: 'Get the sign-in method and the number of other sessions',
+    response: securitySummarySchema,
   },
 } satisfies Record<string, Endpoint>;

@@ -2,3 +2,4 @@ export * from './accountContract';
 export * from './age';
 export * from './authContract';
 export * from './language';
+export * from './platformAuthContract';

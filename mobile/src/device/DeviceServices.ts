@@ -10,6 +10,7 @@ import type { FileStore } from './FileStore';
 import type { LocalNotifier } from './LocalNotifier';
 import type { LocationProvider } from './LocationProvider';
 import type { MapRenderers } from './MapRenderer';
+import type { PlatformSignIn } from './PlatformSignIn';
 import type { PushReceiver } from './PushReceiver';
 import type { ShareSheet } from './ShareSheet';
 import type { TextInputComponent } from './TextInputComponent';
@@ -32,6 +33,7 @@ export interface DeviceServices {
   location: LocationProvider;
   notifier: LocalNotifier;
   push: PushReceiver;
+  platformSignIn: PlatformSignIn;
   maps: MapRenderers;
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;

@@ -6,6 +6,7 @@ const environment = {
   DATABASE_URL: 'postgres://kelok:secret@127.0.0.1/kelok',
   PUBLIC_URL: 'https://api.kelok.test/',
   SECRET_KEY: 'k'.repeat(32),
+  APP_ID: 'app.kelok',
   SUPPORT_EMAIL: 'support@kelok.test',
 };
 

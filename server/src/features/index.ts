@@ -2,8 +2,10 @@ import type { Route } from '../http/defineRoute';
 import type { JobDefinition } from '../jobs/JobQueue';
 import type { EventHandler } from '../realtime/defineEventHandler';
 import { accountRoutes } from './account/accountRoutes';
+import { revokeAppleTokenJob } from './auth/appleTokens';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
+import { platformAuthRoutes } from './auth/platformAuthRoutes';
 import { feedRoutes } from './feed/feedRoutes';
 import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
@@ -33,6 +35,7 @@ export const routes: readonly Route[] = [
   ...mediaRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
+  ...platformAuthRoutes,
   ...profileRoutes,
   ...relationshipRoutes,
   ...rideRoutes,
@@ -46,6 +49,7 @@ export const eventHandlers: readonly EventHandler[] = [...chatEventHandlers];
 export const jobDefinitions: readonly JobDefinition[] = [
   ...challengeJobs,
   ...notificationJobs,
+  revokeAppleTokenJob,
   sendSupportMailJob,
   purgeMediaJob,
 ];

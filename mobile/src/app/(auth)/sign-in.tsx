@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
+import { PlatformConsentPage } from '@/components/auth/PlatformConsentPage';
+import { PlatformSignInButtons } from '@/components/auth/PlatformSignInButtons';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FormPage } from '@/components/ui/FormPage';
 import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
 import { useSignInMutation } from '@/hooks/queries/useAuthMutations';
+import { usePlatformSignIn } from '@/hooks/queries/usePlatformSignIn';
 import { useSessionState } from '@/hooks/useAppRuntime';
 import { useSignUpStore } from '@/store/signUpStore';
 import { SPACE } from '@/theme/metrics';
@@ -20,6 +23,9 @@ export default function SignInScreen(): ReactNode {
   const { status, account } = useSessionState();
   const challenge = useSignUpStore((progress) => progress.challenge);
   const signIn = useSignInMutation();
+  const platformFlow = usePlatformSignIn();
+  if (platformFlow.needsConsent) return <PlatformConsentPage flow={platformFlow} />;
+
   return (
     <FormPage isRoot eyebrow={t('common.appName')} title={t('auth.signIn.title')}>
       {status === 'expired' && (
@@ -42,6 +48,7 @@ export default function SignInScreen(): ReactNode {
           />
         </Notice>
       )}
+      <PlatformSignInButtons flow={platformFlow} />
       <CredentialsForm
         purpose="signIn"
         initialEmail={account?.email}

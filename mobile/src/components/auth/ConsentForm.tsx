@@ -12,13 +12,19 @@ import { useSignUpStore } from '@/store/signUpStore';
 import { BirthDateField } from './BirthDateField';
 
 /** Collects the date of birth and the acceptance of the legal documents for the next sign-up. */
-export function ConsentForm(): ReactNode {
+export function ConsentForm({ onComplete }: { onComplete?: () => void }): ReactNode {
   const { t } = useTranslation();
   const currentDate = formatISO(useNow(60_000), { representation: 'date' });
   const [birthDate, setBirthDate] = useState<string | null>(null);
   const [acceptedDocuments, setAcceptedDocuments] = useState<LegalDocument[]>([]);
   const isUnderage = birthDate !== null && !isAdult(birthDate, currentDate);
   const isComplete = birthDate !== null && acceptedDocuments.length === LEGAL_DOCUMENTS.length;
+
+  function storeConsent(): void {
+    useSignUpStore.setState({ hasCompletedWelcome: true, birthDate });
+    onComplete?.();
+  }
+
   return (
     <>
       <BirthDateField
@@ -31,7 +37,7 @@ export function ConsentForm(): ReactNode {
       <ActionButton
         label={t('common.continue')}
         isDisabled={!isComplete || isUnderage}
-        onPress={() => useSignUpStore.setState({ hasCompletedWelcome: true, birthDate })}
+        onPress={storeConsent}
       />
     </>
   );

@@ -14,6 +14,7 @@ import { nativeMaps } from './nativeMaps';
 import { nativeNotifier } from './nativeNotifier';
 import { nativePhotos } from './nativePhotos';
 import { nativeShareSheet } from './nativeShareSheet';
+import { nativePlatformSignIn } from './nativePlatformSignIn';
 import { nativeTokenStore } from './nativeTokenStore';
 
 export function createNativeServices(): DeviceServices {
@@ -30,6 +31,7 @@ export function createNativeServices(): DeviceServices {
     location: nativeLocation,
     notifier: nativeNotifier,
     push: createNativePushReceiver(),
+    platformSignIn: nativePlatformSignIn,
     maps: nativeMaps,
     documentPicker: nativeDocumentPicker,
     shareSheet: nativeShareSheet,

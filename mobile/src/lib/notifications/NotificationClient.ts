@@ -63,7 +63,7 @@ export class NotificationClient {
     return payload?.userId === this.context.accountId ? buildNotificationPath(payload) : null;
   }
 
-  refreshQueries(): void {
+  private refreshQueries(): void {
     void this.context.queryClient.invalidateQueries({ queryKey: notificationQueryKeys.all });
   }
 

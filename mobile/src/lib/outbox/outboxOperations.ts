@@ -6,6 +6,7 @@ import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
 import { relationshipOperations } from '@/lib/riders/relationshipOperations';
 import { rideOperations } from '@/lib/rides/rideOperations';
+import { createSupportRequestOperation } from '@/lib/support/supportOperations';
 
 import type { OutboxOperation } from './outboxEntry';
 
@@ -18,4 +19,5 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...postOperations,
   ...relationshipOperations,
   ...rideOperations,
+  createSupportRequestOperation,
 ];

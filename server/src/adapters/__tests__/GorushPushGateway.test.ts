@@ -27,26 +27,69 @@ const gateway = new GorushPushGateway(
   createLogger('silent'),
 );
 const payload = { userId: 'user', type: 'like', refId: 'post' };
-const commonFields = { notif_id: '0', tokens: ['token'], title: 'Title', message: 'Body', priority: 'high', sound: 'default', data: { body: payload } };
+const commonFields = {
+  notif_id: '0',
+  tokens: ['token'],
+  title: 'Title',
+  message: 'Body',
+  priority: 'high',
+  sound: 'default',
+  data: { body: payload },
+};
 
 function createMessage(overrides = {}) {
-  return { platform: 'android', token: 'token', title: 'Title', body: 'Body', channel: 'activity', collapseId: 'event', payload, ...overrides };
+  return {
+    platform: 'android',
+    token: 'token',
+    title: 'Title',
+    body: 'Body',
+    channel: 'activity',
+    collapseId: 'event',
+    payload,
+    ...overrides,
+  };
 }
 
 function createFailureLog(index, error) {
-  return { notif_id: String(index), type: 'failed-push', platform: 'ios', token: '*****', message: 'Body', error };
+  return {
+    notif_id: String(index),
+    type: 'failed-push',
+    platform: 'ios',
+    token: '*****',
+    message: 'Body',
+    error,
+  };
 }
 
 test('an Android push names its channel and tag', async () => {
   await gateway.deliverPushes([createMessage()]);
 
-  expect(requests).toEqual([[{ ...commonFields, platform: 2, android: { notification: { channel_id: 'activity', tag: 'event' } } }]]);
+  expect(requests).toEqual([
+    [
+      {
+        ...commonFields,
+        platform: 2,
+        android: { notification: { channel_id: 'activity', tag: 'event' } },
+      },
+    ],
+  ]);
 });
 
 test('an iOS push names its topic and collapse id', async () => {
   await gateway.deliverPushes([createMessage({ platform: 'ios' })]);
 
-  expect(requests).toEqual([[{ ...commonFields, platform: 1, topic: 'app.kelok', push_type: 'alert', collapse_id: 'event', 'thread-id': 'post' }]]);
+  expect(requests).toEqual([
+    [
+      {
+        ...commonFields,
+        platform: 1,
+        topic: 'app.kelok',
+        push_type: 'alert',
+        collapse_id: 'event',
+        'thread-id': 'post',
+      },
+    ],
+  ]);
 });
 
 test.each([
@@ -72,14 +115,23 @@ test.each([
   expect(failures).toEqual({ deadTokens: ['dead'], retryableTokens: [] });
 });
 
-test.each(['ServiceUnavailable', 'InvalidProviderToken', 'max capacity reached'])('the error %j keeps the token', async (error) => {
-  reply.logs = [createFailureLog(0, error)];
+test.each(['ServiceUnavailable', 'InvalidProviderToken', 'max capacity reached'])(
+  'the error %j keeps the token',
+  async (error) => {
+    reply.logs = [createFailureLog(0, error)];
 
-  expect(await gateway.deliverPushes([createMessage()])).toEqual({ deadTokens: [], retryableTokens: ['token'] });
-});
+    expect(await gateway.deliverPushes([createMessage()])).toEqual({
+      deadTokens: [],
+      retryableTokens: ['token'],
+    });
+  },
+);
 
 test('an error status makes the whole request retryable', async () => {
   reply.status = 502;
 
-  expect(await gateway.deliverPushes([createMessage()])).toEqual({ deadTokens: [], retryableTokens: ['token'] });
+  expect(await gateway.deliverPushes([createMessage()])).toEqual({
+    deadTokens: [],
+    retryableTokens: ['token'],
+  });
 });

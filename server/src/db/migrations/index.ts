@@ -1,5 +1,6 @@
 // The export names are stored in the database, and give the order. Never change a released one.
 export * as m010_accounts from './010_accounts';
+export * as m015_platform_sign_in from './015_platform_sign_in';
 export * as m020_rides from './020_rides';
 export * as m025_search from './025_search';
 export * as m030_media from './030_media';

@@ -4,6 +4,7 @@ import { defineRoute } from '../../http/defineRoute';
 import { ADDRESS_LIMIT } from './authLimits';
 import { resetPassword, signIn, signUp, verifyEmail } from './authService';
 import { resendCode, startChallenge } from './challengeService';
+import { changePassword, getSecuritySummary, revokeOtherSessions } from './securityService';
 import { deleteSession } from './sessionQueries';
 
 export const authRoutes = [
@@ -40,5 +41,14 @@ export const authRoutes = [
   ),
   defineRoute(authEndpoints.confirmPasswordReset, 'public', (context, { body }) =>
     resetPassword(context, body),
+  ),
+  defineRoute(authEndpoints.changePassword, 'signedIn', (context, { viewer, body }) =>
+    changePassword(context, viewer, body),
+  ),
+  defineRoute(authEndpoints.signOutOthers, 'signedIn', (context, { viewer }) =>
+    revokeOtherSessions(context, context.db, viewer),
+  ),
+  defineRoute(authEndpoints.getSecuritySummary, 'signedIn', ({ db }, { viewer }) =>
+    getSecuritySummary(db, viewer),
   ),
 ];

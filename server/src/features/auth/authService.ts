@@ -1,4 +1,5 @@
 import { getCalendarDate, isAdult, MIN_AGE_YEARS, type Consent, type Session } from '@kelok/core';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
@@ -31,6 +32,12 @@ export function assertAdult({ birthDate, utcOffsetMinutes }: Consent, now: Date)
   }
 }
 
+/** Stops a banned rider from returning with the same verified address through another provider. */
+export async function assertEmailNotBanned(db: Knex, email: string): Promise<void> {
+  const bannedUser = await db<UserRow>('users').where({ email, status: 'banned' }).first();
+  if (bannedUser) assertNotBanned(bannedUser);
+}
+
 export async function startSession(context: ServerContext, user: UserRow): Promise<Session> {
   assertNotBanned(user);
   const token = await insertSession(context.db, user.id, context.clock.now());
@@ -60,6 +67,7 @@ export async function verifyEmail(
   answer: ChallengeAnswer,
 ): Promise<Session> {
   const { signUp: newUser } = await completeChallenge(context, 'sign_up', answer);
+  if (newUser) await assertEmailNotBanned(context.db, newUser.email);
   const user = newUser && (await insertUser(context.db, newUser, context.clock.now()));
   if (!user) throw new ApiError('email_taken', 'email already has an account');
   return startSession(context, user);

@@ -31,6 +31,10 @@ export async function findViewerByToken(db: Knex, token: string): Promise<Viewer
     );
 }
 
+export function buildOtherSessionsQuery(db: Knex, viewer: Viewer): Knex.QueryBuilder {
+  return db('sessions').where({ userId: viewer.id }).whereNot({ id: viewer.sessionId });
+}
+
 export async function deleteSession(db: Knex, sessionId: string): Promise<void> {
   await db('sessions').where({ id: sessionId }).delete();
 }

@@ -14,7 +14,13 @@ const { db } = context;
 
 async function createEvent(overrides = {}) {
   const [actor, recipient] = [await createUser(context), await createUser(context)];
-  const event = { type: 'like', actorId: actor.id, refId: randomUUID(), recipientIds: [recipient.id], ...overrides };
+  const event = {
+    type: 'like',
+    actorId: actor.id,
+    refId: randomUUID(),
+    recipientIds: [recipient.id],
+    ...overrides,
+  };
   return { actor, recipient, event };
 }
 
@@ -32,12 +38,21 @@ function updatePreferences(user, body) {
 
 describe('notifyRiders', () => {
   test('lists an unread notification with its actor', async () => {
-    const { actor, recipient, event } = await createEvent({ type: 'comment', detail: 'Nice\nroad' });
+    const { actor, recipient, event } = await createEvent({
+      type: 'comment',
+      detail: 'Nice\nroad',
+    });
 
     await notifyRiders(context, db, event);
 
     expect(await listNotifications(recipient)).toMatchObject([
-      { type: 'comment', refId: event.refId, detail: 'Nice road', read: false, actor: { username: actor.username } },
+      {
+        type: 'comment',
+        refId: event.refId,
+        detail: 'Nice road',
+        read: false,
+        actor: { username: actor.username },
+      },
     ]);
   });
 
@@ -49,13 +64,16 @@ describe('notifyRiders', () => {
     expect(await listNotifications(recipient)).toMatchObject([{ actor: null }]);
   });
 
-  test.each([{}, { type: 'achievement', actorId: null }])('stores concurrent repeats of %j once', async (overrides) => {
-    const { recipient, event } = await createEvent(overrides);
+  test.each([{}, { type: 'achievement', actorId: null }])(
+    'stores concurrent repeats of %j once',
+    async (overrides) => {
+      const { recipient, event } = await createEvent(overrides);
 
-    await Promise.all([1, 2, 3].map(() => notifyRiders(context, db, event)));
+      await Promise.all([1, 2, 3].map(() => notifyRiders(context, db, event)));
 
-    expect(await listNotifications(recipient)).toHaveLength(1);
-  });
+      expect(await listNotifications(recipient)).toHaveLength(1);
+    },
+  );
 
   test('leaves out the actor', async () => {
     const { actor, event } = await createEvent();
@@ -89,7 +107,15 @@ describe('preferences', () => {
 
     const { body } = await updatePreferences(user, { offers: false });
 
-    expect(body).toEqual({ likes: false, comments: true, mentions: true, messages: true, offers: false, groupInvites: true, emergency: true });
+    expect(body).toEqual({
+      likes: false,
+      comments: true,
+      mentions: true,
+      messages: true,
+      offers: false,
+      groupInvites: true,
+      emergency: true,
+    });
   });
 
   test('an unknown name is refused', async () => {
@@ -127,9 +153,18 @@ describe('visibility', () => {
   });
 
   test.each([
-    ['the recipient blocks the actor', ({ actor, recipient }) => createBlock(context, recipient, actor)],
-    ['the actor blocks the recipient', ({ actor, recipient }) => createBlock(context, actor, recipient)],
-    ['the actor is banned', ({ actor }) => db('users').where({ id: actor.id }).update({ status: 'banned' })],
+    [
+      'the recipient blocks the actor',
+      ({ actor, recipient }) => createBlock(context, recipient, actor),
+    ],
+    [
+      'the actor blocks the recipient',
+      ({ actor, recipient }) => createBlock(context, actor, recipient),
+    ],
+    [
+      'the actor is banned',
+      ({ actor }) => db('users').where({ id: actor.id }).update({ status: 'banned' }),
+    ],
   ])('a notification leaves the list and the count when %s', async (_name, hideActor) => {
     const { actor, recipient, event } = await createEvent();
     await notifyRiders(context, db, event);

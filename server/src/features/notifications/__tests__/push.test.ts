@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { authEndpoints, getNotificationDefinition, NOTIFICATION_TYPES, notificationEndpoints } from '@kelok/core';
+import {
+  authEndpoints,
+  getNotificationDefinition,
+  NOTIFICATION_TYPES,
+  notificationEndpoints,
+} from '@kelok/core';
 import { expect, test } from 'vitest';
 
 import { createPushToken } from '../../../../../dev/seed/factories/pushTokens';
@@ -27,7 +32,13 @@ async function runJobs() {
 
 async function createEvent(overrides = {}, language = 'en') {
   const [actor, recipient] = [await createUser(context), await createUser(context, { language })];
-  const event = { type: 'like', actorId: actor.id, refId: randomUUID(), recipientIds: [recipient.id], ...overrides };
+  const event = {
+    type: 'like',
+    actorId: actor.id,
+    refId: randomUUID(),
+    recipientIds: [recipient.id],
+    ...overrides,
+  };
   return { actor, recipient, event, token: await createPushToken(context, recipient) };
 }
 
@@ -36,7 +47,9 @@ function listPushes(token) {
 }
 
 function registerToken(user, token) {
-  return callApi(user, notificationEndpoints.registerPushToken, { body: { platform: 'ios', token } });
+  return callApi(user, notificationEndpoints.registerPushToken, {
+    body: { platform: 'ios', token },
+  });
 }
 
 test('the job queue delivers a push with its payload', async () => {
@@ -44,7 +57,9 @@ test('the job queue delivers a push with its payload', async () => {
 
   await db.transaction((transaction) => notifyRiders(server.context, transaction, event));
 
-  await expect.poll(() => listPushes(token)).toMatchObject([{ payload: { userId: recipient.id, type: 'like', refId: event.refId } }]);
+  await expect
+    .poll(() => listPushes(token))
+    .toMatchObject([{ payload: { userId: recipient.id, type: 'like', refId: event.refId } }]);
 });
 
 test('a push is in the language of its recipient', async () => {
@@ -60,7 +75,9 @@ test('a message push has the sender as its title and the text as its body', asyn
 
   await pushToRiders(context, db, event).then(runJobs);
 
-  expect(listPushes(token)).toMatchObject([{ title: actor.username, body: 'Coffee?', channel: 'messages' }]);
+  expect(listPushes(token)).toMatchObject([
+    { title: actor.username, body: 'Coffee?', channel: 'messages' },
+  ]);
 });
 
 test('an event with no actor is pushed', async () => {
@@ -87,9 +104,15 @@ test.each(NOTIFICATION_TYPES.filter((type) => getNotificationDefinition(type).pr
 test.each([
   ['a block', ({ actor, recipient }) => createBlock(context, recipient, actor)],
   ['a withdrawal', ({ event }) => withdrawNotifications(context, db, { refId: event.refId })],
-  ['a ban of the actor', ({ actor }) => db('users').where({ id: actor.id }).update({ status: 'banned' })],
+  [
+    'a ban of the actor',
+    ({ actor }) => db('users').where({ id: actor.id }).update({ status: 'banned' }),
+  ],
   ['a sign-out', ({ recipient }) => callApi(recipient, authEndpoints.signOut)],
-  ['a sign-in of another rider on the phone', async ({ token }) => registerToken(await createUser(context), token)],
+  [
+    'a sign-in of another rider on the phone',
+    async ({ token }) => registerToken(await createUser(context), token),
+  ],
 ])('an enqueued push is dropped after %s', async (_name, changeState) => {
   const arrangement = await createEvent();
   await notifyRiders(context, db, arrangement.event);
@@ -134,7 +157,10 @@ test('a partial failure is retried for the failed phone only', async () => {
   const second = await createEvent();
   fakes.push.failingTokens.add(second.token);
 
-  await notifyRiders(context, db, { ...event, recipientIds: [recipient.id, second.recipient.id] }).then(runJobs);
+  await notifyRiders(context, db, {
+    ...event,
+    recipientIds: [recipient.id, second.recipient.id],
+  }).then(runJobs);
 
   expect([listPushes(token).length, listPushes(second.token).length]).toEqual([1, 1]);
 });

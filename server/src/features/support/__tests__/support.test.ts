@@ -10,12 +10,20 @@ import { startTestServer } from '../../../../test/startTestServer';
 const { callApi, context, fakes } = await startTestServer();
 
 function sendRequest(user, overrides = {}) {
-  const body = { id: randomUUID(), topic: 'problem', message: 'Help', clientDescription: 'Kelok 1', ...overrides };
+  const body = {
+    id: randomUUID(),
+    topic: 'problem',
+    message: 'Help',
+    clientDescription: 'Kelok 1',
+    ...overrides,
+  };
   return callApi(user, supportEndpoints.createRequest, { body });
 }
 
 test('the support address needs no session', async () => {
-  expect((await callApi(null, supportEndpoints.getAddress)).body).toEqual({ email: 'support@kelok.test' });
+  expect((await callApi(null, supportEndpoints.getAddress)).body).toEqual({
+    email: 'support@kelok.test',
+  });
 });
 
 test('mails the message to the support address, with the rider as Reply-To', async () => {
@@ -23,9 +31,14 @@ test('mails the message to the support address, with the rider as Reply-To', asy
 
   await sendRequest(user, { message: 'การบันทึกหยุดเอง' });
 
-  await expect.poll(() => fakes.smtp.listMessages('support@kelok.test')).toContainEqual(
-    expect.objectContaining({ replyTo: user.email, text: expect.stringContaining('การบันทึกหยุดเอง') }),
-  );
+  await expect
+    .poll(() => fakes.smtp.listMessages('support@kelok.test'))
+    .toContainEqual(
+      expect.objectContaining({
+        replyTo: user.email,
+        text: expect.stringContaining('การบันทึกหยุดเอง'),
+      }),
+    );
 });
 
 test('a repeated request enqueues one mail', async () => {
@@ -39,7 +52,10 @@ test('a repeated request enqueues one mail', async () => {
 });
 
 test('a suspended rider can write', async () => {
-  const user = await createUser(context, { status: 'suspended', suspendedUntil: addDays(new Date(), 7) });
+  const user = await createUser(context, {
+    status: 'suspended',
+    suspendedUntil: addDays(new Date(), 7),
+  });
 
   expect((await sendRequest(user)).status).toBe(204);
 });

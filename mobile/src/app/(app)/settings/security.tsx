@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SecuritySections } from '@/components/settings/SecuritySections';
+import { SettingsPage } from '@/components/settings/SettingsPage';
+import { SettingsSkeleton } from '@/components/settings/SettingsSkeleton';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useSecuritySummary } from '@/hooks/queries/useSecurity';
+
+export default function SecurityScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSecuritySummary();
+  return (
+    <SettingsPage title={t('settings.security.title')}>
+      <OfflineNotice />
+      {query.data ? (
+        <SecuritySections {...query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton={<SettingsSkeleton />} />
+      )}
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { DisclosureRow } from '@/components/ui/DisclosureRow';
+import { Section } from '@/components/ui/Section';
+import { Typography } from '@/components/ui/Typography';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+import licenses from '../../../assets/licenses.json';
+
+const SECTIONS = licenses.map(({ license, text, notices }) => ({
+  key: license,
+  text,
+  data: notices,
+}));
+
+export function LicenseList(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SectionList
+      sections={SECTIONS}
+      keyExtractor={({ packageNames }) => packageNames}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Typography color="textSubtle" style={styles.item}>
+          {t('settings.licenses.intro')}
+        </Typography>
+      }
+      renderSectionHeader={({ section }) => (
+        <Section title={section.key}>
+          {section.text !== '' && (
+            <DisclosureRow icon="file-text" label={t('settings.licenses.text')}>
+              <Typography variant="caption" color="textSubtle">
+                {section.text}
+              </Typography>
+            </DisclosureRow>
+          )}
+        </Section>
+      )}
+      renderItem={({ item: { packageNames, copyright } }) => (
+        <View style={styles.item}>
+          <Typography variant="captionStrong">{packageNames}</Typography>
+          {copyright !== '' && (
+            <Typography variant="caption" color="textSubtle">
+              {copyright}
+            </Typography>
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACE.x1, paddingBottom: SPACE.x8 },
+  item: { paddingHorizontal: GUTTER, paddingTop: SPACE.x3 },
+});
