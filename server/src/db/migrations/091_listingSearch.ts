@@ -29,6 +29,8 @@ export async function up(db: Knex): Promise<void> {
 
     create index listings_search_point on listings using gist ("searchPoint")
       where state in ('active', 'reserved');
+    create index listings_earth_point on listings using gist (cube_subset("searchPoint", '{1,2,3}'))
+      where state in ('active', 'reserved');
     create index listings_search_text on listings using gin ("searchText" gin_trgm_ops)
       where state in ('active', 'reserved');
   `);

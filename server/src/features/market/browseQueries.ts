@@ -1,7 +1,7 @@
 import { MAX_PRICE_MINOR, type ListingSearch, type Page } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { calculateChordM, fetchNearestPage } from '../../db/nearestSearch';
+import { calculateChordM, createDistanceExpression, fetchNearestPage, filterWithinRadius } from '../../db/nearestSearch';
 import { filterBySearchText } from '../../db/textSearch';
 import { selectListingSummaries, type ListingSummaryRow } from './listingQueries';
 
@@ -29,30 +29,37 @@ function createPriceBounds(
   ]);
 }
 
+/** Limits `query` to the radius, and returns the distance from the centre. */
+function filterByArea(db: Knex, query: Knex.QueryBuilder, { lat, lng, radiusKm }: ListingSearch): Knex.Raw {
+  const earthPoint = db.raw(`cube_subset("searchPoint", '{1,2,3}')`);
+  filterWithinRadius(query, earthPoint, { lat, lng, radiusM: radiusKm * 1000 });
+  return createDistanceExpression(db, earthPoint, { lat, lng });
+}
+
+/** Like `filterByArea`, through the index that also holds time and price. */
+function filterByAreaAndPrice(db: Knex, query: Knex.QueryBuilder, search: ListingSearch): Knex.Raw {
+  const chordM = calculateChordM(search.radiusKm * 1000);
+  const center = db.raw('create_earth_point(?, ?)', [search.lat, search.lng]);
+  const distanceM = db.raw(`("searchPoint" <-> cube(cube(?, ${WHOLE_AXIS}), ${WHOLE_AXIS}))`, [center]);
+  query
+    .whereRaw(`"searchPoint" && cube(cube(cube_enlarge(?, ?, 3), ${WHOLE_AXIS}), ?)`, [
+      center, chordM, createPriceBounds(db, search),
+    ])
+    .where(distanceM, '<=', chordM);
+  return distanceM;
+}
+
 /** The arguments of `fetchNearestPage` for a search. */
-export function buildBrowseQuery(
-  db: Knex,
-  viewerId: string,
-  search: ListingSearch,
-): { query: Knex.QueryBuilder; distance: Knex.Raw } {
-  const { lat, lng, radiusKm, text, category, condition, sort } = search;
-  const chordM = calculateChordM(radiusKm * 1000);
-  const center = db.raw('create_earth_point(?, ?)', [lat, lng]);
-  const distanceM = db.raw(`("searchPoint" <-> cube(cube(?, ${WHOLE_AXIS}), ${WHOLE_AXIS}))`, [
-    center,
-  ]);
+export function buildBrowseQuery(db: Knex, viewerId: string, search: ListingSearch): { query: Knex.QueryBuilder; distance: Knex.Raw } {
+  const { text, category, condition, currency, sort } = search;
   const query = selectListingSummaries(db, viewerId)
     // Literals, because the partial indexes have this predicate.
     .whereRaw(`state in ('active', 'reserved')`)
-    .whereRaw(`"searchPoint" && cube(cube(cube_enlarge(?, ?, 3), ${WHOLE_AXIS}), ?)`, [
-      center,
-      chordM,
-      createPriceBounds(db, search),
-    ])
-    .where(distanceM, '<=', chordM)
     .modify(filterBySearchText, 'searchText', text);
   if (category) query.where({ category });
   if (condition) query.where({ condition });
+  const applyBounds = sort === 'nearest' && !currency ? filterByArea : filterByAreaAndPrice;
+  const distanceM = applyBounds(db, query, search);
   return { query, distance: sort === 'nearest' ? distanceM : db.raw(AXIS_ORDERS[sort]) };
 }
 
