@@ -1,7 +1,12 @@
 import { MAX_PRICE_MINOR, type ListingSearch, type Page } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { calculateChordM, createDistanceExpression, fetchNearestPage, filterWithinRadius } from '../../db/nearestSearch';
+import {
+  calculateChordM,
+  createDistanceExpression,
+  fetchNearestPage,
+  filterWithinRadius,
+} from '../../db/nearestSearch';
 import { filterBySearchText } from '../../db/textSearch';
 import { selectListingSummaries, type ListingSummaryRow } from './listingQueries';
 
@@ -30,7 +35,11 @@ function createPriceBounds(
 }
 
 /** Limits `query` to the radius, and returns the distance from the centre. */
-function filterByArea(db: Knex, query: Knex.QueryBuilder, { lat, lng, radiusKm }: ListingSearch): Knex.Raw {
+function filterByArea(
+  db: Knex,
+  query: Knex.QueryBuilder,
+  { lat, lng, radiusKm }: ListingSearch,
+): Knex.Raw {
   const earthPoint = db.raw(`cube_subset("searchPoint", '{1,2,3}')`);
   filterWithinRadius(query, earthPoint, { lat, lng, radiusM: radiusKm * 1000 });
   return createDistanceExpression(db, earthPoint, { lat, lng });
@@ -40,17 +49,25 @@ function filterByArea(db: Knex, query: Knex.QueryBuilder, { lat, lng, radiusKm }
 function filterByAreaAndPrice(db: Knex, query: Knex.QueryBuilder, search: ListingSearch): Knex.Raw {
   const chordM = calculateChordM(search.radiusKm * 1000);
   const center = db.raw('create_earth_point(?, ?)', [search.lat, search.lng]);
-  const distanceM = db.raw(`("searchPoint" <-> cube(cube(?, ${WHOLE_AXIS}), ${WHOLE_AXIS}))`, [center]);
+  const distanceM = db.raw(`("searchPoint" <-> cube(cube(?, ${WHOLE_AXIS}), ${WHOLE_AXIS}))`, [
+    center,
+  ]);
   query
     .whereRaw(`"searchPoint" && cube(cube(cube_enlarge(?, ?, 3), ${WHOLE_AXIS}), ?)`, [
-      center, chordM, createPriceBounds(db, search),
+      center,
+      chordM,
+      createPriceBounds(db, search),
     ])
     .where(distanceM, '<=', chordM);
   return distanceM;
 }
 
 /** The arguments of `fetchNearestPage` for a search. */
-export function buildBrowseQuery(db: Knex, viewerId: string, search: ListingSearch): { query: Knex.QueryBuilder; distance: Knex.Raw } {
+export function buildBrowseQuery(
+  db: Knex,
+  viewerId: string,
+  search: ListingSearch,
+): { query: Knex.QueryBuilder; distance: Knex.Raw } {
   const { text, category, condition, currency, sort } = search;
   const query = selectListingSummaries(db, viewerId)
     // Literals, because the partial indexes have this predicate.
