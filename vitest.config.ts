@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -14,6 +16,8 @@ export default defineConfig({
       {
         test: {
           name: 'server',
+          // The delivery test runs the app's own outbox and socket client against the server.
+          alias: { '@': fileURLToPath(new URL('mobile/src', import.meta.url)) },
           include: ['server/src/**/*.test.ts', 'dev/**/__tests__/*.test.ts'],
           globalSetup: ['server/test/createTemplateDatabase.ts'],
           setupFiles: ['test/setupPropertyTests.ts'],

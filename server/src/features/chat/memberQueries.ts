@@ -45,12 +45,13 @@ export function createThreadNotFoundError(threadId: string): ApiError {
   return new ApiError('not_found', `thread ${threadId} does not exist or is not visible`);
 }
 
+/** A block always restricts; `messagesFrom` restricts only a direct thread. */
 function selectSendRestriction(db: Knex, userId: string): Knex.Raw {
   return db.raw(
     `case when peer.id is null or exists :accepting then null
       when exists :blocking then 'blocked_by_viewer'
-      when exists :visible then 'followers_only'
-      else 'unavailable' end as "sendRestriction"`,
+      when not exists :visible then 'unavailable'
+      when threads.kind = 'direct' then 'followers_only' end as "sendRestriction"`,
     {
       accepting: db.select('peer.id').where(acceptsMessagesFrom(userId, 'peer.id')),
       blocking: db('blocks').where({ blockerId: userId, blockedId: db.ref('peer.id') }),

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Message, NewMessage } from '@kelok/core';
+import type { ServerContext } from '@kelok/server/context';
+import { sendMessage } from '@kelok/server/features/chat/messageService';
+import { createPairKey, createPairThread } from '@kelok/server/features/chat/openThread';
+
+import type { TestListing } from './listings';
+
+interface Rider {
+  id: string;
+}
+
+/** Returns the thread's id, as the other thread factories do. */
+export function createDirectThread(
+  { db }: ServerContext,
+  first: Rider,
+  second: Rider,
+): Promise<string> {
+  return createPairThread(db, createPairKey(first.id, second.id, null));
+}
+
+export function createListingThread(
+  { db }: ServerContext,
+  buyer: Rider,
+  listing: Pick<TestListing, 'id' | 'sellerId'>,
+): Promise<string> {
+  return createPairThread(db, createPairKey(buyer.id, listing.sellerId, listing.id));
+}
+
+export async function createGroupThread(
+  { db }: ServerContext,
+  members: readonly Rider[],
+): Promise<string> {
+  const threadId = randomUUID();
+  await db('threads').insert({ id: threadId, kind: 'group' });
+  await db('thread_members').insert(members.map(({ id }) => ({ threadId, userId: id })));
+  return threadId;
+}
+
+/** Sends through the service, so sockets and pushes receive the message too. */
+export function createMessage(
+  context: ServerContext,
+  sender: Rider,
+  threadId: string,
+  content: Partial<NewMessage> = { body: 'Ride on Sunday?' },
+): Promise<Message> {
+  return sendMessage(
+    context,
+    { threadId, userId: sender.id },
+    { id: randomUUID(), body: '', ...content },
+  );
+}
