@@ -12,6 +12,7 @@ import { riderParamsSchema, riderSummarySchema } from '../riders/riderContract';
 import { curvatureSchema } from './curvature';
 import { findTrackError, rideTrackSchema } from './rideTrack';
 
+export const MAX_RIDE_TITLE_LENGTH = 80;
 export const DIFFICULTIES = ['easy', 'moderate', 'hard'] as const;
 export const TERRAINS = ['paved', 'mixed', 'offroad'] as const;
 /** Ordered from the strictest to the widest. */
@@ -20,7 +21,7 @@ export type Visibility = (typeof VISIBILITIES)[number];
 
 /** What the rider enters on Stop, and can edit later. */
 export const rideFieldsSchema = z.object({
-  title: createTextSchema(1, 80),
+  title: createTextSchema(1, MAX_RIDE_TITLE_LENGTH),
   difficulty: z.enum(DIFFICULTIES),
   terrain: z.enum(TERRAINS),
   visibility: z.enum(VISIBILITIES),

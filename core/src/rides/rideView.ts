@@ -2,19 +2,17 @@ import type { LatLng } from '../geo/distance';
 import { limitVertexCount } from '../geo/simplifyLine';
 import { calculateCurvature } from './curvature';
 import type { RidePoint } from './locationFix';
-import type { RideMeasurements, RideView } from './rideContract';
+import type { RideMeasurements, RideStats, RideView } from './rideContract';
 import {
   createTrackPreview,
   decodeRideTrack,
   encodeRideTrack,
   MAX_TRACK_VERTEX_COUNT,
+  type RideTrack,
   type TrackVertex,
 } from './rideTrack';
 import { calculateRideStats } from './summarizeRide';
 import { trimSegments } from './trimSegments';
-
-/** A track stores no accuracy, so its climb is filtered as for a typical phone. */
-const TYPICAL_ALTITUDE_ACCURACY_M = 4;
 
 /** Returns `ride` with what derives from its whole line, as its owner sees it. */
 export function createFullView<Source extends RideMeasurements>(ride: Source): Source & RideView {
@@ -43,12 +41,24 @@ function convertToPoints(segment: readonly TrackVertex[]): RidePoint[] {
     t: timeOffsetS * 1000,
     altM: elevationM,
     altitudesM: elevationM === null ? [] : [elevationM],
-    altAccuracyM: TYPICAL_ALTITUDE_ACCURACY_M,
+    altAccuracyM: null,
     accuracyM: null,
     speedMs: null,
     idleTimeMs: 0,
     isSegmentStart: index === 0,
   }));
+}
+
+function measureTrack(track: RideTrack): RideStats {
+  return calculateRideStats(decodeRideTrack(track).flatMap(convertToPoints));
+}
+
+/** A simplified line misjudges climb, so it gives only the share of the climb that is visible. */
+function measureTrimmedTrack(track: RideTrack, ride: RideMeasurements): RideStats {
+  const stats = measureTrack(track);
+  if (stats.elevGainM === null || ride.elevGainM === null) return { ...stats, elevGainM: null };
+  const lineGainM = Math.max(1, stats.elevGainM, measureTrack(ride).elevGainM ?? 0);
+  return { ...stats, elevGainM: Math.round((ride.elevGainM * stats.elevGainM) / lineGainM) };
 }
 
 /**
@@ -72,7 +82,7 @@ export function createSharedView(ride: RideMeasurements, zoneCenters: readonly L
   return createFullView({
     startedAt: new Date(startTimeMs).toISOString(),
     endedAt: new Date(startTimeMs + (track.timeOffsetsS.at(-1) ?? 0) * 1000).toISOString(),
-    ...calculateRideStats(decodeRideTrack(track).flatMap(convertToPoints)),
+    ...measureTrimmedTrack(track, ride),
     // A top speed locates nothing, and whole-second times are too coarse to measure it again.
     maxSpeedKmh,
     ...track,

@@ -5,31 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { FigureColumns } from '@/components/ui/FigureColumns';
 import { useFormatter } from '@/hooks/useFormatter';
 
-export function RideStatsGrid({
-  stats,
-  totalTimeS,
-}: {
-  stats: RideStats;
-  totalTimeS: number;
-}): ReactNode {
+import { useRouteFigures } from './useRouteFigures';
+
+interface RideStatsGridProps {
+  stats: RideStats & { bendCount?: number };
+  /** Takes the place of the bend count, which a ride has only once it is saved. */
+  totalTimeS?: number;
+}
+
+export function RideStatsGrid({ stats, totalTimeS }: RideStatsGridProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { distance, climb, bends } = useRouteFigures(stats);
   const speedUnit = t('common.units.kmh');
   return (
     <>
       <FigureColumns
         columns={[
-          {
-            label: t('rides.stats.distance'),
-            value: formatter.formatKilometers(stats.distanceM),
-            unit: t('common.units.km'),
-          },
+          distance,
           { label: t('rides.stats.moving'), value: formatter.formatDuration(stats.movingTimeS) },
-          {
-            label: t('rides.stats.climb'),
-            value: formatter.formatNumber(stats.elevGainM),
-            unit: t('common.units.m'),
-          },
+          climb,
         ]}
       />
       <FigureColumns
@@ -44,7 +39,9 @@ export function RideStatsGrid({
             value: formatter.formatNumber(stats.maxSpeedKmh),
             unit: speedUnit,
           },
-          { label: t('rides.stats.totalTime'), value: formatter.formatDuration(totalTimeS) },
+          totalTimeS === undefined
+            ? bends
+            : { label: t('rides.stats.totalTime'), value: formatter.formatDuration(totalTimeS) },
         ]}
       />
     </>

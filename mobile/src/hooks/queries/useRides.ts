@@ -16,8 +16,10 @@ import {
 
 import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { hasErrorCode } from '@/api/RequestError';
-import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
+import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
+import { logError } from '@/lib/logError';
 import { createRideUpload } from '@/lib/rides/createRideUpload';
 import { applyPendingChanges, listPendingRides } from '@/lib/rides/pendingRides';
 import {
@@ -28,10 +30,12 @@ import {
 import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
 import { useSettingsStore } from '@/store/settingsStore';
 
+import { useFollowRouteMutation } from './useSavedRoutes';
+
 /** `rides` includes the writes that are still in the outbox. */
 export function useRideHistory(): { rides: RideSummary[]; query: UseInfiniteQueryResult } {
   const { api } = useAccountRuntime();
-  const account = useAccount();
+  const rider = useOwnRiderSummary();
   const entries = useOutboxEntries();
   const query = useInfiniteQuery({
     ...CURSOR_PAGINATION,
@@ -39,7 +43,7 @@ export function useRideHistory(): { rides: RideSummary[]; query: UseInfiniteQuer
     queryFn: ({ pageParam }) => api.call(rideEndpoints.listOwn, { query: { cursor: pageParam } }),
     select: flattenPages<RideSummary>,
   });
-  const rides = [...listPendingRides(entries, account), ...(query.data ?? [])];
+  const rides = [...listPendingRides(entries, rider), ...(query.data ?? [])];
   return { rides: applyPendingChanges(rides, entries), query };
 }
 
@@ -57,9 +61,9 @@ export function useRiderRidesQuery(userId: string): UseInfiniteQueryResult<RideS
 
 export function useRide(rideId: string): { ride: Ride | undefined; query: UseQueryResult } {
   const { api } = useAccountRuntime();
-  const account = useAccount();
+  const rider = useOwnRiderSummary();
   const entries = useOutboxEntries();
-  const pendingRide = listPendingRides(entries, account).find(({ id }) => id === rideId);
+  const pendingRide = listPendingRides(entries, rider).find(({ id }) => id === rideId);
   const query = useQuery({
     queryKey: rideQueryKeys.detail(rideId),
     queryFn: () => api.call(rideEndpoints.get, { params: { rideId } }),
@@ -74,8 +78,8 @@ export function useRide(rideId: string): { ride: Ride | undefined; query: UseQue
 /** Includes the rides that are waiting to upload. Undefined until the server's totals are known. */
 export function useRideTotals(since: string): RideTotals | undefined {
   const { api } = useAccountRuntime();
-  const account = useAccount();
-  const pendingRides = listPendingRides(useOutboxEntries(), account);
+  const rider = useOwnRiderSummary();
+  const pendingRides = listPendingRides(useOutboxEntries(), rider);
   const { data } = useQuery({
     queryKey: rideQueryKeys.totals(since),
     queryFn: () => api.call(rideEndpoints.getOwnTotals, { query: { since } }),
@@ -95,6 +99,7 @@ export function useRideTotals(since: string): RideTotals | undefined {
 
 export function useSaveRecordingMutation(): UseMutationResult<void, Error, RideFields> {
   const { recorder, outbox, accountId } = useAccountRuntime();
+  const following = useFollowRouteMutation();
   return useMutation({
     async mutationFn(fields) {
       await recorder.finish((ride) =>
@@ -103,6 +108,7 @@ export function useSaveRecordingMutation(): UseMutationResult<void, Error, RideF
       useSettingsStore.setState({
         lastRideVisibility: { accountId, visibility: fields.visibility },
       });
+      await following.mutateAsync(null).catch((error: unknown) => logError('cannot clear the followed route', error));
     },
   });
 }

@@ -1,4 +1,4 @@
-import { createFullView, type Account, type Ride, type RideSummary } from '@kelok/core';
+import { createFullView, type Ride, type RiderSummary, type RideSummary } from '@kelok/core';
 
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
@@ -10,13 +10,13 @@ const rideByEntry = new WeakMap<OutboxEntry, Ride>();
 /** Returns the rides that are waiting to upload, which have no shared view until the server trims them. */
 export function listPendingRides(
   entries: readonly OutboxEntry[],
-  { id, username, avatarUrl }: Account,
+  rider: RiderSummary,
 ): Ride[] {
   return selectEntries(entries, createRideOperation).map((entry) => {
     const ride = rideByEntry.get(entry) ?? {
       ...createFullView(entry.payload),
-      userId: id,
-      rider: { id, username: username ?? '', avatarUrl },
+      userId: rider.id,
+      rider,
       sharedView: null,
     };
     rideByEntry.set(entry, ride);

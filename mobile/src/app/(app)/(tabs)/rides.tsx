@@ -1,51 +1,51 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StartRideCard } from '@/components/recorder/StartRideCard';
-import { MonthTotals } from '@/components/rides/MonthTotals';
-import { RIDE_OUTLINE_SIZE, RideRow } from '@/components/rides/RideRow';
+import { DiscoverView } from '@/components/discover/DiscoverView';
+import { RideHistoryList } from '@/components/rides/RideHistoryList';
+import { RideListHeader } from '@/components/rides/RideListHeader';
+import { SavedRouteList } from '@/components/rides/SavedRouteList';
 import { TabPage } from '@/components/shell/TabPage';
-import { PagedList } from '@/components/ui/PagedList';
-import { SkeletonRows } from '@/components/ui/Skeleton';
-import { StatusMessage } from '@/components/ui/StatusMessage';
-import { Typography } from '@/components/ui/Typography';
-import { useRideHistory } from '@/hooks/queries/useRides';
-import { GUTTER } from '@/theme/metrics';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { DEFAULT_DISCOVER_CRITERIA } from '@/lib/rides/discoverCriteria';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+const VIEWS = ['history', 'discover', 'saved'] as const;
 
 export default function RidesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { rides, query } = useRideHistory();
-  return (
-    <TabPage eyebrow={t('rides.thisMonth')} title={t('common.tabs.rides')}>
-      <PagedList
-        items={rides}
-        query={query}
-        renderItem={({ item }) => <RideRow ride={item} />}
-        skeleton={<SkeletonRows pictureSize={RIDE_OUTLINE_SIZE} />}
-        emptyState={
-          <StatusMessage
-            icon="map"
-            title={t('rides.emptyTitle')}
-            message={t('rides.emptyMessage')}
-          />
-        }
-        ListHeaderComponent={
-          <>
-            <MonthTotals />
-            <View style={styles.header}>
-              <StartRideCard />
-              <Typography variant="subheading" role="heading">
-                {t('rides.myRides')}
-              </Typography>
-            </View>
-          </>
-        }
+  const [view, setView] = useState<(typeof VIEWS)[number]>('history');
+  const [criteria, setCriteria] = useState(DEFAULT_DISCOVER_CRITERIA);
+  const viewSwitch = (
+    <View style={styles.viewSwitch}>
+      <SegmentedControl
+        label={t('common.tabs.rides')}
+        options={VIEWS}
+        getOptionLabel={(option) => t(`rides.views.${option}`)}
+        value={view}
+        onChange={setView}
       />
+    </View>
+  );
+  const header = <RideListHeader viewSwitch={viewSwitch} />;
+  return (
+    <TabPage
+      eyebrow={t(view === 'discover' ? 'rides.discover.eyebrow' : 'rides.thisMonth')}
+      title={t('common.tabs.rides')}
+    >
+      {view === 'history' && <RideHistoryList header={header} />}
+      {view === 'saved' && <SavedRouteList header={header} onDiscover={() => setView('discover')} />}
+      {view === 'discover' && (
+        <>
+          {viewSwitch}
+          <DiscoverView criteria={criteria} onChange={setCriteria} />
+        </>
+      )}
     </TabPage>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  viewSwitch: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
 });

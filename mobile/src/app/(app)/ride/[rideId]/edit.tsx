@@ -1,15 +1,12 @@
 import { rideFieldsSchema, type Ride } from '@kelok/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { OwnRidePage } from '@/components/rides/OwnRidePage';
 import { RideFormFields } from '@/components/rides/RideFormFields';
-import { FormPage } from '@/components/ui/FormPage';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { useRide, useUpdateRideMutation } from '@/hooks/queries/useRides';
+import { useUpdateRideMutation } from '@/hooks/queries/useRides';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { navigateBack } from '@/lib/navigateBack';
@@ -39,15 +36,5 @@ function EditRideForm({ ride }: { ride: Ride }): ReactNode {
 
 export default function EditRideScreen(): ReactNode {
   const { t } = useTranslation();
-  const { rideId } = useLocalSearchParams<{ rideId: string }>();
-  const { ride, query } = useRide(rideId);
-  return (
-    <FormPage eyebrow={t('rides.myRides')} title={t('rides.edit')}>
-      {ride ? (
-        <EditRideForm ride={ride} />
-      ) : (
-        <QueryFallback query={query} skeleton={<Skeleton height={320} />} />
-      )}
-    </FormPage>
-  );
+  return <OwnRidePage title={t('rides.edit')} renderContent={(ride) => <EditRideForm ride={ride} />} />;
 }

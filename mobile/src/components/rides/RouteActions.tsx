@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import {
+  useDeleteRouteMutation,
+  useFollowRouteMutation,
+  useSavedRoutesQuery,
+  useSaveRouteMutation,
+} from '@/hooks/queries/useSavedRoutes';
+import { useErrorToast } from '@/hooks/useErrorText';
+import type { SavedRoute } from '@/lib/rides/savedRoute';
+import { GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+/** The bar at the foot of a route: keep it on the phone, or follow it in the recorder. */
+export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const onError = useErrorToast();
+  const { data: savedRoutes = [] } = useSavedRoutesQuery();
+  const saving = useSaveRouteMutation();
+  const deletion = useDeleteRouteMutation();
+  const following = useFollowRouteMutation();
+  const isSaved = savedRoutes.some(({ id }) => id === route.id);
+
+  function toggleSaved(): void {
+    if (isSaved) deletion.mutate(route.id, { onError });
+    else saving.mutate(route, { onError });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <ActionButton
+        label={t(isSaved ? 'rides.saved.saved' : 'rides.saved.save')}
+        icon={isSaved ? 'check' : 'bookmark'}
+        appearance="outlined"
+        onPress={toggleSaved}
+      />
+      <ActionButton
+        label={t('rides.saved.follow')}
+        icon="navigation"
+        isBusy={following.isPending}
+        onPress={() =>
+          following.mutate(route, { onSuccess: () => router.push('/recorder'), onError })
+        }
+        style={styles.follow}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    gap: SPACE.x2,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x2,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  follow: { flex: 1 },
+}));

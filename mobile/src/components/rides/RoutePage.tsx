@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Page } from '@/components/ui/Page';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { navigateBack } from '@/lib/navigateBack';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+export const ROUTE_MAP_HEIGHT = '38%';
+
+export function RouteSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={320} borderRadius={0} />
+      <View style={styles.skeletonBody}>
+        <Skeleton width="35%" height={12} />
+        <Skeleton width="65%" height={28} />
+        <Skeleton height={150} />
+      </View>
+    </>
+  );
+}
+
+/** A page that starts with a full-bleed map, with Back and `actions` floating over it. */
+export function RoutePage({ actions, children }: { actions?: ReactNode; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Page safeEdges="bottom">
+      <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          appearance="floating"
+          onPress={navigateBack}
+        />
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: {
+    position: 'absolute',
+    zIndex: 1,
+    left: SPACE.x4,
+    right: SPACE.x4,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  actions: { flexDirection: 'row', gap: SPACE.x2 },
+  skeletonBody: { padding: GUTTER, gap: SPACE.x3 },
+});

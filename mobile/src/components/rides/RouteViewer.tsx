@@ -1,0 +1,95 @@
+import {
+  createReplayTimeline,
+  decodeRideTrack,
+  type ReplayFrame,
+  type RideTrack,
+} from '@kelok/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RouteMap } from '@/components/map/RouteMap';
+import { createRouteMarkers } from '@/components/map/routeMarkers';
+import { ActionButton } from '@/components/ui/ActionButton';
+import type { MapLine } from '@/device/MapRenderer';
+import { useReplay } from '@/hooks/useReplay';
+import { CORNER, SPACE } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+import { ElevationChart } from './ElevationChart';
+import { ReplayControls } from './ReplayControls';
+import { ROUTE_MAP_HEIGHT } from './RoutePage';
+
+interface RouteReplayProps {
+  lines: MapLine[];
+  frames: ReplayFrame[];
+  children: ReactNode;
+}
+
+/** The part that re-renders on every replay frame; `children` does not. */
+function RouteReplay({ lines, frames, children }: RouteReplayProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const replay = useReplay(frames);
+  const canStartReplay = !replay.frame && replay.durationS > 0;
+  return (
+    <>
+      <RouteMap
+        style={styles.map}
+        focus={{ positions: frames, topInset: insets.top + SPACE.x6, bottomInset: SPACE.x6 }}
+        lines={lines}
+        markers={createRouteMarkers({ start: frames[0], end: frames.at(-1), rider: replay.frame })}
+        controls={
+          canStartReplay && (
+            <ActionButton
+              label={t('rides.replay.start')}
+              icon="play"
+              size="compact"
+              onPress={replay.togglePlayback}
+              style={styles.replayButton}
+            />
+          )
+        }
+      />
+      {replay.frame && <ReplayControls replay={replay} />}
+      <ScrollView>
+        {children}
+        <ElevationChart
+          frames={frames}
+          currentFrame={replay.frame}
+          onSeek={(distanceM) => replay.seekTo('distanceM', distanceM)}
+        />
+      </ScrollView>
+    </>
+  );
+}
+
+interface RouteViewerProps {
+  track: RideTrack;
+  /** When given, the rest of `track` is dimmed. */
+  sharedTrack?: RideTrack | null;
+  /** Scrolls between the map and the elevation chart. */
+  children: ReactNode;
+}
+
+export function RouteViewer({ track, sharedTrack, children }: RouteViewerProps): ReactNode {
+  const { colors } = useTheme();
+  const segments = decodeRideTrack(track);
+  const lines = sharedTrack
+    ? [
+        { id: 'hidden', segments, color: colors.controlBorder },
+        { id: 'route', segments: decodeRideTrack(sharedTrack), color: colors.accent },
+      ]
+    : [{ id: 'route', segments, color: colors.accent }];
+  return (
+    <RouteReplay lines={lines} frames={createReplayTimeline(segments)}>
+      {children}
+    </RouteReplay>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: ROUTE_MAP_HEIGHT },
+  replayButton: { borderRadius: CORNER.pill },
+});
