@@ -1,6 +1,7 @@
 import type { LocationFix } from '@kelok/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { DEVICE_QUERY_OPTIONS } from '@/api/deviceQueryOptions';
 import type { LocationAccess, LocationProblem } from '@/device/LocationProvider';
 
 import { useServices } from './useAppRuntime';
@@ -8,11 +9,6 @@ import { useServices } from './useAppRuntime';
 const ACCESS_QUERY_KEY = ['location', 'access'];
 /** Location can be switched off from the quick settings without leaving the app. */
 const ACCESS_POLL_INTERVAL_MS = 3000;
-const DEVICE_QUERY_OPTIONS = {
-  networkMode: 'always',
-  gcTime: 0,
-  meta: { isTransient: true },
-} as const;
 
 interface LocationAccessState {
   access: LocationAccess;

@@ -48,7 +48,11 @@ interface DiscoverFilterSheetProps {
   onClose: () => void;
 }
 
-export function DiscoverFilterSheet({ criteria, onApply, onClose }: DiscoverFilterSheetProps): ReactNode {
+export function DiscoverFilterSheet({
+  criteria,
+  onApply,
+  onClose,
+}: DiscoverFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const [radiusKm, setRadiusKm] = useState(criteria.radiusKm);
   const [filters, setFilters] = useState(criteria.filters);
@@ -64,7 +68,11 @@ export function DiscoverFilterSheet({ criteria, onApply, onClose }: DiscoverFilt
   }
 
   return (
-    <FilterSheet onReset={resetFields} onApply={() => onApply({ radiusKm, filters })} onClose={onClose}>
+    <FilterSheet
+      onReset={resetFields}
+      onApply={() => onApply({ radiusKm, filters })}
+      onClose={onClose}
+    >
       <ChipsField
         label={t('rides.discover.radius')}
         options={DISCOVER_RADII_KM}

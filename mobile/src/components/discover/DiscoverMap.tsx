@@ -34,7 +34,11 @@ function StartMarker({ title, isSelected }: { title: string; isSelected: boolean
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="img" aria-label={t('rides.discover.startOf', { title })} style={styles.markerTarget}>
+    <View
+      role="img"
+      aria-label={t('rides.discover.startOf', { title })}
+      style={styles.markerTarget}
+    >
       <View style={[styles.marker, isSelected && styles.selectedMarker]} />
     </View>
   );
@@ -65,7 +69,9 @@ export function DiscoverMap({
   const nearbyPositions = lines
     .flatMap(({ segments }) => segments.flat())
     .filter((position) => calculateDistanceM(search, position) <= radiusM);
-  const areaCorners = [-radiusM, radiusM].map((offsetM) => offsetPosition(search, offsetM, offsetM));
+  const areaCorners = [-radiusM, radiusM].map((offsetM) =>
+    offsetPosition(search, offsetM, offsetM),
+  );
 
   function trackCamera(camera: MapCamera): void {
     movedCamera.current = camera;

@@ -45,11 +45,17 @@ function NoResults({ criteria, onWiden }: NoResultsProps): ReactNode {
   );
 }
 
-interface DiscoverResultsProps extends NoResultsProps, Pick<DiscoverMapProps, 'toolbar' | 'onAreaChange'> {
+interface DiscoverResultsProps
+  extends NoResultsProps, Pick<DiscoverMapProps, 'toolbar' | 'onAreaChange'> {
   center: LatLng;
 }
 
-export function DiscoverResults({ center, criteria, onWiden, ...mapProps }: DiscoverResultsProps): ReactNode {
+export function DiscoverResults({
+  center,
+  criteria,
+  onWiden,
+  ...mapProps
+}: DiscoverResultsProps): ReactNode {
   const styles = useStyles();
   const search = createDiscoverSearch(center, criteria);
   const query = useDiscoverQuery(search);
@@ -73,7 +79,9 @@ export function DiscoverResults({ center, criteria, onWiden, ...mapProps }: Disc
       <PagedList
         items={rides}
         query={query}
-        renderItem={({ item }) => (item === selectedRide ? null : <DiscoveredRideRow ride={item} />)}
+        renderItem={({ item }) =>
+          item === selectedRide ? null : <DiscoveredRideRow ride={item} />
+        }
         skeleton={<SkeletonRows pictureSize={RIDE_OUTLINE_SIZE} />}
         emptyState={<NoResults criteria={criteria} onWiden={onWiden} />}
       />

@@ -28,7 +28,11 @@ export function PrivacyZoneList(): ReactNode {
         keyExtractor={(zone) => zone.id}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <PrivacyZoneRow zone={item} isFocused={item === focusedZone} onPress={() => setFocusedId(item.id)} />
+          <PrivacyZoneRow
+            zone={item}
+            isFocused={item === focusedZone}
+            onPress={() => setFocusedId(item.id)}
+          />
         )}
         ListHeaderComponent={
           <Typography variant="caption" color="textSubtle" style={styles.explanation}>
@@ -37,7 +41,11 @@ export function PrivacyZoneList(): ReactNode {
         }
         ListEmptyComponent={
           query.data ? (
-            <StatusMessage icon="shield" title={t('rides.zones.emptyTitle')} message={t('rides.zones.emptyMessage')} />
+            <StatusMessage
+              icon="shield"
+              title={t('rides.zones.emptyTitle')}
+              message={t('rides.zones.emptyMessage')}
+            />
           ) : (
             <QueryFallback query={query} skeleton={<SkeletonRows pictureSize={32} isRound />} />
           )

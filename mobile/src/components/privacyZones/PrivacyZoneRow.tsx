@@ -50,7 +50,11 @@ export function PrivacyZoneRow({ zone, isFocused, onPress }: PrivacyZoneRowProps
     <View style={[styles.container, isFocused && styles.focused]}>
       <View style={styles.row}>
         <Touchable label={`${name}, ${description}`} onPress={onPress} style={styles.zone}>
-          <Icon name={zone.name === null ? 'shield' : 'map-pin'} size={20} color={isFocused ? 'accent' : 'text'} />
+          <Icon
+            name={zone.name === null ? 'shield' : 'map-pin'}
+            size={20}
+            color={isFocused ? 'accent' : 'text'}
+          />
           <View style={styles.text}>
             <Typography variant="bodyStrong">{name}</Typography>
             <Typography variant="caption" color="textSubtle">
@@ -59,7 +63,11 @@ export function PrivacyZoneRow({ zone, isFocused, onPress }: PrivacyZoneRowProps
           </View>
         </Touchable>
         {zone.name !== null && (
-          <IconButton icon="trash-2" label={`${t('rides.zones.remove')}: ${name}`} onPress={confirmRemoval} />
+          <IconButton
+            icon="trash-2"
+            label={`${t('rides.zones.remove')}: ${name}`}
+            onPress={confirmRemoval}
+          />
         )}
       </View>
       {entry?.failure && (

@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 export function FollowedRouteButton({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const onError = useErrorToast();
   const following = useFollowRouteMutation();
 
@@ -26,7 +27,11 @@ export function FollowedRouteButton({ title }: { title: string }): ReactNode {
   }
 
   return (
-    <Touchable label={`${t('rides.saved.unfollow')}: ${title}`} onPress={confirmRemoval} style={styles.target}>
+    <Touchable
+      label={`${t('rides.saved.unfollow')}: ${title}`}
+      onPress={confirmRemoval}
+      style={styles.target}
+    >
       <View style={styles.pill}>
         <Icon name="navigation" size={14} color="highlight" />
         <Typography variant="captionStrong" color="onInk" numberOfLines={1} style={styles.title}>

@@ -7,12 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteMap } from '@/components/map/RouteMap';
 import { createRouteMarkers } from '@/components/map/routeMarkers';
 import { IconButton } from '@/components/ui/IconButton';
+import { useFollowedRoute } from '@/hooks/queries/useSavedRoutes';
 import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
 import { navigateBack } from '@/lib/navigateBack';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
 import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
+import { FollowedRouteButton } from './FollowedRouteButton';
 import { RecorderStatusPill } from './RecorderStatusPill';
 
 const FOLLOW_ZOOM = 14;
@@ -25,13 +27,24 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const currentFix = useCurrentFix();
   const position = ride?.recording.lastFix ?? currentFix;
   const segments = ride ? getLiveSegments(ride.liveLine) : [];
+  const route = useFollowedRoute();
+  const routeSegments = route?.segments ?? [];
+  // Before Start, a followed route is shown whole.
+  const isCenteredOnRider = !!position && (ride !== null || route === null);
 
   return (
     <View style={styles.container}>
       <RouteMap
         style={StyleSheet.absoluteFill}
-        focus={position ? { center: position, zoom: FOLLOW_ZOOM } : { positions: [] }}
-        lines={[{ id: 'live', segments, color: colors.accent }]}
+        focus={
+          isCenteredOnRider
+            ? { center: position, zoom: FOLLOW_ZOOM }
+            : { positions: routeSegments.flat(), topInset: insets.top + SPACE.x12 }
+        }
+        lines={[
+          { id: 'followed', segments: routeSegments, color: colors.highlight },
+          { id: 'live', segments, color: colors.accent },
+        ]}
         markers={createRouteMarkers({ start: segments[0]?.[0], rider: position })}
         controlSize="glove"
       />
@@ -47,6 +60,7 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
           {!problem && (
             <RecorderStatusPill ride={ride} isLocating={access === 'granted' && !position} />
           )}
+          {route && <FollowedRouteButton title={route.title} />}
         </View>
       </View>
     </View>

@@ -11,7 +11,12 @@ import { useErrorText } from '@/hooks/useErrorText';
 import type { GpxImportState } from '@/hooks/useGpxImport';
 import { SPACE } from '@/theme/metrics';
 
-export function GpxImportSheet({ current, error, pickFile, dismissImport }: GpxImportState): ReactNode {
+export function GpxImportSheet({
+  current,
+  error,
+  pickFile,
+  dismissImport,
+}: GpxImportState): ReactNode {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const title = t(error ? 'rides.import.failedTitle' : 'rides.import.progressTitle');
@@ -29,7 +34,11 @@ export function GpxImportSheet({ current, error, pickFile, dismissImport }: GpxI
         ) : (
           <>
             <ProgressBar label={title} progress={current?.progress ?? 0} />
-            <ActionButton label={t('common.cancel')} appearance="outlined" onPress={dismissImport} />
+            <ActionButton
+              label={t('common.cancel')}
+              appearance="outlined"
+              onPress={dismissImport}
+            />
           </>
         )}
       </View>

@@ -23,7 +23,11 @@ export function OwnRidePage({ title, renderContent }: OwnRidePageProps): ReactNo
   if (ride && ride.userId !== account.id) return <Redirect href={`/ride/${ride.id}`} />;
   return (
     <FormPage eyebrow={t('rides.views.history')} title={title}>
-      {ride ? renderContent(ride) : <QueryFallback query={query} skeleton={<Skeleton height={320} />} />}
+      {ride ? (
+        renderContent(ride)
+      ) : (
+        <QueryFallback query={query} skeleton={<Skeleton height={320} />} />
+      )}
     </FormPage>
   );
 }

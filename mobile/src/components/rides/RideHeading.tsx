@@ -21,9 +21,15 @@ export function RideHeading({ ride, isOwn }: { ride: RideSummary; isOwn: boolean
     <>
       <Badge label={t(`rides.difficulty.${ride.difficulty}`)} />
       <Badge label={t(`rides.terrain.${ride.terrain}`)} />
-      {ride.outline.length > 0 && <Badge label={t(`rides.twistiness.${getTwistiness(ride.curvatureScore)}`)} />}
+      {ride.outline.length > 0 && (
+        <Badge label={t(`rides.twistiness.${getTwistiness(ride.curvatureScore)}`)} />
+      )}
       {isOwn && (
-        <Badge tone="neutral" icon={VISIBILITY_ICONS[ride.visibility]} label={t(`rides.visibility.${ride.visibility}`)} />
+        <Badge
+          tone="neutral"
+          icon={VISIBILITY_ICONS[ride.visibility]}
+          label={t(`rides.visibility.${ride.visibility}`)}
+        />
       )}
       {entry && !entry.failure && (
         <Badge tone="warning" icon="upload-cloud" label={t('rides.waitingToUpload')} />
@@ -31,7 +37,11 @@ export function RideHeading({ ride, isOwn }: { ride: RideSummary; isOwn: boolean
     </>
   );
   return (
-    <RouteHeading eyebrow={formatter.formatDate(ride.startedAt, dateStyle)} title={ride.title} badges={badges}>
+    <RouteHeading
+      eyebrow={formatter.formatDate(ride.startedAt, dateStyle)}
+      title={ride.title}
+      badges={badges}
+    >
       {entry && <OutboxFailureNotice entry={entry} />}
     </RouteHeading>
   );

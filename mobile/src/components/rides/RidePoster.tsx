@@ -46,7 +46,17 @@ function PosterRoute({ view, width }: Pick<RidePosterProps, 'view' | 'width'>): 
       {ends.map((position, index) => {
         const { x, y } = getScreenPoint(position, camera, size);
         const fill = index === 0 ? colors.ink : colors.onInk;
-        return <Circle key={index} cx={x} cy={y} r={5} fill={fill} stroke={colors.onInk} strokeWidth={3} />;
+        return (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={5}
+            fill={fill}
+            stroke={colors.onInk}
+            strokeWidth={3}
+          />
+        );
       })}
     </Svg>
   );
@@ -90,7 +100,9 @@ export function RidePoster({ title, view, width, ref }: RidePosterProps): ReactN
                 isOnInk
                 value={value}
                 unit={unit}
-                variant={width < MIN_LARGE_FIGURE_WIDTH || value.length > 5 ? 'smallFigure' : 'figure'}
+                variant={
+                  width < MIN_LARGE_FIGURE_WIDTH || value.length > 5 ? 'smallFigure' : 'figure'
+                }
               />
             </View>
           ))}

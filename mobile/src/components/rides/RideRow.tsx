@@ -22,5 +22,7 @@ function useRideCaption(ride: RideSummary): RouteCaption {
 
 export function RideRow({ ride }: { ride: RideSummary }): ReactNode {
   const caption = useRideCaption(ride);
-  return <RouteRow route={ride} caption={caption} onPress={() => router.push(`/ride/${ride.id}`)} />;
+  return (
+    <RouteRow route={ride} caption={caption} onPress={() => router.push(`/ride/${ride.id}`)} />
+  );
 }

@@ -25,7 +25,13 @@ export function RouteSkeleton(): ReactNode {
 }
 
 /** A page that starts with a full-bleed map, with Back and `actions` floating over it. */
-export function RoutePage({ actions, children }: { actions?: ReactNode; children: ReactNode }): ReactNode {
+export function RoutePage({
+  actions,
+  children,
+}: {
+  actions?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (

@@ -44,7 +44,10 @@ export function SavedRouteList({ header, onDiscover }: SavedRouteListProps): Rea
             action={{ label: t('rides.saved.findRoutes'), onPress: onDiscover }}
           />
         ) : (
-          <QueryFallback query={query} skeleton={<SkeletonRows pictureSize={RIDE_OUTLINE_SIZE} />} />
+          <QueryFallback
+            query={query}
+            skeleton={<SkeletonRows pictureSize={RIDE_OUTLINE_SIZE} />}
+          />
         )
       }
     />

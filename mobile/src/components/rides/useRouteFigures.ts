@@ -7,7 +7,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 type RouteStats = Pick<RideStats, 'distanceM' | 'elevGainM'> & { bendCount?: number };
 
 /** The figures that a line has even without times. */
-export function useRouteFigures(stats: RouteStats): Record<'distance' | 'climb' | 'bends', FigureColumn> {
+export function useRouteFigures(
+  stats: RouteStats,
+): Record<'distance' | 'climb' | 'bends', FigureColumn> {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return {
@@ -21,6 +23,9 @@ export function useRouteFigures(stats: RouteStats): Record<'distance' | 'climb' 
       value: formatter.formatNumber(stats.elevGainM),
       unit: t('common.units.m'),
     },
-    bends: { label: t('rides.stats.bends'), value: formatter.formatNumber(stats.bendCount ?? null) },
+    bends: {
+      label: t('rides.stats.bends'),
+      value: formatter.formatNumber(stats.bendCount ?? null),
+    },
   };
 }

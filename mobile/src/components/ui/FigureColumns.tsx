@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { Figure } from './Figure';
 import { Typography } from './Typography';
 
-interface FigureColumn {
+export interface FigureColumn {
   label: string;
   value: string;
   unit?: string;

@@ -32,7 +32,11 @@ export function usePrivacyZones(): { zones: PrivacyZone[]; query: UseQueryResult
   return { zones: [...zoneById.values()], query };
 }
 
-export function useCreateZoneMutation(): UseMutationResult<void, Error, Omit<NewPrivacyZone, 'id'>> {
+export function useCreateZoneMutation(): UseMutationResult<
+  void,
+  Error,
+  Omit<NewPrivacyZone, 'id'>
+> {
   const { outbox, services } = useAccountRuntime();
   return useMutation({
     mutationFn(fields) {

@@ -108,7 +108,9 @@ export function useSaveRecordingMutation(): UseMutationResult<void, Error, RideF
       useSettingsStore.setState({
         lastRideVisibility: { accountId, visibility: fields.visibility },
       });
-      await following.mutateAsync(null).catch((error: unknown) => logError('cannot clear the followed route', error));
+      await following
+        .mutateAsync(null)
+        .catch((error: unknown) => logError('cannot clear the followed route', error));
     },
   });
 }

@@ -8,10 +8,7 @@ import { createRideOperation, deleteRideOperation, updateRideOperation } from '.
 const rideByEntry = new WeakMap<OutboxEntry, Ride>();
 
 /** Returns the rides that are waiting to upload, which have no shared view until the server trims them. */
-export function listPendingRides(
-  entries: readonly OutboxEntry[],
-  rider: RiderSummary,
-): Ride[] {
+export function listPendingRides(entries: readonly OutboxEntry[], rider: RiderSummary): Ride[] {
   return selectEntries(entries, createRideOperation).map((entry) => {
     const ride = rideByEntry.get(entry) ?? {
       ...createFullView(entry.payload),

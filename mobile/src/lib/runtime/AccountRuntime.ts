@@ -16,6 +16,7 @@ import { RideRecorder } from '@/lib/recorder/RideRecorder';
 import { AccountFileStore } from '@/storage/AccountFileStore';
 import { DraftStore } from '@/storage/DraftStore';
 import { persistQueryCache } from '@/storage/persistQueryCache';
+import { RouteStorage } from '@/storage/RouteStorage';
 
 /** All that belongs to one account on this phone. It runs outside React and outlives a 401. */
 export class AccountRuntime {
@@ -29,6 +30,7 @@ export class AccountRuntime {
   readonly outbox: Outbox;
   readonly realtime: RealtimeClient;
   readonly recorder: RideRecorder;
+  readonly routes: RouteStorage;
   private readonly subscriptions: (() => void)[] = [];
 
   constructor(
@@ -44,6 +46,7 @@ export class AccountRuntime {
     this.messageDrafts = new MessageDrafts(this.files);
     this.drafts = new DraftStore(accountId);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
+    this.routes = new RouteStorage(this.files);
     this.recorder = new RideRecorder(services, this.files);
   }
 

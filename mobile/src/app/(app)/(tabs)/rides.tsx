@@ -35,7 +35,9 @@ export default function RidesScreen(): ReactNode {
       title={t('common.tabs.rides')}
     >
       {view === 'history' && <RideHistoryList header={header} />}
-      {view === 'saved' && <SavedRouteList header={header} onDiscover={() => setView('discover')} />}
+      {view === 'saved' && (
+        <SavedRouteList header={header} onDiscover={() => setView('discover')} />
+      )}
       {view === 'discover' && (
         <>
           {viewSwitch}

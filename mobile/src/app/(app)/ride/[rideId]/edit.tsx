@@ -36,5 +36,7 @@ function EditRideForm({ ride }: { ride: Ride }): ReactNode {
 
 export default function EditRideScreen(): ReactNode {
   const { t } = useTranslation();
-  return <OwnRidePage title={t('rides.edit')} renderContent={(ride) => <EditRideForm ride={ride} />} />;
+  return (
+    <OwnRidePage title={t('rides.edit')} renderContent={(ride) => <EditRideForm ride={ride} />} />
+  );
 }

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CORNER } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export function ProgressBar({ label, progress }: ProgressBarProps): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(100 * progress);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { overflow: 'hidden', borderRadius: CORNER.pill, backgroundColor: colors.control },
+  fill: { height: 6, backgroundColor: colors.highlight },
+}));
