@@ -93,6 +93,33 @@ test('a new rider signs up, sets a profile and reaches the tabs', async ({ openP
   await expect(phone.getByRole('tab', 'Rides')).toBeVisible();
 });
 
+for (const provider of ['Apple', 'Google']) {
+  test(`a new rider continues with ${provider} to Profile setup`, async ({ openPhone }) => {
+    const phone = await openSignIn(openPhone);
+    await phone.setState({ platformEmail: `${randomUUID()}@kelok.test` });
+
+    await phone.tapButton(`Continue with ${provider}`);
+
+    await expect(phone.getField('Username')).toBeVisible();
+  });
+}
+
+test('a second rider on a phone gives consent before an Apple account is created', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(await createUser(server.context), '/settings');
+  await phone.tapButton('Sign out');
+  await phone.tapDialogButton('Sign out');
+  await phone.setState({ platformEmail: `${randomUUID()}@kelok.test` });
+
+  await phone.tapButton('Continue with Apple');
+  await fillWelcome(phone);
+  await phone.tapButton('Continue');
+
+  await expect(phone.getField('Username')).toBeVisible();
+});
+
 test('a sign-up continues after the app was killed', async ({ openPhone, server }) => {
   const { phone, email } = await startSignUp(openPhone);
 

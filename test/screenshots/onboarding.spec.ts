@@ -40,9 +40,14 @@ test('profile setup', async ({ openPhone, server, captureScreen }) => {
   await captureScreen(phone, 'auth-profile-setup');
 });
 
-test('settings', async ({ openSeededPhone, captureScreen, translate }) => {
-  const phone = await openSeededPhone('/settings');
-  await captureScreen(phone, 'settings');
-  await phone.tapButton(new RegExp(`^${translate('settings.language')}`));
-  await captureScreen(phone, 'settings-language');
+test('platform sign-in', async ({ openPhone, server, captureScreen, translate }) => {
+  const phone = await openPhone(await createUser(server.context));
+  await phone.page.evaluate(() => window.kelokPhone.runtime.session.signOut());
+  await phone.tapButton(translate('auth.platform.apple'));
+  await captureScreen(phone, 'auth-platform-consent');
+
+  await phone.tapButton(translate('common.cancel'));
+  await phone.setState({ platformDialogOutcome: 'unavailable' });
+  await phone.tapButton(translate('auth.platform.google'));
+  await captureScreen(phone, 'auth-platform-unavailable');
 });

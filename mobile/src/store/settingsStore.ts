@@ -8,6 +8,7 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 interface Settings {
   language: Language;
   themePreference: (typeof THEME_PREFERENCES)[number];
+  hasOfferedPushes: boolean;
   /** Names its account, so that one rider's choice of Public never becomes another's default. */
   lastRideVisibility: { accountId: string; visibility: Visibility } | null;
 }
@@ -15,5 +16,6 @@ interface Settings {
 export const useSettingsStore = createPersistedStore<Settings>('settings', {
   language: resolveLanguage(getLocales().map(({ languageTag }) => languageTag)),
   themePreference: 'system',
+  hasOfferedPushes: false,
   lastRideVisibility: null,
 });

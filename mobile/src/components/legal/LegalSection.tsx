@@ -19,6 +19,11 @@ export function LegalSection(): ReactNode {
           onPress={() => router.push(`/legal/${document}`)}
         />
       ))}
+      <ListRow
+        icon="code"
+        label={t('settings.licenses.title')}
+        onPress={() => router.push('/settings/licenses')}
+      />
     </Section>
   );
 }

@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { logError } from '@/lib/logError';
 
+import { usePushPermissionOffer } from './usePushPermissionOffer';
+
 /** Mounted once, after the signed-in stack. Opens tapped pushes and names the Android channels. */
 export function PushHandler(): null {
   const { t } = useTranslation();
   const { notifications, services } = useAccountRuntime();
   const { notifier } = services;
   const pathname = usePathname();
+  usePushPermissionOffer();
 
   useEffect(() => notifications.setOpenPath(pathname), [notifications, pathname]);
 

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LegalSection } from '@/components/legal/LegalSection';
+import { OutboxSettingsRow } from '@/components/outbox/OutboxSettingsRow';
+import { AppVersion } from '@/components/settings/AppVersion';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,9 +30,28 @@ export default function SettingsScreen(): ReactNode {
             description={email}
             onPress={() => router.push('/settings/profile')}
           />
+          <ListRow
+            icon="bell"
+            label={t('notifications.title')}
+            onPress={() => router.push('/settings/notifications')}
+          />
+          <ListRow
+            icon="key"
+            label={t('settings.security.title')}
+            onPress={() => router.push('/settings/security')}
+          />
           <SignOutRow />
         </Section>
+        <Section title={t('settings.help')}>
+          <ListRow
+            icon="help-circle"
+            label={t('support.title')}
+            onPress={() => router.push('/settings/help')}
+          />
+          <OutboxSettingsRow />
+        </Section>
         <LegalSection />
+        <AppVersion />
       </ScrollView>
     </Page>
   );

@@ -1,0 +1,86 @@
+import { accountEndpoints, authEndpoints } from '@kelok/core';
+import { insertSession } from '@kelok/server/features/auth/sessionQueries';
+
+import { createUser } from '../../dev/seed/factories/users';
+import { TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { expect, test } from './support/fixtures';
+
+async function getAccount(server, user) {
+  return (await server.callApi(user, accountEndpoints.get)).body;
+}
+
+async function writeToSupport(phone, message) {
+  await phone.tapButton('Help & Support');
+  await phone.tapButton('Write to us');
+  await phone.getField('Your message').fill(message);
+  await phone.tapButton('Send');
+  await expect(phone.getByRole('heading', 'Help & Support')).toBeVisible();
+}
+
+test('a new language applies to the screen and to the account', async ({ openPhone, server }) => {
+  const user = await createUser(server.context);
+  const phone = await openPhone(user, '/settings');
+
+  await phone.tapButton('Language: English');
+  await phone.getByRole('radio', 'ไทย').click();
+
+  await expect(phone.getByRole('heading', 'การตั้งค่า')).toBeVisible();
+  await expect.poll(() => getAccount(server, user)).toMatchObject({ language: 'th' });
+});
+
+test('a rider changes the password', async ({ openPhone, server }) => {
+  const user = await createUser(server.context);
+  const phone = await openPhone(user, '/settings/security');
+
+  await phone.tapButton('Change password');
+  await phone.getField('Current password').fill(TEST_PASSWORD);
+  await phone.getField('New password').fill('a new password');
+  await phone.tapButton('Save');
+
+  await expect(phone.getText('Your password is changed.')).toBeVisible();
+  const body = { email: user.email, password: 'a new password' };
+  expect((await server.callApi(null, authEndpoints.signIn, { body })).status).toBe(200);
+});
+
+test('signing out other devices sends the other phone to Sign-in', async ({
+  openPhone,
+  server,
+}) => {
+  const { db, clock } = server.context;
+  const user = await createUser(server.context);
+  const otherPhone = await openPhone({
+    ...user,
+    token: await insertSession(db, user.id, clock.now()),
+  });
+  const phone = await openPhone(user, '/settings/security');
+
+  await phone.tapButton('Sign out other devices');
+  await phone.tapDialogButton('Sign out');
+
+  await expect(otherPhone.getText('You were signed out.')).toBeVisible();
+  await expect(phone.getText('This phone only')).toBeVisible();
+});
+
+test('the support form reaches the support address', async ({ openPhone, server }) => {
+  const user = await createUser(server.context);
+  const phone = await openPhone(user, '/settings');
+
+  await writeToSupport(phone, 'My recording stops.');
+
+  await expect
+    .poll(() => server.fakes.smtp.listMessages('support@kelok.test'))
+    .toContainEqual(expect.objectContaining({ replyTo: user.email }));
+});
+
+test('the outbox discards a write made offline', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server.context), '/settings');
+  await phone.setState({ isOnline: false });
+  await writeToSupport(phone, 'Never mind.');
+  await phone.restartApp('/settings');
+  await phone.tapButton('Outbox, 1 item not sent yet');
+
+  await phone.tapButton('Discard');
+  await phone.tapDialogButton('Discard');
+
+  await expect(phone.getByRole('heading', 'Everything is sent')).toBeVisible();
+});

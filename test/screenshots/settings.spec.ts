@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { createUser } from '../../dev/seed/factories/users';
+import { test } from './fixtures';
+
+function enqueueWrite(phone, type, payload) {
+  return phone.page.evaluate(
+    (entry) =>
+      window.kelokPhone.runtime.session.store
+        .getState()
+        .accountRuntime.outbox.enqueue(entry, entry.resourceId, entry.payload),
+    { type, payload, resourceId: randomUUID() },
+  );
+}
+
+test('settings', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/settings');
+  await captureScreen(phone, 'settings');
+  await phone.getText(/\d+\.\d+\.\d+$/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-end');
+  await phone.tapButton(new RegExp(`^${translate('settings.language')}`));
+  await captureScreen(phone, 'settings-language');
+  await phone.restartApp('/settings/licenses');
+  await captureScreen(phone, 'settings-licenses');
+});
+
+test('security', async ({ openSeededPhone, captureScreen, captureQueryStates, translate }) => {
+  const phone = await openSeededPhone('/settings/security');
+  await captureScreen(phone, 'settings-security');
+  await phone.tapButton(translate('settings.password.title'));
+  await phone.getField(translate('settings.password.current')).fill('incorrect');
+  await phone.getField(translate('auth.newPassword')).fill('a new password');
+  await phone.tapButton(translate('common.save'));
+  await captureScreen(phone, 'settings-password-incorrect');
+  await captureQueryStates(phone, '/settings/security', 'settings-security');
+});
+
+test('help', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/settings/help');
+  await captureScreen(phone, 'settings-help');
+  await phone.tapButton(translate('support.answers.battery.question'));
+  await captureScreen(phone, 'settings-help-answer');
+  await phone.tapButton(translate('support.contact'));
+  await captureScreen(phone, 'settings-help-form');
+});
+
+test('outbox', async ({ openPhone, server, captureScreen, translate }) => {
+  const phone = await openPhone(await createUser(server.context), '/settings/outbox');
+  await captureScreen(phone, 'settings-outbox-empty');
+  await enqueueWrite(phone, 'ride.update', {
+    rideId: randomUUID(),
+    fields: { title: 'Hai Van Pass' },
+  });
+  await phone.getText(translate('common.notSent')).waitFor();
+  await phone.setState({ isOnline: false });
+  await enqueueWrite(phone, 'support.createRequest', {
+    message: 'My recording stops after ten minutes when the screen is off.',
+  });
+  await enqueueWrite(phone, 'notification.updatePreferences', { likes: false });
+  await captureScreen(phone, 'settings-outbox');
+});
