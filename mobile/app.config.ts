@@ -67,7 +67,15 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
-    ['expo-image-picker', { microphonePermission: false }],
+    '@maplibre/maplibre-react-native',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: en.ios.NSCameraUsageDescription,
+        photosPermission: en.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: INK }],
     [

@@ -2,10 +2,13 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
 
+import { writeSampleRegion } from '../maps/writeSampleRegion';
 import { seedDatabase } from '../seed/seedDatabase';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../server/databases';
+import { DATA_DIRECTORY } from '../server/dataDirectories';
 import { startServerWithFakes } from '../server/startServerWithFakes';
 import { runCommand } from './runCommand';
 
@@ -35,10 +38,13 @@ runCommand(async () => {
     ? (process.env.EXPO_PUBLIC_API_URL ?? `http://${getLanAddress()}:${apiPort}`)
     : `http://127.0.0.1:${apiPort}`;
 
+  const sampleRegionDirectory = join(DATA_DIRECTORY, 'maps');
+  await writeSampleRegion(sampleRegionDirectory, 'Hai Van Pass');
   await createDatabaseIfMissing(databaseUrl);
   const server = await startServerWithFakes({
     DATABASE_URL: databaseUrl,
     HOST: isPhone ? '0.0.0.0' : '127.0.0.1',
+    MAP_REGION_DIRECTORY: process.env.MAP_REGION_DIRECTORY ?? sampleRegionDirectory,
     PORT: apiPort,
     PUBLIC_URL: apiUrl,
   });

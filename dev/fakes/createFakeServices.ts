@@ -30,6 +30,7 @@ interface FakeHardware {
   state: PhoneStateStore;
   disk: FakeDisk;
   gallery?: FakeGallery;
+  OfflineMap?: DeviceServices['maps']['OfflineMap'];
   documentPicker?: DeviceServices['documentPicker'];
   captureView?: ViewCapture;
   apiUrl: string;
@@ -41,6 +42,7 @@ export function createFakeServices({
   state,
   disk,
   gallery,
+  OfflineMap = () => null,
   documentPicker = { pickDocument: async () => null },
   captureView,
   apiUrl,
@@ -63,7 +65,7 @@ export function createFakeServices({
     notifier: new FakeNotifier(state),
     push: new FakePushReceiver(state),
     platformSignIn: new FakePlatformSignIn(state, { baseURL: apiUrl, adapter }),
-    maps: { OnlineMap: null },
+    maps: { OnlineMap: null, OfflineMap },
     photos: new FakePhotoService(state, gallery),
     documentPicker,
     shareSheet: new FakeShareSheet(captureView),

@@ -11,6 +11,7 @@ import { INITIAL_PHONE_STATE, type PhoneState } from '../fakes/phoneState';
 import { TrackPlayer } from '../fakes/TrackPlayer';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserGallery } from './browserGallery';
+import { BrowserOfflineMap } from './BrowserOfflineMap';
 
 export interface PreviewPhone {
   services: FakeServices;
@@ -37,6 +38,7 @@ export function startPreviewPhone(): PreviewPhone {
     state,
     disk: { get, set, delete: del, keys },
     gallery: browserGallery,
+    OfflineMap: BrowserOfflineMap,
     documentPicker: browserDocumentPicker,
     captureView: (view) => captureRef(view, { result: 'data-uri' }),
     apiUrl: window.kelokApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? '',

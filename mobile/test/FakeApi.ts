@@ -36,6 +36,7 @@ export class FakeApi {
       query: config.params,
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       authorization: config.headers.Authorization,
+      range: config.headers.Range,
     };
     this.requests.push(request);
     const route = this.routes.find(({ endpoint }) => matchesEndpoint(request, endpoint));

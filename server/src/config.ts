@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { z } from 'zod';
 
 /** Settings of `createServer`. An adapter's own settings are declared beside the adapter. */
@@ -22,6 +24,8 @@ const configSchema = z.object({
   SUPPORT_EMAIL: z.email(),
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  /** Holds the PMTiles files that riders can download. */
+  MAP_REGION_DIRECTORY: z.string().refine(existsSync, 'does not exist').optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Config = z.infer<typeof configSchema>;

@@ -8,6 +8,7 @@ import {
 import { create, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import type { DeviceServices } from '@/device/DeviceServices';
+import { parseCompleteJson } from '@/storage/JsonFile';
 
 import { RequestError } from './RequestError';
 
@@ -49,30 +50,57 @@ export class ApiClient {
     input: EndpointInput<E>,
     options: RequestOptions = {},
   ): Promise<EndpointResponse<E>> {
-    const { params, query, body } = input as Record<string, Record<string, unknown> | undefined>;
-    let token: string | null;
-    let response: AxiosResponse;
-    try {
-      token = (await this.credentials?.getToken()) ?? null;
-      response = await this.axios.request({
-        method: endpoint.method,
-        url: buildEndpointPath(endpoint, params),
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
-        params: query,
-        data: body,
-        ...options,
-      });
-    } catch (error) {
-      throw new RequestError('unreachable', `${endpoint.path} got no reply: ${String(error)}`);
-    }
-
+    const { response, token } = await this.sendRequest(endpoint, input, options);
     const isSuccess = endpoint.response
       ? response.status === 200 && typeof response.data === 'object'
       : response.status === 204;
     if (isSuccess) return response.data as EndpointResponse<E>;
+    throw this.reportRefusal(response, token);
+  }
 
+  /** Returns exactly the bytes of `range` from a file. Rejects only with a `RequestError`. */
+  async fetchRange<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    range: { offset: number; byteCount: number },
+    options: RequestOptions,
+  ): Promise<Uint8Array> {
+    const { response, token } = await this.sendRequest(endpoint, input, {
+      ...options,
+      responseType: 'arraybuffer',
+      headers: { Range: `bytes=${range.offset}-${range.offset + range.byteCount - 1}` },
+    });
+    const bytes = new Uint8Array(response.data as ArrayBuffer);
+    if (response.status === 206 && bytes.length === range.byteCount) return bytes;
+    response.data = parseCompleteJson(new TextDecoder().decode(bytes));
+    throw this.reportRefusal(response, token);
+  }
+
+  private async sendRequest<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    options: AxiosRequestConfig,
+  ): Promise<{ response: AxiosResponse; token: string | null }> {
+    const { params, query, body } = input as Record<string, Record<string, unknown> | undefined>;
+    try {
+      const token = (await this.credentials?.getToken()) ?? null;
+      const response = await this.axios.request({
+        method: endpoint.method,
+        url: buildEndpointPath(endpoint, params),
+        params: query,
+        data: body,
+        ...options,
+        headers: { ...options.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      });
+      return { response, token };
+    } catch (error) {
+      throw new RequestError('unreachable', `${endpoint.path} got no reply: ${String(error)}`);
+    }
+  }
+
+  private reportRefusal(response: AxiosResponse, token: string | null): RequestError {
     const error = createResponseError(response);
     this.credentials?.handleRefusal?.(error, token);
-    throw error;
+    return error;
   }
 }

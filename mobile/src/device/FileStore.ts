@@ -5,6 +5,12 @@ export interface FileStore {
   /** Not atomic: a kill can leave a prefix of `text`. */
   writeText(path: string, text: string): Promise<void>;
   appendText(path: string, text: string): Promise<void>;
+  /** The range must lie inside the file. */
+  readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array<ArrayBuffer>>;
+  appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Returns 0 when the file does not exist. */
+  getByteCount(path: string): Promise<number>;
+  getFreeByteCount(): Promise<number>;
   /** Deletes an existing `destinationPath` first, so a kill can leave only `sourcePath`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Moves a file from outside the store, such as the system's cache, to `path`. */

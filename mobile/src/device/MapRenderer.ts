@@ -1,4 +1,5 @@
 import type { LatLng, MapCamera, ScreenSize } from '@kelok/core';
+import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 import type { ComponentType, ReactElement } from 'react';
 
 export interface MapLine {
@@ -39,7 +40,14 @@ export interface MapRendererProps {
   onCameraChange: (camera: MapCamera) => void;
 }
 
+export interface OfflineMapProps extends Omit<MapRendererProps, 'lines' | 'circles'> {
+  mapStyle: StyleSpecification;
+  /** The lines and circles, for `OVERLAY_LAYERS`. */
+  overlay: GeoJSON.FeatureCollection;
+}
+
 export interface MapRenderers {
   /** Null when the build has no Google Maps key. */
   OnlineMap: ComponentType<MapRendererProps> | null;
+  OfflineMap: ComponentType<OfflineMapProps>;
 }

@@ -29,6 +29,22 @@ export class AccountFileStore implements FileStore {
     return this.runWrite(path, () => this.files.appendText(this.resolvePath(path), text));
   }
 
+  readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array<ArrayBuffer>> {
+    return this.files.readBytes(this.resolvePath(path), offset, byteCount);
+  }
+
+  appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return this.runWrite(path, () => this.files.appendBytes(this.resolvePath(path), bytes));
+  }
+
+  getByteCount(path: string): Promise<number> {
+    return this.files.getByteCount(this.resolvePath(path));
+  }
+
+  getFreeByteCount(): Promise<number> {
+    return this.files.getFreeByteCount();
+  }
+
   moveFile(sourcePath: string, destinationPath: string): Promise<void> {
     return this.runWrite(destinationPath, () =>
       this.files.moveFile(this.resolvePath(sourcePath), this.resolvePath(destinationPath)),

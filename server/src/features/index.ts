@@ -11,6 +11,7 @@ import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { marketRoutes } from './market/marketRoutes';
+import { mapRegionRoutes } from './maps/mapRegionRoutes';
 import { purgeMediaJob } from './media/mediaJobs';
 import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
@@ -32,6 +33,7 @@ export const routes: readonly Route[] = [
   ...chatRoutes,
   ...healthRoutes,
   ...marketRoutes,
+  ...mapRegionRoutes,
   ...mediaRoutes,
   ...moderationRoutes,
   ...notificationRoutes,

@@ -1,41 +1,20 @@
 import { calculateMetersPerPoint, type ScreenPoint } from '@kelok/core';
-import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import type { MapMarker, MapRendererProps } from '@/device/MapRenderer';
+import type { MapRendererProps } from '@/device/MapRenderer';
 import { useTheme } from '@/theme/useTheme';
 
 import { createGridPath, getScreenPoint, moveCamera } from './gridGeometry';
 import { GridLine } from './GridLine';
+import { MarkerLayer } from './MarkerLayer';
 import { ScaleBar } from './ScaleBar';
 
 /** The cell size at a whole zoom level; it doubles towards the next one. */
 const MINOR_CELL_SIZE = 16;
-const MARKER_BOX_SIZE = 160;
-
-const GridMarker = memo(function GridMarker({
-  marker,
-  x,
-  y,
-}: { marker: MapMarker } & ScreenPoint): ReactNode {
-  return (
-    <View
-      testID={`map-marker-${marker.id}`}
-      style={[styles.marker, { left: x - MARKER_BOX_SIZE / 2, top: y - MARKER_BOX_SIZE / 2 }]}
-    >
-      {marker.onPress ? (
-        <Pressable role="button" aria-label={marker.label} onPress={marker.onPress}>
-          {marker.content}
-        </Pressable>
-      ) : (
-        marker.content
-      )}
-    </View>
-  );
-});
 
 /** The renderer that needs neither a network nor a stored region. */
 export function GridMap({
@@ -99,26 +78,9 @@ export function GridMap({
             <GridLine key={line.id} line={line} camera={camera} size={size} />
           ))}
         </Svg>
-        {markers.map((marker) => (
-          <GridMarker
-            key={marker.id}
-            marker={marker}
-            {...getScreenPoint(marker.position, camera, size)}
-          />
-        ))}
+        <MarkerLayer markers={markers} camera={camera} size={size} />
         <ScaleBar camera={camera} />
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  marker: {
-    position: 'absolute',
-    width: MARKER_BOX_SIZE,
-    height: MARKER_BOX_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
-});

@@ -1,16 +1,21 @@
-import { fitCamera, type LatLng, type MapCamera, type ScreenSize } from '@kelok/core';
+import {
+  fitCamera,
+  type LatLng,
+  type MapCamera,
+  type MapRegion,
+  type ScreenSize,
+} from '@kelok/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import type { MapRendererProps } from '@/device/MapRenderer';
-import { useIsOnline, useServices } from '@/hooks/useAppRuntime';
 import { SPACE, type TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { BaseMap } from './BaseMap';
 import { moveCamera } from './gridGeometry';
-import { GridMap } from './GridMap';
 
 const SOUTHEAST_ASIA_CAMERA: MapCamera = { center: { lat: 6, lng: 110 }, zoom: 4 };
 const FIT_PADDING = 36;
@@ -21,6 +26,8 @@ type MapFocus =
 
 interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circles' | 'markers'>> {
   focus: MapFocus;
+  /** Shows this downloaded region even when online. */
+  region?: MapRegion;
   /** Called for the rider's gestures and for Recentre, not for a change of `focus`. */
   onCameraChange?: (camera: MapCamera, size: ScreenSize) => void;
   /** Controls stacked in the bottom right corner, beneath the Recentre button. */
@@ -44,6 +51,7 @@ function resolveFocus(focus: MapFocus, { width, height }: ScreenSize): MapCamera
 /** The app's one map. It owns the camera, which therefore survives a change of renderer. */
 export function RouteMap({
   focus,
+  region,
   lines = [],
   circles = [],
   markers = [],
@@ -54,12 +62,9 @@ export function RouteMap({
 }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { OnlineMap } = useServices().maps;
-  const isOnline = useIsOnline();
   const [size, setSize] = useState<ScreenSize>({ width: 0, height: 0 });
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
   const focusCamera = resolveFocus(focus, size);
-  const Renderer = isOnline && OnlineMap ? OnlineMap : GridMap;
 
   function changeCamera(camera: MapCamera | null): void {
     setMovedCamera(camera);
@@ -69,7 +74,8 @@ export function RouteMap({
   return (
     <View style={[styles.map, style]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {size.width > 0 && (
-        <Renderer
+        <BaseMap
+          region={region}
           size={size}
           camera={movedCamera ?? focusCamera}
           lines={lines}

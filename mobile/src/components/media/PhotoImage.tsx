@@ -1,25 +1,17 @@
 import { getSizedPhotoUrl, parsePhotoUrl, type PhotoSize } from '@kelok/core';
-import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useAccountRuntime } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useAppRuntime';
+import { useFileUri } from '@/hooks/useFileUri';
 import { isLocalPhoto, type LocalPhoto, type Photo } from '@/lib/media/photo';
 import { createThemedStyles } from '@/theme/useTheme';
 
 const FADE_DURATION_MS = 150;
 
 function LocalImage({ photo }: { photo: LocalPhoto }): ReactNode {
-  const { files } = useAccountRuntime();
-  const { data: uri } = useQuery({
-    queryKey: ['photos', 'uri', photo.path],
-    queryFn: () => files.getUri(photo.path),
-    networkMode: 'always',
-    staleTime: Infinity,
-    meta: { isTransient: true },
-  });
+  const uri = useFileUri(photo.path);
   return <Image alt="" source={uri} recyclingKey={photo.id} style={StyleSheet.absoluteFill} />;
 }
 

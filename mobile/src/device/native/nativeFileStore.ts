@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../FileStore';
 
@@ -10,6 +10,14 @@ function prepareFile(path: string): File {
   return file;
 }
 
+async function appendContent(path: string, content: string | Uint8Array): Promise<void> {
+  // On a full disk iOS's append raises an Objective-C exception, which ends the process.
+  if (Paths.availableDiskSpace < MIN_FREE_BYTE_COUNT + content.length) {
+    throw new Error(`cannot append to ${path}: under ${MIN_FREE_BYTE_COUNT} bytes would be free`);
+  }
+  prepareFile(path).write(content, { append: true });
+}
+
 export const nativeFileStore: FileStore = {
   async readText(path) {
     const file = new File(Paths.document, path);
@@ -19,12 +27,25 @@ export const nativeFileStore: FileStore = {
   async writeText(path, text) {
     prepareFile(path).write(text);
   },
-  async appendText(path, text) {
-    // On a full disk iOS's append raises an Objective-C exception, which ends the process.
-    if (Paths.availableDiskSpace < MIN_FREE_BYTE_COUNT + text.length) {
-      throw new Error(`cannot append to ${path}: under ${MIN_FREE_BYTE_COUNT} bytes would be free`);
+  appendText: appendContent,
+  appendBytes: appendContent,
+  async readBytes(path, offset, byteCount) {
+    // The read is synchronous, so a loop of reads would otherwise hold up touches and sensor events.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    const handle = new File(Paths.document, path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
     }
-    prepareFile(path).write(text, { append: true });
+  },
+  async getByteCount(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.size : 0;
+  },
+  async getFreeByteCount() {
+    return Paths.availableDiskSpace;
   },
   async moveFile(sourcePath, destinationPath) {
     await new File(Paths.document, sourcePath).move(prepareFile(destinationPath), {

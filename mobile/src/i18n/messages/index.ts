@@ -4,6 +4,7 @@ export { common } from './common';
 export { feed } from './feed';
 export { filters } from './filters';
 export { legal } from './legal';
+export { maps } from './maps';
 export { market } from './market';
 export { media } from './media';
 export { notifications } from './notifications';

@@ -7,6 +7,7 @@ import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { ChatSync } from '@/lib/chat/ChatSync';
 import { MessageDrafts } from '@/lib/chat/MessageDrafts';
 import { logError } from '@/lib/logError';
+import { OfflineMaps } from '@/lib/maps/OfflineMaps';
 import { deleteAbandonedPhotos } from '@/lib/media/localPhotos';
 import { NotificationClient } from '@/lib/notifications/NotificationClient';
 import { Outbox } from '@/lib/outbox/Outbox';
@@ -27,6 +28,7 @@ export class AccountRuntime {
   readonly messageDrafts: MessageDrafts;
   readonly queryClient: QueryClient = createQueryClient();
   readonly notifications: NotificationClient;
+  readonly offlineMaps: OfflineMaps;
   readonly outbox: Outbox;
   readonly realtime: RealtimeClient;
   readonly recorder: RideRecorder;
@@ -45,6 +47,7 @@ export class AccountRuntime {
     this.chat = new ChatSync(this);
     this.messageDrafts = new MessageDrafts(this.files);
     this.drafts = new DraftStore(accountId);
+    this.offlineMaps = new OfflineMaps(this);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
     this.routes = new RouteStorage(this.files);
     this.recorder = new RideRecorder(services, this.files);
@@ -55,6 +58,7 @@ export class AccountRuntime {
     await this.outbox.restore();
     await this.drafts.restore();
     await this.messageDrafts.restore();
+    await this.offlineMaps.restore();
     deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
       logError('cannot delete abandoned photos', error),
     );
@@ -77,6 +81,7 @@ export class AccountRuntime {
     this.outbox.setEnabled(false);
     this.realtime.setEnabled(false);
     this.notifications.stop();
+    this.offlineMaps.pauseAllDownloads();
     this.queryClient.clear();
   }
 

@@ -1,0 +1,2 @@
+export * from './mapRegionContract';
+export * from './selectMapRegion';
