@@ -1,5 +1,6 @@
 import type { ServerContext } from '@kelok/server/context';
 
+import { seedChats } from './seedChats';
 import { seedFollows } from './seedFollows';
 import { seedListings } from './seedListings';
 import { seedRiders } from './seedRiders';
@@ -16,6 +17,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     const riders = await seedRiders(context);
     await seedFollows(context, riders);
     await seedListings(context, riders);
+    await seedChats(context, riders);
     await seedRides(context, riders);
     await seedSafety(context, riders);
   });

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListingStatusBadge } from '@/components/market/ListingStatusBadge';
 import { PhotoImage } from '@/components/media/PhotoImage';
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -31,7 +31,7 @@ export function ListingBanner({ listing }: { listing: ThreadListing | null }): R
 
   const { id, title, state, photoUrl } = listing;
   const price = formatter.formatPrice(listing.priceMinor, listing.currency);
-  const stateLabel = (state === 'reserved' || state === 'sold') && t(`chat.listingStates.${state}`);
+  const stateLabel = state !== 'active' && t(`market.status.${state}`);
   return (
     <Touchable
       label={[title, price, stateLabel].filter(Boolean).join(', ')}
@@ -43,9 +43,7 @@ export function ListingBanner({ listing }: { listing: ThreadListing | null }): R
         <Typography numberOfLines={1}>{title}</Typography>
         <View style={styles.priceLine}>
           <Typography variant="subheading">{price}</Typography>
-          {stateLabel && (
-            <Badge label={stateLabel} tone={state === 'reserved' ? 'warning' : 'neutral'} />
-          )}
+          {state !== 'active' && <ListingStatusBadge status={state} />}
         </View>
       </View>
       <Icon name="chevron-right" size={20} />

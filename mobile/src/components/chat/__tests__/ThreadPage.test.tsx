@@ -1,0 +1,123 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { chatEndpoints } from '@kelok/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
+
+import { createErrorReply } from '../../../../test/FakeApi';
+import { FakeThread } from '../../../../test/FakeThread';
+import { renderOnPhone } from '../../../../test/renderOnPhone';
+import { createSignedInPhone, flushPromises } from '../../../../test/TestPhone';
+import { MessageRow } from '../MessageRow';
+import { ThreadPage } from '../ThreadPage';
+
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+const renderRow = jest.spyOn(MessageRow, 'type');
+beforeEach(() => void useIsFocused.mockReturnValue(true));
+
+/** Also waits for React Query, which notifies its observers through a timer. */
+function runAction(action) {
+  return act(async () => {
+    await action();
+    await flushPromises();
+    await flushPromises();
+  });
+}
+
+async function openThread() {
+  const phone = await createSignedInPhone();
+  const thread = new FakeThread(phone);
+  for (const body of ['one', 'two', 'three']) thread.addMessage(body, { sender: thread.self });
+  await flushPromises();
+  renderOnPhone(phone, <ThreadPage threadId={thread.id} />);
+  await screen.findByText('three');
+  const replayEvent = (event) => runAction(() => phone.socketServer.replayEvents(event));
+  return { phone, thread, replayEvent };
+}
+
+function listReadSequences(phone) {
+  return phone.api.listRequests(chatEndpoints.markRead).map(({ body }) => body.sequence);
+}
+
+function createTypingEvent({ id: threadId, peer }) {
+  return { type: 'typing', threadId, userId: peer.id, username: peer.username };
+}
+
+function typeText(text) {
+  return runAction(() => fireEvent.changeText(screen.getByLabelText('Message'), text));
+}
+
+test('renders one message row for an incoming message', async () => {
+  const { thread, replayEvent } = await openThread();
+  renderRow.mockClear();
+
+  await replayEvent(thread.addMessage('four'));
+
+  expect(renderRow.mock.calls.map(([props]) => props.message.body)).toEqual(['four']);
+});
+
+test('marks a message from the background as read only on return to the foreground', async () => {
+  const { phone, thread } = await openThread();
+  await runAction(() => phone.setState({ isForeground: false }));
+  await runAction(() => phone.accountRuntime.chat.applyEvent(thread.addMessage('four')));
+  const sequencesInBackground = listReadSequences(phone);
+
+  await runAction(() => phone.setState({ isForeground: true }));
+
+  expect([sequencesInBackground, listReadSequences(phone)]).toEqual([[], [4]]);
+});
+
+test('does not mark a message as read beneath another screen', async () => {
+  useIsFocused.mockReturnValue(false);
+  const { phone, thread, replayEvent } = await openThread();
+
+  await replayEvent(thread.addMessage('four'));
+
+  expect(listReadSequences(phone)).toEqual([]);
+});
+
+test('shows typing for 5 s after the last event', async () => {
+  const { phone, thread, replayEvent } = await openThread();
+  await replayEvent(createTypingEvent(thread));
+  expect(screen.getByText('typing…')).toBeOnTheScreen();
+
+  await runAction(() => phone.advanceTime(5000));
+
+  expect(screen.queryByText('typing…')).toBeNull();
+});
+
+test('ends typing when the message arrives', async () => {
+  const { thread, replayEvent } = await openThread();
+  await replayEvent(createTypingEvent(thread));
+
+  await replayEvent(thread.addMessage('four'));
+
+  expect(screen.queryByText('typing…')).toBeNull();
+});
+
+test('sends one typing event for quick keystrokes', async () => {
+  const { phone } = await openThread();
+
+  for (const text of ['S', 'Su', 'Sun']) await typeText(text);
+
+  expect(phone.socketServer.receivedEvents.filter(({ type }) => type === 'typing')).toHaveLength(1);
+});
+
+test('keeps a refused message on screen with its reason', async () => {
+  const { phone } = await openThread();
+  phone.api.setHandler(chatEndpoints.sendMessage, () => createErrorReply('sending_disabled'));
+  await typeText('Sunday?');
+
+  await runAction(() => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+
+  expect(screen.getByText('Sunday?')).toBeOnTheScreen();
+  expect(screen.getByText('You can’t send messages to this rider.')).toBeOnTheScreen();
+});
+
+test('disables Send and keeps the text past the length limit', async () => {
+  await openThread();
+
+  await typeText('a'.repeat(2001));
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByDisplayValue('a'.repeat(2001))).toBeOnTheScreen();
+});
