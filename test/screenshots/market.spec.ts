@@ -15,6 +15,7 @@ test('browse and detail', async ({ openSeededPhone, captureScreen, translate }) 
   await phone.tapButton(translate('common.back'));
 
   await phone.tapButton(translate('filters.title'));
+  await phone.getField(translate('market.minPrice')).click();
   await phone.getField(translate('market.minPrice')).fill('185000000');
   await captureScreen(phone, 'market-filters');
   await phone.tapButton(translate('filters.apply'));

@@ -47,7 +47,7 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
   const distance = useDistanceLabel(useMarketPlace().place, listing);
   const day = useDayLabel(listing.createdAt);
   return (
-    <ScrollView>
+    <ScrollView contentContainerStyle={styles.content}>
       <PhotoCarousel photos={listing.photoUrls} aspectRatio={PHOTO_ASPECT_RATIO} />
       <View style={styles.heading}>
         <View style={styles.eyebrowRow}>
@@ -83,9 +83,6 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
           <Typography selectable>{listing.description}</Typography>
         </Section>
       )}
-      <Section title={t('market.approximateArea')}>
-        <AreaMap center={{ lat: listing.lat, lng: listing.lng }} />
-      </Section>
       <Notice
         tone="warning"
         icon="shield"
@@ -93,11 +90,15 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
         message={t('market.paymentMessage')}
         style={styles.payment}
       />
+      <Section title={t('market.approximateArea')}>
+        <AreaMap center={{ lat: listing.lat, lng: listing.lng }} />
+      </Section>
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: { paddingBottom: GUTTER },
   heading: { gap: 2, paddingHorizontal: GUTTER, paddingTop: SPACE.x4, paddingBottom: SPACE.x2 },
   eyebrowRow: {
     flexDirection: 'row',
@@ -109,5 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
   seller: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider },
   // The map takes no gestures, so that a drag over it scrolls the page.
   map: { height: 150, borderRadius: CORNER.control, pointerEvents: 'none' },
-  payment: { margin: GUTTER },
+  payment: { marginHorizontal: GUTTER, marginTop: SPACE.x6 },
 }));

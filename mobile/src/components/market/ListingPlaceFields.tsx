@@ -1,11 +1,13 @@
 import { findPlaceName, getLocalCurrency, snapPosition, type LatLng } from '@kelok/core';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PlacePicker } from '@/components/location/PlacePicker';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PickerField } from '@/components/ui/PickerField';
+import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { useDefaultPlace } from '@/hooks/usePlace';
 import type { ListingDraft } from '@/lib/market/listingForm';
 import type { ListingContent } from '@/lib/market/listingOperations';
 import { useSettingsStore } from '@/store/settingsStore';
@@ -23,6 +25,8 @@ export function ListingPlaceFields({
     field: { value: position, onChange },
     fieldState,
   } = useController({ control, name: 'position' });
+  const defaultPlace = useDefaultPlace();
+  const marketPlace = useMarketPlace().place;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const townName = position && findPlaceName(position, language);
 
@@ -36,6 +40,12 @@ export function ListingPlaceFields({
     }
     if (priceText === '') setValue('currency', getLocalCurrency(nextPosition));
   }
+
+  // The phone's position can arrive after the form has opened.
+  const applyDefaultPlace = useEffectEvent(changePosition);
+  useEffect(() => {
+    if (!position && defaultPlace) applyDefaultPlace(defaultPlace);
+  }, [position, defaultPlace]);
 
   return (
     <>
@@ -58,7 +68,7 @@ export function ListingPlaceFields({
       {isPickerOpen && (
         <PlacePicker
           title={t('market.form.location')}
-          value={position}
+          value={position ?? marketPlace}
           onChange={changePosition}
           onClose={() => setIsPickerOpen(false)}
         />

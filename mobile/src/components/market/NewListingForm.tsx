@@ -1,4 +1,4 @@
-import { findPlaceName, getLocalCurrency } from '@kelok/core';
+import { getLocalCurrency } from '@kelok/core';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -11,12 +11,12 @@ import { useListingMutation } from '@/hooks/queries/useListings';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorText, useErrorToast } from '@/hooks/useErrorText';
-import { useDefaultPlace, useMapOrigin } from '@/hooks/usePlace';
+import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { useMapOrigin } from '@/hooks/usePlace';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { listingFormSchema, type ListingDraft } from '@/lib/market/listingForm';
 import { createListingOperation, type ListingContent } from '@/lib/market/listingOperations';
 import type { ListingDraftFile } from '@/storage/ListingDraftFile';
-import { useSettingsStore } from '@/store/settingsStore';
 
 import { ListingFormFields } from './ListingFormFields';
 
@@ -27,9 +27,8 @@ interface NewListingFormProps {
 }
 
 function useEmptyDraft(): ListingDraft {
-  const language = useSettingsStore((settings) => settings.language);
-  const place = useDefaultPlace();
-  const currency = getLocalCurrency(useMapOrigin());
+  const mapOrigin = useMapOrigin();
+  const currency = getLocalCurrency(useMarketPlace().place ?? mapOrigin);
   return {
     photos: [],
     title: '',
@@ -38,8 +37,8 @@ function useEmptyDraft(): ListingDraft {
     condition: 'used',
     currency,
     priceText: '',
-    position: place && { lat: place.lat, lng: place.lng },
-    placeName: (place && findPlaceName(place, language)) ?? '',
+    position: null,
+    placeName: '',
   };
 }
 
