@@ -2,6 +2,46 @@ import { createListing } from '../../dev/seed/factories/listings';
 import { createUser } from '../../dev/seed/factories/users';
 import { expect, test } from './support/fixtures';
 
+test('acceptance 10: an accepted offer shows as accepted and reserves the listing', async ({
+  server,
+  openPhone,
+}) => {
+  const seller = await createUser(server.context);
+  const buyer = await createUser(server.context);
+  const listing = await createListing(server.context, seller);
+  const sellerPhone = await openPhone(seller, '/messages');
+  const buyerPhone = await openPhone(buyer, `/market/${listing.id}`);
+  await buyerPhone.tapButton('Make offer');
+  await buyerPhone.getField('Your offer').fill('30.000.000');
+  await buyerPhone.tapButton('Send offer');
+  await sellerPhone.tapButton(new RegExp(buyer.username));
+
+  await sellerPhone.tapButton('Accept');
+
+  await expect(sellerPhone.getText(/^Accepted$/)).toBeVisible();
+  await expect(buyerPhone.getText(/^Accepted$/)).toBeVisible();
+  await buyerPhone.tapButton('Back');
+  await buyerPhone.getText(/^Member since/).waitFor();
+  await expect(buyerPhone.getText(/^Reserved$/)).toBeVisible();
+});
+
+test('reopens a listing when its seller releases the reservation', async ({
+  server,
+  openPhone,
+}) => {
+  const seller = await createUser(server.context);
+  const { id } = await createListing(server.context, seller, { state: 'reserved' });
+  const phone = await openPhone(seller, `/market/${id}`);
+  await phone.tapButton('Release reservation');
+
+  await phone.tapDialogButton('Release reservation');
+
+  await expect
+    .poll(async () => server.context.db('listings').where({ id }).pluck('state'))
+    .toEqual(['active']);
+  await expect(phone.getText(/^Reserved$/)).toBeHidden();
+});
+
 test('publishes a listing that was written offline once the signal returns', async ({
   server,
   openPhone,
@@ -61,6 +101,8 @@ test('keeps a saved draft when the form is opened with prefilled values', async 
 }) => {
   const phone = await openPhone(await createUser(server.context), '/market/new');
   await phone.getField('Title').fill('Old boots');
+  await phone.tapButton('Back');
+  await phone.getByRole('tab', 'Market').waitFor();
   await phone.restartApp('/market/new?title=Honda%20CB500X&category=motorcycles');
 
   await phone.tapButton('Continue the draft');

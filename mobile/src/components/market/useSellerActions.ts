@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useListingMutation } from '@/hooks/queries/useListings';
+import { useReleaseReservationMutation } from '@/hooks/queries/useOffers';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { setListingStateOperation } from '@/lib/market/listingOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
@@ -18,10 +19,11 @@ export function useSellerActions({
   id: listingId,
 }: {
   id: string;
-}): Record<'edit' | 'markSold' | 'remove' | 'relist', SellerAction> {
+}): Record<'edit' | 'markSold' | 'remove' | 'relist' | 'release', SellerAction> {
   const { t } = useTranslation();
   const showError = useErrorToast();
   const mutation = useListingMutation(setListingStateOperation);
+  const release = useReleaseReservationMutation(listingId);
 
   function setState(state: SettableListingState): void {
     mutation.mutate({ listingId, state }, { onError: showError });
@@ -37,7 +39,17 @@ export function useSellerActions({
     if (isConfirmed) setState(state);
   }
 
+  async function confirmRelease(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('market.release.title'),
+      message: t('market.release.message'),
+      confirmLabel: t('market.release.action'),
+    });
+    if (isConfirmed) release.mutate();
+  }
+
   return {
+    release: { icon: 'unlock', label: t('market.release.action'), onPress: confirmRelease },
     edit: {
       icon: 'edit-2',
       label: t('market.edit'),

@@ -1,5 +1,6 @@
 import type { Account, Listing, ListingSummary } from '@kelok/core';
 
+import { releaseReservationOperation } from '@/lib/chat/chatOperations';
 import type { Photo } from '@/lib/media/photo';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
@@ -49,6 +50,9 @@ export function applyPendingWrites<Item extends DisplayedSummary>(
 
   for (const { payload } of selectEntries(entries, updateListingOperation)) {
     changeListing(payload.listingId, { ...payload.fields, photoUrls: payload.photos });
+  }
+  for (const { payload } of selectEntries(sendableEntries, releaseReservationOperation)) {
+    changeListing(payload.listingId, { state: 'active' });
   }
   for (const { payload } of selectEntries(sendableEntries, setListingStateOperation)) {
     changeListing(payload.listingId, { state: payload.state });

@@ -17,6 +17,7 @@ import { assertNotSuspended } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
 import { claimPhotos } from '../media/claimPhotos';
 import { findVisibleListing } from './listingQueries';
+import { publishListingChange } from './publishListingChange';
 import { serializeListing } from './serializeListing';
 
 const CREATION_LIMIT: RateLimit = { name: 'listing-create', maxCount: 30, windowS: 3600 };
@@ -65,7 +66,7 @@ export async function getListing(
   return serializeListing(context, listing);
 }
 
-export async function publishListing(
+export async function createListing(
   context: ServerContext,
   sellerId: string,
   { id, ...input }: ListingInput & { id: string },
@@ -87,6 +88,7 @@ export async function updateListing(
     await lockOwnListing(db, sellerId, id);
     const columns = await convertToColumns({ ...context, db }, sellerId, input);
     await db('listings').where({ id }).update(columns);
+    await publishListingChange(context, db, id);
   });
   return getListing(context, sellerId, id);
 }
@@ -109,6 +111,7 @@ export async function setListingState(
     await db('listings')
       .where({ id })
       .update({ state, createdAt: isRenewed ? now : listing.createdAt });
+    await publishListingChange(context, db, id);
   });
   return getListing(context, seller.id, id);
 }

@@ -5,7 +5,7 @@ import { fetchBrowsePage } from './browseQueries';
 import { fetchOwnListingPage, fetchSavedListingPage } from './listingQueries';
 import {
   getListing,
-  publishListing,
+  createListing,
   saveListing,
   setListingState,
   unsaveListing,
@@ -15,7 +15,7 @@ import { serializeListingPage } from './serializeListing';
 
 export const marketRoutes = [
   defineRoute(listingEndpoints.create, 'contributor', (context, { viewer, body }) =>
-    publishListing(context, viewer.id, body),
+    createListing(context, viewer.id, body),
   ),
   defineRoute(listingEndpoints.browse, 'signedIn', async (context, { viewer, query }) =>
     serializeListingPage(context, await fetchBrowsePage(context.db, viewer.id, query)),

@@ -1,0 +1,24 @@
+import type { Knex } from 'knex';
+
+import type { ServerContext } from '../../context';
+
+/** Tells the two members of each thread about `listingId` to reload its price and state. */
+export async function publishListingChange(
+  { realtime }: ServerContext,
+  transaction: Knex,
+  listingId: string,
+): Promise<void> {
+  const threads = await transaction('threads')
+    .where({ listingId })
+    .select<Record<'id' | 'firstUserId' | 'secondUserId', string>[]>(
+      'id',
+      'firstUserId',
+      'secondUserId',
+    );
+  for (const { id: threadId, firstUserId, secondUserId } of threads) {
+    realtime.publish(transaction, [firstUserId, secondUserId], {
+      type: 'thread_changed',
+      threadId,
+    });
+  }
+}
