@@ -3,6 +3,8 @@ import type { ServerContext } from '@kelok/server/context';
 import { seedChats } from './seedChats';
 import { seedFollows } from './seedFollows';
 import { seedListings } from './seedListings';
+import { seedPosts } from './seedPosts';
+import { seedReports } from './seedReports';
 import { seedRiders } from './seedRiders';
 import { seedRides } from './seedRides';
 import { seedSafety } from './seedSafety';
@@ -19,6 +21,8 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedListings(context, riders);
     await seedChats(context, riders);
     await seedRides(context, riders);
+    await seedPosts(context, riders);
+    await seedReports(context, riders);
     await seedSafety(context, riders);
   });
 }

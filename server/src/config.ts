@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 /** Settings of `createServer`. An adapter's own settings are declared beside the adapter. */
-const configSchema = z.object({
+export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('0.0.0.0'),

@@ -4,6 +4,7 @@ import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
 import { CHAT_ERROR_STATUSES } from '../chat/errorCodes';
 import { GARAGE_ERROR_STATUSES } from '../garage/errorCodes';
 import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
+import { MODERATION_ERROR_STATUSES } from '../moderation/errorCodes';
 import { RIDE_ERROR_STATUSES } from '../rides/errorCodes';
 import { SAFETY_ERROR_STATUSES } from '../safety/errorCodes';
 
@@ -23,6 +24,7 @@ export const ERROR_STATUSES = {
   ...MEDIA_ERROR_STATUSES,
   ...RIDE_ERROR_STATUSES,
   ...SAFETY_ERROR_STATUSES,
+  ...MODERATION_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,1 +1,3 @@
+export * from './moderationContract';
 export * from './reportContract';
+export * from './sanctions';

@@ -16,6 +16,8 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   // The rider's list of notifications changed.
   z.object({ type: z.literal('notification') }),
+  // A moderator applied or lifted a sanction.
+  z.object({ type: z.literal('account_status') }),
   errorResponseSchema.extend({ type: z.literal('error') }),
   ...chatServerEventSchemas,
 ]);

@@ -1,16 +1,17 @@
-import { REPORT_REASONS, type ReportReason, type ReportTarget } from '@kelok/core';
+import { type ReportReason, type ReportTarget } from '@kelok/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { useReportMutation } from '@/hooks/queries/useReports';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { showToast } from '@/store/toastStore';
 import { SPACE } from '@/theme/metrics';
+
+import { ReasonOptions } from './ReasonOptions';
 
 interface ReportSheetProps extends ReportTarget {
   onClose: () => void;
@@ -33,17 +34,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
       <Typography variant="caption" color="textSubtle">
         {t('reports.explanation')}
       </Typography>
-      <View role="radiogroup" aria-label={t('reports.reason')}>
-        {REPORT_REASONS.map((option) => (
-          <ListRow
-            key={option}
-            label={t(`reports.reasons.${option}`)}
-            isSelected={option === reason}
-            trailingIcon={option === reason ? 'check-circle' : 'circle'}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </View>
+      <ReasonOptions value={reason} onChange={setReason} />
       <ActionButton
         label={t('reports.send')}
         isDisabled={!reason}

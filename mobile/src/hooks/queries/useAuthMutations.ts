@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/ApiClient';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { requestStatusScreen } from '@/store/accountStatusStore';
 import { useSettingsStore } from '@/store/settingsStore';
 import { useSignUpStore } from '@/store/signUpStore';
 
@@ -30,6 +31,7 @@ export function useSessionMutation<Values>(
   return useMutation({
     // The variables hold a password, so they leave the cache with the form.
     gcTime: 0,
+    onError: requestStatusScreen,
     mutationFn: async (values) => session.signIn(await requestSession(publicApi, values)),
   });
 }

@@ -7,6 +7,7 @@ export { legal } from './legal';
 export { maps } from './maps';
 export { market } from './market';
 export { media } from './media';
+export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { outbox } from './outbox';
 export { places } from './places';

@@ -1,7 +1,9 @@
-import { reportEndpoints, type NewReport } from '@kelok/core';
+import { moderationEndpoints, reportEndpoints, type NewReport } from '@kelok/core';
 
 import { hasErrorCode } from '@/api/RequestError';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
+
+import { moderationQueryKeys } from './moderationQueryKeys';
 
 export const createReportOperation: OutboxOperation<NewReport> = {
   type: 'report.create',
@@ -15,4 +17,12 @@ export const createReportOperation: OutboxOperation<NewReport> = {
   },
 };
 
-export const moderationOperations = [createReportOperation];
+export const acknowledgeSanctionOperation: OutboxOperation<{ actionId: string }> = {
+  type: 'sanction.acknowledge',
+  async send(params, { api, queryClient }) {
+    await api.call(moderationEndpoints.acknowledge, { params });
+    void queryClient.invalidateQueries({ queryKey: moderationQueryKeys.ownSanctions });
+  },
+};
+
+export const moderationOperations = [createReportOperation, acknowledgeSanctionOperation];

@@ -8,6 +8,7 @@ import type { DeviceServices } from '@/device/DeviceServices';
 import { logError } from '@/lib/logError';
 import { SerialQueue } from '@/lib/SerialQueue';
 import { JsonFile } from '@/storage/JsonFile';
+import { requestStatusScreen } from '@/store/accountStatusStore';
 import { useSignUpStore } from '@/store/signUpStore';
 
 import { AccountRuntime } from './AccountRuntime';
@@ -107,13 +108,24 @@ export class SessionManager {
     return this.token;
   }
 
+  private handleSuspension(accountId: string, error: RequestError): void {
+    const { account } = this.store.getState();
+    if (!account || !this.isSignedInAs(accountId)) return;
+    const suspendedUntil = String(error.details.suspendedUntil);
+    this.updateAccount({ ...account, status: 'suspended', suspendedUntil })
+      .catch((cause: unknown) => logError('cannot store suspendedUntil', cause))
+      .finally(() => requestStatusScreen(error));
+  }
+
   private handleRefusal(accountId: string, error: RequestError, token: string | null): void {
+    if (error.code === 'account_suspended') return this.handleSuspension(accountId, error);
     if (!hasErrorCode(error, 'unauthenticated', 'account_banned')) return;
     const status = error.code === 'account_banned' ? 'banned' : 'expired';
     this.queue
       .runTask(async () => {
         const { account, accountRuntime } = this.store.getState();
         if (!account || !this.isSignedInAs(accountId) || token !== this.token) return;
+        requestStatusScreen(error);
         this.store.setState({ status });
         accountRuntime?.handleSessionEnd();
         await this.deleteToken();

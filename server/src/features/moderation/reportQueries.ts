@@ -1,6 +1,8 @@
 import type { Report, ReportTarget } from '@kelok/core';
 import type { Knex } from 'knex';
 
+import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
+import { ApiError } from '../../http/ApiError';
 import type { Snapshot } from './reportTargets';
 
 export interface CaseRow extends ReportTarget {
@@ -9,10 +11,26 @@ export interface CaseRow extends ReportTarget {
   state: Report['state'];
   /** Each version of the target that was reported, oldest first. */
   snapshots: Snapshot[];
+  isAutoHidden: boolean;
   createdAt: Date;
 }
 
 export type ReportRow = Omit<Report, 'createdAt'> & Pick<CaseRow, 'snapshots' | 'createdAt'>;
+
+/** Every report and every decision on a target takes this lock, so a target has one open case. */
+export function runWithTargetLock<Result>(
+  db: Knex,
+  targetId: string,
+  callback: (transaction: Knex.Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runWithAdvisoryLock(db, `report:${targetId}`, callback);
+}
+
+export async function getCase(db: Knex, caseId: string): Promise<CaseRow> {
+  const reportCase = await db<CaseRow>('report_cases').where({ id: caseId }).first();
+  if (!reportCase) throw new ApiError('not_found', `case ${caseId} does not exist`);
+  return reportCase;
+}
 
 export async function findOpenCase(db: Knex, target: ReportTarget): Promise<CaseRow | undefined> {
   return db<CaseRow>('report_cases')
@@ -21,10 +39,11 @@ export async function findOpenCase(db: Knex, target: ReportTarget): Promise<Case
 }
 
 export async function saveCase(db: Knex, reportCase: CaseRow): Promise<void> {
+  const photos = JSON.stringify(reportCase.snapshots.flatMap((snapshot) => snapshot.photos));
   await db('report_cases')
-    .insert({ ...reportCase, snapshots: JSON.stringify(reportCase.snapshots) })
+    .insert({ ...reportCase, photos, snapshots: JSON.stringify(reportCase.snapshots) })
     .onConflict('id')
-    .merge(['snapshots', 'state']);
+    .merge(['snapshots', 'photos', 'state', 'isAutoHidden']);
 }
 
 export async function findLatestReport(
@@ -40,7 +59,12 @@ export async function findLatestReport(
     .first<ReportRow | undefined>(
       'reports.id',
       'reports.createdAt',
-      ...['reporterId', 'reason', 'targetType', 'targetId', 'state', 'snapshots'],
+      'reporterId',
+      'reason',
+      'targetType',
+      'targetId',
+      'state',
+      'snapshots',
     );
 }
 

@@ -5,18 +5,23 @@ import { AUTO_HIDE_REPORTER_COUNT, type NewReport, type Report } from '@kelok/co
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
-import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import {
   countCaseReports,
   findLatestReport,
   findOpenCase,
+  runWithTargetLock,
   saveCase,
   type CaseRow,
   type ReportRow,
 } from './reportQueries';
-import { findReportedContent, setTargetHidden, type Snapshot } from './reportTargets';
+import {
+  canHideTarget,
+  findReportedContent,
+  setTargetHidden,
+  type Snapshot,
+} from './reportTargets';
 
 const REPORT_LIMIT: RateLimit = { name: 'report', maxCount: 60, windowS: 3600 };
 
@@ -30,7 +35,7 @@ function serializeReport(row: ReportRow): Report {
   return { id, reporterId, targetType, targetId, reason, state, createdAt };
 }
 
-export async function createReport(
+export async function fileReport(
   context: ServerContext,
   reporterId: string,
   { id, reason, ...target }: NewReport,
@@ -38,7 +43,7 @@ export async function createReport(
   await context.rateLimiter.consume(REPORT_LIMIT, reporterId);
   const createdAt = context.clock.now();
 
-  return runWithAdvisoryLock(context.db, `report:${target.targetId}`, async (transaction) => {
+  return runWithTargetLock(context.db, target.targetId, async (transaction) => {
     const previous = await findLatestReport(transaction, reporterId, target);
     if (previous?.state === 'open' || previous?.id === id) return serializeReport(previous);
 
@@ -46,12 +51,13 @@ export async function createReport(
     if (!content) {
       throw new ApiError('not_found', `targetId ${target.targetId} is not a visible target`);
     }
-    const { authorId, ...snapshot } = content;
-    if (authorId === reporterId) throw new ApiError('forbidden', 'targetId is the own content');
+    const { authorId, snapshot } = content;
+    if (authorId === reporterId)
+      throw new ApiError('forbidden', 'targetId belongs to the reporter');
     // Otherwise the same riders could hide unchanged content again after each dismissal.
-    if (previous?.state === 'dismissed' && includesSnapshot(previous.snapshots, snapshot)) {
-      if (target.targetType !== 'user') return serializeReport(previous);
-    }
+    const wasDismissed =
+      previous?.state === 'dismissed' && includesSnapshot(previous.snapshots, snapshot);
+    if (wasDismissed && canHideTarget(target)) return serializeReport(previous);
 
     const reportCase: CaseRow = (await findOpenCase(transaction, target)) ?? {
       ...target,
@@ -59,6 +65,7 @@ export async function createReport(
       authorId,
       state: 'open',
       snapshots: [],
+      isAutoHidden: false,
       createdAt,
     };
     if (!includesSnapshot(reportCase.snapshots, snapshot)) reportCase.snapshots.push(snapshot);
@@ -66,8 +73,10 @@ export async function createReport(
     const row = { id, caseId: reportCase.id, reporterId, reason, createdAt };
     await insertOnce(transaction, 'reports', row, 'reporterId');
 
-    if ((await countCaseReports(transaction, reportCase.id)) >= AUTO_HIDE_REPORTER_COUNT) {
-      await setTargetHidden(transaction, target, true);
+    const reporterCount = await countCaseReports(transaction, reportCase.id);
+    if (reporterCount >= AUTO_HIDE_REPORTER_COUNT && canHideTarget(target)) {
+      await saveCase(transaction, { ...reportCase, isAutoHidden: true });
+      await setTargetHidden(context, transaction, target, true);
     }
     return serializeReport({ ...reportCase, ...row });
   });

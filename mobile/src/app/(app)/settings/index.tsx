@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LegalSection } from '@/components/legal/LegalSection';
+import { ModerationSection } from '@/components/moderation/ModerationSection';
 import { OutboxSettingsRow } from '@/components/outbox/OutboxSettingsRow';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { DisplaySection } from '@/components/settings/DisplaySection';
@@ -22,6 +23,7 @@ export default function SettingsScreen(): ReactNode {
     <Page>
       <PageHeader eyebrow={`@${username}`} title={t('settings.title')} />
       <ScrollView contentContainerStyle={styles.content}>
+        <ModerationSection />
         <DisplaySection />
         <Section title={t('settings.account')}>
           <ListRow

@@ -1,0 +1,3 @@
+export const MODERATION_ERROR_STATUSES = {
+  case_closed: 409,
+} as const;

@@ -1,0 +1,1 @@
+export { AccountStatus as default } from '@/components/moderation/AccountStatus';

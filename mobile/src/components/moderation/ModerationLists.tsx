@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
+import { PagedList } from '@/components/ui/PagedList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useActionLogQuery, useReportQueueQuery } from '@/hooks/queries/useModeration';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+import { LoggedActionRow } from './LoggedActionRow';
+import { ReportCaseRow } from './ReportCaseRow';
+
+const LIST_NAMES = ['queue', 'log'] as const;
+
+function ReportQueue(): ReactNode {
+  const { t } = useTranslation();
+  const query = useReportQueueQuery();
+  return (
+    <PagedList
+      items={query.data ?? []}
+      query={query}
+      renderItem={({ item }) => <ReportCaseRow reportCase={item} />}
+      skeleton={<SkeletonRows pictureSize={RIDER_ROW_AVATAR_SIZE} isRound />}
+      emptyState={
+        <StatusMessage
+          icon="check-circle"
+          title={t('moderation.queue.emptyTitle')}
+          message={t('moderation.queue.emptyMessage')}
+          action={{ label: t('moderation.queue.refresh'), onPress: query.refetch }}
+        />
+      }
+    />
+  );
+}
+
+function ActionLog(): ReactNode {
+  const { t } = useTranslation();
+  const query = useActionLogQuery();
+  return (
+    <PagedList
+      items={query.data ?? []}
+      query={query}
+      renderItem={({ item }) => <LoggedActionRow action={item} />}
+      skeleton={<SkeletonRows pictureSize={RIDER_ROW_AVATAR_SIZE} isRound />}
+      emptyState={
+        <StatusMessage
+          icon="list"
+          title={t('moderation.log.emptyTitle')}
+          message={t('moderation.log.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function ModerationLists(): ReactNode {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('queue');
+  return (
+    <>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label={t('moderation.title')}
+          options={LIST_NAMES}
+          getOptionLabel={(name) => t(`moderation.${name}.name`)}
+          value={listName}
+          onChange={setListName}
+        />
+      </View>
+      {listName === 'queue' ? <ReportQueue /> : <ActionLog />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
+});

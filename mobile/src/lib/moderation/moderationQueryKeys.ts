@@ -1,0 +1,5 @@
+export const moderationQueryKeys = {
+  queue: ['moderation', 'queue'],
+  actions: ['moderation', 'actions'],
+  ownSanctions: ['moderation', 'ownSanctions'],
+};
