@@ -2,6 +2,7 @@ import { STATISTICS_MONTH_COUNT, type MonthlyTotals, type RiderMetrics } from '@
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { selectSharedFields } from '../rides/rideColumns';
 import { assertRiderVisible } from '../visibility/riderVisibility';
 import { isVisibleRide } from '../visibility/visibilityConditions';
 
@@ -9,6 +10,8 @@ export interface ProfileKey {
   viewerId: string;
   userId: string;
 }
+
+const RIDE_FIELDS = ['visibility', 'startedAt', 'startLng', 'distanceM', 'movingTimeS', 'elevGainM'];
 
 /**
  * A ride has no time zone, so its local time is the sun's: 4 minutes per degree of longitude. Whole
@@ -32,14 +35,19 @@ const METRICS_SQL = `
     ) ranked_weeks group by streak
   ) streaks) as "longestStreakWeeks"`;
 
-/** Every statistic starts here, so that none reveals a ride that the viewer may not see. */
+/**
+ * Every statistic starts here, so that none reveals a ride that the viewer may not see. Others get
+ * the trimmed figures: the difference from the whole ones is the distance to the rider's door.
+ */
 function buildVisibleRidesQuery(db: Knex, { viewerId, userId }: ProfileKey): Knex.QueryBuilder {
   // With userId as a constant, PostgreSQL checks the owner's settings once and not for each ride.
   const ownerRides = db('rides')
     .where({ userId })
-    .select('visibility', 'startedAt', 'distanceM', 'movingTimeS', 'elevGainM')
-    .select(db.raw(`?::uuid as "userId", ${SOLAR_TIME_SQL} as "solarTime"`, [userId]));
-  return db(ownerRides.as('rides')).where(isVisibleRide(viewerId));
+    .select(viewerId === userId ? RIDE_FIELDS : selectSharedFields(RIDE_FIELDS))
+    .select(db.raw('?::uuid as "userId"', [userId]));
+  return db(ownerRides.as('rides'))
+    .where(isVisibleRide(viewerId))
+    .select('*', db.raw(`${SOLAR_TIME_SQL} as "solarTime"`));
 }
 
 export async function calculateRiderMetrics(db: Knex, key: ProfileKey): Promise<RiderMetrics> {

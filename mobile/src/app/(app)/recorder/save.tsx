@@ -5,12 +5,14 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MotorcyclePicker } from '@/components/garage/MotorcyclePicker';
 import { RideFormFields } from '@/components/rides/RideFormFields';
 import { RideStatsGrid } from '@/components/rides/RideStatsGrid';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FormPage } from '@/components/ui/FormPage';
 import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useGarage, useRideMotorcycleMutation } from '@/hooks/queries/useGarage';
 import { useSaveRecordingMutation } from '@/hooks/queries/useRides';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useActiveRide } from '@/hooks/useActiveRide';
@@ -36,6 +38,10 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
     terrain: 'paved',
     visibility: lastChoice?.accountId === accountId ? lastChoice.visibility : 'private',
   });
+  const { motorcycles } = useGarage();
+  const assignment = useRideMotorcycleMutation(rideId);
+  const [chosenId, setChosenId] = useState<string | null>();
+  const motorcycleId = chosenId === undefined ? motorcycles[0]?.id : chosenId;
   const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
   const stats = getRideStats(recording.stats);
 
@@ -44,7 +50,8 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
     router.dismissTo('/rides');
   }
 
-  function openSavedRide(): void {
+  function handleRideSaved(): void {
+    if (motorcycleId !== undefined) assignment.mutate(motorcycleId);
     leaveRecorder();
     router.push(`/ride/${rideId}`);
   }
@@ -71,10 +78,13 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
         <Notice tone="warning" icon="info" message={t('recorder.noMovement')} />
       )}
       <RideFormFields control={control} />
+      {motorcycleId !== undefined && (
+        <MotorcyclePicker motorcycles={motorcycles} value={motorcycleId} onChange={setChosenId} />
+      )}
       <SubmitButton
         label={t('recorder.saveRide')}
         mutation={save}
-        onPress={handleSubmit((fields) => save.mutate(fields, { onSuccess: openSavedRide }))}
+        onPress={handleSubmit((fields) => save.mutate(fields, { onSuccess: handleRideSaved }))}
       />
       <ActionButton
         label={t('recorder.discardRide')}

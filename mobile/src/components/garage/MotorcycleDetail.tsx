@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ICON_TILE_SIZE } from '@/components/ui/IconTile';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Page } from '@/components/ui/Page';
+import { PagedList } from '@/components/ui/PagedList';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Typography } from '@/components/ui/Typography';
+import { useServiceEntries } from '@/hooks/queries/useGarage';
+import { formatMotorcycleName, type GarageMotorcycle } from '@/lib/garage/garageChanges';
+import { GUTTER } from '@/theme/metrics';
+
+import { MotorcycleMenuButton } from './MotorcycleMenuButton';
+import { MotorcycleOverview } from './MotorcycleOverview';
+import { ServiceEntryRow } from './ServiceEntryRow';
+
+export function MotorcycleDetail({ motorcycle }: { motorcycle: GarageMotorcycle }): ReactNode {
+  const { t } = useTranslation();
+  const { entries, query } = useServiceEntries(motorcycle);
+  return (
+    <Page>
+      <PageHeader
+        eyebrow={`${t('garage.title')} · ${motorcycle.year}`}
+        title={formatMotorcycleName(motorcycle)}
+        actions={<MotorcycleMenuButton motorcycle={motorcycle} />}
+      />
+      <OfflineNotice />
+      <PagedList
+        items={entries}
+        query={query}
+        ListHeaderComponent={<MotorcycleOverview motorcycle={motorcycle} />}
+        renderItem={({ item }) => <ServiceEntryRow motorcycleId={motorcycle.id} entry={item} />}
+        skeleton={<SkeletonRows pictureSize={ICON_TILE_SIZE} />}
+        emptyState={
+          <Typography color="textSubtle" align="center" style={styles.empty}>
+            {t('garage.entry.empty')}
+          </Typography>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { padding: GUTTER },
+});

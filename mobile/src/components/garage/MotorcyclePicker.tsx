@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { PickerField } from '@/components/ui/PickerField';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatMotorcycleName, type GarageMotorcycle } from '@/lib/garage/garageChanges';
+
+import { useGarageTexts } from './useGarageTexts';
+
+interface MotorcyclePickerProps {
+  motorcycles: readonly GarageMotorcycle[];
+  /** Null stands for a motorcycle that is not in the garage. */
+  value: string | null;
+  onChange: (motorcycleId: string | null) => void;
+}
+
+export function MotorcyclePicker({ motorcycles, value, onChange }: MotorcyclePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useGarageTexts();
+  const [isOpen, setIsOpen] = useState(false);
+  const otherOption = { id: null, label: t('garage.otherBike'), description: t('garage.otherBikeHint') };
+  const options = motorcycles.map((motorcycle) => ({
+    id: motorcycle.id,
+    label: formatMotorcycleName(motorcycle),
+    description: `${motorcycle.year} · ${formatDistance(motorcycle.odometerKm)}`,
+  }));
+  const selectedOption = options.find(({ id }) => id === value) ?? otherOption;
+  return (
+    <>
+      <PickerField label={t('garage.motorcycle')} icon="chevron-down" value={selectedOption.label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('garage.motorcycle')} onClose={() => setIsOpen(false)}>
+          {[...options, otherOption].map(({ id, ...texts }) => (
+            <ListRow
+              key={String(id)}
+              {...texts}
+              isSelected={id === selectedOption.id}
+              trailingIcon={id === selectedOption.id ? 'check' : null}
+              onPress={() => {
+                setIsOpen(false);
+                onChange(id);
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

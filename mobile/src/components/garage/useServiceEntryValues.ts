@@ -1,0 +1,48 @@
+import { createPriceInput, type Currency, type Language } from '@kelok/core';
+import type { z } from 'zod';
+
+import { useServiceEntries } from '@/hooks/queries/useGarage';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
+import { formatCalendarDate } from '@/lib/calendarDates';
+import type { GarageMotorcycle } from '@/lib/garage/garageChanges';
+import type { serviceEntryFormSchema } from '@/lib/garage/garageFormSchemas';
+import { useSettingsStore } from '@/store/settingsStore';
+
+const CURRENCY_BY_LANGUAGE: Record<Language, Currency> = { en: 'SGD', id: 'IDR', th: 'THB', vi: 'VND', fil: 'PHP', ms: 'MYR' };
+
+export interface ServiceEntrySource {
+  motorcycle: GarageMotorcycle;
+  /** The entry to edit. */
+  entryId?: string;
+  /** The reminder whose work a new entry starts from. */
+  reminderId?: string;
+}
+
+/** Returns the initial values of the service entry form. */
+export function useServiceEntryValues({
+  motorcycle,
+  entryId,
+  reminderId,
+}: ServiceEntrySource): z.input<typeof serviceEntryFormSchema> {
+  const decimalSeparator = useFormatter().getDecimalSeparator();
+  const language = useSettingsStore((settings) => settings.language);
+  const nowMs = useNow(60_000);
+  const { entries } = useServiceEntries(motorcycle);
+
+  const entry = entries.find(({ id }) => id === entryId);
+  if (entry) {
+    const { costMinor, currency, odometerKm } = entry;
+    const costText = costMinor === null ? '' : createPriceInput(costMinor, currency, decimalSeparator);
+    return { ...entry, odometerKm: String(odometerKm), costMinor: costText };
+  }
+  const reminder = motorcycle.reminders.find(({ id }) => id === reminderId);
+  return {
+    kind: reminder?.kind ?? 'oil',
+    description: reminder?.description ?? '',
+    date: formatCalendarDate(nowMs),
+    odometerKm: String(Math.floor(motorcycle.odometerKm)),
+    costMinor: '',
+    currency: entries[0]?.currency ?? CURRENCY_BY_LANGUAGE[language],
+  };
+}

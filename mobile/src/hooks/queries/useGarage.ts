@@ -1,0 +1,86 @@
+import { compareServicesNewestFirst, garageEndpoints, type ServiceEntry } from '@kelok/core';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { useErrorToast } from '@/hooks/useErrorText';
+import { useFirstOutboxEntry, useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { applyChangeToEntries, type GarageChange, type GarageMotorcycle } from '@/lib/garage/garageChanges';
+import { changeGarageOperation, setRideMotorcycleOperation } from '@/lib/garage/garageOperations';
+import { garageQueryKeys } from '@/lib/garage/garageQueryKeys';
+import { applyPendingGarage, findPendingRideMotorcycle, listPendingChanges } from '@/lib/garage/pendingGarage';
+
+/** The last motorcycle ridden comes first. It includes the writes that are still in the outbox. */
+export function useGarage(): { motorcycles: GarageMotorcycle[]; query: UseQueryResult } {
+  const { api } = useAccountRuntime();
+  const outboxEntries = useOutboxEntries();
+  const query = useQuery({
+    queryKey: garageQueryKeys.motorcycles,
+    queryFn: () => api.call(garageEndpoints.list, {}),
+  });
+  return { motorcycles: applyPendingGarage(query.data ?? [], outboxEntries), query };
+}
+
+export function useServiceEntries({ id: motorcycleId, latestEntries }: GarageMotorcycle): {
+  entries: ServiceEntry[];
+  query: UseInfiniteQueryResult;
+} {
+  const { api } = useAccountRuntime();
+  const changes = listPendingChanges(useOutboxEntries(), motorcycleId);
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: garageQueryKeys.entries(motorcycleId),
+    queryFn: ({ pageParam }) =>
+      api.call(garageEndpoints.listEntries, { params: { motorcycleId }, query: { cursor: pageParam } }),
+    select: flattenPages<ServiceEntry>,
+    // The server does not know a motorcycle that is still in the outbox.
+    enabled: !changes.some(({ type }) => type === 'save'),
+    initialData: { pages: [{ items: latestEntries, nextCursor: null }], pageParams: [undefined] },
+    initialDataUpdatedAt: 0,
+  });
+  // A saved entry is in every cached page until the pages are fetched again.
+  const entryById = new Map(query.data.map((entry) => [entry.id, entry]));
+  const entries = changes.reduce(applyChangeToEntries, [...entryById.values()]);
+  return { entries: entries.sort(compareServicesNewestFirst), query };
+}
+
+export function useGarageMutation(motorcycleId: string): UseMutationResult<void, Error, GarageChange[]> {
+  const { outbox } = useAccountRuntime();
+  return useMutation({
+    async mutationFn(changes) {
+      for (const change of changes) {
+        if (change.type === 'delete') await outbox.discardResource(motorcycleId);
+        await outbox.enqueue(changeGarageOperation, motorcycleId, { motorcycleId, change });
+      }
+    },
+  });
+}
+
+/** Undefined while unknown, and null for a ride on no motorcycle of the garage. */
+export function useRideMotorcycleId(rideId: string): string | null | undefined {
+  const { api } = useAccountRuntime();
+  const pending = findPendingRideMotorcycle(useOutboxEntries(), rideId);
+  const isSent = useFirstOutboxEntry(rideId) === undefined;
+  const { data } = useQuery({
+    queryKey: garageQueryKeys.rideMotorcycle(rideId),
+    queryFn: () => api.call(garageEndpoints.getRideMotorcycle, { params: { rideId } }),
+    enabled: isSent,
+  });
+  return (pending ?? data)?.motorcycleId;
+}
+
+export function useRideMotorcycleMutation(rideId: string): UseMutationResult<void, Error, string | null> {
+  const { outbox } = useAccountRuntime();
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (motorcycleId) => outbox.enqueue(setRideMotorcycleOperation, rideId, { rideId, motorcycleId }),
+    onError: (error) => showError(error),
+  });
+}
