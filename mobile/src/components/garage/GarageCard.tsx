@@ -10,6 +10,8 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { MotorcyclePicture } from './MotorcyclePicture';
 
+export const GARAGE_CARD_HEIGHT = 86;
+
 export interface GarageCardCaption {
   text: string;
   /** Highlights the caption as something that needs the rider's attention. */
@@ -60,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 86,
+    minHeight: GARAGE_CARD_HEIGHT,
     paddingRight: SPACE.x3,
     overflow: 'hidden',
     borderWidth: 1,

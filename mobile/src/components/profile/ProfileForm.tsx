@@ -1,6 +1,6 @@
 import { MAX_BIO_LENGTH, profileFieldsSchema } from '@kelok/core';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/RequestError';
@@ -12,8 +12,11 @@ import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { photoSchema } from '@/lib/media/photo';
 
-const formSchema = profileFieldsSchema.omit({ language: true });
+import { AvatarField } from './AvatarField';
+
+const formSchema = profileFieldsSchema.omit({ language: true }).extend({ avatar: photoSchema.nullable() });
 const USERNAME_ERROR_CODES = ['username_taken', 'username_change_too_soon'] as const;
 
 interface ProfileFormProps {
@@ -23,13 +26,14 @@ interface ProfileFormProps {
 
 export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactNode {
   const { t } = useTranslation();
-  const { username, bio, locationText } = useAccount();
+  const { username, bio, locationText, avatarUrl } = useAccount();
   const getErrorText = useErrorText();
   const update = useUpdateProfileMutation();
   const { control, handleSubmit, setError } = useSchemaForm(formSchema, {
     username: username ?? '',
     bio,
     locationText,
+    avatar: avatarUrl,
   });
   const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty && username !== null);
 
@@ -49,6 +53,7 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactNo
 
   return (
     <>
+      <Controller control={control} name="avatar" render={({ field }) => <AvatarField photo={field.value} onChange={field.onChange} />} />
       <FormTextField
         control={control}
         name="username"

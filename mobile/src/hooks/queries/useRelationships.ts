@@ -1,11 +1,17 @@
-import type { FollowState, ListedRider } from '@kelok/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { relationshipEndpoints, type FollowState, type ListedRider } from '@kelok/core';
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { selectEntries, type OutboxOperation } from '@/lib/outbox/outboxEntry';
 import { setFollowingOperation } from '@/lib/riders/relationshipOperations';
+import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
+
+import type { RiderListQuery } from './useRiders';
+
+export const FOLLOW_LISTS = ['followers', 'following'] as const;
 
 /** Queues a change to the relationship with one rider. The rider's id is the outbox resource. */
 export function useRelationshipMutation<Payload extends { userId: string }>(
@@ -26,12 +32,43 @@ export function useRelationshipMutation<Payload extends { userId: string }>(
   });
 }
 
-/** Includes a follow or an unfollow that is still in the outbox, unless it was refused. */
+/** The last unsent change for each rider. A refused change is left out, which rolls it back. */
+export function usePendingRelationships<Payload extends { userId: string }>(
+  operation: OutboxOperation<Payload>,
+): Map<string, Payload> {
+  const entries = selectEntries(useOutboxEntries(), operation).filter(({ failure }) => !failure);
+  return new Map(entries.map(({ payload }) => [payload.userId, payload]));
+}
+
 export function useFollowState(rider: ListedRider): FollowState {
-  const pendingEntry = selectEntries(useOutboxEntries(), setFollowingOperation)
-    .filter(({ payload, failure }) => payload.userId === rider.id && !failure)
-    .at(-1);
-  if (!pendingEntry) return rider.followState;
-  if (!pendingEntry.payload.isFollowing) return 'none';
+  const pending = usePendingRelationships(setFollowingOperation).get(rider.id);
+  if (!pending) return rider.followState;
+  if (!pending.isFollowing) return 'none';
   return rider.approveFollowers ? 'requested' : 'following';
+}
+
+export function useFollowListQuery(userId: string, list: (typeof FOLLOW_LISTS)[number]): RiderListQuery {
+  const { api } = useAccountRuntime();
+  const { listFollowers, listFollowing } = relationshipEndpoints;
+  const endpoint = list === 'followers' ? listFollowers : listFollowing;
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: riderQueryKeys[list](userId),
+    queryFn: ({ pageParam }) => api.call(endpoint, { params: { userId }, query: { cursor: pageParam } }),
+    select: flattenPages<ListedRider>,
+    staleTime: 0,
+  });
+}
+
+export function useOwnRiderListQuery(list: 'requests' | 'blocked'): RiderListQuery {
+  const { api } = useAccountRuntime();
+  const { listRequests, listBlocked } = relationshipEndpoints;
+  const endpoint = list === 'requests' ? listRequests : listBlocked;
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: riderQueryKeys[list],
+    queryFn: ({ pageParam }) => api.call(endpoint, { query: { cursor: pageParam } }),
+    select: flattenPages<ListedRider>,
+    staleTime: 0,
+  });
 }

@@ -1,5 +1,6 @@
+import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
+
 export const riderQueryKeys = {
-  all: ['riders'],
   /** Every query under this key holds pages of `ListedRider`. */
   lists: ['riders', 'list'],
   search: (text: string) => ['riders', 'list', 'search', text],
@@ -8,5 +9,8 @@ export const riderQueryKeys = {
   following: (userId: string) => ['riders', 'list', 'following', userId],
   requests: ['riders', 'list', 'requests'],
   blocked: ['riders', 'list', 'blocked'],
-  profile: (userId: string) => ['riders', 'profile', userId],
+  // These are under the key of rides, because every change to a ride can change their figures.
+  profiles: [...rideQueryKeys.all, 'profile'],
+  profile: (userId: string) => [...rideQueryKeys.all, 'profile', userId],
+  monthlyTotals: (userId: string) => [...rideQueryKeys.all, 'monthlyTotals', userId],
 };

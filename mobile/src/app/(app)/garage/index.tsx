@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { GARAGE_CARD_HEIGHT } from '@/components/garage/GarageCard';
 import { OwnMotorcycleCard } from '@/components/garage/OwnMotorcycleCard';
 import { useGarageTexts } from '@/components/garage/useGarageTexts';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -38,7 +39,7 @@ export default function GarageScreen(): ReactNode {
           />
         ))}
         {query.data === undefined && (
-          <QueryFallback query={query} skeleton={<Skeleton height={86} borderRadius={CORNER.card} />} />
+          <QueryFallback query={query} skeleton={<Skeleton height={GARAGE_CARD_HEIGHT} borderRadius={CORNER.card} />} />
         )}
         {query.data !== undefined && motorcycles.length === 0 && (
           <StatusMessage icon="tool" title={t('garage.emptyTitle')} message={t('garage.emptyMessage')} />

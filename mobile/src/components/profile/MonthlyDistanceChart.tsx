@@ -1,0 +1,80 @@
+import type { MonthlyTotals } from '@kelok/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { Typography } from '@/components/ui/Typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import { createLocalDate } from '@/lib/calendarDates';
+import { GUTTER, SPACE } from '@/theme/metrics';
+import { getTextStyle } from '@/theme/textStyles';
+import { useTheme } from '@/theme/useTheme';
+
+export const CHART_HEIGHT = 160;
+const Y_AXIS_WIDTH = 40;
+const BAR_SPACING = 6;
+const SECTION_COUNT = 4;
+/** A month's name in Thai or Vietnamese is about as wide as three bars. */
+const BARS_PER_LABEL = 3;
+
+/** Returns a step with one significant digit, of which `SECTION_COUNT` cover `maximum`. */
+function calculateAxisStep(maximum: number): number {
+  const minimumStep = Math.max(1, maximum / SECTION_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(minimumStep));
+  return Math.ceil(minimumStep / magnitude) * magnitude;
+}
+
+/** Hidden from screen readers, which get the same values from the list of months. */
+export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotals[] }): ReactNode {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const plotWidth = useWindowDimensions().width - 2 * GUTTER - Y_AXIS_WIDTH;
+  const slotWidth = plotWidth / months.length;
+  const bars = months.map(({ distanceM }, index) => ({
+    value: distanceM / 1000,
+    frontColor: index === months.length - 1 ? colors.highlight : colors.action,
+  }));
+  const stepKm = calculateAxisStep(Math.max(...bars.map(({ value }) => value)));
+  return (
+    <View aria-hidden style={styles.chart}>
+      <BarChart
+        data={bars}
+        width={plotWidth}
+        height={CHART_HEIGHT}
+        barWidth={slotWidth - BAR_SPACING}
+        spacing={BAR_SPACING}
+        initialSpacing={BAR_SPACING / 2}
+        endSpacing={0}
+        barBorderTopLeftRadius={SPACE.x1}
+        barBorderTopRightRadius={SPACE.x1}
+        noOfSections={SECTION_COUNT}
+        maxValue={stepKm * SECTION_COUNT}
+        formatYLabel={(label) => formatter.formatNumber(Number(label))}
+        yAxisLabelWidth={Y_AXIS_WIDTH}
+        yAxisThickness={0}
+        yAxisTextStyle={{ ...getTextStyle('tab', 'latin'), color: colors.textSubtle }}
+        xAxisColor={colors.controlBorder}
+        xAxisLabelsHeight={0}
+        rulesType="solid"
+        rulesColor={colors.divider}
+        disablePress
+        disableScroll
+      />
+      <View style={[styles.labels, { marginLeft: Y_AXIS_WIDTH + slotWidth, width: plotWidth }]}>
+        {months
+          .filter((_totals, index) => (index + 1) % BARS_PER_LABEL === 0)
+          .map(({ month }) => (
+            <Typography key={month} variant="tab" color="textSubtle" align="center" style={styles.label}>
+              {formatter.formatDate(createLocalDate(`${month}-01`), 'month')}
+            </Typography>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { marginBottom: SPACE.x4, pointerEvents: 'none' },
+  labels: { flexDirection: 'row' },
+  label: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import type { Profile } from '@kelok/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
+import { FollowButton } from '@/components/riders/FollowButton';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { usePendingRelationships, useRelationshipMutation } from '@/hooks/queries/useRelationships';
+import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
+import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
+import { showToast } from '@/store/toastStore';
+import { SPACE } from '@/theme/metrics';
+
+/** What the viewer can do on another rider's profile. */
+export function RelationshipActions({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const { id: userId, username } = profile;
+  const outboxEntry = useFirstOutboxEntry(userId);
+  const isAnswered = usePendingRelationships(setFollowerOperation).has(userId);
+  const { mutate: answerRequest } = useRelationshipMutation(setFollowerOperation);
+
+  function openThread(): void {
+    if (profile.canMessage) router.push(`/messages/with/${userId}`);
+    else showToast(t('profile.messagesRestricted', { username }));
+  }
+
+  return (
+    <>
+      {profile.followerState === 'requested' && !isAnswered && (
+        <Notice tone="info" icon="user-plus" message={t('riders.requests.received', { username })}>
+          <ActionButton label={t('riders.requests.approve')} appearance="link" size="compact" onPress={() => answerRequest({ userId, isFollower: true })} />
+          <ActionButton label={t('riders.requests.decline')} appearance="link" size="compact" onPress={() => answerRequest({ userId, isFollower: false })} />
+        </Notice>
+      )}
+      {outboxEntry && <OutboxFailureNotice entry={outboxEntry} />}
+      <View style={styles.buttons}>
+        <FollowButton rider={profile} style={styles.button} />
+        <ActionButton label={t('profile.message')} appearance="outlined" size="compact" onPress={openThread} style={styles.button} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.x2 },
+  button: { flex: 1, paddingHorizontal: SPACE.x2 },
+});

@@ -1,0 +1,25 @@
+import type { RiderSummary } from '@kelok/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ui/ActionButton';
+import { useRelationshipMutation } from '@/hooks/queries/useRelationships';
+import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
+import { requestConfirmation } from '@/store/confirmationStore';
+
+export function RemoveFollowerButton({ rider }: { rider: RiderSummary }): ReactNode {
+  const { t } = useTranslation();
+  const mutation = useRelationshipMutation(setFollowerOperation);
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('riders.removeTitle', { username: rider.username }),
+      message: t('riders.removeMessage'),
+      confirmLabel: t('riders.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) mutation.mutate({ userId: rider.id, isFollower: false });
+  }
+
+  return <ActionButton label={t('riders.remove')} appearance="outlined" size="compact" onPress={confirmRemoval} />;
+}
