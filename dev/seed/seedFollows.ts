@@ -1,6 +1,6 @@
 import type { ServerContext } from '@kelok/server/context';
 
-import { createFollow } from './factories/relationships';
+import { createFollow, createFollowRequest, setPrivacy } from './factories/relationships';
 import type { SeededRiders } from './seedRiders';
 
 type Username = keyof SeededRiders;
@@ -21,4 +21,7 @@ export async function seedFollows(context: ServerContext, riders: SeededRiders):
     for (const followee of followees)
       await createFollow(context, riders[follower], riders[followee]);
   }
+  await setPrivacy(context, riders.sari_vespa, { approveFollowers: true });
+  await createFollowRequest(context, riders.jun_rizal, riders.sari_vespa);
+  await createFollowRequest(context, riders.aina_kl, riders.sari_vespa);
 }

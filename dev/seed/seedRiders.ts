@@ -1,8 +1,11 @@
 import type { ProfileFields } from '@kelok/core';
 import type { ServerContext } from '@kelok/server/context';
+import { updateUser } from '@kelok/server/features/account/userQueries';
 import { subDays } from 'date-fns';
 
+import { createSeedPhoto } from './factories/photos';
 import { createUser, type TestUser } from './factories/users';
+import type { PictureSubject } from './pictures/pictureSubjects';
 
 const PROFILES = {
   an_tren_deo: {
@@ -37,7 +40,10 @@ export async function seedRiders(context: ServerContext): Promise<SeededRiders> 
   const riders: Record<string, TestUser> = {};
   for (const [index, [username, profile]] of Object.entries(PROFILES).entries()) {
     const createdAt = subDays(context.clock.now(), 500 - index * 40);
-    riders[username] = await createUser(context, { ...profile, username, createdAt });
+    const rider = await createUser(context, { ...profile, username, createdAt });
+    const avatar = await createSeedPhoto(context, rider, `avatar_${index + 1}` as PictureSubject);
+    await updateUser(context.db, rider.id, { avatar });
+    riders[username] = { ...rider, avatar };
   }
   return riders as SeededRiders;
 }

@@ -17,6 +17,14 @@ export async function createFollow(
     .ignore();
 }
 
+export async function createFollowRequest(
+  { db, clock }: ServerContext,
+  follower: Rider,
+  followee: Rider,
+): Promise<void> {
+  await db('follow_requests').insert({ followerId: follower.id, followeeId: followee.id, createdAt: clock.now() });
+}
+
 /** Inserts the block alone; unlike the endpoint, it leaves follows in place. */
 export async function createBlock(
   { db, clock }: ServerContext,

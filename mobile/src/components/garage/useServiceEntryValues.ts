@@ -1,7 +1,8 @@
-import { createPriceInput, type Currency, type Language } from '@kelok/core';
+import { createPriceInput, decodePolyline, getLocalCurrency, type Currency, type Language } from '@kelok/core';
 import type { z } from 'zod';
 
 import { useServiceEntries } from '@/hooks/queries/useGarage';
+import { useRideHistory } from '@/hooks/queries/useRides';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { formatCalendarDate } from '@/lib/calendarDates';
@@ -19,6 +20,13 @@ export interface ServiceEntrySource {
   reminderId?: string;
 }
 
+/** The currency of the place of the last ride, or without one, of the app's language. */
+function useDefaultCurrency(): Currency {
+  const language = useSettingsStore((settings) => settings.language);
+  const [position] = decodePolyline(useRideHistory().rides[0]?.outline[0] ?? '');
+  return position ? getLocalCurrency(position) : CURRENCY_BY_LANGUAGE[language];
+}
+
 /** Returns the initial values of the service entry form. */
 export function useServiceEntryValues({
   motorcycle,
@@ -26,7 +34,7 @@ export function useServiceEntryValues({
   reminderId,
 }: ServiceEntrySource): z.input<typeof serviceEntryFormSchema> {
   const decimalSeparator = useFormatter().getDecimalSeparator();
-  const language = useSettingsStore((settings) => settings.language);
+  const defaultCurrency = useDefaultCurrency();
   const nowMs = useNow(60_000);
   const { entries } = useServiceEntries(motorcycle);
 
@@ -43,6 +51,6 @@ export function useServiceEntryValues({
     date: formatCalendarDate(nowMs),
     odometerKm: String(Math.floor(motorcycle.odometerKm)),
     costMinor: '',
-    currency: entries[0]?.currency ?? CURRENCY_BY_LANGUAGE[language],
+    currency: entries[0]?.currency ?? defaultCurrency,
   };
 }

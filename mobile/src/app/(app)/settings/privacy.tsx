@@ -25,7 +25,7 @@ export default function PrivacyScreen(): ReactNode {
   return (
     <SettingsPage title={t('profile.privacy.title')}>
       {update.isError && (
-        <Notice tone="error" icon="alert-circle" title={t('profile.privacy.notSaved')} message={getErrorText(update.error)} style={styles.error}>
+        <Notice tone="error" icon="alert-circle" message={getErrorText(update.error)} style={styles.error}>
           <ActionButton label={t('common.retry')} appearance="link" size="compact" onPress={() => update.mutate(update.variables)} />
         </Notice>
       )}
