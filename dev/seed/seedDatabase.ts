@@ -2,6 +2,7 @@ import type { ServerContext } from '@kelok/server/context';
 
 import { seedChats } from './seedChats';
 import { seedFollows } from './seedFollows';
+import { seedGarages } from './seedGarages';
 import { seedListings } from './seedListings';
 import { seedPosts } from './seedPosts';
 import { seedReports } from './seedReports';
@@ -18,6 +19,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     const context = { ...serverContext, db };
     const riders = await seedRiders(context);
     await seedFollows(context, riders);
+    await seedGarages(context, riders);
     await seedListings(context, riders);
     await seedChats(context, riders);
     await seedRides(context, riders);

@@ -27,7 +27,13 @@ const MOTORCYCLES: SeedMotorcycle[] = [
   ['jun_rizal', 'Suzuki', 'V-Strom 250', 2022, 17_900, 'bike_adventure_palms'],
 ];
 
-const SERVICES: [kind: ServiceKind, description: string, ageDays: number, odometerKm: number, costVnd: number][] = [
+const SERVICES: [
+  kind: ServiceKind,
+  description: string,
+  ageDays: number,
+  odometerKm: number,
+  costVnd: number,
+][] = [
   ['chain', '', 40, 18_250, 80_000],
   ['other', 'Front brake pads', 75, 17_600, 950_000],
   ['oil', '10W-40 and a new filter', 110, 15_980, 1_250_000],

@@ -22,7 +22,11 @@ export async function createFollowRequest(
   follower: Rider,
   followee: Rider,
 ): Promise<void> {
-  await db('follow_requests').insert({ followerId: follower.id, followeeId: followee.id, createdAt: clock.now() });
+  await db('follow_requests').insert({
+    followerId: follower.id,
+    followeeId: followee.id,
+    createdAt: clock.now(),
+  });
 }
 
 /** Inserts the block alone; unlike the endpoint, it leaves follows in place. */

@@ -47,6 +47,11 @@ export class Formatter {
     return this.numberFormats[fractionDigits].format(value);
   }
 
+  /** A decimal below 10, so that a first short ride does not read as zero. */
+  formatTotal(total: number): string {
+    return this.formatNumber(total, total > 0 && total < 10 ? 1 : 0);
+  }
+
   getDecimalSeparator(): DecimalSeparator {
     return this.formatNumber(0, 1).includes(',') ? ',' : '.';
   }

@@ -8,7 +8,11 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useOwnRiderListQuery, usePendingRelationships, useRelationshipMutation } from '@/hooks/queries/useRelationships';
+import {
+  useOwnRiderListQuery,
+  usePendingRelationships,
+  useRelationshipMutation,
+} from '@/hooks/queries/useRelationships';
 import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
 
 export default function FollowRequestsScreen(): ReactNode {
@@ -39,7 +43,11 @@ export default function FollowRequestsScreen(): ReactNode {
           </RiderRow>
         )}
         emptyState={
-          <StatusMessage icon="user-check" title={t('riders.requests.emptyTitle')} message={t('riders.requests.emptyMessage')} />
+          <StatusMessage
+            icon="user-check"
+            title={t('riders.requests.emptyTitle')}
+            message={t('riders.requests.emptyMessage')}
+          />
         }
       />
     </Page>

@@ -26,7 +26,13 @@ interface GarageCardProps {
   onPress: () => void;
 }
 
-export function GarageCard({ photo, eyebrow, title, caption, onPress }: GarageCardProps): ReactNode {
+export function GarageCard({
+  photo,
+  eyebrow,
+  title,
+  caption,
+  onPress,
+}: GarageCardProps): ReactNode {
   const styles = useStyles();
   const label = [eyebrow, title, caption?.text].filter(Boolean).join(', ');
   return (

@@ -9,7 +9,11 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { createOdometerChange, type GarageChange, type GarageMotorcycle } from '@/lib/garage/garageChanges';
+import {
+  createOdometerChange,
+  type GarageChange,
+  type GarageMotorcycle,
+} from '@/lib/garage/garageChanges';
 import { motorcycleFormSchema } from '@/lib/garage/garageFormSchemas';
 
 import { NumberField } from './NumberField';
@@ -27,7 +31,10 @@ export function MotorcycleForm({ motorcycle }: { motorcycle?: GarageMotorcycle }
     odometerKm: '',
     photos: motorcycle?.photoUrl ? [motorcycle.photoUrl] : [],
   });
-  const { mutation, submitChanges } = useGarageForm(motorcycleId, useFormState({ control }).isDirty);
+  const { mutation, submitChanges } = useGarageForm(
+    motorcycleId,
+    useFormState({ control }).isDirty,
+  );
 
   const submitForm = handleSubmit(({ odometerKm, photos, ...fields }) => {
     const changes: GarageChange[] = [{ type: 'save', fields, photos }];
@@ -50,9 +57,25 @@ export function MotorcycleForm({ motorcycle }: { motorcycle?: GarageMotorcycle }
           />
         )}
       />
-      <FormTextField control={control} name="make" label={t('garage.form.make')} autoCapitalize="words" />
-      <FormTextField control={control} name="model" label={t('garage.form.model')} autoCapitalize="words" autoCorrect={false} />
-      <NumberField control={control} name="year" label={t('garage.form.year')} errorText={t('garage.form.yearError')} />
+      <FormTextField
+        control={control}
+        name="make"
+        label={t('garage.form.make')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="model"
+        label={t('garage.form.model')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <NumberField
+        control={control}
+        name="year"
+        label={t('garage.form.year')}
+        errorText={t('garage.form.yearError')}
+      />
       {!motorcycle && (
         <NumberField
           control={control}

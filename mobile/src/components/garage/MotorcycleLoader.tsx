@@ -27,7 +27,11 @@ export function MotorcycleLoader({ children }: MotorcycleLoaderProps): ReactNode
       {query.data === undefined ? (
         <QueryFallback query={query} skeleton={<SkeletonRows pictureSize={44} />} />
       ) : (
-        <StatusMessage icon="eye-off" title={t('common.unavailableTitle')} message={t('common.errors.not_found')} />
+        <StatusMessage
+          icon="eye-off"
+          title={t('common.unavailableTitle')}
+          message={t('common.errors.not_found')}
+        />
       )}
     </Page>
   );

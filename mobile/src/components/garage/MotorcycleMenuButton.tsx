@@ -44,15 +44,28 @@ export function MotorcycleMenuButton({ motorcycle }: { motorcycle: GarageMotorcy
 
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <MenuSheet
           title={name}
           onClose={() => setIsOpen(false)}
           items={[
-            { icon: 'edit-2', label: t('garage.edit'), onPress: () => router.push(`/garage/${motorcycle.id}/edit`) },
+            {
+              icon: 'edit-2',
+              label: t('garage.edit'),
+              onPress: () => router.push(`/garage/${motorcycle.id}/edit`),
+            },
             { icon: 'tag', label: t('garage.sell'), onPress: openListingForm },
-            { icon: 'trash-2', label: t('garage.delete'), isDestructive: true, onPress: confirmDeletion },
+            {
+              icon: 'trash-2',
+              label: t('garage.delete'),
+              isDestructive: true,
+              onPress: confirmDeletion,
+            },
           ]}
         />
       )}

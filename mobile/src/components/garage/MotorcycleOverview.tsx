@@ -50,9 +50,19 @@ export function MotorcycleOverview({ motorcycle }: { motorcycle: GarageMotorcycl
           <Typography variant="label" color="textSubtle">
             {t('garage.odometer')}
           </Typography>
-          <Figure variant="title" value={formatter.formatNumber(Math.floor(motorcycle.odometerKm))} unit={t('common.units.km')} />
+          <Figure
+            variant="title"
+            value={formatter.formatNumber(Math.floor(motorcycle.odometerKm))}
+            unit={t('common.units.km')}
+          />
         </View>
-        <ActionButton label={t('garage.correct')} icon="edit-2" appearance="outlined" size="compact" onPress={() => setIsCorrecting(true)} />
+        <ActionButton
+          label={t('garage.correct')}
+          icon="edit-2"
+          appearance="outlined"
+          size="compact"
+          onPress={() => setIsCorrecting(true)}
+        />
       </View>
       <Section title={t('garage.reminders')}>
         {statuses.map((status) => (
@@ -68,9 +78,15 @@ export function MotorcycleOverview({ motorcycle }: { motorcycle: GarageMotorcycl
         )}
       </Section>
       <Section title={t('garage.serviceLog')}>
-        <ActionButton label={t('garage.entry.add')} icon="tool" onPress={() => router.push(`/garage/${motorcycle.id}/entry`)} />
+        <ActionButton
+          label={t('garage.entry.add')}
+          icon="tool"
+          onPress={() => router.push(`/garage/${motorcycle.id}/entry`)}
+        />
       </Section>
-      {isCorrecting && <OdometerSheet motorcycle={motorcycle} onClose={() => setIsCorrecting(false)} />}
+      {isCorrecting && (
+        <OdometerSheet motorcycle={motorcycle} onClose={() => setIsCorrecting(false)} />
+      )}
     </>
   );
 }

@@ -15,11 +15,19 @@ interface MotorcyclePickerProps {
   onChange: (motorcycleId: string | null) => void;
 }
 
-export function MotorcyclePicker({ motorcycles, value, onChange }: MotorcyclePickerProps): ReactNode {
+export function MotorcyclePicker({
+  motorcycles,
+  value,
+  onChange,
+}: MotorcyclePickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useGarageTexts();
   const [isOpen, setIsOpen] = useState(false);
-  const otherOption = { id: null, label: t('garage.otherBike'), description: t('garage.otherBikeHint') };
+  const otherOption = {
+    id: null,
+    label: t('garage.otherBike'),
+    description: t('garage.otherBikeHint'),
+  };
   const options = motorcycles.map((motorcycle) => ({
     id: motorcycle.id,
     label: formatMotorcycleName(motorcycle),
@@ -28,7 +36,12 @@ export function MotorcyclePicker({ motorcycles, value, onChange }: MotorcyclePic
   const selectedOption = options.find(({ id }) => id === value) ?? otherOption;
   return (
     <>
-      <PickerField label={t('garage.motorcycle')} icon="chevron-down" value={selectedOption.label} onPress={() => setIsOpen(true)} />
+      <PickerField
+        label={t('garage.motorcycle')}
+        icon="chevron-down"
+        value={selectedOption.label}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t('garage.motorcycle')} onClose={() => setIsOpen(false)}>
           {[...options, otherOption].map(({ id, ...texts }) => (

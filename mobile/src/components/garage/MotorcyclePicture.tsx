@@ -18,7 +18,13 @@ export function MotorcyclePicture({ photo, style }: MotorcyclePictureProps): Rea
   return (
     <View aria-hidden style={[{ backgroundColor: colors.ink }, style]}>
       <Svg width="100%" height="100%" viewBox="-14 -8 128 80" style={StyleSheet.absoluteFill}>
-        <G fill="none" stroke={colors.highlight} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
+        <G
+          fill="none"
+          stroke={colors.highlight}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
           <Circle cx={20} cy={43} r={12} />
           <Circle cx={80} cy={43} r={12} />
           <Path d="M80 43 66 11h-8M74 16h3v5M12 21l22 5h10c3-8 13-9 25-7l-6 12-5 13H43l-9-18M20 43l21-4M44 26l19 5" />

@@ -22,13 +22,21 @@ function useCaption(motorcycle: GarageMotorcycle): GarageCardCaption {
   const [status] = listReminderStatuses(motorcycle, new Date(useNow(60_000)));
   if (outboxEntry?.failure) return { text: t('common.notSent'), alertIcon: 'alert-circle' };
   if (!status) return { text: t('garage.noReminders') };
-  return { text: describeStatus(status), alertIcon: status.urgency === 'later' ? undefined : 'tool' };
+  return {
+    text: describeStatus(status),
+    alertIcon: status.urgency === 'later' ? undefined : 'tool',
+  };
 }
 
 /** Shows what is due next. */
 export function OwnMotorcycleCard({ motorcycle, ...cardProps }: OwnMotorcycleCardProps): ReactNode {
   const caption = useCaption(motorcycle);
   return (
-    <GarageCard {...cardProps} photo={motorcycle.photoUrl} title={formatMotorcycleName(motorcycle)} caption={caption} />
+    <GarageCard
+      {...cardProps}
+      photo={motorcycle.photoUrl}
+      title={formatMotorcycleName(motorcycle)}
+      caption={caption}
+    />
   );
 }

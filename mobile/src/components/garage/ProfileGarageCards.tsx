@@ -25,7 +25,8 @@ export function OwnGarageCard(): ReactNode {
   const { motorcycles, query } = useGarage();
   const eyebrow = useGarageEyebrow(motorcycles.length);
   const [motorcycle] = motorcycles;
-  if (motorcycle) return <OwnMotorcycleCard motorcycle={motorcycle} eyebrow={eyebrow} onPress={openGarage} />;
+  if (motorcycle)
+    return <OwnMotorcycleCard motorcycle={motorcycle} eyebrow={eyebrow} onPress={openGarage} />;
   if (query.isLoading) return <Skeleton height={GARAGE_CARD_HEIGHT} borderRadius={CORNER.card} />;
   return (
     <GarageCard

@@ -31,7 +31,11 @@ import { useGarageForm } from './useGarageForm';
 import { useGarageTexts } from './useGarageTexts';
 
 /** The reminder starts from the last such service in the log, or else from today. */
-function createPresetReminder(kind: ServiceKind, motorcycle: GarageMotorcycle, nowMs: number): ReminderFields {
+function createPresetReminder(
+  kind: ServiceKind,
+  motorcycle: GarageMotorcycle,
+  nowMs: number,
+): ReminderFields {
   const work = { kind, description: '' };
   const { date = formatCalendarDate(nowMs), odometerKm = Math.floor(motorcycle.odometerKm) } =
     findLastService(work, motorcycle.latestEntries) ?? {};
@@ -69,10 +73,15 @@ export function ReminderForm({ motorcycle, reminderId }: ReminderFormProps): Rea
     : createPresetReminder('oil', motorcycle, nowMs);
   const form = useSchemaForm(reminderFormSchema, createFormValues(initialFields));
   const { control, handleSubmit, reset } = form;
-  const { mutation, submitChanges, confirmDeletion } = useGarageForm(motorcycle.id, useFormState({ control }).isDirty);
+  const { mutation, submitChanges, confirmDeletion } = useGarageForm(
+    motorcycle.id,
+    useFormState({ control }).isDirty,
+  );
 
   function applyPreset(kind: ServiceKind): void {
-    reset(createFormValues(createPresetReminder(kind, motorcycle, nowMs)), { keepDefaultValues: true });
+    reset(createFormValues(createPresetReminder(kind, motorcycle, nowMs)), {
+      keepDefaultValues: true,
+    });
   }
 
   return (
@@ -88,7 +97,9 @@ export function ReminderForm({ motorcycle, reminderId }: ReminderFormProps): Rea
                 control={control}
                 name="intervalKm"
                 label={t('garage.reminder.intervalKm')}
-                errorText={t('garage.reminder.intervalKmError', { maximum: formatDistance(MAX_INTERVAL_KM) })}
+                errorText={t('garage.reminder.intervalKmError', {
+                  maximum: formatDistance(MAX_INTERVAL_KM),
+                })}
               />
             </View>
             <View style={styles.interval}>
@@ -96,7 +107,9 @@ export function ReminderForm({ motorcycle, reminderId }: ReminderFormProps): Rea
                 control={control}
                 name="intervalMonths"
                 label={t('garage.reminder.intervalMonths')}
-                errorText={t('garage.reminder.intervalMonthsError', { maximum: MAX_INTERVAL_MONTHS })}
+                errorText={t('garage.reminder.intervalMonthsError', {
+                  maximum: MAX_INTERVAL_MONTHS,
+                })}
               />
             </View>
           </View>
@@ -108,13 +121,20 @@ export function ReminderForm({ motorcycle, reminderId }: ReminderFormProps): Rea
       <SubmitButton
         label={t('common.save')}
         mutation={mutation}
-        onPress={handleSubmit((fields) => submitChanges([{ type: 'saveReminder', reminder: { ...fields, id } }]))}
+        onPress={handleSubmit((fields) =>
+          submitChanges([{ type: 'saveReminder', reminder: { ...fields, id } }]),
+        )}
       />
       {!!reminderId && (
         <ActionButton
           label={t('common.delete')}
           appearance="destructiveLink"
-          onPress={() => confirmDeletion(t('garage.reminder.deleteTitle'), { type: 'deleteReminder', reminderId })}
+          onPress={() =>
+            confirmDeletion(t('garage.reminder.deleteTitle'), {
+              type: 'deleteReminder',
+              reminderId,
+            })
+          }
         />
       )}
     </FormPage>

@@ -44,7 +44,10 @@ export function ReminderRow({ motorcycleId, status }: ReminderRowProps): ReactNo
         <IconTile icon={SERVICE_ICONS[reminder.kind]} isHighlighted={urgency === 'due'} />
         <View style={styles.text}>
           <Typography variant="bodyStrong">{title}</Typography>
-          <ProgressBar fraction={status.elapsedFraction} color={urgency === 'later' ? 'accent' : 'highlight'} />
+          <ProgressBar
+            fraction={status.elapsedFraction}
+            color={urgency === 'later' ? 'accent' : 'highlight'}
+          />
           <Typography variant="caption" color="textSubtle">
             {caption}
           </Typography>
@@ -68,6 +71,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  reminder: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, paddingVertical: SPACE.x3 },
+  reminder: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    paddingVertical: SPACE.x3,
+  },
   text: { flex: 1, gap: SPACE.x1 },
 }));

@@ -11,7 +11,11 @@ import { FormPage } from '@/components/ui/FormPage';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { createOdometerChange, formatMotorcycleName, type GarageChange } from '@/lib/garage/garageChanges';
+import {
+  createOdometerChange,
+  formatMotorcycleName,
+  type GarageChange,
+} from '@/lib/garage/garageChanges';
 import { serviceEntryFormSchema } from '@/lib/garage/garageFormSchemas';
 
 import { ServiceFields } from './ServiceFields';
@@ -25,8 +29,14 @@ export function ServiceEntryForm(source: ServiceEntrySource): ReactNode {
   const [id] = useState(() => entryId ?? randomUUID());
   const form = useSchemaForm(serviceEntryFormSchema, useServiceEntryValues(source));
   const { control, handleSubmit } = form;
-  const { value: currency, onChange: setCurrency } = useController({ control, name: 'currency' }).field;
-  const { mutation, submitChanges, confirmDeletion } = useGarageForm(motorcycle.id, useFormState({ control }).isDirty);
+  const { value: currency, onChange: setCurrency } = useController({
+    control,
+    name: 'currency',
+  }).field;
+  const { mutation, submitChanges, confirmDeletion } = useGarageForm(
+    motorcycle.id,
+    useFormState({ control }).isDirty,
+  );
 
   const submitForm = handleSubmit((fields) => {
     const changes: GarageChange[] = [{ type: 'saveEntry', entry: { ...fields, id } }];
@@ -38,7 +48,10 @@ export function ServiceEntryForm(source: ServiceEntrySource): ReactNode {
   });
 
   return (
-    <FormPage eyebrow={formatMotorcycleName(motorcycle)} title={t(entryId ? 'garage.entry.edit' : 'garage.entry.add')}>
+    <FormPage
+      eyebrow={formatMotorcycleName(motorcycle)}
+      title={t(entryId ? 'garage.entry.edit' : 'garage.entry.add')}
+    >
       <FormProvider {...form}>
         <ServiceFields form="entry" />
       </FormProvider>
@@ -68,7 +81,9 @@ export function ServiceEntryForm(source: ServiceEntrySource): ReactNode {
         <ActionButton
           label={t('common.delete')}
           appearance="destructiveLink"
-          onPress={() => confirmDeletion(t('garage.entry.deleteTitle'), { type: 'deleteEntry', entryId })}
+          onPress={() =>
+            confirmDeletion(t('garage.entry.deleteTitle'), { type: 'deleteEntry', entryId })
+          }
         />
       )}
     </FormPage>

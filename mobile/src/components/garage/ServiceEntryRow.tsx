@@ -26,7 +26,8 @@ export function ServiceEntryRow({ motorcycleId, entry }: ServiceEntryRowProps): 
   const date = formatter.formatDate(createLocalDate(entry.date), 'shortWithYear');
   const caption = `${date} · ${formatDistance(entry.odometerKm)}`;
   const details = entry.kind === 'other' ? '' : entry.description;
-  const cost = entry.costMinor === null ? '' : formatter.formatPrice(entry.costMinor, entry.currency);
+  const cost =
+    entry.costMinor === null ? '' : formatter.formatPrice(entry.costMinor, entry.currency);
   return (
     <Touchable
       label={[getWorkName(entry), details, caption, cost].filter(Boolean).join(', ')}

@@ -23,7 +23,8 @@ export function useGarageTexts(): GarageTexts {
   function describeStatus({ reminder, unit, remaining }: ReminderStatus): string {
     const work = getWorkName(reminder);
     if (remaining <= 0) return t('garage.status.due', { work });
-    const amount = unit === 'km' ? formatDistance(remaining) : t('garage.days', { count: remaining });
+    const amount =
+      unit === 'km' ? formatDistance(remaining) : t('garage.days', { count: remaining });
     return t('garage.status.upcoming', { work, amount });
   }
 

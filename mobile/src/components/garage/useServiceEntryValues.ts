@@ -1,4 +1,10 @@
-import { createPriceInput, decodePolyline, getLocalCurrency, type Currency, type Language } from '@kelok/core';
+import {
+  createPriceInput,
+  decodePolyline,
+  getLocalCurrency,
+  type Currency,
+  type Language,
+} from '@kelok/core';
 import type { z } from 'zod';
 
 import { useServiceEntries } from '@/hooks/queries/useGarage';
@@ -10,7 +16,14 @@ import type { GarageMotorcycle } from '@/lib/garage/garageChanges';
 import type { serviceEntryFormSchema } from '@/lib/garage/garageFormSchemas';
 import { useSettingsStore } from '@/store/settingsStore';
 
-const CURRENCY_BY_LANGUAGE: Record<Language, Currency> = { en: 'SGD', id: 'IDR', th: 'THB', vi: 'VND', fil: 'PHP', ms: 'MYR' };
+const CURRENCY_BY_LANGUAGE: Record<Language, Currency> = {
+  en: 'SGD',
+  id: 'IDR',
+  th: 'THB',
+  vi: 'VND',
+  fil: 'PHP',
+  ms: 'MYR',
+};
 
 export interface ServiceEntrySource {
   motorcycle: GarageMotorcycle;
@@ -41,7 +54,8 @@ export function useServiceEntryValues({
   const entry = entries.find(({ id }) => id === entryId);
   if (entry) {
     const { costMinor, currency, odometerKm } = entry;
-    const costText = costMinor === null ? '' : createPriceInput(costMinor, currency, decimalSeparator);
+    const costText =
+      costMinor === null ? '' : createPriceInput(costMinor, currency, decimalSeparator);
     return { ...entry, odometerKm: String(odometerKm), costMinor: costText };
   }
   const reminder = motorcycle.reminders.find(({ id }) => id === reminderId);

@@ -24,7 +24,11 @@ export function AchievementChips({ profile }: { profile: Profile }): ReactNode {
   const summary = `${t('achievements.title')} ${earned.length}/${achievements.length}`;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Touchable label={summary} onPress={() => router.push(`/rider/${profile.id}/achievements`)} style={styles.chips}>
+      <Touchable
+        label={summary}
+        onPress={() => router.push(`/rider/${profile.id}/achievements`)}
+        style={styles.chips}
+      >
         {earned.map(({ code }) => (
           <View key={code} style={[styles.chip, styles.earned]}>
             <Icon name={ACHIEVEMENT_ICONS[code]} size={15} />

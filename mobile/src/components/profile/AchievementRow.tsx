@@ -70,7 +70,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   text: { flex: 1 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.x2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.x2,
+  },
   progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
   goal: { marginBottom: SPACE.x1 },
 }));

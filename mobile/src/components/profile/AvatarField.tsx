@@ -35,9 +35,18 @@ export function AvatarField({ photo, onChange }: AvatarFieldProps): ReactNode {
 
   return (
     <>
-      <Touchable label={label} disabled={isBusy} onPress={() => setIsOpen(true)} style={styles.button}>
+      <Touchable
+        label={label}
+        disabled={isBusy}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
         <View style={[styles.circle, styles.frame]}>
-          {photo ? <PhotoImage photo={photo} style={styles.circle} /> : <Icon name="camera" size={30} color="highlight" />}
+          {photo ? (
+            <PhotoImage photo={photo} style={styles.circle} />
+          ) : (
+            <Icon name="camera" size={30} color="highlight" />
+          )}
           {isBusy && <ActivityIndicator color={colors.onInk} style={styles.indicator} />}
         </View>
         <Typography variant="bodyStrong" color="accent">

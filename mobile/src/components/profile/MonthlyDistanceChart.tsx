@@ -64,7 +64,13 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
         {months
           .filter((_totals, index) => (index + 1) % BARS_PER_LABEL === 0)
           .map(({ month }) => (
-            <Typography key={month} variant="tab" color="textSubtle" align="center" style={styles.label}>
+            <Typography
+              key={month}
+              variant="tab"
+              color="textSubtle"
+              align="center"
+              style={styles.label}
+            >
               {formatter.formatDate(createLocalDate(`${month}-01`), 'month')}
             </Typography>
           ))}

@@ -12,7 +12,11 @@ export function OwnProfileButton(): ReactNode {
   const { t } = useTranslation();
   const rider = useOwnRiderSummary();
   return (
-    <Touchable label={t('profile.own')} onPress={() => openRiderProfile(rider.id)} style={styles.button}>
+    <Touchable
+      label={t('profile.own')}
+      onPress={() => openRiderProfile(rider.id)}
+      style={styles.button}
+    >
       <RiderAvatar rider={rider} size={34} />
     </Touchable>
   );

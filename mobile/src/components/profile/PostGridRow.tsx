@@ -38,10 +38,14 @@ function PostTile({ post }: { post: ListedPost }): ReactNode {
 
   function renderPreview(): ReactNode {
     if (photos[0]) return <PhotoImage photo={photos[0]} style={StyleSheet.absoluteFill} />;
-    if (post.ride || text === '') return <RouteOutline outline={post.ride?.outline ?? []} size={size} />;
+    if (post.ride || text === '')
+      return <RouteOutline outline={post.ride?.outline ?? []} size={size} />;
     return (
       <View style={styles.text}>
-        <Typography variant="captionStrong" numberOfLines={Math.max(1, Math.floor(MAX_TEXT_LINE_COUNT / fontScale))}>
+        <Typography
+          variant="captionStrong"
+          numberOfLines={Math.max(1, Math.floor(MAX_TEXT_LINE_COUNT / fontScale))}
+        >
           {text}
         </Typography>
       </View>

@@ -9,7 +9,10 @@ import { GUTTER, SPACE } from '@/theme/metrics';
 import { ProfileHeader, type ProfileProps } from './ProfileHeader';
 import { PROFILE_TAB_NAMES, useProfileTabs, type ProfileTabName } from './useProfileTabs';
 
-export function ProfileContent({ onRefresh, ...profileProps }: ProfileProps & { onRefresh: () => void }): ReactNode {
+export function ProfileContent({
+  onRefresh,
+  ...profileProps
+}: ProfileProps & { onRefresh: () => void }): ReactNode {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<ProfileTabName>('posts');
   const { rows, ...listProps } = useProfileTabs(profileProps)[tabName];

@@ -16,7 +16,9 @@ import { photoSchema } from '@/lib/media/photo';
 
 import { AvatarField } from './AvatarField';
 
-const formSchema = profileFieldsSchema.omit({ language: true }).extend({ avatar: photoSchema.nullable() });
+const formSchema = profileFieldsSchema
+  .omit({ language: true })
+  .extend({ avatar: photoSchema.nullable() });
 const USERNAME_ERROR_CODES = ['username_taken', 'username_change_too_soon'] as const;
 
 interface ProfileFormProps {
@@ -53,7 +55,11 @@ export function ProfileForm({ submitLabel, onSaved }: ProfileFormProps): ReactNo
 
   return (
     <>
-      <Controller control={control} name="avatar" render={({ field }) => <AvatarField photo={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="avatar"
+        render={({ field }) => <AvatarField photo={field.value} onChange={field.onChange} />}
+      />
       <FormTextField
         control={control}
         name="username"

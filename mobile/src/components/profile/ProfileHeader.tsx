@@ -27,7 +27,9 @@ export function ProfileHeader({ profile, isOwn }: ProfileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mainColumns } = useMetricColumns(profile.metrics);
-  const figures = mainColumns.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`.trim());
+  const figures = mainColumns.map(({ label, value, unit = '' }) =>
+    `${label} ${value} ${unit}`.trim(),
+  );
   return (
     <>
       <View style={styles.introduction}>
@@ -57,7 +59,9 @@ export function ProfileHeader({ profile, isOwn }: ProfileProps): ReactNode {
         </View>
       </Touchable>
       <AchievementChips profile={profile} />
-      <View style={styles.garage}>{isOwn ? <OwnGarageCard /> : <RiderGarageCard profile={profile} />}</View>
+      <View style={styles.garage}>
+        {isOwn ? <OwnGarageCard /> : <RiderGarageCard profile={profile} />}
+      </View>
     </>
   );
 }

@@ -25,7 +25,10 @@ export function ProfileIdentity({ profile }: { profile: Profile }): ReactNode {
         <Typography variant="eyebrow" color="accent" numberOfLines={2}>
           {profile.locationText || t('profile.rider')}
         </Typography>
-        <Typography variant={profile.username.length < LONG_USERNAME_LENGTH ? 'heading' : 'subheading'} role="heading">
+        <Typography
+          variant={profile.username.length < LONG_USERNAME_LENGTH ? 'heading' : 'subheading'}
+          role="heading"
+        >
           {profile.username}
         </Typography>
         <View style={styles.counts}>
@@ -57,5 +60,10 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   // The targets keep their full height, and overlap the spacing around them.
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x3, marginVertical: -10 },
-  count: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1, minHeight: TARGET_SIZE.finger },
+  count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x1,
+    minHeight: TARGET_SIZE.finger,
+  },
 });

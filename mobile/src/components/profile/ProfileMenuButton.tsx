@@ -15,18 +15,28 @@ export function ProfileMenuButton({ rider }: { rider: RiderSummary }): ReactNode
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('common.moreActions')} onPress={() => setOpenSheet('menu')} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
       {openSheet === 'menu' && (
         <MenuSheet
           title={rider.username}
           onClose={closeSheet}
           items={[
-            { icon: 'flag', label: t('reports.titles.user'), onPress: () => setOpenSheet('report') },
+            {
+              icon: 'flag',
+              label: t('reports.titles.user'),
+              onPress: () => setOpenSheet('report'),
+            },
             blockAction,
           ]}
         />
       )}
-      {openSheet === 'report' && <ReportSheet targetType="user" targetId={rider.id} onClose={closeSheet} />}
+      {openSheet === 'report' && (
+        <ReportSheet targetType="user" targetId={rider.id} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -10,7 +10,11 @@ export function ProfileSkeleton(): ReactNode {
   return (
     <View style={styles.page}>
       <View style={styles.identity}>
-        <Skeleton width={PROFILE_AVATAR_SIZE} height={PROFILE_AVATAR_SIZE} borderRadius={CORNER.pill} />
+        <Skeleton
+          width={PROFILE_AVATAR_SIZE}
+          height={PROFILE_AVATAR_SIZE}
+          borderRadius={CORNER.pill}
+        />
         <View style={styles.lines}>
           <Skeleton width="35%" height={12} />
           <Skeleton width="70%" height={24} />

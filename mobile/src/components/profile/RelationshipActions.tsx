@@ -31,14 +31,30 @@ export function RelationshipActions({ profile }: { profile: Profile }): ReactNod
     <>
       {profile.followerState === 'requested' && !isAnswered && (
         <Notice tone="info" icon="user-plus" message={t('riders.requests.received', { username })}>
-          <ActionButton label={t('riders.requests.approve')} appearance="link" size="compact" onPress={() => answerRequest({ userId, isFollower: true })} />
-          <ActionButton label={t('riders.requests.decline')} appearance="link" size="compact" onPress={() => answerRequest({ userId, isFollower: false })} />
+          <ActionButton
+            label={t('riders.requests.approve')}
+            appearance="link"
+            size="compact"
+            onPress={() => answerRequest({ userId, isFollower: true })}
+          />
+          <ActionButton
+            label={t('riders.requests.decline')}
+            appearance="link"
+            size="compact"
+            onPress={() => answerRequest({ userId, isFollower: false })}
+          />
         </Notice>
       )}
       {outboxEntry && <OutboxFailureNotice entry={outboxEntry} />}
       <View style={styles.buttons}>
         <FollowButton rider={profile} style={styles.button} />
-        <ActionButton label={t('profile.message')} appearance="outlined" size="compact" onPress={openThread} style={styles.button} />
+        <ActionButton
+          label={t('profile.message')}
+          appearance="outlined"
+          size="compact"
+          onPress={openThread}
+          style={styles.button}
+        />
       </View>
     </>
   );

@@ -33,7 +33,11 @@ function MonthRow({ month, rideCount, distanceM }: MonthlyTotals): ReactNode {
           {t('profile.statistics.rideCount', { count: rideCount })}
         </Typography>
       </View>
-      <Figure variant="smallFigure" value={formatter.formatTotal(distanceM / 1000)} unit={t('common.units.km')} />
+      <Figure
+        variant="smallFigure"
+        value={formatter.formatTotal(distanceM / 1000)}
+        unit={t('common.units.km')}
+      />
     </View>
   );
 }
@@ -53,7 +57,9 @@ export function RiderStatistics({ profile }: { profile: Profile }): ReactNode {
         ) : (
           <QueryFallback query={query} skeleton={<Skeleton height={CHART_HEIGHT} />} />
         )}
-        {riddenMonths?.map((totals) => <MonthRow key={totals.month} {...totals} />)}
+        {riddenMonths?.map((totals) => (
+          <MonthRow key={totals.month} {...totals} />
+        ))}
         {riddenMonths?.length === 0 && (
           <Typography color="textSubtle" align="center">
             {t('profile.statistics.noRides')}

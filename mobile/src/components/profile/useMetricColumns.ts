@@ -22,9 +22,20 @@ export function useMetricColumns(metrics: RiderMetrics): {
       createDistanceColumn(t('profile.statistics.longest'), metrics.longestRideM),
     ],
     detailColumns: [
-      { label: t('rides.stats.moving'), value: formatter.formatTotal(metrics.movingTimeS / 3600), unit: t('common.units.h') },
-      { label: t('rides.stats.climb'), value: formatter.formatNumber(metrics.elevGainM), unit: t('common.units.m') },
-      createDistanceColumn(t('profile.statistics.perRide'), metrics.distanceM / Math.max(1, metrics.rideCount)),
+      {
+        label: t('rides.stats.moving'),
+        value: formatter.formatTotal(metrics.movingTimeS / 3600),
+        unit: t('common.units.h'),
+      },
+      {
+        label: t('rides.stats.climb'),
+        value: formatter.formatNumber(metrics.elevGainM),
+        unit: t('common.units.m'),
+      },
+      createDistanceColumn(
+        t('profile.statistics.perRide'),
+        metrics.distanceM / Math.max(1, metrics.rideCount),
+      ),
     ],
   };
 }

@@ -21,5 +21,12 @@ export function RemoveFollowerButton({ rider }: { rider: RiderSummary }): ReactN
     if (isConfirmed) mutation.mutate({ userId: rider.id, isFollower: false });
   }
 
-  return <ActionButton label={t('riders.remove')} appearance="outlined" size="compact" onPress={confirmRemoval} />;
+  return (
+    <ActionButton
+      label={t('riders.remove')}
+      appearance="outlined"
+      size="compact"
+      onPress={confirmRemoval}
+    />
+  );
 }

@@ -12,5 +12,7 @@ interface RiderAvatarProps {
 /** Decorative: the username beside it carries the label. */
 export function RiderAvatar({ rider: { username, avatarUrl }, size }: RiderAvatarProps): ReactNode {
   if (!avatarUrl) return <Avatar username={username} size={size} />;
-  return <PhotoImage photo={avatarUrl} style={{ width: size, height: size, borderRadius: size / 2 }} />;
+  return (
+    <PhotoImage photo={avatarUrl} style={{ width: size, height: size, borderRadius: size / 2 }} />
+  );
 }

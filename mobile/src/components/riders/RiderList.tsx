@@ -17,7 +17,12 @@ interface RiderListProps {
   emptyState: ReactElement;
 }
 
-export function RiderList({ query, isRemoved, renderRider, emptyState }: RiderListProps): ReactNode {
+export function RiderList({
+  query,
+  isRemoved,
+  renderRider,
+  emptyState,
+}: RiderListProps): ReactNode {
   return (
     <PagedList
       items={(query.data ?? []).filter((rider) => !isRemoved(rider))}

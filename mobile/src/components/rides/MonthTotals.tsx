@@ -12,10 +12,9 @@ export function MonthTotals(): ReactNode {
   const formatter = useFormatter();
   const totals = useRideTotals(startOfMonth(useNow(60_000)).toISOString());
 
-  /** A decimal below 10, so that a first short ride does not read as zero. */
   function formatTotal(total: number | undefined, unitSize: number): string {
     if (total === undefined) return formatter.formatNumber(null);
-    return formatter.formatNumber(total / unitSize, total > 0 && total < 10 * unitSize ? 1 : 0);
+    return formatter.formatTotal(total / unitSize);
   }
 
   return (

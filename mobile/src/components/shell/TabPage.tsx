@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/ui/Avatar';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { OwnProfileButton } from '@/components/profile/OwnProfileButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
-import { Touchable } from '@/components/ui/Touchable';
-import { useAccount } from '@/hooks/useAccount';
-import { TARGET_SIZE } from '@/theme/metrics';
 
 interface TabPageProps {
   eyebrow: string;
@@ -20,18 +14,10 @@ interface TabPageProps {
 
 /** The frame of each of the five tabs. */
 export function TabPage({ eyebrow, title, children }: TabPageProps): ReactNode {
-  const { t } = useTranslation();
-  const { username } = useAccount();
   const actions = (
     <>
       <NotificationBell />
-      <Touchable
-        label={t('settings.title')}
-        onPress={() => router.push('/settings')}
-        style={styles.avatarButton}
-      >
-        <Avatar username={username ?? ''} size={34} />
-      </Touchable>
+      <OwnProfileButton />
     </>
   );
   return (
@@ -42,12 +28,3 @@ export function TabPage({ eyebrow, title, children }: TabPageProps): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  avatarButton: {
-    width: TARGET_SIZE.finger,
-    height: TARGET_SIZE.finger,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

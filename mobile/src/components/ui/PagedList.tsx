@@ -19,6 +19,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, ForwardedProp>
   query: UseInfiniteQueryResult;
   skeleton: ReactNode;
   emptyState: ReactElement;
+  /** Refreshes the header's data together with the list. */
+  onRefresh?: () => void;
 }
 
 /** A virtualized list with paging, pull to refresh, and the loading, empty and error states. */
@@ -27,6 +29,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   skeleton,
   emptyState,
+  onRefresh,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
+    onRefresh?.();
     const { error } = await query.refetch();
     setIsRefreshing(false);
     if (error) showError(error);

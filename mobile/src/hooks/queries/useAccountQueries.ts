@@ -1,8 +1,18 @@
-import { accountEndpoints, type AccountChanges, type Privacy, type ProfileFields } from '@kelok/core';
-import { useMutation, useMutationState, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import {
+  accountEndpoints,
+  type AccountChanges,
+  type Privacy,
+  type ProfileFields,
+} from '@kelok/core';
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountRuntime } from '@/hooks/useAccount';
+import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import type { Photo } from '@/lib/media/photo';
 import { sendWithPhotos } from '@/lib/media/sendWithPhotos';
@@ -66,7 +76,10 @@ export function useUpdateProfileMutation(): UseMutationResult<void, Error, Profi
  * A change is sent at once and rolls back if it fails. In the outbox it would look like protection
  * that the server does not give yet.
  */
-export function usePrivacy(): { privacy: Privacy; update: UseMutationResult<void, Error, Partial<Privacy>> } {
+export function usePrivacy(): {
+  privacy: Privacy;
+  update: UseMutationResult<void, Error, Partial<Privacy>>;
+} {
   const { privacy } = useAccount();
   const updateAccount = useAccountUpdate();
   const { t } = useTranslation();

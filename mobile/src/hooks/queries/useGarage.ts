@@ -12,10 +12,18 @@ import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useFirstOutboxEntry, useOutboxEntries } from '@/hooks/useOutboxEntries';
-import { applyChangeToEntries, type GarageChange, type GarageMotorcycle } from '@/lib/garage/garageChanges';
+import {
+  applyChangeToEntries,
+  type GarageChange,
+  type GarageMotorcycle,
+} from '@/lib/garage/garageChanges';
 import { changeGarageOperation, setRideMotorcycleOperation } from '@/lib/garage/garageOperations';
 import { garageQueryKeys } from '@/lib/garage/garageQueryKeys';
-import { applyPendingGarage, findPendingRideMotorcycle, listPendingChanges } from '@/lib/garage/pendingGarage';
+import {
+  applyPendingGarage,
+  findPendingRideMotorcycle,
+  listPendingChanges,
+} from '@/lib/garage/pendingGarage';
 
 /** The last motorcycle ridden comes first. It includes the writes that are still in the outbox. */
 export function useGarage(): { motorcycles: GarageMotorcycle[]; query: UseQueryResult } {
@@ -38,7 +46,10 @@ export function useServiceEntries({ id: motorcycleId, latestEntries }: GarageMot
     ...CURSOR_PAGINATION,
     queryKey: garageQueryKeys.entries(motorcycleId),
     queryFn: ({ pageParam }) =>
-      api.call(garageEndpoints.listEntries, { params: { motorcycleId }, query: { cursor: pageParam } }),
+      api.call(garageEndpoints.listEntries, {
+        params: { motorcycleId },
+        query: { cursor: pageParam },
+      }),
     select: flattenPages<ServiceEntry>,
     // The server does not know a motorcycle that is still in the outbox.
     enabled: !changes.some(({ type }) => type === 'save'),
@@ -51,7 +62,9 @@ export function useServiceEntries({ id: motorcycleId, latestEntries }: GarageMot
   return { entries: entries.sort(compareServicesNewestFirst), query };
 }
 
-export function useGarageMutation(motorcycleId: string): UseMutationResult<void, Error, GarageChange[]> {
+export function useGarageMutation(
+  motorcycleId: string,
+): UseMutationResult<void, Error, GarageChange[]> {
   const { outbox } = useAccountRuntime();
   return useMutation({
     async mutationFn(changes) {
@@ -76,11 +89,14 @@ export function useRideMotorcycleId(rideId: string): string | null | undefined {
   return (pending ?? data)?.motorcycleId;
 }
 
-export function useRideMotorcycleMutation(rideId: string): UseMutationResult<void, Error, string | null> {
+export function useRideMotorcycleMutation(
+  rideId: string,
+): UseMutationResult<void, Error, string | null> {
   const { outbox } = useAccountRuntime();
   const showError = useErrorToast();
   return useMutation({
-    mutationFn: (motorcycleId) => outbox.enqueue(setRideMotorcycleOperation, rideId, { rideId, motorcycleId }),
+    mutationFn: (motorcycleId) =>
+      outbox.enqueue(setRideMotorcycleOperation, rideId, { rideId, motorcycleId }),
     onError: (error) => showError(error),
   });
 }

@@ -8,7 +8,10 @@ import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
 
 import { usePendingRelationships } from './useRelationships';
 
-export function useProfile(userId: string): { profile: Profile | undefined; query: UseQueryResult } {
+export function useProfile(userId: string): {
+  profile: Profile | undefined;
+  query: UseQueryResult;
+} {
   const { api } = useAccountRuntime();
   const isBlocked = usePendingRelationships(setBlockedOperation).get(userId)?.isBlocked;
   const query = useQuery({

@@ -47,14 +47,18 @@ export function useFollowState(rider: ListedRider): FollowState {
   return rider.approveFollowers ? 'requested' : 'following';
 }
 
-export function useFollowListQuery(userId: string, list: (typeof FOLLOW_LISTS)[number]): RiderListQuery {
+export function useFollowListQuery(
+  userId: string,
+  list: (typeof FOLLOW_LISTS)[number],
+): RiderListQuery {
   const { api } = useAccountRuntime();
   const { listFollowers, listFollowing } = relationshipEndpoints;
   const endpoint = list === 'followers' ? listFollowers : listFollowing;
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: riderQueryKeys[list](userId),
-    queryFn: ({ pageParam }) => api.call(endpoint, { params: { userId }, query: { cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      api.call(endpoint, { params: { userId }, query: { cursor: pageParam } }),
     select: flattenPages<ListedRider>,
     staleTime: 0,
   });

@@ -1,8 +1,10 @@
+export { achievements } from './achievements';
 export { auth } from './auth';
 export { chat } from './chat';
 export { common } from './common';
 export { feed } from './feed';
 export { filters } from './filters';
+export { garage } from './garage';
 export { legal } from './legal';
 export { maps } from './maps';
 export { market } from './market';

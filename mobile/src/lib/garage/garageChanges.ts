@@ -1,4 +1,10 @@
-import type { MotorcycleFields, OdometerReading, OwnMotorcycle, Reminder, ServiceEntry } from '@kelok/core';
+import type {
+  MotorcycleFields,
+  OdometerReading,
+  OwnMotorcycle,
+  Reminder,
+  ServiceEntry,
+} from '@kelok/core';
 
 import type { Photo } from '@/lib/media/photo';
 
@@ -34,7 +40,10 @@ export function replaceItem<Item extends { id: string }>(
   return [...itemById.values()];
 }
 
-export function applyChangeToEntries(entries: ServiceEntry[], change: GarageChange): ServiceEntry[] {
+export function applyChangeToEntries(
+  entries: ServiceEntry[],
+  change: GarageChange,
+): ServiceEntry[] {
   if (change.type === 'deleteEntry') return replaceItem(entries, change.entryId, undefined);
   if (change.type !== 'saveEntry') return entries;
   return replaceItem(entries, change.entry.id, change.entry);
@@ -56,7 +65,10 @@ export function applyChangeToMotorcycle(
     case 'setOdometer':
       return { ...motorcycle, odometerKm: change.reading.odometerKm };
     case 'saveReminder':
-      return { ...motorcycle, reminders: replaceItem(reminders, change.reminder.id, change.reminder) };
+      return {
+        ...motorcycle,
+        reminders: replaceItem(reminders, change.reminder.id, change.reminder),
+      };
     case 'deleteReminder':
       return { ...motorcycle, reminders: replaceItem(reminders, change.reminderId, undefined) };
     case 'saveEntry':

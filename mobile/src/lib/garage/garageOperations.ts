@@ -35,7 +35,9 @@ async function sendChange(
         body: change.entry,
       });
     case 'deleteEntry':
-      return api.call(garageEndpoints.deleteEntry, { params: { motorcycleId, entryId: change.entryId } });
+      return api.call(garageEndpoints.deleteEntry, {
+        params: { motorcycleId, entryId: change.entryId },
+      });
     case 'saveReminder':
       return api.call(garageEndpoints.saveReminder, {
         params: { motorcycleId, reminderId: change.reminder.id },
@@ -67,7 +69,8 @@ export const changeGarageOperation: OutboxOperation<GaragePayload> = {
     );
     void queryClient.invalidateQueries({ queryKey });
   },
-  discard: ({ change }, context) => discardPhotos(context, change.type === 'save' ? change.photos : []),
+  discard: ({ change }, context) =>
+    discardPhotos(context, change.type === 'save' ? change.photos : []),
 };
 
 /** Its resource is the ride, so that it follows the ride's upload. */

@@ -11,7 +11,10 @@ import {
 } from './garageChanges';
 import { changeGarageOperation, setRideMotorcycleOperation } from './garageOperations';
 
-export function listPendingChanges(entries: readonly OutboxEntry[], motorcycleId: string): GarageChange[] {
+export function listPendingChanges(
+  entries: readonly OutboxEntry[],
+  motorcycleId: string,
+): GarageChange[] {
   return selectEntries(entries, changeGarageOperation)
     .filter(({ payload }) => payload.motorcycleId === motorcycleId)
     .map(({ payload }) => payload.change);

@@ -23,6 +23,7 @@ export type OutboxEntry<Payload = unknown> = z.infer<typeof outboxEntrySchema> &
 };
 
 export interface OutboxContext {
+  accountId: string;
   services: DeviceServices;
   api: ApiClient;
   queryClient: QueryClient;

@@ -1,6 +1,7 @@
 import { chatOperations } from '@/lib/chat/chatOperations';
 import { commentOperations } from '@/lib/feed/commentOperations';
 import { postOperations } from '@/lib/feed/postOperations';
+import { garageOperations } from '@/lib/garage/garageOperations';
 import { listingOperations } from '@/lib/market/listingOperations';
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
@@ -14,6 +15,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...chatOperations,
   ...commentOperations,
   ...listingOperations,
+  ...garageOperations,
   ...moderationOperations,
   ...notificationOperations,
   ...postOperations,

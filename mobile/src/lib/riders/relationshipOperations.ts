@@ -1,4 +1,9 @@
-import { relationshipEndpoints, type FollowState, type ListedRider, type Profile } from '@kelok/core';
+import {
+  relationshipEndpoints,
+  type FollowState,
+  type ListedRider,
+  type Profile,
+} from '@kelok/core';
 import { matchQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { updateCachedPages } from '@/api/pagedQueries';
@@ -6,12 +11,21 @@ import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { riderQueryKeys } from './riderQueryKeys';
 
-function updateCachedProfile(queryClient: QueryClient, userId: string, changes: Partial<Profile>): void {
-  queryClient.setQueryData<Profile>(riderQueryKeys.profile(userId), (profile) => profile && { ...profile, ...changes });
+function updateCachedProfile(
+  queryClient: QueryClient,
+  userId: string,
+  changes: Partial<Profile>,
+): void {
+  queryClient.setQueryData<Profile>(
+    riderQueryKeys.profile(userId),
+    (profile) => profile && { ...profile, ...changes },
+  );
 }
 
 function removeCachedRider(queryClient: QueryClient, listKey: QueryKey, userId: string): void {
-  updateCachedPages<ListedRider>(queryClient, listKey, (riders) => riders.filter(({ id }) => id !== userId));
+  updateCachedPages<ListedRider>(queryClient, listKey, (riders) =>
+    riders.filter(({ id }) => id !== userId),
+  );
 }
 
 function cacheFollowState(
@@ -67,4 +81,8 @@ export const setBlockedOperation: OutboxOperation<{ userId: string; isBlocked: b
   },
 };
 
-export const relationshipOperations = [setFollowingOperation, setFollowerOperation, setBlockedOperation];
+export const relationshipOperations = [
+  setFollowingOperation,
+  setFollowerOperation,
+  setBlockedOperation,
+];

@@ -11,7 +11,14 @@ export interface ProfileKey {
   userId: string;
 }
 
-const RIDE_FIELDS = ['visibility', 'startedAt', 'startLng', 'distanceM', 'movingTimeS', 'elevGainM'];
+const RIDE_FIELDS = [
+  'visibility',
+  'startedAt',
+  'startLng',
+  'distanceM',
+  'movingTimeS',
+  'elevGainM',
+];
 
 /**
  * A ride has no time zone, so its local time is the sun's: 4 minutes per degree of longitude. Whole

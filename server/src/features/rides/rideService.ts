@@ -14,6 +14,8 @@ import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended, getSuspensionEnd } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
+import { assignDefaultMotorcycle } from '../garage/rideMotorcycles';
+import { awardAchievements } from '../profiles/achievementService';
 import { serializeRiderSummary } from '../riders/riderSummaries';
 import { ensureAutomaticZones, runWithZoneLock } from './privacyZoneService';
 import { serializeRideTimes } from './rideColumns';
@@ -51,7 +53,8 @@ export async function createRide(
     const zoneCenters = await ensureAutomaticZones(transaction, viewer.id, upload, now);
     const isNew = await insertRide(transaction, ride, createSharedView(upload, zoneCenters));
     if (!isNew) return;
-    // The steps that other features take for a new ride go here.
+    await assignDefaultMotorcycle(transaction, ride);
+    await awardAchievements(context, transaction, viewer.id);
   });
   return getRide(context, viewer, ride.id);
 }

@@ -39,12 +39,24 @@ export default function GarageScreen(): ReactNode {
           />
         ))}
         {query.data === undefined && (
-          <QueryFallback query={query} skeleton={<Skeleton height={GARAGE_CARD_HEIGHT} borderRadius={CORNER.card} />} />
+          <QueryFallback
+            query={query}
+            skeleton={<Skeleton height={GARAGE_CARD_HEIGHT} borderRadius={CORNER.card} />}
+          />
         )}
         {query.data !== undefined && motorcycles.length === 0 && (
-          <StatusMessage icon="tool" title={t('garage.emptyTitle')} message={t('garage.emptyMessage')} />
+          <StatusMessage
+            icon="tool"
+            title={t('garage.emptyTitle')}
+            message={t('garage.emptyMessage')}
+          />
         )}
-        <ActionButton label={t('garage.add')} icon="plus" isDisabled={isFull} onPress={() => router.push('/garage/new')} />
+        <ActionButton
+          label={t('garage.add')}
+          icon="plus"
+          isDisabled={isFull}
+          onPress={() => router.push('/garage/new')}
+        />
         <Typography variant="caption" color="textSubtle" align="center">
           {isFull
             ? t('garage.errors.too_many_motorcycles', { maximum: MAX_MOTORCYCLE_COUNT })

@@ -9,7 +9,11 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useOwnRiderListQuery, usePendingRelationships, useRelationshipMutation } from '@/hooks/queries/useRelationships';
+import {
+  useOwnRiderListQuery,
+  usePendingRelationships,
+  useRelationshipMutation,
+} from '@/hooks/queries/useRelationships';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
 
@@ -37,11 +41,20 @@ export default function BlockedRidersScreen(): ReactNode {
         isRemoved={({ id }) => pendingBlocks.get(id)?.isBlocked === false}
         renderRider={(rider) => (
           <RiderRow rider={rider} onPress={() => confirmUnblock(rider)}>
-            <ActionButton label={t('riders.unblock')} appearance="outlined" size="compact" onPress={() => confirmUnblock(rider)} />
+            <ActionButton
+              label={t('riders.unblock')}
+              appearance="outlined"
+              size="compact"
+              onPress={() => confirmUnblock(rider)}
+            />
           </RiderRow>
         )}
         emptyState={
-          <StatusMessage icon="slash" title={t('riders.blocked.emptyTitle')} message={t('riders.blocked.emptyMessage')} />
+          <StatusMessage
+            icon="slash"
+            title={t('riders.blocked.emptyTitle')}
+            message={t('riders.blocked.emptyMessage')}
+          />
         }
       />
     </Page>

@@ -25,16 +25,31 @@ export default function PrivacyScreen(): ReactNode {
   return (
     <SettingsPage title={t('profile.privacy.title')}>
       {update.isError && (
-        <Notice tone="error" icon="alert-circle" message={getErrorText(update.error)} style={styles.error}>
-          <ActionButton label={t('common.retry')} appearance="link" size="compact" onPress={() => update.mutate(update.variables)} />
+        <Notice
+          tone="error"
+          icon="alert-circle"
+          message={getErrorText(update.error)}
+          style={styles.error}
+        >
+          <ActionButton
+            label={t('common.retry')}
+            appearance="link"
+            size="compact"
+            onPress={() => update.mutate(update.variables)}
+          />
         </Notice>
       )}
       <Section title={t('common.tabs.rides')}>
-        <FieldFrame label={ridesLabel} hint={t(`profile.privacy.ridesHints.${privacy.ridesVisibility}`)}>
+        <FieldFrame
+          label={ridesLabel}
+          hint={t(`profile.privacy.ridesHints.${privacy.ridesVisibility}`)}
+        >
           <SegmentedControl
             label={ridesLabel}
             options={privacySchema.shape.ridesVisibility.options}
-            getOptionLabel={(option) => t(`profile.privacy.audiences.${option === 'public' ? 'everyone' : option}`)}
+            getOptionLabel={(option) =>
+              t(`profile.privacy.audiences.${option === 'public' ? 'everyone' : option}`)
+            }
             value={privacy.ridesVisibility}
             onChange={(ridesVisibility) => update.mutate({ ridesVisibility })}
           />
@@ -49,12 +64,18 @@ export default function PrivacyScreen(): ReactNode {
       <Section title={t('riders.followers.title')}>
         <SwitchRow
           label={t('profile.privacy.approveFollowers')}
-          description={t(privacy.approveFollowers ? 'profile.privacy.approvalOn' : 'profile.privacy.approvalOff')}
+          description={t(
+            privacy.approveFollowers ? 'profile.privacy.approvalOn' : 'profile.privacy.approvalOff',
+          )}
           isOn={privacy.approveFollowers}
           onChange={(approveFollowers) => update.mutate({ approveFollowers })}
         />
         {privacy.approveFollowers && (
-          <ListRow icon="user-check" label={t('riders.requests.title')} onPress={() => router.push('/follow-requests')} />
+          <ListRow
+            icon="user-check"
+            label={t('riders.requests.title')}
+            onPress={() => router.push('/follow-requests')}
+          />
         )}
       </Section>
       <Section title={t('common.tabs.messages')}>

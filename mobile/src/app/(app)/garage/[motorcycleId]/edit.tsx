@@ -4,5 +4,9 @@ import { MotorcycleForm } from '@/components/garage/MotorcycleForm';
 import { MotorcycleLoader } from '@/components/garage/MotorcycleLoader';
 
 export default function EditMotorcycleScreen(): ReactNode {
-  return <MotorcycleLoader>{(motorcycle) => <MotorcycleForm motorcycle={motorcycle} />}</MotorcycleLoader>;
+  return (
+    <MotorcycleLoader>
+      {(motorcycle) => <MotorcycleForm motorcycle={motorcycle} />}
+    </MotorcycleLoader>
+  );
 }

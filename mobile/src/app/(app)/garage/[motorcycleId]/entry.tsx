@@ -8,7 +8,9 @@ export default function ServiceEntryScreen(): ReactNode {
   const { entryId, reminderId } = useLocalSearchParams<{ entryId?: string; reminderId?: string }>();
   return (
     <MotorcycleLoader>
-      {(motorcycle) => <ServiceEntryForm motorcycle={motorcycle} entryId={entryId} reminderId={reminderId} />}
+      {(motorcycle) => (
+        <ServiceEntryForm motorcycle={motorcycle} entryId={entryId} reminderId={reminderId} />
+      )}
     </MotorcycleLoader>
   );
 }

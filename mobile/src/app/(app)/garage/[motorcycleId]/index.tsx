@@ -4,5 +4,9 @@ import { MotorcycleDetail } from '@/components/garage/MotorcycleDetail';
 import { MotorcycleLoader } from '@/components/garage/MotorcycleLoader';
 
 export default function MotorcycleScreen(): ReactNode {
-  return <MotorcycleLoader>{(motorcycle) => <MotorcycleDetail motorcycle={motorcycle} />}</MotorcycleLoader>;
+  return (
+    <MotorcycleLoader>
+      {(motorcycle) => <MotorcycleDetail motorcycle={motorcycle} />}
+    </MotorcycleLoader>
+  );
 }

@@ -10,7 +10,11 @@ import { RiderList } from '@/components/riders/RiderList';
 import { RiderRow } from '@/components/riders/RiderRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { FOLLOW_LISTS, useFollowListQuery, usePendingRelationships } from '@/hooks/queries/useRelationships';
+import {
+  FOLLOW_LISTS,
+  useFollowListQuery,
+  usePendingRelationships,
+} from '@/hooks/queries/useRelationships';
 import { useAccount } from '@/hooks/useAccount';
 import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -41,11 +45,19 @@ export default function FollowsScreen(): ReactNode {
             isRemoved={({ id }) => canRemove && pendingFollowers.get(id)?.isFollower === false}
             renderRider={(rider) => (
               <RiderRow rider={rider}>
-                {canRemove ? <RemoveFollowerButton rider={rider} /> : <FollowButton rider={rider} />}
+                {canRemove ? (
+                  <RemoveFollowerButton rider={rider} />
+                ) : (
+                  <FollowButton rider={rider} />
+                )}
               </RiderRow>
             )}
             emptyState={
-              <StatusMessage icon="users" title={t('riders.nobodyYet')} message={t(`riders.${list}.empty`)} />
+              <StatusMessage
+                icon="users"
+                title={t('riders.nobodyYet')}
+                message={t(`riders.${list}.empty`)}
+              />
             }
           />
         </>

@@ -32,7 +32,11 @@ export default function RiderGarageScreen(): ReactNode {
             <MotorcycleFigure key={motorcycle.id} motorcycle={motorcycle} />
           ))}
           {motorcycles.length === 0 && (
-            <StatusMessage icon="tool" title={t('garage.emptyTitle')} message={t('garage.emptyOtherMessage', { username })} />
+            <StatusMessage
+              icon="tool"
+              title={t('garage.emptyTitle')}
+              message={t('garage.emptyOtherMessage', { username })}
+            />
           )}
         </ScrollView>
       )}
@@ -42,5 +46,11 @@ export default function RiderGarageScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { padding: GUTTER, gap: SPACE.x6 },
-  picture: { width: '100%', aspectRatio: 16 / 10, marginBottom: SPACE.x3, overflow: 'hidden', borderRadius: CORNER.card },
+  picture: {
+    width: '100%',
+    aspectRatio: 16 / 10,
+    marginBottom: SPACE.x3,
+    overflow: 'hidden',
+    borderRadius: CORNER.card,
+  },
 });

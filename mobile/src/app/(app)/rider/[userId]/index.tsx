@@ -26,8 +26,16 @@ export default function ProfileScreen(): ReactNode {
         <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
         {isOwn && (
           <View style={styles.actions}>
-            <IconButton icon="edit-2" label={t('profile.edit')} onPress={() => router.push('/settings/profile')} />
-            <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
+            <IconButton
+              icon="edit-2"
+              label={t('profile.edit')}
+              onPress={() => router.push('/settings/profile')}
+            />
+            <IconButton
+              icon="settings"
+              label={t('settings.title')}
+              onPress={() => router.push('/settings')}
+            />
           </View>
         )}
         {!isOwn && profile && <ProfileMenuButton rider={profile} />}
@@ -45,6 +53,11 @@ export default function ProfileScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.x2, paddingVertical: SPACE.x1 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.x2,
+    paddingVertical: SPACE.x1,
+  },
   actions: { flexDirection: 'row' },
 });
