@@ -4,25 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { PickerField } from '@/components/ui/PickerField';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatMotorcycleName, type GarageMotorcycle } from '@/lib/garage/garageChanges';
+import { useGarage } from '@/hooks/queries/useGarage';
+import { formatMotorcycleName } from '@/lib/garage/garageChanges';
 
 import { useGarageTexts } from './useGarageTexts';
+import type { MotorcycleChoice } from './useMotorcycleChoice';
 
-interface MotorcyclePickerProps {
-  motorcycles: readonly GarageMotorcycle[];
-  /** Null stands for a motorcycle that is not in the garage. */
-  value: string | null;
-  onChange: (motorcycleId: string | null) => void;
-}
-
-export function MotorcyclePicker({
-  motorcycles,
-  value,
-  onChange,
-}: MotorcyclePickerProps): ReactNode {
+/** Renders nothing for a rider with an empty garage. */
+export function MotorcyclePicker({ choice }: { choice: MotorcycleChoice }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useGarageTexts();
   const [isOpen, setIsOpen] = useState(false);
+  const { motorcycles } = useGarage();
+  if (motorcycles.length === 0 || choice.motorcycleId === undefined) return null;
+
   const otherOption = {
     id: null,
     label: t('garage.otherBike'),
@@ -33,7 +28,7 @@ export function MotorcyclePicker({
     label: formatMotorcycleName(motorcycle),
     description: `${motorcycle.year} · ${formatDistance(motorcycle.odometerKm)}`,
   }));
-  const selectedOption = options.find(({ id }) => id === value) ?? otherOption;
+  const selectedOption = options.find(({ id }) => id === choice.motorcycleId) ?? otherOption;
   return (
     <>
       <PickerField
@@ -52,7 +47,7 @@ export function MotorcyclePicker({
               trailingIcon={id === selectedOption.id ? 'check' : null}
               onPress={() => {
                 setIsOpen(false);
-                onChange(id);
+                choice.setMotorcycleId(id);
               }}
             />
           ))}

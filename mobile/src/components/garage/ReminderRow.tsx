@@ -44,10 +44,7 @@ export function ReminderRow({ motorcycleId, status }: ReminderRowProps): ReactNo
         <IconTile icon={SERVICE_ICONS[reminder.kind]} isHighlighted={urgency === 'due'} />
         <View style={styles.text}>
           <Typography variant="bodyStrong">{title}</Typography>
-          <ProgressBar
-            fraction={status.elapsedFraction}
-            color={urgency === 'later' ? 'accent' : 'highlight'}
-          />
+          <ProgressBar label={title} progress={Math.min(1, Math.max(0, status.elapsedFraction))} />
           <Typography variant="caption" color="textSubtle">
             {caption}
           </Typography>

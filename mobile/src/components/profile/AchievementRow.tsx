@@ -54,7 +54,7 @@ export function AchievementRow({ achievement }: { achievement: Achievement }): R
         <Typography variant="caption" color="textSubtle" style={styles.goal}>
           {t(`achievements.goals.${code}`)}
         </Typography>
-        {!isEarned && <ProgressBar fraction={progress / target} color="highlight" />}
+        {!isEarned && <ProgressBar label={progressText} progress={progress / target} />}
       </View>
     </View>
   );

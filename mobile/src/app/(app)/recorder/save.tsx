@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MotorcyclePicker } from '@/components/garage/MotorcyclePicker';
+import { useMotorcycleChoice } from '@/components/garage/useMotorcycleChoice';
 import { RideFormFields } from '@/components/rides/RideFormFields';
 import { RideStatsGrid } from '@/components/rides/RideStatsGrid';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FormPage } from '@/components/ui/FormPage';
 import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { useGarage, useRideMotorcycleMutation } from '@/hooks/queries/useGarage';
+import { useGarage } from '@/hooks/queries/useGarage';
 import { useSaveRecordingMutation } from '@/hooks/queries/useRides';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useActiveRide } from '@/hooks/useActiveRide';
@@ -38,10 +39,7 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
     terrain: 'paved',
     visibility: lastChoice?.accountId === accountId ? lastChoice.visibility : 'private',
   });
-  const { motorcycles } = useGarage();
-  const assignment = useRideMotorcycleMutation(rideId);
-  const [chosenId, setChosenId] = useState<string | null>();
-  const motorcycleId = chosenId === undefined ? motorcycles[0]?.id : chosenId;
+  const motorcycleChoice = useMotorcycleChoice(rideId, useGarage().motorcycles[0]?.id);
   const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
   const stats = getRideStats(recording.stats);
 
@@ -51,7 +49,7 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
   }
 
   function handleRideSaved(): void {
-    if (motorcycleId !== undefined) assignment.mutate(motorcycleId);
+    motorcycleChoice.saveChoice();
     leaveRecorder();
     router.push(`/ride/${rideId}`);
   }
@@ -78,9 +76,7 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
         <Notice tone="warning" icon="info" message={t('recorder.noMovement')} />
       )}
       <RideFormFields control={control} />
-      {motorcycleId !== undefined && (
-        <MotorcyclePicker motorcycles={motorcycles} value={motorcycleId} onChange={setChosenId} />
-      )}
+      <MotorcyclePicker choice={motorcycleChoice} />
       <SubmitButton
         label={t('recorder.saveRide')}
         mutation={save}

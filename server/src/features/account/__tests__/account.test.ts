@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@kelok/core';
 import { expect, test } from 'vitest';
 
+import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 
@@ -54,4 +55,41 @@ test('a suspension ends at suspendedUntil', async () => {
   const user = await createUser(context, { status: 'suspended', suspendedUntil: new Date(0) });
 
   expect((await callApi(user, accountEndpoints.get)).body.status).toBe('active');
+});
+
+test('a privacy change keeps the other settings', async () => {
+  const user = await createUser(context);
+  await updateProfile(user, { privacy: { ridesVisibility: 'private' } });
+
+  const { body } = await updateProfile(user, { privacy: { approveFollowers: true } });
+
+  expect(body.privacy).toEqual({ ridesVisibility: 'private', messagesFrom: 'everyone', approveFollowers: true });
+});
+
+test.each([
+  [{ bio: 'Coffee first' }, expect.any(String)],
+  [{ avatarId: null }, null],
+])('after the change %j, avatarUrl is %o', async (changes, expected) => {
+  const user = await createUser(context);
+  await updateProfile(user, { avatarId: (await createPhoto(context, user)).id });
+
+  expect((await updateProfile(user, changes)).body.avatarUrl).toEqual(expected);
+});
+
+test("refuses another rider's photo as the avatar", async () => {
+  const photo = await createPhoto(context, await createUser(context));
+
+  const { body } = await updateProfile(await createUser(context), { avatarId: photo.id });
+
+  expect(body.code).toBe('photo_not_found');
+});
+
+test.each([
+  [{ bio: 'Coffee first' }, 403],
+  [{ language: 'th' }, 200],
+  [{ privacy: { messagesFrom: 'followers' } }, 200],
+])('the change %j returns %i to a suspended rider', async (changes, expected) => {
+  const user = await createUser(context, { status: 'suspended', suspendedUntil: new Date('2999-01-01') });
+
+  expect((await updateProfile(user, changes)).status).toBe(expected);
 });

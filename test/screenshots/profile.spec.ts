@@ -1,0 +1,74 @@
+import { createMotorcycle } from '../../dev/seed/factories/motorcycles';
+import { createBlock } from '../../dev/seed/factories/relationships';
+import { createUser } from '../../dev/seed/factories/users';
+import { test } from './fixtures';
+
+async function getProfilePath({ context }, username) {
+  const { id } = await context.db('users').where({ username }).first('id');
+  return `/rider/${id}`;
+}
+
+test('own profile', async ({ openSeededPhone, server, captureScreen, translate }) => {
+  const path = await getProfilePath(server, 'an_tren_deo');
+  const phone = await openSeededPhone(path);
+  await captureScreen(phone, 'profile');
+  for (const tab of ['rides', 'mentions']) {
+    await phone.getByRole('radio', translate(`profile.tabs.${tab}.title`)).click();
+    await phone.page.mouse.wheel(0, 150);
+    await captureScreen(phone, `profile-${tab}`);
+  }
+  await phone.tapButton(translate('profile.edit'));
+  await captureScreen(phone, 'profile-edit');
+  for (const screen of ['statistics', 'achievements', 'follows']) {
+    await phone.restartApp(`${path}/${screen}`);
+    await captureScreen(phone, `profile-${screen}`);
+  }
+});
+
+test('another rider', async ({ openSeededPhone, server, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/follow-requests', 'sari_vespa');
+  await captureScreen(phone, 'profile-requests');
+  await phone.tapButton(/^jun_rizal/);
+  await captureScreen(phone, 'profile-other');
+  await phone.tapButton(translate('common.moreActions'));
+  await captureScreen(phone, 'profile-menu');
+  await phone.page.getByRole('dialog').getByRole('button', { name: /jun_rizal/ }).click();
+  await captureScreen(phone, 'profile-block');
+  const path = await getProfilePath(server, 'linh_danang');
+  await phone.restartApp(`${path}/follows?list=following`);
+  await captureScreen(phone, 'profile-following');
+  await phone.restartApp(`${path}/garage`);
+  await captureScreen(phone, 'profile-garage');
+});
+
+test('profile states', async ({ openPhone, server, captureScreen, captureQueryStates }) => {
+  const user = await createUser(server.context);
+  const phone = await openPhone(user, `/rider/${user.id}`);
+  await captureScreen(phone, 'profile-empty');
+  await captureQueryStates(phone, `/rider/${user.id}`, 'profile');
+});
+
+test('long texts', async ({ openPhone, server, captureScreen }) => {
+  const rider = await createUser(server.context, {
+    username: 'muhammad_wahyu_w1750',
+    locationText: 'Kabupaten Lima Puluh Kota, Sumatera Barat, Indonesia',
+    bio: 'Sunmori tiap Minggu, touring tiap libur panjang. '.repeat(4),
+  });
+  await createMotorcycle(server.context, rider, { make: 'Royal Enfield', model: 'Continental GT 650 Mr Clean' });
+  const phone = await openPhone(await createUser(server.context), `/rider/${rider.id}`);
+  await captureScreen(phone, 'profile-long');
+});
+
+test('privacy and blocks', async ({ openPhone, server, captureScreen }) => {
+  const user = await createUser(server.context);
+  const rider = await createUser(server.context, { locationText: 'Bandung' });
+  const phone = await openPhone(user, '/settings/privacy');
+  await captureScreen(phone, 'privacy');
+  await phone.restartApp('/settings/blocked');
+  await captureScreen(phone, 'blocked-empty');
+  await createBlock(server.context, user, rider);
+  await phone.restartApp('/settings/blocked');
+  await captureScreen(phone, 'blocked');
+  await phone.restartApp(`/rider/${rider.id}`);
+  await captureScreen(phone, 'profile-unavailable');
+});
