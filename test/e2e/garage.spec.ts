@@ -55,7 +55,10 @@ test('logging the service restarts its reminder', async ({ openPhone, server }) 
   await expect(phone.getText('Rp 85,000')).toBeVisible();
 });
 
-test('a motorcycle and a reminder added offline are sent after a restart', async ({ openPhone, server }) => {
+test('a motorcycle and a reminder added offline are sent after a restart', async ({
+  openPhone,
+  server,
+}) => {
   const user = await createUser(server.context);
   const phone = await openPhone(user, '/garage');
   await phone.setState({ isOnline: false });
@@ -77,7 +80,11 @@ test('a motorcycle and a reminder added offline are sent after a restart', async
   await phone.setState({ isOnline: true });
 
   await pollGarage(server, user).toMatchObject([
-    { odometerKm: 21_700, photoUrl: expect.any(String), reminders: [{ kind: 'road_tax', intervalKm: null, intervalMonths: 12 }] },
+    {
+      odometerKm: 21_700,
+      photoUrl: expect.any(String),
+      reminders: [{ kind: 'road_tax', intervalKm: null, intervalMonths: 12 }],
+    },
   ]);
 });
 
@@ -93,7 +100,10 @@ test('a corrected odometer moves the reminders', async ({ openPhone, server }) =
   await pollGarage(server, user).toMatchObject([{ odometerKm: 12_580 }]);
 });
 
-test('a reminder without an interval is refused beside the field', async ({ openPhone, server }) => {
+test('a reminder without an interval is refused beside the field', async ({
+  openPhone,
+  server,
+}) => {
   const { user, path } = await createOwnedMotorcycle(server, 10_500);
   const phone = await openPhone(user, `${path}/reminder`);
   await phone.getByRole('radio', 'Other').click();

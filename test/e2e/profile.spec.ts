@@ -9,7 +9,11 @@ async function getAccount(server, user) {
   return (await server.callApi(user, accountEndpoints.get)).body;
 }
 
-test('acceptance 2: a rename 10 days after the last is refused with the date 20 days ahead', async ({ openPhone, server, timezoneId }) => {
+test('acceptance 2: a rename 10 days after the last is refused with the date 20 days ahead', async ({
+  openPhone,
+  server,
+  timezoneId,
+}) => {
   const now = new Date();
   const user = await createUser(server.context, { usernameChangedAt: subDays(now, 10) });
   const phone = await openPhone(user);
@@ -19,8 +23,13 @@ test('acceptance 2: a rename 10 days after the last is refused with the date 20 
   await phone.getField('Username').fill('another_name');
   await phone.tapButton('Save');
 
-  const expectedDate = addDays(now, 20).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: timezoneId });
-  await expect(phone.getText(`You can change your username again on ${expectedDate}.`)).toBeVisible();
+  const expectedDate = addDays(now, 20).toLocaleDateString('en-GB', {
+    dateStyle: 'long',
+    timeZone: timezoneId,
+  });
+  await expect(
+    phone.getText(`You can change your username again on ${expectedDate}.`),
+  ).toBeVisible();
   expect((await getAccount(server, user)).username).toBe(user.username);
 });
 
@@ -73,7 +82,8 @@ test('a removed follower leaves the list and the count', async ({ openPhone, ser
 test('a block made on a profile can be lifted in Settings', async ({ openPhone, server }) => {
   const user = await createUser(server.context);
   const rider = await createUser(server.context);
-  const countBlocks = async () => (await server.callApi(user, relationshipEndpoints.listBlocked)).body.items.length;
+  const countBlocks = async () =>
+    (await server.callApi(user, relationshipEndpoints.listBlocked)).body.items.length;
   const phone = await openPhone(user, `/rider/${rider.id}`);
   await phone.tapButton('More actions');
   await phone.tapButton(`Block ${rider.username}`);
@@ -99,6 +109,8 @@ test('a privacy change rolls back offline, and Retry saves it', async ({ openPho
 
   await phone.tapButton('Retry');
 
-  await expect.poll(async () => (await getAccount(server, user)).privacy.ridesVisibility).toBe('private');
+  await expect
+    .poll(async () => (await getAccount(server, user)).privacy.ridesVisibility)
+    .toBe('private');
   await expect(phone.getByRole('radio', 'Only me')).toBeChecked();
 });

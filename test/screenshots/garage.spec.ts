@@ -32,14 +32,23 @@ test('motorcycle of a ride', async ({ openSeededPhone, captureScreen, translate 
 
 test('due reminder', async ({ openPhone, server, captureScreen }) => {
   const user = await createUser(server.context);
-  await createReminder(server.context, await createMotorcycle(server.context, user, { odometerReadingKm: 3100 }));
+  await createReminder(
+    server.context,
+    await createMotorcycle(server.context, user, { odometerReadingKm: 3100 }),
+  );
   const phone = await openPhone(user, '/garage');
   await captureScreen(phone, 'garage-due');
   await phone.tapButton(/Honda/);
   await captureScreen(phone, 'garage-motorcycle-due');
 });
 
-test('garage states', async ({ openPhone, server, captureScreen, captureQueryStates, translate }) => {
+test('garage states', async ({
+  openPhone,
+  server,
+  captureScreen,
+  captureQueryStates,
+  translate,
+}) => {
   const phone = await openPhone(await createUser(server.context), '/garage');
   await captureScreen(phone, 'garage-empty');
   await phone.tapButton(translate('garage.add'));

@@ -32,7 +32,10 @@ test('another rider', async ({ openSeededPhone, server, captureScreen, translate
   await captureScreen(phone, 'profile-other');
   await phone.tapButton(translate('common.moreActions'));
   await captureScreen(phone, 'profile-menu');
-  await phone.page.getByRole('dialog').getByRole('button', { name: /jun_rizal/ }).click();
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /jun_rizal/ })
+    .click();
   await captureScreen(phone, 'profile-block');
   const path = await getProfilePath(server, 'linh_danang');
   await phone.restartApp(`${path}/follows?list=following`);
@@ -54,7 +57,10 @@ test('long texts', async ({ openPhone, server, captureScreen }) => {
     locationText: 'Kabupaten Lima Puluh Kota, Sumatera Barat, Indonesia',
     bio: 'Sunmori tiap Minggu, touring tiap libur panjang. '.repeat(4),
   });
-  await createMotorcycle(server.context, rider, { make: 'Royal Enfield', model: 'Continental GT 650 Mr Clean' });
+  await createMotorcycle(server.context, rider, {
+    make: 'Royal Enfield',
+    model: 'Continental GT 650 Mr Clean',
+  });
   const phone = await openPhone(await createUser(server.context), `/rider/${rider.id}`);
   await captureScreen(phone, 'profile-long');
 });

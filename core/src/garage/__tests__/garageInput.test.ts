@@ -2,7 +2,17 @@ import { expect, test } from 'vitest';
 
 import { parseWholeNumberInput, parseYearInput } from '../garageInput';
 
-test.each(['12345', '012345', '12.345', '12,345', ' 12 345 KM ', '12345.6', '12.345,6', '๑๒๓๔๕ กม.', '１２３４５'])('reads %j as 12345', (text) => {
+test.each([
+  '12345',
+  '012345',
+  '12.345',
+  '12,345',
+  ' 12 345 KM ',
+  '12345.6',
+  '12.345,6',
+  '๑๒๓๔๕ กม.',
+  '１２３４５',
+])('reads %j as 12345', (text) => {
   expect(parseWholeNumberInput(text)).toBe(12_345);
 });
 

@@ -5,7 +5,12 @@ import { listReminderStatuses } from '../reminderStatus';
 const SERVICE = { kind: 'oil', description: '', date: '2026-01-31', odometerKm: 10_000 };
 const REMINDER = { ...SERVICE, intervalKm: 3000, intervalMonths: null };
 
-function getStatus({ reminder, odometerKm = 10_000, latestEntries = [], now = '2026-02-01T12:00' }) {
+function getStatus({
+  reminder,
+  odometerKm = 10_000,
+  latestEntries = [],
+  now = '2026-02-01T12:00',
+}) {
   const motorcycle = { odometerKm, latestEntries, reminders: [{ ...REMINDER, ...reminder }] };
   return listReminderStatuses(motorcycle, new Date(now))[0];
 }
@@ -33,7 +38,11 @@ test.each([
   [12_900, 'km'],
   [10_100, 'days'],
 ])('with both intervals, halfway in time at %i km, the unit is %s', (odometerKm, expected) => {
-  const status = getStatus({ reminder: { intervalMonths: 6 }, odometerKm, now: '2026-05-01T12:00' });
+  const status = getStatus({
+    reminder: { intervalMonths: 6 },
+    odometerKm,
+    now: '2026-05-01T12:00',
+  });
 
   expect(status.unit).toBe(expected);
 });
@@ -53,7 +62,10 @@ test('named work matches by its name in any case', () => {
     { ...SERVICE, kind: 'other', description: 'Battery', odometerKm: 12_000 },
   ];
 
-  const status = getStatus({ reminder: { kind: 'other', description: 'Brake pads' }, latestEntries });
+  const status = getStatus({
+    reminder: { kind: 'other', description: 'Brake pads' },
+    latestEntries,
+  });
 
   expect(status.dueOdometerKm).toBe(14_000);
 });
@@ -61,7 +73,10 @@ test('named work matches by its name in any case', () => {
 test('the most urgent reminder comes first', () => {
   const reminders = [REMINDER, { ...REMINDER, kind: 'chain', intervalKm: 500 }];
 
-  const statuses = listReminderStatuses({ odometerKm: 10_400, reminders, latestEntries: [] }, new Date());
+  const statuses = listReminderStatuses(
+    { odometerKm: 10_400, reminders, latestEntries: [] },
+    new Date(),
+  );
 
   expect(statuses.map(({ reminder }) => reminder.kind)).toEqual(['chain', 'oil']);
 });

@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 
 import { evaluateAchievements, riderMetricsSchema } from '../achievements';
 
-const ZERO_METRICS = Object.fromEntries(Object.keys(riderMetricsSchema.shape).map((name) => [name, 0]));
+const ZERO_METRICS = Object.fromEntries(
+  Object.keys(riderMetricsSchema.shape).map((name) => [name, 0]),
+);
 
 function listEarnedCodes(metrics, awards = []) {
   return evaluateAchievements({ ...ZERO_METRICS, ...metrics }, awards)
@@ -19,5 +21,7 @@ test.each([
 });
 
 test('an award stays earned below its target', () => {
-  expect(listEarnedCodes({}, [{ code: 'climber', earnedAt: '2026-01-01T00:00:00Z' }])).toEqual(['climber']);
+  expect(listEarnedCodes({}, [{ code: 'climber', earnedAt: '2026-01-01T00:00:00Z' }])).toEqual([
+    'climber',
+  ]);
 });

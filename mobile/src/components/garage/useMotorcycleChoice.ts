@@ -11,7 +11,10 @@ export interface MotorcycleChoice {
 }
 
 /** The state of a `MotorcyclePicker` in a ride's form. */
-export function useMotorcycleChoice(rideId: string, defaultId: string | null | undefined): MotorcycleChoice {
+export function useMotorcycleChoice(
+  rideId: string,
+  defaultId: string | null | undefined,
+): MotorcycleChoice {
   const mutation = useRideMotorcycleMutation(rideId);
   const [motorcycleId = defaultId, setMotorcycleId] = useState<string | null>();
   function saveChoice(): void {

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PostCard } from '@/components/feed/PostCard';
 import { PostSkeleton } from '@/components/feed/PostSkeleton';
-import { RIDE_OUTLINE_SIZE, RideRow } from '@/components/rides/RideRow';
+import { RideRow } from '@/components/rides/RideRow';
+import { RIDE_OUTLINE_SIZE } from '@/components/rides/RouteRow';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useMentioningPosts, useRiderPosts } from '@/hooks/queries/usePostLists';

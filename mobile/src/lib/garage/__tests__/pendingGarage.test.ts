@@ -8,7 +8,10 @@ function createChangeEntry(change) {
 
 function createRideEntries(motorcycleId) {
   return [
-    { type: 'ride.create', payload: { id: 'ride', distanceM: 25_000, endedAt: '2026-03-02T00:00:00.000Z' } },
+    {
+      type: 'ride.create',
+      payload: { id: 'ride', distanceM: 25_000, endedAt: '2026-03-02T00:00:00.000Z' },
+    },
     { type: 'garage.setRideMotorcycle', payload: { rideId: 'ride', motorcycleId } },
   ];
 }
@@ -19,7 +22,9 @@ test('an unsent motorcycle takes the changes that follow it', () => {
     createChangeEntry({ type: 'saveReminder', reminder: { id: 'oil' } }),
   ];
 
-  expect(applyPendingGarage([], entries)).toMatchObject([{ make: 'Vespa', reminders: [{ id: 'oil' }] }]);
+  expect(applyPendingGarage([], entries)).toMatchObject([
+    { make: 'Vespa', reminders: [{ id: 'oil' }] },
+  ]);
 });
 
 test('an unsent deletion removes the motorcycle', () => {
@@ -30,16 +35,24 @@ test.each([
   ['vespa', 1025],
   [null, 1000],
 ])('an unsent ride on motorcycle %s gives %i km', (motorcycleId, expected) => {
-  expect(applyPendingGarage([MOTORCYCLE], createRideEntries(motorcycleId))[0].odometerKm).toBe(expected);
+  expect(applyPendingGarage([MOTORCYCLE], createRideEntries(motorcycleId))[0].odometerKm).toBe(
+    expected,
+  );
 });
 
 test.each([
   ['2026-03-01T00:00:00.000Z', 5025],
   ['2026-03-03T00:00:00.000Z', 5000],
 ])('an unsent ride of 2 March and a reading at %s give %i km', (readAt, expected) => {
-  const correction = createChangeEntry({ type: 'setOdometer', reading: { odometerKm: 5000, readAt } });
+  const correction = createChangeEntry({
+    type: 'setOdometer',
+    reading: { odometerKm: 5000, readAt },
+  });
 
-  const [motorcycle] = applyPendingGarage([MOTORCYCLE], [...createRideEntries('vespa'), correction]);
+  const [motorcycle] = applyPendingGarage(
+    [MOTORCYCLE],
+    [...createRideEntries('vespa'), correction],
+  );
 
   expect(motorcycle.odometerKm).toBe(expected);
 });

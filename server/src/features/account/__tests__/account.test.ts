@@ -63,7 +63,11 @@ test('a privacy change keeps the other settings', async () => {
 
   const { body } = await updateProfile(user, { privacy: { approveFollowers: true } });
 
-  expect(body.privacy).toEqual({ ridesVisibility: 'private', messagesFrom: 'everyone', approveFollowers: true });
+  expect(body.privacy).toEqual({
+    ridesVisibility: 'private',
+    messagesFrom: 'everyone',
+    approveFollowers: true,
+  });
 });
 
 test.each([
@@ -89,7 +93,10 @@ test.each([
   [{ language: 'th' }, 200],
   [{ privacy: { messagesFrom: 'followers' } }, 200],
 ])('the change %j returns %i to a suspended rider', async (changes, expected) => {
-  const user = await createUser(context, { status: 'suspended', suspendedUntil: new Date('2999-01-01') });
+  const user = await createUser(context, {
+    status: 'suspended',
+    suspendedUntil: new Date('2999-01-01'),
+  });
 
   expect((await updateProfile(user, changes)).status).toBe(expected);
 });

@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { garageEndpoints as endpoints, MAX_MOTORCYCLE_COUNT, MAX_REMINDER_COUNT, rideEndpoints } from '@kelok/core';
+import {
+  garageEndpoints as endpoints,
+  MAX_MOTORCYCLE_COUNT,
+  MAX_REMINDER_COUNT,
+  rideEndpoints,
+} from '@kelok/core';
 import { beforeEach, expect, test } from 'vitest';
 
-import { createMotorcycle, createReminder, createServiceEntry } from '../../../../../dev/seed/factories/motorcycles';
+import {
+  createMotorcycle,
+  createReminder,
+  createServiceEntry,
+} from '../../../../../dev/seed/factories/motorcycles';
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
 import { createUser } from '../../../../../dev/seed/factories/users';
@@ -36,7 +45,10 @@ async function uploadRide({ user = owner, motorcycleId } = {}) {
   const body = createRideUpload({ distanceM: 25_000 });
   await callApi(user, rideEndpoints.create, { body });
   if (motorcycleId !== undefined) {
-    await callApi(user, endpoints.setRideMotorcycle, { params: { rideId: body.id }, body: { motorcycleId } });
+    await callApi(user, endpoints.setRideMotorcycle, {
+      params: { rideId: body.id },
+      body: { motorcycleId },
+    });
   }
   return body;
 }
@@ -104,16 +116,24 @@ test('saving an entry id again replaces the entry', async () => {
 
   await callGarage(endpoints.saveEntry, { params, body: ENTRY });
 
-  expect((await callGarage(endpoints.listEntries)).body.items).toEqual([{ ...ENTRY, id: params.entryId }]);
+  expect((await callGarage(endpoints.listEntries)).body.items).toEqual([
+    { ...ENTRY, id: params.entryId },
+  ]);
 });
 
 test('entries page by date, once each', async () => {
-  for (const date of ['2026-01-01', '2026-02-01', '2026-01-01']) await createServiceEntry(context, motorcycle, { date });
+  for (const date of ['2026-01-01', '2026-02-01', '2026-01-01'])
+    await createServiceEntry(context, motorcycle, { date });
 
   const first = (await callGarage(endpoints.listEntries, { query: { limit: 2 } })).body;
-  const second = (await callGarage(endpoints.listEntries, { query: { cursor: first.nextCursor } })).body;
+  const second = (await callGarage(endpoints.listEntries, { query: { cursor: first.nextCursor } }))
+    .body;
 
-  expect([...first.items, ...second.items].map(({ date }) => date)).toEqual(['2026-02-01', '2026-01-01', '2026-01-01']);
+  expect([...first.items, ...second.items].map(({ date }) => date)).toEqual([
+    '2026-02-01',
+    '2026-01-01',
+    '2026-01-01',
+  ]);
 });
 
 test('latestEntries has the newest entry of each kind of work', async () => {
@@ -146,14 +166,17 @@ test.each([
   ['deleteEntry', 404, undefined],
   ['saveReminder', 404, REMINDER],
   ['deleteReminder', 404, undefined],
-])("%s on another rider's motorcycle returns %i and changes nothing", async (name, status, body) => {
-  const expected = await getMotorcycle();
+])(
+  "%s on another rider's motorcycle returns %i and changes nothing",
+  async (name, status, body) => {
+    const expected = await getMotorcycle();
 
-  const response = await callGarage(endpoints[name], { user: await createUser(context), body });
+    const response = await callGarage(endpoints[name], { user: await createUser(context), body });
 
-  expect(response.status).toBe(status);
-  expect(await getMotorcycle()).toEqual(expected);
-});
+    expect(response.status).toBe(status);
+    expect(await getMotorcycle()).toEqual(expected);
+  },
+);
 
 test("refuses another rider's photo", async () => {
   const photo = await createPhoto(context, await createUser(context));
@@ -166,13 +189,19 @@ test("refuses another rider's photo", async () => {
 test('refuses a motorcycle past the limit', async () => {
   for (let count = 1; count < MAX_MOTORCYCLE_COUNT; count++) await createMotorcycle(context, owner);
 
-  const { body } = await callGarage(endpoints.save, { params: { motorcycleId: randomUUID() }, body: MOTORCYCLE });
+  const { body } = await callGarage(endpoints.save, {
+    params: { motorcycleId: randomUUID() },
+    body: MOTORCYCLE,
+  });
 
   expect(body.code).toBe('too_many_motorcycles');
 });
 
 test('refuses a reminder past the limit', async () => {
-  for (let count = 0; count < MAX_REMINDER_COUNT; count++) await createReminder(context, motorcycle);
+  for (let count = 0; count < MAX_REMINDER_COUNT; count++)
+    await createReminder(context, motorcycle);
 
-  expect((await callGarage(endpoints.saveReminder, { body: REMINDER })).body.code).toBe('too_many_reminders');
+  expect((await callGarage(endpoints.saveReminder, { body: REMINDER })).body.code).toBe(
+    'too_many_reminders',
+  );
 });

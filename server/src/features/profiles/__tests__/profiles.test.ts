@@ -2,7 +2,12 @@ import { notificationEndpoints, profileEndpoints, profileSchema, rideEndpoints }
 import { beforeEach, expect, test } from 'vitest';
 
 import { createMotorcycle, createReminder } from '../../../../../dev/seed/factories/motorcycles';
-import { createBlock, createFollow, createFollowRequest, setPrivacy } from '../../../../../dev/seed/factories/relationships';
+import {
+  createBlock,
+  createFollow,
+  createFollowRequest,
+  setPrivacy,
+} from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { createRoadFixes } from '../../../../../dev/tracks/createRoadFixes';
@@ -41,11 +46,14 @@ test('a profile has no field outside its schema', async () => {
   expect(JSON.stringify(profile)).not.toMatch(/kelok\.test|1994-03|odometer|reminder/i);
 });
 
-test.each([getProfile, listMonthlyTotals])('%o returns not_found to a blocked rider', async (request) => {
-  await createBlock(context, owner, viewer);
+test.each([getProfile, listMonthlyTotals])(
+  '%o returns not_found to a blocked rider',
+  async (request) => {
+    await createBlock(context, owner, viewer);
 
-  expect((await request(viewer)).code).toBe('not_found');
-});
+    expect((await request(viewer)).code).toBe('not_found');
+  },
+);
 
 test('followerCount omits requests and riders whom the viewer cannot see', async () => {
   const blocked = await createUser(context);
@@ -61,7 +69,10 @@ test('a profile has the follow state of both directions', async () => {
   await createFollow(context, viewer, owner);
   await createFollowRequest(context, owner, viewer);
 
-  expect(await getProfile(viewer)).toMatchObject({ followState: 'following', followerState: 'requested' });
+  expect(await getProfile(viewer)).toMatchObject({
+    followState: 'following',
+    followerState: 'requested',
+  });
 });
 
 test('only the owner gets followRequestCount', async () => {
@@ -84,21 +95,30 @@ test("the owner's metrics include private rides", async () => {
   await uploadRide({ distanceM: 30_000, visibility: 'private' });
   await uploadRide({ distanceM: 10_000, visibility: 'public' });
 
-  expect((await getProfile(owner)).metrics).toMatchObject({ rideCount: 2, distanceM: 40_000, longestRideM: 30_000 });
+  expect((await getProfile(owner)).metrics).toMatchObject({
+    rideCount: 2,
+    distanceM: 40_000,
+    longestRideM: 30_000,
+  });
 });
 
-test.each(['private', 'followers'])('a %s ride changes nothing that a stranger gets', async (visibility) => {
-  fakes.clock.setTime('2026-03-10T00:00:00Z');
-  const expected = [await getProfile(viewer), await listMonthlyTotals(viewer)];
+test.each(['private', 'followers'])(
+  'a %s ride changes nothing that a stranger gets',
+  async (visibility) => {
+    fakes.clock.setTime('2026-03-10T00:00:00Z');
+    const expected = [await getProfile(viewer), await listMonthlyTotals(viewer)];
 
-  await uploadRide({ visibility });
+    await uploadRide({ visibility });
 
-  expect([await getProfile(viewer), await listMonthlyTotals(viewer)]).toEqual(expected);
-});
+    expect([await getProfile(viewer), await listMonthlyTotals(viewer)]).toEqual(expected);
+  },
+);
 
 test('others get the distance of the trimmed ride', async () => {
   const upload = await uploadRide({ visibility: 'public' });
-  const { body: sharedRide } = await callApi(viewer, rideEndpoints.get, { params: { rideId: upload.id } });
+  const { body: sharedRide } = await callApi(viewer, rideEndpoints.get, {
+    params: { rideId: upload.id },
+  });
 
   const { distanceM } = (await getProfile(viewer)).metrics;
 
@@ -120,7 +140,8 @@ test("months follow the viewer's UTC offset", async () => {
 });
 
 test('a week without a ride ends a streak', async () => {
-  for (const day of ['01', '02', '03', '15', '30']) await uploadRide({}, `2026-03-${day}T10:00+07:00`);
+  for (const day of ['01', '02', '03', '15', '30'])
+    await uploadRide({}, `2026-03-${day}T10:00+07:00`);
 
   expect((await getProfile(owner)).metrics.longestStreakWeeks).toBe(3);
 });

@@ -1,7 +1,12 @@
 import { notificationEndpoints, relationshipEndpoints as endpoints } from '@kelok/core';
 import { beforeEach, expect, test } from 'vitest';
 
-import { createBlock, createFollow, createFollowRequest, setPrivacy } from '../../../../../dev/seed/factories/relationships';
+import {
+  createBlock,
+  createFollow,
+  createFollowRequest,
+  setPrivacy,
+} from '../../../../../dev/seed/factories/relationships';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 
@@ -119,11 +124,14 @@ test('no follow outlives a concurrent block', async () => {
   expect(await context.db('follows').where({ followeeId: sari.id })).toEqual([]);
 });
 
-test.each(['follow', 'listFollowers', 'listFollowing'])('%s returns 404 to a blocked rider', async (action) => {
-  await createBlock(context, sari, budi);
+test.each(['follow', 'listFollowers', 'listFollowing'])(
+  '%s returns 404 to a blocked rider',
+  async (action) => {
+    await createBlock(context, sari, budi);
 
-  expect((await callForRider(budi, endpoints[action], sari)).status).toBe(404);
-});
+    expect((await callForRider(budi, endpoints[action], sari)).status).toBe(404);
+  },
+);
 
 test('a block is listed for the blocker only', async () => {
   await callForRider(sari, endpoints.block, budi);
@@ -144,7 +152,10 @@ test.each([
   ['follow', 403],
   ['block', 204],
 ])('%s returns %i to a suspended rider', async (action, expected) => {
-  const user = await createUser(context, { status: 'suspended', suspendedUntil: new Date('2999-01-01') });
+  const user = await createUser(context, {
+    status: 'suspended',
+    suspendedUntil: new Date('2999-01-01'),
+  });
 
   expect((await callForRider(user, endpoints[action], sari)).status).toBe(expected);
 });
@@ -155,7 +166,9 @@ test('followers with equal timestamps page once each', async () => {
   await context.db('follows').where({ followeeId: sari.id }).update({ createdAt: new Date() });
 
   const first = (await callForRider(sari, endpoints.listFollowers, sari, { limit: 2 })).body;
-  const second = (await callForRider(sari, endpoints.listFollowers, sari, { cursor: first.nextCursor })).body;
+  const second = (
+    await callForRider(sari, endpoints.listFollowers, sari, { cursor: first.nextCursor })
+  ).body;
 
   const ids = [...first.items, ...second.items].map(({ id }) => id);
   expect(ids.sort()).toEqual(followers.map(({ id }) => id).sort());

@@ -21,11 +21,14 @@ async function listUsernames(endpoint, query) {
   return (await callApi(viewer, endpoint, { query })).body.items.map(({ username }) => username);
 }
 
-test.each(['linh', ' @Linh ', 'Linh Đà', 'DANANG', 'ｌｉｎｈ', 'l'])('%j finds linh_danang', async (text) => {
-  await createRider('linh_danang');
+test.each(['linh', ' @Linh ', 'Linh Đà', 'DANANG', 'ｌｉｎｈ', 'l'])(
+  '%j finds linh_danang',
+  async (text) => {
+    await createRider('linh_danang');
 
-  expect(await listUsernames(riderEndpoints.search, { text })).toEqual(['linh_danang']);
-});
+    expect(await listUsernames(riderEndpoints.search, { text })).toEqual(['linh_danang']);
+  },
+);
 
 test.each(['%', 'l_nh', '\\', "'"])('%j is text and not a pattern', async (text) => {
   await createRider('linh_danang');
@@ -37,7 +40,12 @@ test('search orders exact, followed, prefix and substring matches', async () => 
   for (const username of ['a_budi', 'budi_minang', 'budi']) await createRider(username);
   await createFollow(context, viewer, await createRider('pak_budi'));
 
-  expect(await listUsernames(riderEndpoints.search, { text: 'budi' })).toEqual(['budi', 'pak_budi', 'budi_minang', 'a_budi']);
+  expect(await listUsernames(riderEndpoints.search, { text: 'budi' })).toEqual([
+    'budi',
+    'pak_budi',
+    'budi_minang',
+    'a_budi',
+  ]);
 });
 
 test('search without text returns the followed riders', async () => {
@@ -63,5 +71,9 @@ test('suggestions order the own town, followees of followees and the rest', asyn
   await createFollow(context, followed, await createRider('indirect'));
   await createRider('local', { locationText: 'padang' });
 
-  expect(await listUsernames(riderEndpoints.listSuggested)).toEqual(['local', 'indirect', 'newcomer']);
+  expect(await listUsernames(riderEndpoints.listSuggested)).toEqual([
+    'local',
+    'indirect',
+    'newcomer',
+  ]);
 });

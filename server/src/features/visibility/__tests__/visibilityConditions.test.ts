@@ -1,7 +1,12 @@
 import { rideEndpoints } from '@kelok/core';
 import { expect, test } from 'vitest';
 
-import { createBlock, createFollow, createFollowRequest, setPrivacy } from '../../../../../dev/seed/factories/relationships';
+import {
+  createBlock,
+  createFollow,
+  createFollowRequest,
+  setPrivacy,
+} from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
@@ -44,25 +49,33 @@ test.each([
   ['private', 'public', OWNER],
   ['private', 'followers', OWNER],
   ['private', 'private', OWNER],
-])('a %s ride under ridesVisibility %s is visible to %j', async (visibility, ridesVisibility, expected) => {
-  const viewers = await createViewers();
-  const body = createRideUpload({ visibility });
-  await callApi(viewers.owner, rideEndpoints.create, { body });
-  await setPrivacy(context, viewers.owner, { ridesVisibility });
+])(
+  'a %s ride under ridesVisibility %s is visible to %j',
+  async (visibility, ridesVisibility, expected) => {
+    const viewers = await createViewers();
+    const body = createRideUpload({ visibility });
+    await callApi(viewers.owner, rideEndpoints.create, { body });
+    await setPrivacy(context, viewers.owner, { ridesVisibility });
 
-  const query = db('rides').where('rides.id', body.id).where(isVisibleRide(viewerId));
+    const query = db('rides').where('rides.id', body.id).where(isVisibleRide(viewerId));
 
-  expect(await listAudience(viewers, query)).toEqual(expected);
-});
+    expect(await listAudience(viewers, query)).toEqual(expected);
+  },
+);
 
 test.each([
   [false, UNBLOCKED],
   [true, OWNER],
 ])('content whose hidden is %s is visible to %j', async (hidden, expected) => {
   const viewers = await createViewers();
-  const content = db.raw('(select ?::uuid as author, ?::boolean as hidden) content', [viewers.owner.id, hidden]);
+  const content = db.raw('(select ?::uuid as author, ?::boolean as hidden) content', [
+    viewers.owner.id,
+    hidden,
+  ]);
 
-  const query = db.from(content).where(isVisibleContent(viewerId, 'content.author', 'content.hidden'));
+  const query = db
+    .from(content)
+    .where(isVisibleContent(viewerId, 'content.author', 'content.hidden'));
 
   expect(await listAudience(viewers, query)).toEqual(expected);
 });
@@ -74,7 +87,9 @@ test.each([
   const viewers = await createViewers();
   await setPrivacy(context, viewers.owner, { messagesFrom });
 
-  const query = db('users').where('users.id', viewers.owner.id).where(acceptsMessagesFrom(viewerId, 'users.id'));
+  const query = db('users')
+    .where('users.id', viewers.owner.id)
+    .where(acceptsMessagesFrom(viewerId, 'users.id'));
 
   expect(await listAudience(viewers, query)).toEqual(expected);
 });

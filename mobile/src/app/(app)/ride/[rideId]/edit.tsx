@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MotorcyclePicker } from '@/components/garage/MotorcyclePicker';
+import { useMotorcycleChoice } from '@/components/garage/useMotorcycleChoice';
 import { OwnRidePage } from '@/components/rides/OwnRidePage';
 import { RideFormFields } from '@/components/rides/RideFormFields';
 import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useRideMotorcycleId } from '@/hooks/queries/useGarage';
 import { useUpdateRideMutation } from '@/hooks/queries/useRides';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -15,9 +18,11 @@ function EditRideForm({ ride }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();
   const update = useUpdateRideMutation(ride.id);
   const { control, handleSubmit } = useSchemaForm(rideFieldsSchema, rideFieldsSchema.parse(ride));
+  const motorcycleChoice = useMotorcycleChoice(ride.id, useRideMotorcycleId(ride.id));
   const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
 
-  function closeScreen(): void {
+  function handleRideSaved(): void {
+    motorcycleChoice.saveChoice();
     releaseGuard();
     navigateBack();
   }
@@ -25,10 +30,11 @@ function EditRideForm({ ride }: { ride: Ride }): ReactNode {
   return (
     <>
       <RideFormFields control={control} />
+      <MotorcyclePicker choice={motorcycleChoice} />
       <SubmitButton
         label={t('common.save')}
         mutation={update}
-        onPress={handleSubmit((fields) => update.mutate(fields, { onSuccess: closeScreen }))}
+        onPress={handleSubmit((fields) => update.mutate(fields, { onSuccess: handleRideSaved }))}
       />
     </>
   );
