@@ -35,7 +35,9 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.kelok',
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // The crash alarm starts while the screen is locked.
+    infoPlist: { CFBundleAllowMixedLocalizations: true, UIBackgroundModes: ['audio'] },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     privacyManifests: { NSPrivacyTracking: false },
   },
   android: {
@@ -64,6 +66,13 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     ...listGoogleSignInPlugins(),
     ['expo-notifications', { icon: './assets/mark.png', color: INK }],
+    // Its background option would add a media service to Android, which has its own alarm module.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-contacts', { contactsPermission: en.ios.NSContactsUsageDescription }],
+    ['expo-sensors', { motionPermission: en.ios.NSMotionUsageDescription }],
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import type { DeviceServices } from '@/device/DeviceServices';
 
+import { createFakeSafetyDevices, type FakeSafetyDevices } from './createFakeSafetyDevices';
 import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeFileStore, type FakeDisk } from './FakeFileStore';
@@ -21,6 +22,8 @@ export interface FakeServices extends DeviceServices {
   clock: FakeClock;
   location: FakeLocationProvider;
   notifier: FakeNotifier;
+  motion: FakeSafetyDevices['motion'];
+  safetyOutputs: FakeSafetyDevices['safetyOutputs'];
   shareSheet: FakeShareSheet;
   push: FakePushReceiver;
 }
@@ -57,6 +60,7 @@ export function createFakeServices({
   return {
     http: { baseURL: apiUrl, adapter },
     createSocket,
+    ...createFakeSafetyDevices(state),
     status: state,
     clock,
     files: new FakeFileStore(state, disk),
@@ -76,6 +80,7 @@ export function createFakeServices({
       void state.setState({
         locationAccess: 'granted',
         notificationAccess: 'granted',
+        isAddressBookDenied: false,
         isCameraDenied: false,
         isPhotoLibraryDenied: false,
       }),

@@ -8,8 +8,12 @@ import { INITIAL_PHOTO_STATE, type FakePhotoState } from './photoState';
 
 /** The conditions of the fake phone, which the panel and tests set and the fakes obey. */
 export interface PhoneState extends DeviceStatus, FakePhotoState {
+  accelerometerRangeG: number;
   clockOffsetMs: number;
   hasGpsSignal: boolean;
+  isAddressBookDenied: boolean;
+  isMotionSensorSilent: boolean;
+  isSosShortcutPending: boolean;
   isStorageFull: boolean;
   locationAccess: LocationAccess;
   notificationAccess: NotificationAccess;
@@ -27,8 +31,12 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   ...INITIAL_PHOTO_STATE,
   isOnline: true,
   isForeground: true,
+  accelerometerRangeG: 16,
   clockOffsetMs: 0,
   hasGpsSignal: true,
+  isAddressBookDenied: false,
+  isMotionSensorSilent: false,
+  isSosShortcutPending: false,
   isStorageFull: false,
   locationAccess: 'granted',
   notificationAccess: 'granted',

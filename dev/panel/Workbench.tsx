@@ -4,12 +4,15 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import type { PreviewPhone } from '../preview/startPreviewPhone';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { LocalNotificationsSection } from './LocalNotificationsSection';
 import { PhoneSection } from './PhoneSection';
 import { PhotoSection } from './PhotoSection';
 import { PlatformAccountSection } from './PlatformAccountSection';
 import { PushSection } from './PushSection';
+import { SafetySection } from './SafetySection';
 import { SentMessagesSection } from './SentMessagesSection';
 import { SharedItemsSection } from './SharedItemsSection';
+import { SmsSection } from './SmsSection';
 import { TrackSection } from './TrackSection';
 
 export function Workbench(): ReactNode {
@@ -43,6 +46,9 @@ export function Workbench(): ReactNode {
               state={phone.services.status}
               onKill={() => frameRef.current?.contentWindow?.location.replace('/')}
             />
+            <SafetySection phone={phone} />
+            <LocalNotificationsSection notifier={phone.services.notifier} />
+            <SmsSection apiUrl={phone.services.http.baseURL} />
             <PhotoSection state={phone.services.status} />
             <SharedItemsSection shareSheet={phone.services.shareSheet} />
             <PlatformAccountSection state={phone.services.status} />

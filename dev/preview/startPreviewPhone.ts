@@ -53,5 +53,6 @@ export function startPreviewPhone(): PreviewPhone {
     if (location.isUpdating && !trackPlayer.isPlaying)
       void location.emitFixes([location.createStationaryFix()]);
   }, 1000);
+  setInterval(() => services.motion.emitRest(), 200);
   return { services, trackPlayer, runtime: createAppRuntime(services) };
 }

@@ -2,16 +2,20 @@ import { getCurrentSpeedKmh, type Recording } from '../rides/recording';
 import { endsInCrash, HISTORY_DURATION_MS } from './crashRule';
 import {
   createMotionWindow,
+  estimateGravity,
   extendMotionWindow,
+  selectWindows,
   type MotionConditions,
   type MotionSample,
   type MotionWindow,
 } from './motionWindow';
+import type { Vector } from './vector';
 
 /** A ±4 g sensor reports its range as slightly under 4 g. */
 export const MIN_SENSOR_RANGE_G = 3.9;
 
-const WINDOW_DURATION_MS = 500;
+const WINDOW_DURATION_MS = 250;
+const GRAVITY_DURATION_MS = 1000;
 /** A longer gap counts as this much, so that missing samples are not taken for stillness. */
 const MAX_SAMPLE_INTERVAL_MS = 1000;
 const MAX_SPEED_AGE_MS = 5000;
@@ -21,6 +25,7 @@ export interface CrashDetectorState {
   openWindow: MotionWindow;
   /** The closed windows of the last `HISTORY_DURATION_MS`, oldest first. */
   history: readonly MotionWindow[];
+  gravityG: Vector | null;
   /** True for the one sample that completes a crash. */
   isTriggered: boolean;
 }
@@ -29,6 +34,7 @@ export const INITIAL_CRASH_DETECTOR_STATE: CrashDetectorState = {
   lastSampleTimeMs: null,
   openWindow: createMotionWindow(0),
   history: [],
+  gravityG: null,
   isTriggered: false,
 };
 
@@ -40,20 +46,21 @@ export function applyMotionSample(
   const lastSampleTimeMs = sample.timeMs;
   const gapMs = sample.timeMs - (state.lastSampleTimeMs ?? sample.timeMs);
   const intervalMs = Math.max(0, Math.min(MAX_SAMPLE_INTERVAL_MS, gapMs));
-  const gravityG = state.history.at(-1)?.meanG ?? sample.accelerationG;
+  const gravityG = state.gravityG ?? sample.accelerationG;
   const window = extendMotionWindow(state.openWindow, sample, conditions, intervalMs, gravityG);
   if (window.endMs - window.startMs < WINDOW_DURATION_MS) {
-    return { lastSampleTimeMs, openWindow: window, history: state.history, isTriggered: false };
+    return { ...state, lastSampleTimeMs, openWindow: window, isTriggered: false };
   }
 
   const historyStartMs = window.endMs - HISTORY_DURATION_MS;
-  const history = [...state.history.filter(({ endMs }) => endMs > historyStartMs), window];
+  const history = [...selectWindows(state.history, historyStartMs, Infinity), window];
   const isTriggered = endsInCrash(history);
   return {
     lastSampleTimeMs,
     openWindow: createMotionWindow(window.endMs),
     // Otherwise the same impact would trigger again with the next window.
     history: isTriggered ? [] : history,
+    gravityG: estimateGravity(selectWindows(history, window.endMs - GRAVITY_DURATION_MS, Infinity)),
     isTriggered,
   };
 }

@@ -1,8 +1,7 @@
-import type { MotionWindow } from './motionWindow';
+import { estimateGravity, selectWindows, type MotionWindow, type Windows } from './motionWindow';
 import {
   addVectors,
   calculateAngleDeg,
-  calculateDistance,
   calculateMagnitude,
   ZERO_VECTOR,
   type Vector,
@@ -18,7 +17,8 @@ const MAX_SETTLING_MS = 16_000;
 const FALL_DURATION_MS = 2000;
 /** Above a side stand with the bars turned, and below a bike that lies on its foot peg. */
 const MIN_TILT_DEG = 45;
-/** In one second; more than steering to full lock in a U-turn produces. */
+const TUMBLE_DURATION_MS = 1000;
+/** More than steering to full lock in a U-turn produces in that time. */
 const MIN_TUMBLE_RAD = (120 * Math.PI) / 180;
 const ORIENTATION_DURATION_MS = 10_000;
 const VIBRATION_DURATION_MS = 60_000;
@@ -28,16 +28,6 @@ const VIBRATION_MARGIN = 1.5;
 
 export const HISTORY_DURATION_MS =
   VIBRATION_DURATION_MS + FALL_DURATION_MS + MAX_SETTLING_MS + REST_DURATION_MS;
-
-type Windows = readonly MotionWindow[];
-
-function selectWindows(windows: Windows, startMs: number, endMs: number): Windows {
-  return windows.filter((window) => window.endMs > startMs && window.endMs <= endMs);
-}
-
-function sumGravity(windows: Windows): Vector {
-  return windows.reduce((sum, { meanG }) => addVectors(sum, meanG), ZERO_VECTOR);
-}
 
 /** A sensor whose range ends at 4 g cannot report more, so a clipped axis counts. */
 function hasPeak(window: MotionWindow): boolean {
@@ -52,23 +42,24 @@ function isStill(rest: Windows): boolean {
   return rest.every(({ peakMovementG }) => peakMovementG < MAX_MOVEMENT_G);
 }
 
-/** A window spans ten or more turns of an idling engine, so its mean cancels the vibration. */
+/**
+ * A window spans five or more turns of an idling engine, so its mean cancels the vibration. Gravity
+ * is removed by magnitude, so that a bike that rolls over or is lifted off its rider still counts.
+ */
 function isStillOnAverage(rest: Windows): boolean {
-  return rest.every(
-    ({ meanG }, index) =>
-      calculateDistance(meanG, rest[index - 1]?.meanG ?? meanG) < MAX_MOVEMENT_G,
-  );
+  return rest.every(({ meanG }) => Math.abs(calculateMagnitude(meanG) - 1) < MAX_MOVEMENT_G);
 }
 
 function isTilted(windows: Windows, ridingGravity: Vector): boolean {
-  return calculateAngleDeg(sumGravity(windows), ridingGravity) >= MIN_TILT_DEG;
+  return calculateAngleDeg(estimateGravity(windows), ridingGravity) >= MIN_TILT_DEG;
 }
 
 function hasTumbled(fall: Windows): boolean {
-  return fall.some(({ rotationRad }, index) => {
-    const previousRotationRad = fall[index - 1]?.rotationRad ?? ZERO_VECTOR;
-    return calculateMagnitude(addVectors(previousRotationRad, rotationRad)) >= MIN_TUMBLE_RAD;
-  });
+  const rotationRad = fall.reduce(
+    (sum, window) => addVectors(sum, window.rotationRad),
+    ZERO_VECTOR,
+  );
+  return calculateMagnitude(rotationRad) >= MIN_TUMBLE_RAD;
 }
 
 function isMountVibration(peak: MotionWindow, riding: Windows): boolean {
@@ -79,19 +70,23 @@ function isMountVibration(peak: MotionWindow, riding: Windows): boolean {
 }
 
 function isCrashPeak(peak: MotionWindow, history: Windows, restStartMs: number): boolean {
-  const fallStartMs = peak.startMs - FALL_DURATION_MS;
-  const fallEndMs = peak.endMs + FALL_DURATION_MS;
-  const riding = selectWindows(history, fallStartMs - VIBRATION_DURATION_MS, fallStartMs);
-  const ridingGravity = sumGravity(
-    selectWindows(riding, fallStartMs - ORIENTATION_DURATION_MS, fallStartMs),
-  );
-  const isTiltedFrom = (startMs: number): boolean =>
-    isTilted(selectWindows(history, startMs, startMs + FALL_DURATION_MS), ridingGravity);
+  const selectAfter = (startMs: number, durationMs: number): Windows =>
+    selectWindows(history, startMs, startMs + durationMs);
+  const selectRiding = (durationMs: number): Windows =>
+    selectAfter(peak.startMs - FALL_DURATION_MS - durationMs, durationMs);
+  const ridingGravity = estimateGravity(selectRiding(ORIENTATION_DURATION_MS));
+  const isTiltedAfter = (startMs: number): boolean =>
+    isTilted(selectAfter(startMs, FALL_DURATION_MS), ridingGravity);
 
-  if (hasTumbled(selectWindows(history, fallStartMs, fallEndMs))) return true;
+  const tumbleStartTimesMs = [peak.endMs - TUMBLE_DURATION_MS, peak.startMs, peak.endMs];
+  if (tumbleStartTimesMs.some((startMs) => hasTumbled(selectAfter(startMs, TUMBLE_DURATION_MS)))) {
+    return true;
+  }
+  const liesTilted = isTiltedAfter(restStartMs);
   // A tilt that comes long after an ordinary peak is a rider taking the phone off its mount.
-  if (isMountVibration(peak, riding)) return isTiltedFrom(fallEndMs) && isTiltedFrom(restStartMs);
-  return isTiltedFrom(restStartMs) || isStill(selectWindows(history, restStartMs, Infinity));
+  if (liesTilted && isTiltedAfter(peak.endMs + FALL_DURATION_MS)) return true;
+  const isAtRest = liesTilted || isStill(selectAfter(restStartMs, Infinity));
+  return isAtRest && !isMountVibration(peak, selectRiding(VIBRATION_DURATION_MS));
 }
 
 /** True when `history` ends with 10 s of rest that an impact preceded. */

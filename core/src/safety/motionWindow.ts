@@ -80,3 +80,28 @@ export function extendMotionWindow(
     maxSpeedKmh: Math.max(window.maxSpeedKmh, speedKmh ?? 0),
   };
 }
+
+/** Consecutive windows, oldest first. */
+export type Windows = readonly MotionWindow[];
+
+function countWindowsEndedBy(windows: Windows, timeMs: number): number {
+  let lowIndex = 0;
+  let highIndex = windows.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((windows[middleIndex]?.endMs ?? Infinity) <= timeMs) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** Returns the windows that end after `startMs` and no later than `endMs`. */
+export function selectWindows(windows: Windows, startMs: number, endMs: number): Windows {
+  return windows.slice(countWindowsEndedBy(windows, startMs), countWindowsEndedBy(windows, endMs));
+}
+
+/** Returns the zero vector for no windows. */
+export function estimateGravity(windows: Windows): Vector {
+  const sumG = windows.reduce((sum, { meanG }) => addVectors(sum, meanG), ZERO_VECTOR);
+  return scaleVector(sumG, 1 / Math.max(1, windows.length));
+}

@@ -16,7 +16,7 @@ export function normalizePhoneNumber(text: string, defaultCountry?: CountryCode)
   if (!/^\+?\d+$/.test(digits)) return null;
 
   // People write 00 for + also in countries whose own international prefix is 001 or 008.
-  const phoneNumber = [digits, digits.replace(/^00/, '+')]
+  const phoneNumber = [digits.replace(/^00/, '+'), digits]
     .map((candidate) => parsePhoneNumberFromString(candidate, defaultCountry))
     .find((candidate) => candidate?.isValid());
   return phoneNumber?.number ?? null;

@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { SafetyLayer } from '@/components/safety/SafetyLayer';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { NavigationThemeProvider } from '@/components/shell/NavigationThemeProvider';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
@@ -55,10 +56,14 @@ export default function RootLayout(): ReactNode {
                 <Stack.Protected guard={!isSignedIn}>
                   <Stack.Screen name="(auth)" />
                 </Stack.Protected>
+                <Stack.Protected guard={!!account?.username}>
+                  <Stack.Screen name="sos" />
+                </Stack.Protected>
               </Stack>
             </BottomSheetModalProvider>
             <Toast />
             <ConfirmationDialog />
+            <SafetyLayer />
           </AccountProvider>
         </NavigationThemeProvider>
       </KeyboardProvider>

@@ -15,6 +15,7 @@ import type { PushReceiver } from './PushReceiver';
 import type { ShareSheet } from './ShareSheet';
 import type { TextInputComponent } from './TextInputComponent';
 import type { PhotoService } from './PhotoService';
+import type { SafetyDevices } from './SafetyDevices';
 import type { TokenStore } from './TokenStore';
 
 export interface DeviceStatus {
@@ -23,7 +24,7 @@ export interface DeviceStatus {
 }
 
 /** Everything that the app needs from the phone. An entry point constructs it. */
-export interface DeviceServices {
+export interface DeviceServices extends SafetyDevices {
   http: { baseURL: string; adapter: CreateAxiosDefaults['adapter'] };
   createSocket(url: string): ClientSocket;
   status: Omit<StoreApi<DeviceStatus>, 'setState'>;

@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { AccountStatusHandler } from '@/components/moderation/AccountStatusHandler';
 import { PushHandler } from '@/components/notifications/PushHandler';
 import { useAccountSync } from '@/hooks/queries/useAccountQueries';
+import { useEmergencyContactSync } from '@/hooks/queries/useEmergencyContacts';
 
 /** Puts the tabs beneath a screen that a link opens directly. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactNode {
   useAccountSync();
+  useEmergencyContactSync();
   // No screen uses a modal presentation, which on iOS would cover sheets and overlays.
   return (
     <>

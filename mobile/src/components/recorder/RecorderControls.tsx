@@ -31,7 +31,7 @@ const COMMANDS_BY_STATUS = {
 
 export function RecorderControls(): ReactNode {
   const { t } = useTranslation();
-  const { recorder } = useAccountRuntime();
+  const { recorder, services } = useAccountRuntime();
   const status = useRecorderStatus();
   const { requestAccess } = useLocationAccess();
 
@@ -40,7 +40,10 @@ export function RecorderControls(): ReactNode {
     if (command === 'pause') {
       await recorder.pause();
     } else if (command === 'start' || command === 'resume') {
-      if ((await requestAccess()) === 'granted') await recorder[command]();
+      if ((await requestAccess()) !== 'granted') return;
+      await recorder[command]();
+      // A crash countdown is cancelled from the lock screen through its notification.
+      if (command === 'start') await services.notifier.requestAccess();
     } else {
       await recorder.stop();
       router.navigate('/recorder/save');

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapStatusPill } from '@/components/map/MapStatusPill';
+import { CrashDetectionPill } from '@/components/safety/CrashDetectionPill';
 import { useNow } from '@/hooks/useNow';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
 
@@ -34,5 +35,10 @@ function getDisplayStatus(
 export function RecorderStatusPill(props: RecorderStatusPillProps): ReactNode {
   const { t } = useTranslation();
   const status = getDisplayStatus(props, useNow(1000));
-  return <MapStatusPill {...APPEARANCES[status]} label={t(`recorder.status.${status}`)} />;
+  return (
+    <>
+      <MapStatusPill {...APPEARANCES[status]} label={t(`recorder.status.${status}`)} />
+      <CrashDetectionPill />
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import type { DeviceServices } from '../DeviceServices';
 import type { TextInputComponent } from '../TextInputComponent';
 import { createNativePushReceiver } from './createNativePushReceiver';
+import { createNativeSafetyDevices } from './createNativeSafetyDevices';
 import { createNativeStatus } from './createNativeStatus';
 import { nativeClock } from './nativeClock';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -30,6 +31,7 @@ export function createNativeServices(): DeviceServices {
     tokenStore: nativeTokenStore,
     location: nativeLocation,
     notifier: nativeNotifier,
+    ...createNativeSafetyDevices(),
     push: createNativePushReceiver(),
     platformSignIn: nativePlatformSignIn,
     maps: nativeMaps,

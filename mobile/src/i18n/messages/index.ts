@@ -18,5 +18,6 @@ export { recorder } from './recorder';
 export { reports } from './reports';
 export { riders } from './riders';
 export { rides } from './rides';
+export { safety } from './safety';
 export { settings } from './settings';
 export { support } from './support';

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { ApiClient } from '@/api/ApiClient';
 import type { DeviceServices } from '@/device/DeviceServices';
 import type { ChatSync } from '@/lib/chat/ChatSync';
+import type { EmergencyContactCache } from '@/lib/safety/EmergencyContactCache';
 import type { AccountFileStore } from '@/storage/AccountFileStore';
 
 export const outboxEntrySchema = z.object({
@@ -28,6 +29,7 @@ export interface OutboxContext {
   api: ApiClient;
   queryClient: QueryClient;
   files: AccountFileStore;
+  emergencyContacts: EmergencyContactCache;
   chat: ChatSync;
 }
 

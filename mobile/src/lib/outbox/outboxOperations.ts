@@ -7,6 +7,7 @@ import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
 import { relationshipOperations } from '@/lib/riders/relationshipOperations';
 import { rideOperations } from '@/lib/rides/rideOperations';
+import { safetyOperations } from '@/lib/safety/safetyOperations';
 import { createSupportRequestOperation } from '@/lib/support/supportOperations';
 
 import type { OutboxOperation } from './outboxEntry';
@@ -21,5 +22,6 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...postOperations,
   ...relationshipOperations,
   ...rideOperations,
+  ...safetyOperations,
   createSupportRequestOperation,
 ];

@@ -14,6 +14,8 @@ import { Outbox } from '@/lib/outbox/Outbox';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
 import { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import { RideRecorder } from '@/lib/recorder/RideRecorder';
+import { EmergencyContactCache } from '@/lib/safety/EmergencyContactCache';
+import { SafetyRuntime } from '@/lib/safety/SafetyRuntime';
 import { AccountFileStore } from '@/storage/AccountFileStore';
 import { DraftStore } from '@/storage/DraftStore';
 import { persistQueryCache } from '@/storage/persistQueryCache';
@@ -33,6 +35,8 @@ export class AccountRuntime {
   readonly realtime: RealtimeClient;
   readonly recorder: RideRecorder;
   readonly routes: RouteStorage;
+  readonly emergencyContacts: EmergencyContactCache;
+  readonly safety: SafetyRuntime;
   private readonly subscriptions: (() => void)[] = [];
 
   constructor(
@@ -51,10 +55,14 @@ export class AccountRuntime {
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
     this.routes = new RouteStorage(this.files);
     this.recorder = new RideRecorder(services, this.files);
+    this.emergencyContacts = new EmergencyContactCache(this.files);
+    this.safety = new SafetyRuntime(this);
   }
 
   async open(): Promise<void> {
     await this.recorder.restore();
+    await this.emergencyContacts.restore();
+    this.subscriptions.push(await this.safety.start());
     await this.outbox.restore();
     await this.drafts.restore();
     await this.messageDrafts.restore();
@@ -71,6 +79,7 @@ export class AccountRuntime {
   }
 
   handleSessionStart(): void {
+    this.safety.retryRequests();
     this.outbox.setEnabled(true);
     this.realtime.setEnabled(true);
     this.notifications.start();

@@ -15,6 +15,8 @@ const TEXT_PAIRS = [
     [content, 'text', 'accent'].map((role) => [role, surface]),
   ),
   ['onAction', 'action'],
+  ['onEmergency', 'emergency'],
+  ['ink', 'onEmergency'],
   ['onHighlight', 'highlight'],
   ['onInk', 'ink'],
   ['onInkSubtle', 'ink'],

@@ -16,7 +16,7 @@ export interface NewAlert
   userId: string;
   utcOffsetMinutes: number;
   createdAt: Date;
-  /** When the server sends an alert that is still `counting`. */
+  /** When `counting` ends or ended. The server sends the alert then, if it hears nothing more. */
   dueAt: Date;
 }
 

@@ -1,5 +1,5 @@
 import { isFreshPosition, isSmsSent, MAX_EMERGENCY_CONTACT_COUNT } from '@kelok/core';
-import { max, subHours } from 'date-fns';
+import { max, subHours, subMinutes } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
@@ -22,6 +22,8 @@ import { listContacts } from './contactQueries';
 
 /** Per kind, so that no number of SOS alerts uses up the allowance for a crash. */
 const MAX_DAILY_ALERT_COUNT = 10;
+/** A contact who is added later than this must not get a text about a past emergency. */
+const LATE_CONTACT_WINDOW_MINUTES = 5;
 
 /** `db` is a transaction that holds `lockAlert`. */
 export type LockedAlertContext = ServerContext & { db: Knex.Transaction };
@@ -61,6 +63,10 @@ export async function refreshAlertState(db: Knex.Transaction, alertId: string): 
  */
 export async function dispatchAlert(context: LockedAlertContext, alert: AlertRow): Promise<void> {
   const { db, clock } = context;
+  const now = clock.now();
+  if (alert.state === 'counting') await updateAlert(db, alert.id, { dueAt: now });
+  else if (alert.dueAt < subMinutes(now, LATE_CONTACT_WINDOW_MINUTES)) return;
+
   if (!alert.dispatchedAt && (await hasReachedDailyLimit(context, alert))) {
     return updateAlert(db, alert.id, { state: 'failed', failureReason: 'daily_limit' });
   }
@@ -68,7 +74,6 @@ export async function dispatchAlert(context: LockedAlertContext, alert: AlertRow
   const recipients = (await listContacts(db, alert.userId))
     .filter((contact) => !messages.some(({ phoneE164 }) => phoneE164 === contact.phoneE164))
     .slice(0, MAX_EMERGENCY_CONTACT_COUNT - messages.length);
-  const now = clock.now();
   await insertAlertMessages(db, recipients, {
     alertId: alert.id,
     purpose: 'alert',

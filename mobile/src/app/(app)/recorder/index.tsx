@@ -7,6 +7,7 @@ import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { LiveFigures } from '@/components/recorder/LiveFigures';
 import { RecorderControls } from '@/components/recorder/RecorderControls';
 import { RecorderMap } from '@/components/recorder/RecorderMap';
+import { SosButton } from '@/components/safety/SosButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useActiveRide } from '@/hooks/useActiveRide';
@@ -25,7 +26,12 @@ export default function RecorderScreen(): ReactNode {
   return (
     <Page safeEdges="bottom">
       {ride?.status === 'recording' && <KeepAwake />}
-      <RecorderMap ride={ride} />
+      <View style={styles.map}>
+        <RecorderMap ride={ride} />
+        <View style={styles.sos}>
+          <SosButton size="glove" />
+        </View>
+      </View>
       <ScrollView style={styles.panel} alwaysBounceVertical={false}>
         {hasNotice && (
           <View style={styles.notices}>
@@ -58,6 +64,8 @@ export default function RecorderScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  map: { flex: 1, minHeight: 200 },
+  sos: { position: 'absolute', right: SPACE.x4, bottom: SPACE.x4 },
   panel: { flexGrow: 0 },
   notices: {
     gap: SPACE.x2,

@@ -1,0 +1,1 @@
+export { SosPage as default } from '@/components/safety/SosPage';

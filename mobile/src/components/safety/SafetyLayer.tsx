@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppRuntime, useSessionState } from '@/hooks/useAppRuntime';
+import { logError } from '@/lib/logError';
+import { answerConfirmation } from '@/store/confirmationStore';
+import { useSosStore } from '@/store/sosStore';
+
+import { AlertOverlay } from './AlertOverlay';
+
+function useSosShortcut(): void {
+  const { t } = useTranslation();
+  const {
+    services: { sosShortcut },
+    session,
+  } = useAppRuntime();
+
+  useEffect(() => {
+    sosShortcut
+      .setLabels({ title: t('safety.sos.title'), subtitle: t('safety.sos.send') })
+      .catch((error: unknown) => logError('cannot set the SOS shortcut', error));
+  }, [sosShortcut, t]);
+
+  useEffect(
+    () =>
+      sosShortcut.addListener(() => {
+        if (!session.store.getState().account?.username) return;
+        // An open dialog would cover Cancel.
+        answerConfirmation(false);
+        useSosStore.setState({ hold: 'automatic', isTestMode: false });
+        router.navigate('/sos');
+      }),
+    [sosShortcut, session],
+  );
+}
+
+/** Mounted at the root, outside the sign-in guard, so that alerts outlive the session. */
+export function SafetyLayer(): ReactNode {
+  const { accountRuntime } = useSessionState();
+  useSosShortcut();
+  return accountRuntime && <AlertOverlay />;
+}

@@ -1,0 +1,20 @@
+import { Platform } from 'react-native';
+
+import { getAlarmModule } from '../../../modules/kelok-safety';
+import type { SafetyDevices } from '../SafetyDevices';
+import { iosAlarm } from './iosAlarm';
+import { nativeAddressBook } from './nativeAddressBook';
+import { androidMotion, iosMotion } from './nativeMotion';
+import { nativeSosShortcut } from './nativeSosShortcut';
+import { nativeTelephony } from './nativeTelephony';
+
+export function createNativeSafetyDevices(): SafetyDevices {
+  const isAndroid = Platform.OS === 'android';
+  return {
+    motion: isAndroid ? androidMotion : iosMotion,
+    alarm: isAndroid ? getAlarmModule() : iosAlarm,
+    telephony: nativeTelephony,
+    addressBook: nativeAddressBook,
+    sosShortcut: nativeSosShortcut,
+  };
+}

@@ -1,0 +1,4 @@
+export const safetyQueryKeys = {
+  contacts: ['safety', 'contacts'],
+  alerts: ['safety', 'alerts'],
+};
