@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { SosButton } from '@/components/safety/SosButton';
 import { OwnProfileButton } from '@/components/profile/OwnProfileButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
@@ -16,6 +17,7 @@ interface TabPageProps {
 export function TabPage({ eyebrow, title, children }: TabPageProps): ReactNode {
   const actions = (
     <>
+      <SosButton />
       <NotificationBell />
       <OwnProfileButton />
     </>

@@ -79,7 +79,6 @@ export class AccountRuntime {
   }
 
   handleSessionStart(): void {
-    this.safety.retryRequests();
     this.outbox.setEnabled(true);
     this.realtime.setEnabled(true);
     this.notifications.start();

@@ -93,6 +93,7 @@ export class SessionManager {
       await accountRuntime.open();
     }
     this.store.setState({ status, account, accountRuntime });
+    accountRuntime.safety.startRequests();
     if (status === 'signedIn') accountRuntime.handleSessionStart();
   }
 

@@ -36,18 +36,18 @@ export class AlertSynchronizer {
     private readonly api: ApiClient,
     private readonly queryClient: QueryClient,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    alerts.store.subscribe(() => this.checkDeadlines());
+  }
 
-  /** Returns a function that stops it. */
-  start(): () => void {
-    const unsubscribe = this.alerts.store.subscribe(() => this.checkDeadlines());
+  start(): void {
     this.isRunning = true;
-    this.checkDeadlines();
-    return () => {
-      this.isRunning = false;
-      this.cancelTimer?.();
-      unsubscribe();
-    };
+    this.retryNow();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    this.cancelTimer?.();
   }
 
   retryNow(): void {

@@ -36,15 +36,16 @@ export class SafetyRuntime {
     });
   }
 
-  /** Resumes stored alerts. Returns a function that stops everything. */
+  /**
+   * Loads stored alerts, and applies a Cancel that was tapped while the app was dead.
+   * Returns a function that stops everything.
+   */
   async start(): Promise<() => void> {
     const { services, recorder } = this.context;
     await this.alerts.restore();
     this.recordRideFix();
     const stopFunctions = [
-      // First, so that a Cancel tapped while the app was dead precedes the deadline check.
       this.signals.start(),
-      this.synchronizer.start(),
       this.crashMonitor.start(),
       recorder.store.subscribe(({ ride }, previous) => {
         // A crash before the ride's first fix still gets the last known position.
@@ -55,16 +56,18 @@ export class SafetyRuntime {
       services.status.subscribe((status, previous) => {
         const hasChanged =
           status.isOnline !== previous.isOnline || status.isForeground !== previous.isForeground;
-        if (hasChanged) this.retryRequests();
+        if (hasChanged) this.synchronizer.retryNow();
       }),
     ];
     return () => {
+      this.synchronizer.stop();
       for (const stop of stopFunctions) stop();
     };
   }
 
-  retryRequests(): void {
-    this.synchronizer.retryNow();
+  /** Call it once the session's status is known: an earlier request would go without the token. */
+  startRequests(): void {
+    this.synchronizer.start();
   }
 
   /** No alert waits for this. It can fail for want of access or sky, and the text then says so. */
@@ -73,7 +76,7 @@ export class SafetyRuntime {
     await Promise.allSettled(
       [location.getLastKnownFix(), location.getCurrentFix()].map(async (fix) => {
         this.alerts.recordFix(await fix);
-        this.retryRequests();
+        this.synchronizer.retryNow();
       }),
     );
   }

@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useActiveRide } from '@/hooks/useActiveRide';
 import { useLocationAccess } from '@/hooks/useLocation';
-import { GUTTER, SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 export default function RecorderScreen(): ReactNode {
@@ -26,50 +26,50 @@ export default function RecorderScreen(): ReactNode {
   return (
     <Page safeEdges="bottom">
       {ride?.status === 'recording' && <KeepAwake />}
-      <View style={styles.map}>
-        <RecorderMap ride={ride} />
+      <RecorderMap ride={ride} />
+      <View style={styles.panel}>
+        <ScrollView alwaysBounceVertical={false}>
+          {hasNotice && (
+            <View style={styles.notices}>
+              {problem && (
+                <LocationProblemNotice problem={problem} reason={t('recorder.locationReason')} />
+              )}
+              {ride?.isStorageFull && (
+                <Notice
+                  tone="error"
+                  icon="hard-drive"
+                  title={t('recorder.storageFullTitle')}
+                  message={t('recorder.storageFullMessage')}
+                />
+              )}
+              {isInterrupted && (
+                <Notice
+                  tone="info"
+                  icon="life-buoy"
+                  title={t('recorder.interruptedTitle')}
+                  message={t('recorder.interruptedMessage')}
+                />
+              )}
+            </View>
+          )}
+          <LiveFigures ride={ride} showsSpeed={!hasNotice} />
+        </ScrollView>
         <View style={styles.sos}>
           <SosButton size="glove" />
         </View>
       </View>
-      <ScrollView style={styles.panel} alwaysBounceVertical={false}>
-        {hasNotice && (
-          <View style={styles.notices}>
-            {problem && (
-              <LocationProblemNotice problem={problem} reason={t('recorder.locationReason')} />
-            )}
-            {ride?.isStorageFull && (
-              <Notice
-                tone="error"
-                icon="hard-drive"
-                title={t('recorder.storageFullTitle')}
-                message={t('recorder.storageFullMessage')}
-              />
-            )}
-            {isInterrupted && (
-              <Notice
-                tone="info"
-                icon="life-buoy"
-                title={t('recorder.interruptedTitle')}
-                message={t('recorder.interruptedMessage')}
-              />
-            )}
-          </View>
-        )}
-        <LiveFigures ride={ride} showsSpeed={!hasNotice} />
-      </ScrollView>
       <RecorderControls />
     </Page>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  map: { flex: 1, minHeight: 200 },
-  sos: { position: 'absolute', right: SPACE.x4, bottom: SPACE.x4 },
-  panel: { flexGrow: 0 },
+  panel: { flexShrink: 1 },
+  sos: { position: 'absolute', right: SPACE.x4, top: SPACE.x4 },
   notices: {
     gap: SPACE.x2,
-    paddingHorizontal: GUTTER,
+    paddingLeft: GUTTER,
+    paddingRight: TARGET_SIZE.glove + SPACE.x6,
     paddingVertical: SPACE.x4,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

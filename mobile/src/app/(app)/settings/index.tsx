@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { LegalSection } from '@/components/legal/LegalSection';
 import { ModerationSection } from '@/components/moderation/ModerationSection';
 import { OutboxSettingsRow } from '@/components/outbox/OutboxSettingsRow';
+import { SafetySettingsSection } from '@/components/safety/SafetySettingsSection';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
@@ -23,6 +24,7 @@ export default function SettingsScreen(): ReactNode {
     <Page>
       <PageHeader eyebrow={`@${username}`} title={t('settings.title')} />
       <ScrollView contentContainerStyle={styles.content}>
+        <SafetySettingsSection />
         <ModerationSection />
         <DisplaySection />
         <Section title={t('settings.account')}>
