@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import type { RideFields } from '@kelok/core';
 import type { ServerContext } from '@kelok/server/context';
+import { createPrivacyZone } from '@kelok/server/features/rides/privacyZoneService';
 import { createRide } from '@kelok/server/features/rides/rideService';
 import { subHours } from 'date-fns';
 
@@ -27,6 +30,8 @@ const RIDES: SeedRide[] = [
   ['linh_danang', ROADS.sonTra, 8, { title: 'Vòng Sơn Trà', difficulty: 'hard', terrain: 'mixed' }],
   ['minh_cb500', ROADS.lagoon, 3, { title: 'Phá Tam Giang', difficulty: 'easy' }],
   ['minh_cb500', ROADS.hoiAn, 10, { title: 'Đi Hội An ăn cao lầu', difficulty: 'easy' }],
+  ['minh_cb500', ROADS.baNa, 17, { title: 'Leo dốc Bà Nà', difficulty: 'hard' }],
+  ['linh_danang', ROADS.hoaBac, 21, { title: 'Đường đất Hòa Bắc', terrain: 'offroad' }],
   ['ploy_cnx', ROADS.samoeng, 1, { title: 'วนสะเมิงเช้าวันเสาร์' }],
   ['budi_minang', ROADS.kelok44, 4, { difficulty: 'hard' }],
   ['sari_vespa', ROADS.kelok44, 4, { title: 'Maninjau ke Bukittinggi', difficulty: 'hard' }],
@@ -35,6 +40,7 @@ const RIDES: SeedRide[] = [
 ];
 
 export async function seedRides(context: ServerContext, riders: SeededRiders): Promise<void> {
+  await createPrivacyZone(context, riders.an_tren_deo, { id: randomUUID(), name: 'Home', lat: 16.06, lng: 108.245 });
   for (const [rider, road, ageDays, fields] of RIDES) {
     const startTimeMs = subHours(context.clock.now(), ageDays * 24 + 3).getTime();
     const upload = createRideUpload(

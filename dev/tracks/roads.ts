@@ -63,6 +63,28 @@ export const ROADS = {
     bendAmplitudeM: 8,
     cruiseSpeedKmh: 48,
   },
+  baNa: {
+    name: 'Ba Na hill climb',
+    controlPoints: [
+      [16.03, 108.09, 30],
+      [16.025, 108.04, 140],
+      [16.01, 108.015, 780],
+      [15.997, 107.992, 1400],
+    ],
+    bendAmplitudeM: 420,
+    cruiseSpeedKmh: 30,
+  },
+  hoaBac: {
+    name: 'Hoa Bac valley',
+    controlPoints: [
+      [16.105, 108.085, 8],
+      [16.135, 108.045, 40],
+      [16.125, 107.98, 90],
+      [16.14, 107.92, 260],
+    ],
+    bendAmplitudeM: 120,
+    cruiseSpeedKmh: 33,
+  },
   samoeng: {
     name: 'Samoeng Loop',
     controlPoints: [

@@ -11,7 +11,7 @@ const MAX_CHORD_STEP_COUNT = 4;
 
 const JUNCTION_ANGLE_RANGE = { min: 55, max: 125 };
 /** A junction makes this share of its turn within `JUNCTION_STEP_COUNT` steps. */
-const JUNCTION_ANGLE_SHARE = 0.74;
+const JUNCTION_ANGLE_SHARE = 0.69;
 const JUNCTION_STEP_COUNT = 6;
 
 export const TWISTINESS_LEVELS = ['straight', 'flowing', 'twisty', 'veryTwisty'] as const;

@@ -35,7 +35,7 @@ function OptionalChipsField<Option extends string>({
     <ChipsField
       label={label}
       options={[null, ...options]}
-      getOptionLabel={(option) => (option ? getOptionLabel(option) : t('rides.discover.any'))}
+      getOptionLabel={(option) => (option ? getOptionLabel(option) : t('filters.all'))}
       value={value ?? null}
       onChange={(option) => onChange(option ?? undefined)}
     />
