@@ -40,7 +40,12 @@ const RIDES: SeedRide[] = [
 ];
 
 export async function seedRides(context: ServerContext, riders: SeededRiders): Promise<void> {
-  await createPrivacyZone(context, riders.an_tren_deo, { id: randomUUID(), name: 'Home', lat: 16.06, lng: 108.245 });
+  await createPrivacyZone(context, riders.an_tren_deo, {
+    id: randomUUID(),
+    name: 'Home',
+    lat: 16.06,
+    lng: 108.245,
+  });
   for (const [rider, road, ageDays, fields] of RIDES) {
     const startTimeMs = subHours(context.clock.now(), ageDays * 24 + 3).getTime();
     const upload = createRideUpload(

@@ -12,7 +12,13 @@ import { dragMapDown, importFile, waitForSharedItem } from './support/routeActio
 async function openDiscover({ openPhone, server }, center, rides) {
   const owner = await createUser(server.context);
   for (const { startKm, ...fields } of rides) {
-    const line = createRideThrough([[0, startKm * 1000], [9000, startKm * 1000]], center);
+    const line = createRideThrough(
+      [
+        [0, startKm * 1000],
+        [9000, startKm * 1000],
+      ],
+      center,
+    );
     await createPublicRide(server.context, owner, { ...line, ...fields });
   }
   const phone = await openPhone(await createUser(server.context), '/rides');
@@ -98,7 +104,14 @@ test('the full export asks first, and holds the start', async ({ openPhone, serv
 
 test('a zone added on the map hides that part of a past ride', async ({ openPhone, server }) => {
   const [owner, stranger] = [await createUser(server.context), await createUser(server.context)];
-  const ride = await createPublicRide(server.context, owner, createRideThrough([[-5000, 0], [5000, 0]]));
+  const ride = await createPublicRide(
+    server.context,
+    owner,
+    createRideThrough([
+      [-5000, 0],
+      [5000, 0],
+    ]),
+  );
   const phone = await openPhone(owner, '/settings/privacy-zones');
   await phone.moveTo(createFix());
 
@@ -107,7 +120,9 @@ test('a zone added on the map hides that part of a past ride', async ({ openPhon
   await phone.tapButton('Hide this place');
 
   await expect(phone.getButton(/^Work, Bangkok · Today/)).toBeVisible();
-  const { body } = await server.callApi(stranger, rideEndpoints.get, { params: { rideId: ride.id } });
+  const { body } = await server.callApi(stranger, rideEndpoints.get, {
+    params: { rideId: ride.id },
+  });
   expect(body.segmentStartIndexes).toHaveLength(2);
 });
 

@@ -13,7 +13,10 @@ const SPEED_MS = 10;
 export type Corner = [eastM: number, northM: number];
 
 /** Returns a ride at 36 km/h whose only vertices are `corners`, given in metres from `origin`. */
-export function createRideThrough(corners: readonly Corner[], origin: LatLng = FIX_ORIGIN): RideMeasurements {
+export function createRideThrough(
+  corners: readonly Corner[],
+  origin: LatLng = FIX_ORIGIN,
+): RideMeasurements {
   const line = corners.map(([eastM, northM]) => offsetPosition(origin, eastM, northM));
   const vertices = line.map((position, index) => ({
     ...position,

@@ -22,7 +22,12 @@ test('discover', async ({ openSeededPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'discover-empty');
 });
 
-test('discover with no place or signal', async ({ openPhone, server, captureScreen, translate }) => {
+test('discover with no place or signal', async ({
+  openPhone,
+  server,
+  captureScreen,
+  translate,
+}) => {
   const phone = await openPhone(await createUser(server.context), '/rides');
   await phone.setState({ locationAccess: 'denied' });
   await phone.getByRole('radio', translate('rides.views.discover')).click();
@@ -51,9 +56,15 @@ test('saved routes', async ({ openSeededPhone, captureScreen, translate }) => {
 });
 
 test('a ride wholly inside zones', async ({ openPhone, server, captureScreen }) => {
-  const line = createRideThrough([[0, 0], [0, 180]]);
+  const line = createRideThrough([
+    [0, 0],
+    [0, 180],
+  ]);
   const ride = await createPublicRide(server.context, await createUser(server.context), line);
-  await captureScreen(await openPhone(await createUser(server.context), `/ride/${ride.id}`), 'ride-hidden');
+  await captureScreen(
+    await openPhone(await createUser(server.context), `/ride/${ride.id}`),
+    'ride-hidden',
+  );
 });
 
 test('sharing', async ({ openSeededPhone, captureScreen, translate }, { project }) => {
@@ -71,7 +82,11 @@ test('import', async ({ openPhone, server, captureScreen, translate }) => {
   await phone.setState({ isOnline: false });
   await importFile(phone, '<gpx><wpt lat="1" lon="2"/></gpx>', translate('rides.import.action'));
   await captureScreen(phone, 'import-failed');
-  await importFile(phone, createGpx([createWindingFixes(200_000)]), translate('rides.import.pickAnother'));
+  await importFile(
+    phone,
+    createGpx([createWindingFixes(200_000)]),
+    translate('rides.import.pickAnother'),
+  );
   await captureScreen(phone, 'import-progress');
   await phone.getButton(translate('rides.share.title')).click({ timeout: 60_000 });
   await captureScreen(phone, 'ride-share-waiting');

@@ -2,7 +2,9 @@
 export async function importFile(phone, content, buttonName = 'Import a GPX file') {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton(buttonName);
-  await (await fileChooser).setFiles({
+  await (
+    await fileChooser
+  ).setFiles({
     name: 'SUNDAY.GPX',
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),

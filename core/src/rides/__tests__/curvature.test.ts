@@ -30,11 +30,14 @@ function createRoad({ angle, radiusM, spacingM, hasJitter = false }) {
     );
 }
 
-test.each([10, 20, 40])('jitter on a straight road sampled every %d m makes no bends', (spacingM) => {
-  const road = createRoad({ angle: 0, radiusM: 1, spacingM, hasJitter: true });
+test.each([10, 20, 40])(
+  'jitter on a straight road sampled every %d m makes no bends',
+  (spacingM) => {
+    const road = createRoad({ angle: 0, radiusM: 1, spacingM, hasJitter: true });
 
-  expect(calculateCurvature([road])).toEqual({ curvatureScore: 0, bendCount: 0 });
-});
+    expect(calculateCurvature([road])).toEqual({ curvatureScore: 0, bendCount: 0 });
+  },
+);
 
 test.each([10, 20, 40])('city junctions sampled every %d m are not bends', (spacingM) => {
   const road = createRoad({ angle: 90, radiusM: 8, spacingM, hasJitter: true });

@@ -8,13 +8,19 @@ function createVertex(northM, timeOffsetS) {
   return { ...offsetPosition(FIX_ORIGIN, 0, northM), elevationM: null, timeOffsetS };
 }
 
-test.each([[0, 200], [1, 299]])('a random value of %d puts the centre %d m away', (random, expectedM) => {
+test.each([
+  [0, 200],
+  [1, 299],
+])('a random value of %d puts the centre %d m away', (random, expectedM) => {
   const center = createZoneCenter(FIX_ORIGIN, () => random);
 
   expect(calculateDistanceM(FIX_ORIGIN, center)).toBeCloseTo(expectedM, 1);
 });
 
-test.each([[299, true], [301, false]])('isProtected at %d m from a centre is %s', (distanceM, expected) => {
+test.each([
+  [299, true],
+  [301, false],
+])('isProtected at %d m from a centre is %s', (distanceM, expected) => {
   expect(isProtected(offsetPosition(FIX_ORIGIN, distanceM, 0), [FIX_ORIGIN])).toBe(expected);
 });
 

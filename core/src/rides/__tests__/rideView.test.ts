@@ -9,7 +9,10 @@ import { ZONE_RADIUS_M } from '../privacyZones';
 import { findTrackError } from '../rideTrack';
 import { createSharedView } from '../rideView';
 
-const THROUGH_ZONE = createRideThrough([[0, -2000], [0, 2000]]);
+const THROUGH_ZONE = createRideThrough([
+  [0, -2000],
+  [0, 2000],
+]);
 
 const offsetM = fc.integer({ min: -3000, max: 3000 });
 const corner = fc.tuple(offsetM, offsetM);
@@ -50,16 +53,27 @@ test('distance and moving time leave out the hidden part', () => {
 });
 
 test('a detour inside a zone changes nothing that others get', () => {
-  const approach = [[0, -2000], [0, -400]];
-  const exit = [[0, 400], [0, 2000]];
+  const approach = [
+    [0, -2000],
+    [0, -400],
+  ];
+  const exit = [
+    [0, 400],
+    [0, 2000],
+  ];
   const direct = createRideThrough([...approach, ...exit]);
   const withDetour = createRideThrough([...approach, [300, 0], ...exit]);
 
-  expect(createSharedView(withDetour, [FIX_ORIGIN])).toEqual(createSharedView(direct, [FIX_ORIGIN]));
+  expect(createSharedView(withDetour, [FIX_ORIGIN])).toEqual(
+    createSharedView(direct, [FIX_ORIGIN]),
+  );
 });
 
 test('the ride starts when it leaves the zone', () => {
-  const ride = createRideThrough([[0, 0], [0, 2000]]);
+  const ride = createRideThrough([
+    [0, 0],
+    [0, 2000],
+  ]);
 
   const view = createSharedView(ride, [FIX_ORIGIN]);
 
@@ -68,7 +82,10 @@ test('the ride starts when it leaves the zone', () => {
 });
 
 test('a ride wholly inside a zone keeps only its figures', () => {
-  const ride = createRideThrough([[0, 0], [0, 400]]);
+  const ride = createRideThrough([
+    [0, 0],
+    [0, 400],
+  ]);
 
   expect(createSharedView(ride, [FIX_ORIGIN])).toMatchObject({
     distanceM: ride.distanceM,

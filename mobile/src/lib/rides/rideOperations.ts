@@ -12,6 +12,7 @@ import { updateCachedPages } from '@/api/pagedQueries';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 import { getRidePointsPath } from '@/storage/RecordingJournal';
 
+import { createZoneOperation, deleteZoneOperation } from './privacyZoneOperations';
 import { rideQueryKeys } from './rideQueryKeys';
 
 /** The longest ride is about 130 kB, which takes over a minute on a 2G link. */
@@ -61,4 +62,10 @@ export const deleteRideOperation: OutboxOperation<{ rideId: string }> = {
   },
 };
 
-export const rideOperations = [createRideOperation, updateRideOperation, deleteRideOperation];
+export const rideOperations = [
+  createRideOperation,
+  updateRideOperation,
+  deleteRideOperation,
+  createZoneOperation,
+  deleteZoneOperation,
+];

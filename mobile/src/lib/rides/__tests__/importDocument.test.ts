@@ -43,7 +43,9 @@ test('queues a file with times as a private ride', async () => {
 
   await importFile(phone, RIDE_GPX);
 
-  expect(listQueuedPayloads(phone)).toMatchObject([{ title: 'Logged ride', visibility: 'private' }]);
+  expect(listQueuedPayloads(phone)).toMatchObject([
+    { title: 'Logged ride', visibility: 'private' },
+  ]);
 });
 
 test('keeps a file without times as a saved route, and uploads nothing', async () => {
@@ -56,7 +58,10 @@ test('keeps a file without times as a saved route, and uploads nothing', async (
   expect(listQueuedPayloads(phone)).toEqual([]);
 });
 
-test.each([['ride', RIDE_GPX], ['route', ROUTE_GPX]])('a second import of a %s adds nothing', async (_kind, xml) => {
+test.each([
+  ['ride', RIDE_GPX],
+  ['route', ROUTE_GPX],
+])('a second import of a %s adds nothing', async (_kind, xml) => {
   const phone = await createSignedInPhone();
   const first = await importFile(phone, xml);
 

@@ -17,7 +17,10 @@ beforeEach(async () => {
 
 /** A straight ride, by a new rider, that starts `startKm` north of the search centre. */
 async function createRideAt(startKm, { lengthKm = 10, ...fields } = {}) {
-  const line = createRideThrough([[0, startKm * 1000], [0, (startKm + lengthKm) * 1000]]);
+  const line = createRideThrough([
+    [0, startKm * 1000],
+    [0, (startKm + lengthKm) * 1000],
+  ]);
   return createPublicRide(context, await createUser(context), { ...line, ...fields });
 }
 
@@ -41,7 +44,9 @@ test('measures to the trimmed start, also from the true one', async () => {
 
   const { items } = await discoverRides();
 
-  const startDistanceM = Math.round(calculateDistanceM(FIX_ORIGIN, { lat: startLat, lng: startLng }));
+  const startDistanceM = Math.round(
+    calculateDistanceM(FIX_ORIGIN, { lat: startLat, lng: startLng }),
+  );
   expect(items).toMatchObject([{ startLat, startLng, distanceM, startDistanceM }]);
 });
 

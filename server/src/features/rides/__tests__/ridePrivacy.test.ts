@@ -11,7 +11,11 @@ import {
 } from '@kelok/core';
 import { expect, test } from 'vitest';
 
-import { createBlock, createFollow, setPrivacy } from '../../../../../dev/seed/factories/relationships';
+import {
+  createBlock,
+  createFollow,
+  setPrivacy,
+} from '../../../../../dev/seed/factories/relationships';
 import { createPublicRide } from '../../../../../dev/seed/factories/storedRides';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { FIX_ORIGIN } from '../../../../../test/fakes/locationFixes';
@@ -23,8 +27,14 @@ const { callApi, context } = await startTestServer();
 const stranger = await createUser(context);
 
 const HOME = FIX_ORIGIN;
-const FROM_HOME = createRideThrough([[0, 0], [0, 5000]]);
-const PAST_HOME = createRideThrough([[-5000, 0], [5000, 0]]);
+const FROM_HOME = createRideThrough([
+  [0, 0],
+  [0, 5000],
+]);
+const PAST_HOME = createRideThrough([
+  [-5000, 0],
+  [5000, 0],
+]);
 
 async function createOwnerWithRide(overrides) {
   const owner = await createUser(context);
@@ -72,7 +82,9 @@ test('another rider gets exactly the view that the owner sees as shared', async 
 test('a rider’s list gives others the trimmed summary', async () => {
   const { owner, ride } = await createOwnerWithRide();
 
-  const { body } = await callApi(stranger, rideEndpoints.listByRider, { params: { userId: owner.id } });
+  const { body } = await callApi(stranger, rideEndpoints.listByRider, {
+    params: { userId: owner.id },
+  });
 
   expect(body.items).toEqual([rideSummarySchema.parse({ ...ride, ...ride.sharedView })]);
 });
@@ -110,16 +122,19 @@ test.each([
   ['public', 'private', 404, 404],
   ['followers', 'public', 200, 404],
   ['private', 'public', 404, 404],
-])('a %s ride on a %s profile returns %d to a follower and %d to a stranger', async (visibility, ridesVisibility, ...expectedStatuses) => {
-  const { owner, ride } = await createOwnerWithRide({ visibility });
-  const follower = await createUser(context);
-  await createFollow(context, follower, owner);
-  await setPrivacy(context, owner, { ridesVisibility });
+])(
+  'a %s ride on a %s profile returns %d to a follower and %d to a stranger',
+  async (visibility, ridesVisibility, ...expectedStatuses) => {
+    const { owner, ride } = await createOwnerWithRide({ visibility });
+    const follower = await createUser(context);
+    await createFollow(context, follower, owner);
+    await setPrivacy(context, owner, { ridesVisibility });
 
-  const responses = await Promise.all([getRide(follower, ride), getRide(stranger, ride)]);
+    const responses = await Promise.all([getRide(follower, ride), getRide(stranger, ride)]);
 
-  expect(responses.map(({ status }) => status)).toEqual(expectedStatuses);
-});
+    expect(responses.map(({ status }) => status)).toEqual(expectedStatuses);
+  },
+);
 
 test('returns 404 to a blocked rider', async () => {
   const { owner, ride } = await createOwnerWithRide();
@@ -132,7 +147,10 @@ test('20 concurrent rides in all directions from one address share one zone', as
   const owner = await createUser(context);
   const rides = Array.from({ length: 20 }, (_, index) => {
     const bearing = (index * Math.PI) / 10;
-    return createRideThrough([[0, 0], [9000 * Math.sin(bearing), 9000 * Math.cos(bearing)]]);
+    return createRideThrough([
+      [0, 0],
+      [9000 * Math.sin(bearing), 9000 * Math.cos(bearing)],
+    ]);
   });
 
   await Promise.all(rides.map((ride) => createPublicRide(context, owner, ride)));
@@ -208,7 +226,9 @@ test('the list holds the place and not the secret centre', async () => {
 
   const { zoneId } = await addZone(owner);
 
-  expect(await listZones(owner)).toEqual([{ id: zoneId, name: 'Home', ...HOME, createdAt: expect.any(String) }]);
+  expect(await listZones(owner)).toEqual([
+    { id: zoneId, name: 'Home', ...HOME, createdAt: expect.any(String) },
+  ]);
 });
 
 test('a repeated request adds one zone', async () => {
