@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import { createPost } from '../../dev/seed/factories/posts';
+import { createUser } from '../../dev/seed/factories/users';
+import { test } from './fixtures';
+
+test('feed, post and tag', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/');
+  await phone.getText('Clouds lifted').waitFor();
+  await captureScreen(phone, 'feed');
+  await phone.getText('Clouds lifted').click({ position: { x: 10, y: 10 } });
+  await captureScreen(phone, 'post');
+  await phone.getText('สวยมาก').scrollIntoViewIfNeeded();
+  await phone.getField(translate('feed.comment.own')).pressSequentially('See you there @');
+  await captureScreen(phone, 'post-comments');
+  await phone.tapButton(translate('feed.post.menu'));
+  await captureScreen(phone, 'post-menu');
+  await phone.tapButton(translate('reports.action'));
+  await captureScreen(phone, 'post-report');
+  await phone.restartApp('/tag/touring');
+  await captureScreen(phone, 'tag');
+  await phone.restartApp('/tag/unused');
+  await captureScreen(phone, 'tag-empty');
+  await phone.restartApp(`/post/${randomUUID()}`);
+  await captureScreen(phone, 'post-unavailable');
+});
+
+test('feed states', async ({ openSeededPhone, server, captureScreen, captureQueryStates }) => {
+  const rider = await createUser(server.context);
+  const phone = await openSeededPhone('/', rider.username);
+  await captureScreen(phone, 'feed-empty');
+  await captureQueryStates(phone, '/', 'feed');
+
+  const text = 'Three days, two ferries and one flat tyre on the way north. '.repeat(20);
+  const post = await createPost(server.context, rider, { text });
+  await server.context.db('posts').where({ id: post.id }).update({ hidden: true });
+  await phone.restartApp();
+  await captureScreen(phone, 'feed-under-review');
+});
+
+test('composer', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/compose');
+  await captureScreen(phone, 'compose');
+  await phone.setState({ pickedPhotoCount: 2 });
+  await phone.tapButton(translate('media.sources.library'));
+  await phone.tapButton(translate('feed.ride.attach'));
+  await captureScreen(phone, 'compose-rides');
+  await phone.tapButton(/^Son Tra/);
+  await phone.getField(translate('feed.post.own')).pressSequentially('Up before the sun with @');
+  await captureScreen(phone, 'compose-full');
+  await phone.getButton(translate('feed.composer.discardDraft')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'compose-ride');
+  await phone.setState({ isOnline: false });
+  await phone.tapButton(translate('feed.composer.submit'));
+  await captureScreen(phone, 'feed-unsent');
+});
+
+test('search', async ({ openSeededPhone, captureScreen, translate }) => {
+  const phone = await openSeededPhone('/search');
+  const field = phone.getByRole('searchbox', translate('feed.search.field'));
+  await captureScreen(phone, 'search');
+  await field.fill('s');
+  await captureScreen(phone, 'search-results');
+  await field.fill('zzz');
+  await captureScreen(phone, 'search-empty');
+});
