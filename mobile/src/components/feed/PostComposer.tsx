@@ -14,6 +14,8 @@ import {
   postDraftSchema,
   type PostDraft,
 } from '@/lib/feed/postDraft';
+import { logError } from '@/lib/logError';
+import { filterExistingPhotos } from '@/lib/media/filterExistingPhotos';
 import { discardPhotos } from '@/lib/media/sendWithPhotos';
 import { requestConfirmation } from '@/store/confirmationStore';
 
@@ -26,12 +28,20 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
   const showError = useErrorToast();
   const creation = useCreatePostMutation();
   const [storedDraft, setStoredDraft] = useDraft('post', postDraftSchema);
-  const [draft, setDraft] = useState({ ...EMPTY_POST_DRAFT, ...storedDraft, ...initialFields });
+  const [initialDraft] = useState({ ...EMPTY_POST_DRAFT, ...storedDraft, ...initialFields });
+  const [draft, setDraft] = useState(initialDraft);
   // A ride alone is not kept: it would reappear, unasked, on the next post.
   const isWorthKeeping = !isPostDraftEmpty({ ...draft, rideId: null });
 
   const storeDraft = useEffectEvent(setStoredDraft);
   useEffect(() => storeDraft(isWorthKeeping ? draft : undefined), [draft, isWorthKeeping]);
+
+  useEffect(() => {
+    filterExistingPhotos(runtime.files, initialDraft.photos).then(
+      (photos) => setDraft((current) => ({ ...current, photos })),
+      (error: unknown) => logError('cannot check the photos of the post draft', error),
+    );
+  }, [runtime.files, initialDraft]);
 
   function showFeed(): void {
     setStoredDraft(undefined);

@@ -5,7 +5,7 @@ import { filterAfterCursor } from '../../db/pagination';
 import { NEWEST_POST_FIRST, selectPostColumns } from './postQueries';
 import { isVisiblePost } from './postVisibility';
 
-/** Reading this many index entries in a row costs about as much as 100 separate index lookups. */
+/** Enough to fill a page for a rider whose followed authors write 1% of all posts. */
 const SCANNED_POST_COUNT = 3000;
 
 function selectNewestPosts(db: Knex, cursor: string | undefined, count: number): Knex.QueryBuilder {

@@ -15,12 +15,12 @@ interface MentionSource {
   hidden: boolean;
 }
 
-/** Stores the mentions in `source.text` and notifies their riders, whose ids it returns. */
+/** Stores the mentions in `source.text` and notifies those of their riders who can see the post. */
 export async function replaceMentions(
   context: ServerContext,
   transaction: Knex.Transaction,
   { postId, commentId, authorId, text, hidden }: MentionSource,
-): Promise<string[]> {
+): Promise<void> {
   const sourceId = commentId ?? postId;
   const event = { type: 'mention', actorId: authorId, refId: postId, sourceId } as const;
   const mentions = await transaction('users')
@@ -32,14 +32,14 @@ export async function replaceMentions(
   await transaction('mentions').where({ sourceId }).whereNotIn('mentionedUserId', userIds).delete();
   // A rider who is still mentioned gets the notification back with the new text, and no second push.
   await withdrawNotifications(context, transaction, event);
-  if (userIds.length === 0) return userIds;
+  if (userIds.length === 0) return;
 
   const createdAt = context.clock.now();
   await transaction('mentions')
     .insert(mentions.map((mention) => ({ ...mention, postId, commentId, createdAt })))
     .onConflict(['sourceId', 'mentionedUserId'])
     .merge(['writtenUsername']);
-  if (hidden) return userIds;
+  if (hidden) return;
 
   const recipientIds = await transaction('users as recipient')
     .joinRaw('join posts on posts.id = ?', [postId])
@@ -47,5 +47,4 @@ export async function replaceMentions(
     .where(isVisiblePost(transaction.ref('recipient.id')))
     .pluck<string[]>('recipient.id');
   await notifyRiders(context, transaction, { ...event, recipientIds, detail: text });
-  return userIds;
 }

@@ -49,7 +49,7 @@ export function buildVisiblePostsQuery(db: Knex, viewerId: string): Knex.QueryBu
   return db('posts').where(isVisiblePost(viewerId)).select(selectPostColumns(db, viewerId));
 }
 
-/** Returns the post's author. Inside a transaction, the post cannot be deleted until it ends. */
+/** Returns the post's author. The post cannot be deleted until `transaction` ends. */
 export async function lockVisiblePost(
   transaction: Knex.Transaction,
   viewerId: string,

@@ -16,7 +16,8 @@ import { PostList } from '../PostList';
 // FlashList renders rows only once it has native measurements.
 jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
-  FlashList: jest.requireActual('react-native').FlatList,
+  FlashList: ({ data, renderItem }) =>
+    jest.requireActual('react').Children.toArray(data.map((item) => renderItem({ item }))),
 }));
 // A hook runs on every render, so these two count the renders of each card and of its like button.
 jest.mock('@/hooks/queries/usePosts', () => {

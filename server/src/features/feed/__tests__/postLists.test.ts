@@ -84,7 +84,10 @@ test('a feed page takes two queries, whatever its posts hold', async () => {
   const { viewer, author } = await createViewerAndAuthor();
   for (let index = 0; index < 3; index++) {
     const ride = await createRide(context, author, createRideUpload({ visibility: 'public' }));
-    const post = await createPost(context, author, { rideId: ride.id, text: `@${viewer.username}` });
+    const post = await createPost(context, author, {
+      rideId: ride.id,
+      text: `@${viewer.username}`,
+    });
     await createComment(context, viewer, post);
   }
 
