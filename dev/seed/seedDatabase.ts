@@ -4,6 +4,7 @@ import { seedChats } from './seedChats';
 import { seedFollows } from './seedFollows';
 import { seedGarages } from './seedGarages';
 import { seedListings } from './seedListings';
+import { seedNotifications } from './seedNotifications';
 import { seedPosts } from './seedPosts';
 import { seedReports } from './seedReports';
 import { seedRiders } from './seedRiders';
@@ -26,5 +27,6 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedPosts(context, riders);
     await seedReports(context, riders);
     await seedSafety(context, riders);
+    await seedNotifications(context, riders);
   });
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { notificationEndpoints, relationshipEndpoints } from '@kelok/core';
 import { notifyRiders } from '@kelok/server/features/notifications/notificationService';
 
+import { setPrivacy } from '../../dev/seed/factories/relationships';
 import { createUser } from '../../dev/seed/factories/users';
 import { expect, test } from './support/fixtures';
 
@@ -47,6 +48,18 @@ test('a row opens its subject', async ({ openPhone, server }) => {
   await phone.getByRole('link', /started following you/).click();
 
   await expect(phone.getByRole('heading', follower.username)).toBeVisible();
+});
+
+test('a follow request is approved from the list', async ({ openPhone, server }) => {
+  const user = await createUser(server.context);
+  await setPrivacy(server.context, user, { approveFollowers: true });
+  const follower = await createFollower(server, user);
+  const phone = await openPhone(user, '/notifications');
+
+  await phone.tapButton('Approve');
+
+  await expect(phone.getButton('Approve')).toBeHidden();
+  expect(await server.context.db('follows').where({ followerId: follower.id })).toHaveLength(1);
 });
 
 test('a tapped push that launches the app opens its subject', async ({ openPhone, server }) => {

@@ -1,6 +1,7 @@
-import { accountEndpoints, authEndpoints } from '@kelok/core';
+import { accountEndpoints, authEndpoints, rideEndpoints } from '@kelok/core';
 import { insertSession } from '@kelok/server/features/auth/sessionQueries';
 
+import { createRideUpload } from '../../dev/seed/factories/rides';
 import { createUser } from '../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { expect, test } from './support/fixtures';
@@ -26,6 +27,36 @@ test('a new language applies to the screen and to the account', async ({ openPho
 
   await expect(phone.getByRole('heading', 'การตั้งค่า')).toBeVisible();
   await expect.poll(() => getAccount(server, user)).toMatchObject({ language: 'th' });
+});
+
+test('Only me hides a public ride from other riders at once', async ({ openPhone, server }) => {
+  const [user, viewer] = [await createUser(server.context), await createUser(server.context)];
+  const ride = createRideUpload({ visibility: 'public' });
+  await server.callApi(user, rideEndpoints.create, { body: ride });
+  const getRideStatus = async () =>
+    (await server.callApi(viewer, rideEndpoints.get, { params: { rideId: ride.id } })).status;
+  expect(await getRideStatus()).toBe(200);
+  const phone = await openPhone(user, '/settings');
+
+  await phone.tapButton('Privacy');
+  await phone.getByRole('radio', 'Only me').click();
+
+  await expect.poll(getRideStatus).toBe(404);
+});
+
+test('two privacy changes in a row are both stored', async ({ openPhone, server }) => {
+  const user = await createUser(server.context);
+  const phone = await openPhone(user, '/settings/privacy');
+
+  await phone.getByRole('switch', 'Approve followers').click();
+  await phone
+    .getByRole('radiogroup', 'Who can message me')
+    .getByRole('radio', { name: 'Followers' })
+    .click();
+
+  await expect
+    .poll(() => getAccount(server, user))
+    .toMatchObject({ privacy: { approveFollowers: true, messagesFrom: 'followers' } });
 });
 
 test('a rider changes the password', async ({ openPhone, server }) => {

@@ -9,6 +9,13 @@ test('the list', async ({ openSeededPhone, captureScreen, captureQueryStates }) 
   await captureQueryStates(phone, '/notifications', 'notifications');
 });
 
+test('with follow requests', async ({ openSeededPhone, captureScreen }) => {
+  await captureScreen(
+    await openSeededPhone('/notifications', 'sari_vespa'),
+    'notifications-requests',
+  );
+});
+
 test('with no permission', async ({ openPhone, server, captureScreen }) => {
   const phone = await openPhone(await createUser(server.context));
   await phone.setState({ notificationAccess: 'denied' });

@@ -12,7 +12,7 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     th: '{actor} ถูกใจโพสต์ของคุณ',
     vi: '{actor} đã thích bài viết của bạn',
     fil: 'Ni-like ni {actor} ang post mo',
-    ms: '{actor} menyukai siaran anda',
+    ms: '{actor} menyukai hantaran anda',
   },
   comment: {
     en: '{actor} commented on your post',
@@ -20,7 +20,7 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     th: '{actor} แสดงความคิดเห็นในโพสต์ของคุณ',
     vi: '{actor} đã bình luận về bài viết của bạn',
     fil: 'Nag-comment si {actor} sa post mo',
-    ms: '{actor} mengomen siaran anda',
+    ms: '{actor} mengomen hantaran anda',
   },
   mention: {
     en: '{actor} mentioned you',

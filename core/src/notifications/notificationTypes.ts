@@ -35,7 +35,7 @@ const DEFINITIONS = {
   follow: { ...RIDER, preference: null },
   follow_request: { ...RIDER, preference: null },
   follow_accepted: { ...RIDER, preference: null },
-  achievement: { ...RIDER, preference: null },
+  achievement: { channel: 'activity', path: '/rider/:refId/achievements', preference: null },
   message: { ...THREAD, preference: 'messages' },
   photo_message: { ...THREAD, preference: 'messages' },
   offer: { ...THREAD, preference: 'offers', requiresAnswer: true },

@@ -38,7 +38,7 @@ export function NotificationList(): ReactNode {
           icon="bell"
           title={t('notifications.emptyTitle')}
           message={t('notifications.emptyMessage')}
-          action={{ label: t('notifications.emptyAction'), onPress: () => router.dismissTo('/') }}
+          action={{ label: t('notifications.emptyAction'), onPress: () => router.push('/search') }}
         />
       }
       renderItem={({ item, index }) => (

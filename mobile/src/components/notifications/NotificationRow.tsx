@@ -1,22 +1,39 @@
 import {
+  achievementCodeSchema,
   ACTOR_PLACEHOLDER,
   buildNotificationPath,
   NOTIFICATION_TEXTS,
+  type NotificationType,
   type RiderNotification,
 } from '@kelok/core';
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { useDayLabel } from '@/hooks/useDayLabel';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useAgeLabel } from '@/hooks/useAgeLabel';
 import { useSettingsStore } from '@/store/settingsStore';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-import { NotificationPicture } from './NotificationPicture';
+import { FollowRequestActions } from './FollowRequestActions';
+import { NotificationPicture, PICTURE_SIZE } from './NotificationPicture';
+
+/** The buttons of the types that can be answered in the list. */
+const ACTIONS: Partial<
+  Record<NotificationType, ComponentType<{ notification: RiderNotification }>>
+> = {
+  follow_request: FollowRequestActions,
+};
+
+function useDetailText({ type, sourceId, detail }: RiderNotification): string {
+  const { t } = useTranslation();
+  if (type !== 'achievement') return detail;
+  const code = achievementCodeSchema.safeParse(sourceId).data;
+  return code ? t(`achievements.names.${code}`) : '';
+}
 
 interface NotificationRowProps {
   notification: RiderNotification;
@@ -24,13 +41,14 @@ interface NotificationRowProps {
 }
 
 export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactNode {
-  const { type, actor, detail, createdAt } = notification;
+  const { type, actor, createdAt } = notification;
   const styles = useStyles();
-  const formatter = useFormatter();
+  const detail = useDetailText(notification);
   const language = useSettingsStore((settings) => settings.language);
-  const timeText = `${useDayLabel(createdAt)} · ${formatter.formatDate(createdAt, 'time')}`;
+  const timeText = useAgeLabel(createdAt);
   const username = actor?.username ?? '';
   const [prefix, suffix = ''] = NOTIFICATION_TEXTS[type][language].split(ACTOR_PLACEHOLDER);
+  const Actions = ACTIONS[type];
   return (
     <View style={styles.container}>
       <Touchable
@@ -57,6 +75,11 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         </View>
         {isNew && <View style={styles.unreadDot} />}
       </Touchable>
+      {Actions && (
+        <View style={styles.actions}>
+          <Actions notification={notification} />
+        </View>
+      )}
     </View>
   );
 }
@@ -64,6 +87,12 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: colors.divider },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.x4, paddingVertical: SPACE.x3 },
+  actions: {
+    flexDirection: 'row',
+    gap: SPACE.x2,
+    marginLeft: PICTURE_SIZE + SPACE.x4,
+    marginBottom: SPACE.x4,
+  },
   lines: { flex: 1, gap: 2 },
   unreadDot: {
     width: 8,

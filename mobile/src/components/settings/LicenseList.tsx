@@ -41,12 +41,10 @@ export function LicenseList(): ReactNode {
       )}
       renderItem={({ item: { packageNames, copyright } }) => (
         <View style={styles.item}>
-          <Typography variant="captionStrong">{packageNames}</Typography>
-          {copyright !== '' && (
-            <Typography variant="caption" color="textSubtle">
-              {copyright}
-            </Typography>
-          )}
+          {copyright !== '' && <Typography variant="captionStrong">{copyright}</Typography>}
+          <Typography variant="caption" color="textSubtle">
+            {packageNames}
+          </Typography>
         </View>
       )}
     />

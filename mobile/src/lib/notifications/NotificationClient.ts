@@ -6,11 +6,11 @@ import {
 } from '@kelok/core';
 
 import { RequestError } from '@/api/RequestError';
-import { logError } from '@/lib/logError';
 import type { OutboxContext } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 
 import { notificationQueryKeys } from './notificationQueryKeys';
+import { releasePushToken } from './releasePushToken';
 
 type NotificationContext = OutboxContext & { accountId: string; realtime: RealtimeClient };
 
@@ -42,14 +42,12 @@ export class NotificationClient {
     void this.ensureRegistration();
   }
 
-  /** Gives up the token, because after an offline sign-out the server still holds it. */
   stop(): void {
     if (!this.subscriptions) return;
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.subscriptions = null;
-    const { push } = this.context.services;
-    push.setListener(null);
-    push.unregister().catch((error: unknown) => logError('cannot give up the push token', error));
+    this.context.services.push.setListener(null);
+    releasePushToken(this.context.services);
   }
 
   /** A push for the open screen is not shown. */
@@ -74,8 +72,9 @@ export class NotificationClient {
   }
 
   private async ensureRegistration(): Promise<void> {
-    if (this.registeredToken) return;
-    const device = await this.context.services.push.getDevice();
+    const { push, status } = this.context.services;
+    if (this.registeredToken || !status.getState().isOnline) return;
+    const device = await push.getDevice();
     if (device) await this.registerDevice(device);
   }
 

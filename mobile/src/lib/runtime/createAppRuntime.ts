@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { ApiClient } from '@/api/ApiClient';
 import type { DeviceServices } from '@/device/DeviceServices';
+import { releasePushTokenWhile } from '@/lib/notifications/releasePushToken';
 import { useSignUpStore } from '@/store/signUpStore';
 import { useSettingsStore } from '@/store/settingsStore';
 
@@ -36,7 +37,9 @@ async function restoreState(session: SessionManager): Promise<void> {
 export function createAppRuntime(services: DeviceServices): AppRuntime {
   connectQueryManagers(services);
   const session = new SessionManager(services);
-  const restoration = restoreState(session);
+  const restoration = restoreState(session).then(() =>
+    releasePushTokenWhile(() => session.store.getState().status !== 'signedIn', services),
+  );
 
   services.location.setFixListener(async (fixes) => {
     await restoration;

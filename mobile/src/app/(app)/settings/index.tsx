@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LegalSection } from '@/components/legal/LegalSection';
 import { ModerationSection } from '@/components/moderation/ModerationSection';
+import { OfflineMapsRow } from '@/components/offlineMaps/OfflineMapsRow';
 import { OutboxSettingsRow } from '@/components/outbox/OutboxSettingsRow';
 import { SafetySettingsSection } from '@/components/safety/SafetySettingsSection';
+import { AccountSection } from '@/components/settings/AccountSection';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
@@ -15,36 +17,22 @@ import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
-import { SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { username, email } = useAccount();
+  const { username } = useAccount();
   return (
     <Page>
       <PageHeader eyebrow={`@${username}`} title={t('settings.title')} />
       <ScrollView contentContainerStyle={styles.content}>
-        <SafetySettingsSection />
         <ModerationSection />
+        <AccountSection />
+        <SafetySettingsSection />
         <DisplaySection />
-        <Section title={t('settings.account')}>
-          <ListRow
-            icon="user"
-            label={t('profile.edit')}
-            description={email}
-            onPress={() => router.push('/settings/profile')}
-          />
-          <ListRow
-            icon="bell"
-            label={t('notifications.title')}
-            onPress={() => router.push('/settings/notifications')}
-          />
-          <ListRow
-            icon="key"
-            label={t('settings.security.title')}
-            onPress={() => router.push('/settings/security')}
-          />
-          <SignOutRow />
+        <Section title={t('settings.offline')}>
+          <OfflineMapsRow />
+          <OutboxSettingsRow />
         </Section>
         <Section title={t('settings.help')}>
           <ListRow
@@ -52,9 +40,11 @@ export default function SettingsScreen(): ReactNode {
             label={t('support.title')}
             onPress={() => router.push('/settings/help')}
           />
-          <OutboxSettingsRow />
         </Section>
         <LegalSection />
+        <View style={styles.exitRows}>
+          <SignOutRow />
+        </View>
         <AppVersion />
       </ScrollView>
     </Page>
@@ -63,4 +53,5 @@ export default function SettingsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACE.x8 },
+  exitRows: { paddingHorizontal: GUTTER, paddingTop: SPACE.x6 },
 });
