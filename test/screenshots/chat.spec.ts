@@ -16,6 +16,7 @@ test('threads', async ({ openSeededPhone, captureScreen, translate }) => {
   await phone.tapButton(/^minh_cb500, KTM/);
   await captureScreen(phone, 'chat-listing');
   await phone.tapButton(translate('chat.offer.make'));
+  await captureScreen(phone, 'chat-offer-sheet-empty');
   await phone.getField(translate('chat.offer.ownTitle')).fill('90000000');
   await captureScreen(phone, 'chat-offer-sheet');
   await phone.tapButton(translate('common.close'));

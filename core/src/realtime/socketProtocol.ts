@@ -2,7 +2,7 @@ export const SOCKET_PATH = '/socket';
 
 /** The client reconnects after each of these. */
 export const SOCKET_CLOSE_CODES = {
-  /** The server is stopping, or cannot receive the events of other processes. */
+  /** The process cannot receive the events of the others, or the rider has too many sockets. */
   unavailable: 1013,
   /** An `error` event with the reason precedes it. */
   refused: 4000,

@@ -1,42 +1,47 @@
-import { useMutation } from '@tanstack/react-query';
-import { useStore } from 'zustand';
-
-import { EMPTY_DRAFT, type MessageDraft } from '@/lib/chat/MessageDrafts';
+import {
+  EMPTY_MESSAGE_DRAFT,
+  getMessageDraftName,
+  messageDraftSchema,
+  readMessageDraft,
+  updateMessageDraft,
+  type MessageDraft,
+} from '@/lib/chat/messageDraft';
 
 import { useEnqueueMessage } from './queries/useConversation';
 import { useAccountRuntime } from './useAccount';
+import { useDraft } from './useDraft';
 import { useErrorToast } from './useErrorText';
 
 export function useMessageDraft(threadId: string): MessageDraft {
-  const { messageDrafts } = useAccountRuntime();
-  return useStore(messageDrafts.store, (state) => state.draftsByThreadId[threadId] ?? EMPTY_DRAFT);
+  const [draft] = useDraft(getMessageDraftName(threadId), messageDraftSchema);
+  return draft ?? EMPTY_MESSAGE_DRAFT;
 }
 
 /** Returns a function that queues one message for each photo, with the text on the last. */
 export function useSendDraft(threadId: string): () => void {
-  const { messageDrafts } = useAccountRuntime();
+  const { drafts } = useAccountRuntime();
   const enqueueMessage = useEnqueueMessage();
   const showError = useErrorToast();
-  const { mutate } = useMutation({
-    // Mutations of one scope run in turn, which keeps quick successive messages in order.
-    scope: { id: threadId },
-    mutationFn: ({ body, photos }: MessageDraft) =>
-      enqueueMessage({ threadId, body, photo: photos[0] }),
-    onError(error, unsent) {
-      const { body, photos } = messageDrafts.getDraft(threadId);
-      messageDrafts.updateDraft(threadId, {
-        body: unsent.body + body,
-        photos: [...photos, ...unsent.photos],
+
+  /** What cannot be stored returns to the composer, before anything typed since. */
+  async function enqueueDraft({ body, photos }: MessageDraft): Promise<void> {
+    const [photo, ...laterPhotos] = photos;
+    try {
+      await enqueueMessage({ threadId, photo, body: laterPhotos.length > 0 ? '' : body.trim() });
+    } catch (error) {
+      updateMessageDraft(drafts, threadId, {
+        photos,
+        body: body + readMessageDraft(drafts, threadId).body,
       });
-      showError(error);
-    },
-  });
+      return showError(error);
+    }
+    if (laterPhotos.length > 0) await enqueueDraft({ body, photos: laterPhotos });
+  }
 
   return () => {
-    const { body, photos } = messageDrafts.getDraft(threadId);
-    if (body.trim() === '' && photos.length === 0) return;
-    messageDrafts.updateDraft(threadId, EMPTY_DRAFT);
-    for (const photo of photos.slice(0, -1)) mutate({ body: '', photos: [photo] });
-    mutate({ body: body.trim(), photos: photos.slice(-1) });
+    const draft = readMessageDraft(drafts, threadId);
+    if (draft.body.trim() === '' && draft.photos.length === 0) return;
+    updateMessageDraft(drafts, threadId, EMPTY_MESSAGE_DRAFT);
+    void enqueueDraft(draft);
   };
 }

@@ -18,6 +18,7 @@ import {
   FRAME_WINDOW_MS,
   MAX_BUFFERED_BYTES,
   MAX_FRAME_COUNT_PER_WINDOW,
+  MAX_SOCKET_AGE_MS,
 } from './socketLimits';
 
 function parseFrame(frame: Buffer): ClientEvent {
@@ -37,6 +38,7 @@ export class SocketConnection {
   private windowStartMs = 0;
   private windowFrameCount = 0;
   private hasAnsweredPing = true;
+  private readonly expiresAtMs: number;
   private readonly authenticationTimer: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -44,6 +46,7 @@ export class SocketConnection {
     private readonly handlers: readonly EventHandler[],
     private readonly socket: WebSocket,
   ) {
+    this.expiresAtMs = context.clock.now().getTime() + MAX_SOCKET_AGE_MS;
     this.authenticationTimer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     socket.on('message', (frame: Buffer) => this.enqueueFrame(frame));
     socket.on('ping', () => this.countFrame());
@@ -57,7 +60,8 @@ export class SocketConnection {
   checkHeartbeat(): void {
     if (!this.hasAnsweredPing) return this.socket.terminate();
     this.hasAnsweredPing = false;
-    this.socket.ping();
+    if (this.context.clock.now().getTime() < this.expiresAtMs) this.socket.ping();
+    else this.socket.close(SOCKET_CLOSE_CODES.reauthenticate);
   }
 
   private get isOpen(): boolean {

@@ -17,6 +17,7 @@ interface MessageBubbleProps {
   isOwn: boolean;
   body: string;
   photo: Photo | null | undefined;
+  isSending?: boolean;
   onOpenDetails: () => void;
 }
 
@@ -25,6 +26,7 @@ export function MessageBubble({
   isOwn,
   body,
   photo,
+  isSending = false,
   onOpenDetails,
 }: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export function MessageBubble({
             style={[styles.photo, { aspectRatio: getDisplayAspectRatio(photo) }]}
           >
             <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
-            <PhotoUploadProgress photos={[photo]} />
+            {isSending && <PhotoUploadProgress photos={[photo]} />}
           </Touchable>
           {!isOwn && (
             <IconButton

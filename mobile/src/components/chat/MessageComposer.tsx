@@ -13,6 +13,7 @@ import { useAccountRuntime } from '@/hooks/useAccount';
 import { useMessageDraft, useSendDraft } from '@/hooks/useMessageDraft';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useTypingReporter } from '@/hooks/useTyping';
+import { readMessageDraft, updateMessageDraft } from '@/lib/chat/messageDraft';
 import { showToast } from '@/store/toastStore';
 import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -23,7 +24,7 @@ import { OfferSheet } from './OfferSheet';
 export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { messageDrafts } = useAccountRuntime();
+  const { drafts } = useAccountRuntime();
   const { id: threadId, listing } = thread;
   const { body, photos } = useMessageDraft(threadId);
   const sendDraft = useSendDraft(threadId);
@@ -38,13 +39,13 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     const pickedPhotos = await pickPhotos(source, MAX_PHOTO_COUNT - photos.length);
-    messageDrafts.updateDraft(threadId, {
-      photos: [...messageDrafts.getDraft(threadId).photos, ...pickedPhotos],
+    updateMessageDraft(drafts, threadId, {
+      photos: [...readMessageDraft(drafts, threadId).photos, ...pickedPhotos],
     });
   }
 
   function changeText(text: string): void {
-    messageDrafts.updateDraft(threadId, { body: text });
+    updateMessageDraft(drafts, threadId, { body: text });
     reportTyping(text);
   }
 
@@ -59,7 +60,7 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
         photos={photos}
         isBusy={isBusy}
         onRemove={(removed) =>
-          messageDrafts.updateDraft(threadId, {
+          updateMessageDraft(drafts, threadId, {
             photos: photos.filter((photo) => photo !== removed),
           })
         }

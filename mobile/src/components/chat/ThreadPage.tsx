@@ -9,15 +9,14 @@ import { Page } from '@/components/ui/Page';
 import { useConversation, useMarkRead, useUnsentMessages } from '@/hooks/queries/useConversation';
 
 import { ListingBanner } from './ListingBanner';
-import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
-import { SendRestrictionNotice } from './SendRestrictionNotice';
 import { ThreadFallback } from './ThreadFallback';
+import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { UnsentMessageRow } from './UnsentMessageRow';
 
 function ConversationPage({ conversation }: { conversation: Conversation }): ReactNode {
-  const { thread, sendRestriction } = conversation;
+  const { thread } = conversation;
   useMarkRead(conversation, useIsFocused());
   return (
     <Page>
@@ -27,11 +26,7 @@ function ConversationPage({ conversation }: { conversation: Conversation }): Rea
         {thread.kind === 'listing' && <ListingBanner listing={thread.listing} />}
         <OfflineNotice />
         <MessageList conversation={conversation} />
-        {sendRestriction && thread.peer ? (
-          <SendRestrictionNotice restriction={sendRestriction} peer={thread.peer} />
-        ) : (
-          <MessageComposer thread={thread} />
-        )}
+        <ThreadFooter conversation={conversation} />
       </KeyboardAvoidingView>
     </Page>
   );

@@ -38,6 +38,7 @@ export const UnsentMessageRow = memo(function UnsentMessageRow({
           senderName={username}
           body={body}
           photo={photo}
+          isSending={!isWaiting}
           onOpenDetails={() => setIsDetailsOpen(true)}
         />
       )}

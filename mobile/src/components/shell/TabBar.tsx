@@ -65,6 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
   indicator: { width: 18, height: 2, borderRadius: CORNER.pill },
-  badge: { position: 'absolute', top: 7, left: '50%', marginLeft: SPACE.x1 },
+  badge: { position: 'absolute', top: 6, left: '50%', marginLeft: SPACE.x2 },
   selectedIndicator: { backgroundColor: colors.accent },
 }));

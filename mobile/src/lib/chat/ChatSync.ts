@@ -59,10 +59,12 @@ export class ChatSync {
       staleTime: 0,
       // It compares by index, so one new message would give every other message a new identity.
       structuralSharing: false,
-      refetchInterval: ({ state }) =>
-        realtime.store.getState().isConnected && !isTransientError(state.fetchFailureReason)
-          ? POLL_INTERVAL_MS
-          : DEGRADED_POLL_INTERVAL_MS,
+      refetchInterval: ({ state }) => {
+        if (state.error) return isTransientError(state.error) && DEGRADED_POLL_INTERVAL_MS;
+        // An event clears `error`, but not the reason for which the last fetch failed.
+        const isHealthy = realtime.store.getState().isConnected && !state.fetchFailureReason;
+        return isHealthy ? POLL_INTERVAL_MS : DEGRADED_POLL_INTERVAL_MS;
+      },
     };
   }
 

@@ -5,7 +5,6 @@ import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
 import { createQueryClient } from '@/api/createQueryClient';
 import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { ChatSync } from '@/lib/chat/ChatSync';
-import { MessageDrafts } from '@/lib/chat/MessageDrafts';
 import { logError } from '@/lib/logError';
 import { OfflineMaps } from '@/lib/maps/OfflineMaps';
 import { deleteAbandonedPhotos } from '@/lib/media/localPhotos';
@@ -27,7 +26,6 @@ export class AccountRuntime {
   readonly chat: ChatSync;
   readonly files: AccountFileStore;
   readonly drafts: DraftStore;
-  readonly messageDrafts: MessageDrafts;
   readonly queryClient: QueryClient = createQueryClient();
   readonly notifications: NotificationClient;
   readonly offlineMaps: OfflineMaps;
@@ -49,7 +47,6 @@ export class AccountRuntime {
     this.realtime = new RealtimeClient(services, credentials);
     this.notifications = new NotificationClient(this);
     this.chat = new ChatSync(this);
-    this.messageDrafts = new MessageDrafts(this.files);
     this.drafts = new DraftStore(accountId);
     this.offlineMaps = new OfflineMaps(this);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
@@ -65,7 +62,6 @@ export class AccountRuntime {
     this.subscriptions.push(await this.safety.start());
     await this.outbox.restore();
     await this.drafts.restore();
-    await this.messageDrafts.restore();
     await this.offlineMaps.restore();
     deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
       logError('cannot delete abandoned photos', error),

@@ -11,12 +11,13 @@ import {
   HEARTBEAT_INTERVAL_MS,
   MAX_FRAME_BYTES,
   MAX_FRAME_COUNT_PER_WINDOW,
+  MAX_SOCKET_AGE_MS,
   MAX_SOCKET_COUNT_PER_USER,
 } from '../socketLimits';
 
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
 afterAll(() => vi.useRealTimers());
-const { url, context } = await startTestServer();
+const { url, context, fakes } = await startTestServer();
 
 test.each([
   ['an unknown token', { type: 'authenticate', token: 'unknown' }, 'unauthenticated'],
@@ -106,4 +107,13 @@ test('drops a socket that does not answer a heartbeat', async () => {
   vi.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
 
   expect(await socket.closeCode).toBe(1006);
+});
+
+test('asks a socket past the age limit to authenticate again', async () => {
+  const socket = await openTestSocket(url, await createUser(context));
+
+  fakes.clock.advanceTime(MAX_SOCKET_AGE_MS);
+  vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+
+  expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.reauthenticate);
 });

@@ -3,6 +3,8 @@ import { chatEndpoints } from '@kelok/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 
+import { StorageError } from '@/storage/AccountFileStore';
+
 import { createErrorReply } from '../../../../test/FakeApi';
 import { FakeThread } from '../../../../test/FakeThread';
 import { renderOnPhone } from '../../../../test/renderOnPhone';
@@ -120,4 +122,26 @@ test('disables Send and keeps the text past the length limit', async () => {
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   expect(screen.getByDisplayValue('a'.repeat(2001))).toBeOnTheScreen();
+});
+
+test('returns the text to the composer when the outbox cannot store it', async () => {
+  const { phone } = await openThread();
+  await typeText('Sunday?');
+  jest
+    .spyOn(phone.accountRuntime.outbox, 'enqueue')
+    .mockRejectedValue(new StorageError('disk is full'));
+
+  await runAction(() => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+
+  expect(screen.getByDisplayValue('Sunday?')).toBeOnTheScreen();
+});
+
+test('restores the draft when the thread opens again', async () => {
+  const { phone, thread } = await openThread();
+  await typeText('Sunday?');
+  screen.unmount();
+
+  renderOnPhone(phone, <ThreadPage threadId={thread.id} />);
+
+  expect(await screen.findByDisplayValue('Sunday?')).toBeOnTheScreen();
 });

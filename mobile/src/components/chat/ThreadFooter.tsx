@@ -1,25 +1,25 @@
-import type { RiderSummary, SendRestriction } from '@kelok/core';
+import type { Conversation, RiderSummary, SendRestriction } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
+import { useSuspensionEnd } from '@/hooks/queries/useOwnSanctions';
 import { useRelationshipMutation } from '@/hooks/queries/useRelationships';
+import { useFormatter } from '@/hooks/useFormatter';
 import { openRiderProfile } from '@/lib/riders/openRiderProfile';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-interface SendRestrictionNoticeProps {
+import { MessageComposer } from './MessageComposer';
+
+interface RestrictionNoticeProps {
   restriction: SendRestriction;
   peer: RiderSummary;
 }
 
-/** Stands in place of the composer, with the way to lift the restriction if the rider has one. */
-export function SendRestrictionNotice({
-  restriction,
-  peer,
-}: SendRestrictionNoticeProps): ReactNode {
+function RestrictionNotice({ restriction, peer }: RestrictionNoticeProps): ReactNode {
   const { t } = useTranslation();
   const blockMutation = useRelationshipMutation(setBlockedOperation);
   const action = {
@@ -41,6 +41,29 @@ export function SendRestrictionNotice({
       {action && <ActionButton {...action} appearance="link" size="compact" />}
     </Notice>
   );
+}
+
+/** The composer, or the reason why the rider cannot send. */
+export function ThreadFooter({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const suspensionEnd = useSuspensionEnd();
+  const { thread, sendRestriction } = conversation;
+
+  if (sendRestriction && thread.peer)
+    return <RestrictionNotice restriction={sendRestriction} peer={thread.peer} />;
+  if (suspensionEnd) {
+    const suspendedUntil = formatter.formatDate(suspensionEnd, 'long');
+    return (
+      <Notice
+        tone="warning"
+        icon="pause-circle"
+        message={t('auth.errors.account_suspended', { suspendedUntil })}
+        style={styles.notice}
+      />
+    );
+  }
+  return <MessageComposer thread={thread} />;
 }
 
 const styles = StyleSheet.create({
