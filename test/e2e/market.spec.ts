@@ -110,6 +110,21 @@ test('keeps a saved draft when the form is opened with prefilled values', async 
   await expect(phone.getField('Title')).toHaveValue('Old boots');
 });
 
+test('lists a saved listing under Saved', async ({ server, openPhone }) => {
+  const listing = await createListing(server.context, await createUser(server.context), {
+    title: 'Tank bag',
+  });
+  const phone = await openPhone(await createUser(server.context), `/market/${listing.id}`);
+
+  await phone.tapButton('Save listing');
+
+  await phone.tapButton('Back');
+  await phone.openTab('Market');
+  await phone.tapButton('My items');
+  await phone.getByRole('radio', 'Saved').click();
+  await expect(phone.getButton(/₫/)).toHaveText([/Tank bag/]);
+});
+
 test('shows an edit in My listings after a restart', async ({ server, openPhone }) => {
   const seller = await createUser(server.context);
   const listing = await createListing(server.context, seller, { title: 'Top box' });

@@ -38,8 +38,8 @@ export function findNamedTown(text: string): Town | undefined {
   );
 }
 
-/** For a country that has no listed town, returns the largest town of all. */
-export function getLargestTown(countryCode: string | null): Town {
+/** For null, returns the largest town of all. */
+export function getLargestTown(countryCode: Town['country'] | null): Town {
   return TOWNS.find(({ country }) => country === countryCode) ?? TOWNS[0];
 }
 

@@ -6,7 +6,6 @@ import {
   type LatLng,
 } from '@kelok/core';
 import { useMutation } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import type { LocationProblem } from '@/device/LocationProvider';
@@ -14,6 +13,7 @@ import { useSettingsStore } from '@/store/settingsStore';
 
 import { useAccount } from './useAccount';
 import { useServices } from './useAppRuntime';
+import { useCurrentCountry } from './useCurrentCountry';
 import { useCurrentFix, useLocationAccess } from './useLocation';
 
 const MAX_CACHED_FIX_AGE_MS = 60_000;
@@ -37,7 +37,8 @@ export function useDefaultPlace(): Place | null {
 
 /** Where a map opens when nothing has been chosen yet. */
 export function useMapOrigin(): LatLng {
-  return useDefaultPlace() ?? getLargestTown(getLocales()[0].regionCode);
+  const country = useCurrentCountry();
+  return useDefaultPlace() ?? getLargestTown(country);
 }
 
 /** Returns the name of the town at `place`, or else how the place was chosen. */

@@ -17,19 +17,20 @@ interface FilterSheetProps {
 
 export function FilterSheet({ onReset, onApply, onClose, children }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
+  const actions = (
+    <>
+      <ActionButton label={t('filters.reset')} appearance="outlined" onPress={onReset} />
+      <ActionButton label={t('filters.apply')} onPress={onApply} style={styles.apply} />
+    </>
+  );
   return (
-    <Sheet title={t('filters.title')} onClose={onClose}>
+    <Sheet title={t('filters.title')} footer={actions} onClose={onClose}>
       <View style={styles.fields}>{children}</View>
-      <View style={styles.actions}>
-        <ActionButton label={t('filters.reset')} appearance="outlined" onPress={onReset} />
-        <ActionButton label={t('filters.apply')} onPress={onApply} style={styles.apply} />
-      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: SPACE.x3 },
-  actions: { flexDirection: 'row', gap: SPACE.x3, marginTop: SPACE.x6 },
   apply: { flex: 1 },
 });

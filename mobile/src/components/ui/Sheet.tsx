@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ import { Typography } from './Typography';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -31,12 +33,14 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /** Open for as long as it is mounted. It moves above the keyboard for a text field inside it. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useServices();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + SPACE.x4;
 
   useAndroidBack(onClose);
   useEffect(() => {
@@ -63,7 +67,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           aria-modal
           role="dialog"
           aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACE.x4 }]}
+          style={[
+            styles.content,
+            { paddingBottom: footer ? footerHeight + SPACE.x4 : bottomPadding },
+          ]}
         >
           <View style={styles.header}>
             <Typography variant="subheading" role="heading" numberOfLines={2} style={styles.title}>
@@ -74,6 +81,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           <TextInputContext value={{ Input: SheetTextInput }}>{children}</TextInputContext>
         </View>
       </BottomSheetScrollView>
+      {!!footer && (
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          // The sheet takes the height of the scrolled content, so the footer overlaps its padding.
+          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+        >
+          {footer}
+        </View>
+      )}
     </BottomSheetModal>
   );
 }
@@ -88,5 +104,14 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { backgroundColor: colors.controlBorder },
   content: { paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.x3 },
+  footer: {
+    flexDirection: 'row',
+    gap: SPACE.x3,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.x3,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
   title: { flex: 1 },
 }));

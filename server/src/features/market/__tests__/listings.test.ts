@@ -6,10 +6,12 @@ import { expect, test } from 'vitest';
 
 import { createListing, LISTING_FIELDS } from '../../../../../dev/seed/factories/listings';
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
+import { createListingThread } from '../../../../../dev/seed/factories/threads';
 import { createUser } from '../../../../../dev/seed/factories/users';
+import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 
-const { callApi, context } = await startTestServer();
+const { callApi, context, url } = await startTestServer();
 const EXACT_POSITION = { lat: 16.067812, lng: 108.220834 };
 
 async function createInput(seller, overrides = {}) {
@@ -145,6 +147,17 @@ test.each([
   const { seller, params } = await createSellerWithListing({ state: 'sold' }, suspension);
 
   expect((await setState(seller, params, state)).status).toBe(expectedStatus);
+});
+
+test("sends thread_changed to a buyer's socket when the listing is sold", async () => {
+  const { seller, listing, params } = await createSellerWithListing();
+  const buyer = await createUser(context);
+  const threadId = await createListingThread(context, buyer, listing);
+  const socket = await openTestSocket(url, buyer);
+
+  await setState(seller, params, 'sold');
+
+  expect(await socket.waitForEvents('thread_changed')).toMatchObject([{ threadId }]);
 });
 
 test('lists a listing once after it is saved twice', async () => {
