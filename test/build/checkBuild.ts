@@ -1,6 +1,8 @@
+import { checkAutolinking } from './checkAutolinking';
 import { checkBundles } from './checkBundles';
 import { checkNativeProjects } from './checkNativeProjects';
 
 checkBundles();
 checkNativeProjects();
+checkAutolinking();
 console.log('The bundles and the generated native projects passed their checks.');

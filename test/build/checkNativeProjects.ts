@@ -19,7 +19,11 @@ const REMOVED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'WRITE_CONTACTS',
 ];
-const EXPECTED_IOS_KEYS = ['NSLocationWhenInUseUsageDescription'];
+const EXPECTED_IOS_KEYS = [
+  'NSContactsUsageDescription',
+  'NSMotionUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+];
 const FORBIDDEN_IOS_KEYS = [
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationAlwaysUsageDescription',
@@ -52,6 +56,7 @@ function checkInfoPlist(infoPlist: string): void {
     backgroundModes?.includes('<string>location</string>'),
     'UIBackgroundModes lacks location',
   );
+  assert(backgroundModes?.includes('<string>audio</string>'), 'UIBackgroundModes lacks audio');
 }
 
 /** Generates both native projects in a temporary directory, which needs no native SDK. */

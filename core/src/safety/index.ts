@@ -1,5 +1,6 @@
 export * from './alertContract';
 export * from './alertText';
+export * from './ambulanceNumber';
 export * from './countries';
 export * from './crashDetector';
 export * from './emergencyContactContract';

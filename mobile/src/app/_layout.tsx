@@ -60,10 +60,10 @@ export default function RootLayout(): ReactNode {
                   <Stack.Screen name="sos" />
                 </Stack.Protected>
               </Stack>
+              <SafetyLayer />
             </BottomSheetModalProvider>
             <Toast />
             <ConfirmationDialog />
-            <SafetyLayer />
           </AccountProvider>
         </NavigationThemeProvider>
       </KeyboardProvider>

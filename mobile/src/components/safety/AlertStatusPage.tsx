@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -15,6 +15,7 @@ import { useNow } from '@/hooks/useNow';
 import { getAlertStatus, listRecipientStatuses } from '@/lib/safety/alertStatus';
 import type { LocalAlert } from '@/lib/safety/localAlert';
 import { GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
 
 import { AlertStatusHeader } from './AlertStatusHeader';
 import { AmbulanceButton } from './AmbulanceButton';
@@ -25,6 +26,7 @@ import { PositionFigure } from './PositionFigure';
 export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const styles = useStyles();
   const { alerts } = useAccountRuntime().safety;
   const nowMs = useNow(1000);
   const recipients = listRecipientStatuses(alert, useEmergencyContacts() ?? [], nowMs);
@@ -32,6 +34,8 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const hideAlert = (): void => alerts.setHidden(alert.id, true);
   const isCancelled = alert.state === 'cancelled';
+  // After a cancel, "Not sent" beside a contact would suggest that no alert has left.
+  const deliveries = isCancelled ? (alert.report?.resolutionDeliveries ?? []) : recipients;
 
   return (
     <Page>
@@ -58,8 +62,8 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
             <ComposerButton key={recipient.phoneE164} alert={alert} recipient={recipient} />
           ))}
         <View>
-          {recipients.map((recipient) => (
-            <DeliveryRow key={recipient.phoneE164} delivery={recipient} />
+          {deliveries.map((delivery) => (
+            <DeliveryRow key={delivery.phoneE164} delivery={delivery} />
           ))}
         </View>
         {!isCancelled && alert.position && <PositionFigure position={alert.position} />}
@@ -107,7 +111,13 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
-  actions: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
-});
+  actions: {
+    gap: SPACE.x3,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x3,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useCurrentCountry } from '@/hooks/useCurrentCountry';
+import { useCurrentFix } from '@/hooks/useLocation';
 
 export function AmbulanceButton({
   appearance,
@@ -15,7 +16,7 @@ export function AmbulanceButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { telephony } = useServices();
-  const number = getAmbulanceNumber(useCurrentCountry());
+  const number = getAmbulanceNumber(useCurrentCountry(), useCurrentFix());
   const { mutate, isError } = useMutation({ mutationFn: () => telephony.openDialer(number) });
   return (
     <>

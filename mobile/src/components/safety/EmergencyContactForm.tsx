@@ -6,6 +6,7 @@ import {
   type EmergencyContact,
 } from '@kelok/core';
 import { randomUUID } from 'expo-crypto';
+import { useLocales } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,11 +36,13 @@ export function EmergencyContactForm({
   const [id] = useState(() => contact?.id ?? randomUUID());
   const otherContacts = (useEmergencyContacts() ?? []).filter((other) => other.id !== id);
   const ownLanguage = useSettingsStore((settings) => settings.language);
+  const [{ regionCode }] = useLocales();
+  const homeCountry = SUPPORTED_COUNTRIES.find((code) => code === regionCode);
   const currentCountry = useCurrentCountry();
   const save = useSaveContactMutation();
   const { control, handleSubmit, setError, setValue } = useSchemaForm(contactFormSchema, {
     name: contact?.name ?? '',
-    country: currentCountry ?? SUPPORTED_COUNTRIES[0],
+    country: homeCountry ?? currentCountry ?? SUPPORTED_COUNTRIES[0],
     phoneText: contact ? formatPhoneNumber(contact.phoneE164) : '',
     language: contact?.language ?? ownLanguage,
   });

@@ -1,6 +1,8 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useAppRuntime, useSessionState } from '@/hooks/useAppRuntime';
 import { logError } from '@/lib/logError';
@@ -15,6 +17,7 @@ function useSosShortcut(): void {
     services: { sosShortcut },
     session,
   } = useAppRuntime();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   useEffect(() => {
     sosShortcut
@@ -26,12 +29,14 @@ function useSosShortcut(): void {
     () =>
       sosShortcut.addListener(() => {
         if (!session.store.getState().account?.username) return;
-        // An open dialog would cover Cancel.
+        // Each of these would cover Cancel.
+        Keyboard.dismiss();
+        dismissSheets();
         answerConfirmation(false);
         useSosStore.setState({ hold: 'automatic', isTestMode: false });
         router.navigate('/sos');
       }),
-    [sosShortcut, session],
+    [sosShortcut, session, dismissSheets],
   );
 }
 

@@ -108,7 +108,7 @@ export function SosPage(): ReactNode {
           <AmbulanceButton appearance="outlined" />
         )}
       </View>
-      {testAlert && isTestMode && (
+      {testAlert && (
         <Sheet title={t('safety.test.title')} onClose={() => setTestAlert(null)}>
           <TestPreview alert={testAlert} />
         </Sheet>

@@ -68,18 +68,15 @@ export async function listDueAlertIds(db: Knex, now: Date): Promise<string[]> {
   return db('safety_alerts').where({ state: 'counting' }).where('dueAt', '<=', now).pluck('id');
 }
 
-/** Leaves out alerts that were cancelled or reached no one. */
-export async function countSentAlerts(
+export async function listDispatchedStates(
   db: Knex,
   { userId, kind }: Pick<AlertRow, 'userId' | 'kind'>,
   since: Date,
-): Promise<number> {
-  const { alertCount } = await db('safety_alerts')
+): Promise<AlertRow['state'][]> {
+  return db('safety_alerts')
     .where({ userId, kind })
-    .whereIn('state', ['sending', 'sent'])
     .where('dispatchedAt', '>', since)
-    .first<{ alertCount: number }>(db.raw('count(*)::int as "alertCount"'));
-  return alertCount;
+    .pluck('state');
 }
 
 export function fetchAlertPage(

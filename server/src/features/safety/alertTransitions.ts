@@ -12,8 +12,8 @@ import {
   type AlertMessageRow,
 } from './alertMessageQueries';
 import {
-  countSentAlerts,
   getAlertPosition,
+  listDispatchedStates,
   updateAlert,
   type AlertRow,
   type PositionColumns,
@@ -22,6 +22,8 @@ import { listContacts } from './contactQueries';
 
 /** Per kind, so that no number of SOS alerts uses up the allowance for a crash. */
 const MAX_DAILY_ALERT_COUNT = 10;
+/** Includes failed alerts, which spam no one but can still cost the operator money. */
+const MAX_DAILY_DISPATCH_COUNT = 30;
 /** A contact who is added later than this must not get a text about a past emergency. */
 const LATE_CONTACT_WINDOW_MINUTES = 5;
 
@@ -39,8 +41,9 @@ function hasReachedDailyLimit(
 ): Promise<boolean> {
   // The lock lasts until the outer transaction ends, so concurrent alerts count each other.
   return runWithAdvisoryLock(db, `alert-limit:${alert.userId}`, async (transaction) => {
-    const alertCount = await countSentAlerts(transaction, alert, subHours(clock.now(), 24));
-    return alertCount >= MAX_DAILY_ALERT_COUNT;
+    const states = await listDispatchedStates(transaction, alert, subHours(clock.now(), 24));
+    const sentCount = states.filter((state) => state !== 'failed').length;
+    return sentCount >= MAX_DAILY_ALERT_COUNT || states.length >= MAX_DAILY_DISPATCH_COUNT;
   });
 }
 
