@@ -1,7 +1,7 @@
 import type { NotificationType } from '@kelok/core';
 import type { ServerContext } from '@kelok/server/context';
 import { notifyRiders } from '@kelok/server/features/notifications/notificationService';
-import { subHours } from 'date-fns';
+import { subDays, subHours } from 'date-fns';
 
 import { createPastContext } from './createPastContext';
 import type { SeededRiders } from './seedRiders';
@@ -34,6 +34,11 @@ export async function seedNotifications(
       recipientIds: [riders[recipient].id],
     });
   }
+  // The seeded rides are days old, but their achievements were awarded at the upload just now.
+  await context
+    .db('notifications')
+    .where({ type: 'achievement' })
+    .update({ createdAt: subDays(context.clock.now(), 2) });
   await context
     .db('notifications')
     .where('createdAt', '<', subHours(context.clock.now(), MAX_UNREAD_AGE_HOURS))

@@ -8,6 +8,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/hooks/useAppRuntime';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { PROVIDER_COLORS } from '@/theme/providerColors';
+import { detectScript } from '@/theme/textStyles';
 import { useTheme } from '@/theme/useTheme';
 
 import { ProviderLogo } from './ProviderLogo';
@@ -40,7 +41,14 @@ export function ProviderButton({ provider, isBusy, onPress }: ProviderButtonProp
       ) : (
         <ProviderLogo provider={provider} color={text} />
       )}
-      <Typography variant="input" style={[styles.label, { color: text }]}>
+      <Typography
+        variant="input"
+        style={[
+          styles.label,
+          detectScript(label) === 'latin' && styles.latinLabel,
+          { color: text },
+        ]}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER.control,
   },
+  label: { flexShrink: 1 },
   // The system font matches Apple's own button, and is Google's Roboto on Android.
-  label: { flexShrink: 1, fontFamily: 'System', fontWeight: '500' },
+  latinLabel: { fontFamily: 'System', fontWeight: '500' },
 });

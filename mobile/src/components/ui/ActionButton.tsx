@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER.control,
   },
   label: { flexShrink: 1 },
-  compact: { minHeight: TARGET_SIZE.finger },
+  compact: { minWidth: TARGET_SIZE.finger, minHeight: TARGET_SIZE.finger },
   regular: { minHeight: 52 },
   glove: { minHeight: TARGET_SIZE.glove, borderRadius: CORNER.card, paddingHorizontal: SPACE.x2 },
   filled: { backgroundColor: colors.action },
