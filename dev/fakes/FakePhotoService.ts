@@ -16,6 +16,7 @@ const BLANK_GALLERY: FakeGallery = {
 };
 
 export class FakePhotoService implements PhotoService {
+  lastCrop?: CropRectangle;
   private sampleIndex = 0;
 
   constructor(
@@ -37,6 +38,7 @@ export class FakePhotoService implements PhotoService {
   }
 
   renderJpeg(uri: string, maxSidePx: number, crop?: CropRectangle): Promise<ImageFile> {
+    this.lastCrop = crop;
     return this.gallery.renderJpeg(uri, maxSidePx, crop);
   }
 
