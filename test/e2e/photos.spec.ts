@@ -45,12 +45,15 @@ test('a double tap zooms the viewer', async ({ server, openPhone }) => {
   await phone.tapButton('View photo');
   const photo = phone.getByRole('img', 'Photo 2 of 2');
 
-  await photo.dblclick();
+  await photo.locator('..').dblclick();
 
   await expect.poll(async () => (await photo.boundingBox()).width).toBe(390 * 2.5);
 });
 
-test('the crop keeps the part that the rider dragged into the frame', async ({ server, openPhone }) => {
+test('the crop keeps the part that the rider dragged into the frame', async ({
+  server,
+  openPhone,
+}) => {
   const phone = await openPhone(await createUser(server.context), '/settings/profile');
   await phone.tapButton('Add a photo');
   await phone.tapButton('Gallery');
@@ -62,5 +65,10 @@ test('the crop keeps the part that the rider dragged into the frame', async ({ s
   await phone.tapButton('Use photo');
 
   await expect(phone.getButton('Change photo')).toBeVisible();
-  expect(await phone.page.evaluate(() => window.kelokPhone.services.photos.lastCrop)).toEqual({ originX: 300, originY: 0, width: 900, height: 900 });
+  expect(await phone.page.evaluate(() => window.kelokPhone.services.photos.lastCrop)).toEqual({
+    originX: 300,
+    originY: 0,
+    width: 900,
+    height: 900,
+  });
 });

@@ -6,7 +6,9 @@ test('field, viewer and upload', async ({ server, openPhone, captureScreen, tran
   await phone.setState({ isCameraDenied: true, pickedPhotoCount: 6 });
   await phone.restartApp('/compose');
   await phone.tapButton(translate('media.sources.library'));
-  const thirdPhoto = phone.getButton(translate('media.photoPosition').replace('{{position}}', '3').replace('{{total}}', '5'));
+  const thirdPhoto = phone.getButton(
+    translate('media.photoPosition').replace('{{position}}', '3').replace('{{total}}', '5'),
+  );
   await thirdPhoto.waitFor();
   await phone.getButton(translate('common.openSettings')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'photos-field');

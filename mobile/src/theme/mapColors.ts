@@ -14,7 +14,7 @@ const LIGHT_MAP_COLORS = {
   label: LIGHT_COLORS.text,
   subtleLabel: LIGHT_COLORS.textSubtle,
   fuel: '#8A5A00',
-  hospital: LIGHT_COLORS.statusError,
+  hospital: '#A8504A',
 };
 
 export type MapColors = typeof LIGHT_MAP_COLORS;
@@ -35,7 +35,7 @@ export const MAP_COLORS: Record<'light' | 'dark', MapColors> = {
     track: '#66695F',
     label: DARK_COLORS.text,
     subtleLabel: DARK_COLORS.textSubtle,
-    fuel: DARK_COLORS.highlight,
-    hospital: DARK_COLORS.statusError,
+    fuel: '#CDB077',
+    hospital: '#D99A94',
   },
 };

@@ -105,7 +105,8 @@ const useStyles = createThemedStyles((colors) => ({
   controls: {
     position: 'absolute',
     right: SPACE.x4,
-    bottom: SPACE.x4,
+    // Clear of the offline map's credit.
+    bottom: SPACE.x6,
     alignItems: 'flex-end',
     gap: SPACE.x3,
     pointerEvents: 'box-none',

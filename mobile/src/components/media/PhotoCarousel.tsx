@@ -25,6 +25,7 @@ interface PhotoCarouselProps {
 function CarouselPages({
   photos,
   width,
+  aspectRatio,
   counterPosition = 'top',
   onLongPress,
 }: PhotoCarouselProps & { width: number }): ReactNode {
@@ -49,7 +50,7 @@ function CarouselPages({
             label={t('media.photoPosition', { position: index + 1, total })}
             onPress={() => openPhotoViewer(photos, index)}
             onLongPress={onLongPress}
-            style={{ width }}
+            style={{ width, aspectRatio }}
           >
             {/* Later photos cost the rider data only when they are one swipe away. */}
             {index <= pageIndex + 1 && <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />}
@@ -67,23 +68,27 @@ function CarouselPages({
 }
 
 /** One or more photos that open the viewer, with upload progress for those still on the phone. */
-export function PhotoCarousel({ aspectRatio, style, ...pageProps }: PhotoCarouselProps): ReactNode {
+export function PhotoCarousel({ style, ...pageProps }: PhotoCarouselProps): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [firstPhoto] = pageProps.photos;
   if (!firstPhoto) return null;
+  const aspectRatio = pageProps.aspectRatio ?? getDisplayAspectRatio(firstPhoto);
   return (
     <View
-      style={[
-        styles.carousel,
-        { aspectRatio: aspectRatio ?? getDisplayAspectRatio(firstPhoto) },
-        style,
-      ]}
+      style={[styles.carousel, { aspectRatio }, style]}
       // A covered screen can report no width, which must not reset the page.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       {/* The key returns a recycled list row to its first photo. */}
-      {width > 0 && <CarouselPages key={getPhotoId(firstPhoto)} {...pageProps} width={width} />}
+      {width > 0 && (
+        <CarouselPages
+          key={getPhotoId(firstPhoto)}
+          {...pageProps}
+          width={width}
+          aspectRatio={aspectRatio}
+        />
+      )}
       <PhotoUploadProgress photos={pageProps.photos} />
     </View>
   );

@@ -1,13 +1,13 @@
 import { MAX_PHOTO_COUNT } from '@kelok/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
 import type { PhotoSource } from '@/device/PhotoService';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { getPhotoId, type Photo } from '@/lib/media/photo';
-import { CORNER, SPACE } from '@/theme/metrics';
+import { CORNER, NARROW_SCREEN_WIDTH, SPACE } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { PhotoSourceButtons } from './PhotoSourceButtons';
@@ -34,7 +34,8 @@ export function PhotosField({
   const { isBusy, pickPhotos } = usePhotoPicker(() => setIsLimitShown(true));
   const isSingle = maxCount === 1;
   const keptPhotos = isSingle ? [] : photos;
-  const cellStyle = isSingle ? styles.wideCell : styles.squareCell;
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const cellStyle = isSingle ? styles.wideCell : [styles.squareCell, isNarrow && styles.halfCell];
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     // The system's picker would take a limit of 0 to mean no limit.
@@ -78,6 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
   // The picked photos are added to the list as it was when the picker opened.
   locked: { pointerEvents: 'none' },
   squareCell: { width: '33.33%', aspectRatio: 1, padding: SPACE.x1 },
+  // With three in a narrow row, the remove button would reach the middle of its tile.
+  halfCell: { width: '50%' },
   wideCell: { width: '100%', aspectRatio: 16 / 10, padding: SPACE.x1 },
   tile: {
     flex: 1,

@@ -33,7 +33,7 @@ function createRoadLayer(
     id: `${kind}-${part}`,
     type: 'line',
     ...selectSourceLayer('roads'),
-    minzoom: part === 'casing' ? minzoom + 2 : minzoom,
+    minzoom: part === 'casing' ? minzoom + 3 : minzoom,
     filter: matchProperty('kind', kind),
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint:

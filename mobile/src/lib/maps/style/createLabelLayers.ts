@@ -53,6 +53,7 @@ export function createLabelLayers(colors: MapColors): LayerSpecification[] {
         id: `${kind}-labels`,
         type: 'symbol',
         ...features,
+        minzoom: 14.5,
         layout: { ...TEXT_LAYOUT, 'text-size': 11, 'text-anchor': 'top', 'text-offset': [0, 0.6] },
         paint: createTextPaint(colors[kind]),
       },

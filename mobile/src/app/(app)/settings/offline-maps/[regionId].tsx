@@ -29,7 +29,8 @@ export default function RegionPreviewScreen(): ReactNode {
       <PageHeader eyebrow={t('maps.title')} title={region.name} />
       <RouteMap
         region={region}
-        focus={{ positions: outline }}
+        // Fitting only the height fills a portrait screen with the region.
+        focus={{ positions: [north, south].map((lat) => ({ lat, lng: (west + east) / 2 })) }}
         lines={[{ id: 'bounds', segments: [outline], color: colors.accent }]}
         style={styles.map}
       />
