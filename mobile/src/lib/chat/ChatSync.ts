@@ -7,7 +7,7 @@ import {
   type Conversation,
   type ConversationEvent,
 } from '@kelok/core';
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import { matchQuery, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/ApiClient';
 import { isTransientError } from '@/api/RequestError';
@@ -135,7 +135,9 @@ export class ChatSync {
     const { api, queryClient } = this.context;
     const state = queryClient.getQueryState<Conversation>(chatQueryKeys.conversation(threadId));
     // Another feature invalidates the query when visibility changes, which no revision records.
-    const canCatchUp = this.loadedThreadIds.has(threadId) && !state?.isInvalidated;
+    // React Query sets the same flag after a failed fetch, which must not drop the loaded pages.
+    const isOutdated = state?.isInvalidated && state.status !== 'error';
+    const canCatchUp = this.loadedThreadIds.has(threadId) && !isOutdated;
     if (!canCatchUp) this.loadedThreadIds.delete(threadId);
     const query = { afterRevision: canCatchUp ? state?.data?.revision : undefined };
     const [sync, events] = await this.bufferEvents(
@@ -143,6 +145,13 @@ export class ChatSync {
       api.call(chatEndpoints.syncThread, { params: { threadId }, query }),
     );
     this.loadedThreadIds.add(threadId);
+    // This is how the phone learns of the peer's block, which also hides content that it has cached.
+    if (sync.sendRestriction === 'unavailable' && state?.data?.sendRestriction !== 'unavailable') {
+      const conversations = { queryKey: chatQueryKeys.conversations };
+      void queryClient.invalidateQueries({
+        predicate: (other) => !matchQuery(conversations, other),
+      });
+    }
     return events.reduce(
       applyConversationEvent,
       applyThreadSync(this.getConversation(threadId), sync),

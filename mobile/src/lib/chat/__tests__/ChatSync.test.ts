@@ -2,6 +2,7 @@ import { afterEach, expect, test } from '@jest/globals';
 import { chatEndpoints } from '@kelok/core';
 import { QueryObserver } from '@tanstack/react-query';
 
+import { createErrorReply } from '../../../../test/FakeApi';
 import { FakeThread } from '../../../../test/FakeThread';
 import { createSignedInPhone, flushPromises } from '../../../../test/TestPhone';
 
@@ -12,10 +13,9 @@ async function openThread() {
   const phone = await createSignedInPhone();
   const { chat, queryClient } = phone.accountRuntime;
   const thread = new FakeThread(phone);
+  const options = { ...chat.getConversationOptions(thread.id), retry: false };
   await flushPromises();
-  closeThread = new QueryObserver(queryClient, chat.getConversationOptions(thread.id)).subscribe(
-    () => undefined,
-  );
+  closeThread = new QueryObserver(queryClient, options).subscribe(() => undefined);
   await flushPromises();
   return { phone, thread, chat };
 }
@@ -119,4 +119,16 @@ test('loads the thread in full after another feature invalidates it', async () =
   await phone.accountRuntime.queryClient.invalidateQueries();
 
   expect(listSyncRevisions(phone)).toEqual([undefined, undefined]);
+});
+
+test('still asks only for the changes after a failed sync', async () => {
+  const { phone, chat } = await openThread();
+  phone.api.setHandler(chatEndpoints.syncThread, () => createErrorReply('unavailable'));
+  chat.catchUp();
+  await flushPromises();
+
+  chat.catchUp();
+  await flushPromises();
+
+  expect(listSyncRevisions(phone)).toEqual([undefined, 0, 0]);
 });
