@@ -1,5 +1,6 @@
 import type { ServerContext } from '@kelok/server/context';
 import { setPostLiked } from '@kelok/server/features/feed/likeService';
+import { subDays } from 'date-fns';
 
 import { createPastContext } from './createPastContext';
 import { createSeedPhoto } from './factories/photos';
@@ -40,4 +41,9 @@ async function seedPost(
 
 export async function seedPosts(context: ServerContext, riders: SeededRiders): Promise<void> {
   for (const sample of SAMPLE_POSTS) await seedPost(context, riders, sample);
+  await context
+    .db('notifications')
+    .whereIn('type', ['like', 'comment', 'mention'])
+    .where('createdAt', '<', subDays(context.clock.now(), 1))
+    .update({ read: true });
 }

@@ -9,10 +9,12 @@ test('feed, post and tag', async ({ openSeededPhone, captureScreen, translate })
   await phone.getText('Clouds lifted').waitFor();
   await captureScreen(phone, 'feed');
   await phone.getText('Clouds lifted').click({ position: { x: 10, y: 10 } });
+  await phone.tapButton(new RegExp(`^${translate('feed.like')},`));
   await captureScreen(phone, 'post');
   await phone.getText('สวยมาก').scrollIntoViewIfNeeded();
-  await phone.getField(translate('feed.comment.own')).pressSequentially('See you there @');
   await captureScreen(phone, 'post-comments');
+  await phone.getField(translate('feed.comment.own')).pressSequentially('See you there @');
+  await captureScreen(phone, 'post-comment-mention');
   await phone.tapButton(translate('feed.post.menu'));
   await captureScreen(phone, 'post-menu');
   await phone.tapButton(translate('reports.action'));

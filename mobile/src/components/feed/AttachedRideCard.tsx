@@ -72,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.x1,
+    gap: SPACE.x2,
     paddingHorizontal: SPACE.x2,
     paddingVertical: SPACE.x3,
     borderRadius: CORNER.card,

@@ -81,6 +81,8 @@ export function CommentBar(props: CommentBarProps): ReactNode {
           {...inputProps}
           ref={inputRef}
           multiline
+          // Only while empty: with text, a line count would keep the field from growing.
+          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('feed.comment.own')}
           placeholder={t('feed.comment.placeholder')}
           style={styles.input}

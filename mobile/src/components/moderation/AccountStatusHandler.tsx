@@ -9,7 +9,7 @@ import { useAccountStatusStore } from '@/store/accountStatusStore';
 
 const STATUS_PATH = '/account-status';
 /** Screens that are used on the bike or in an emergency are never covered. */
-const UNINTERRUPTIBLE_PATH_PATTERN = /\/(recorder|sos|countdown|live)\b/;
+const UNINTERRUPTIBLE_PATH_PATTERN = /\/(recorder|sos|live)\b/;
 
 /** Mounted once, after the signed-in stack. Opens the status screen for a new sanction or a refusal. */
 export function AccountStatusHandler(): null {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { SosButton } from '@/components/safety/SosButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -38,6 +39,7 @@ export function StatusPage({ status, headline, action, children }: StatusPagePro
         isRoot
         eyebrow={t('moderation.status.eyebrow')}
         title={t(`moderation.status.${status}.title`)}
+        actions={status !== 'banned' && <SosButton />}
       />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>

@@ -1,4 +1,9 @@
-import { moderationEndpoints, reportEndpoints, type NewReport } from '@kelok/core';
+import {
+  moderationEndpoints,
+  reportEndpoints,
+  type NewReport,
+  type OwnSanction,
+} from '@kelok/core';
 
 import { hasErrorCode } from '@/api/RequestError';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
@@ -21,7 +26,11 @@ export const acknowledgeSanctionOperation: OutboxOperation<{ actionId: string }>
   type: 'sanction.acknowledge',
   async send(params, { api, queryClient }) {
     await api.call(moderationEndpoints.acknowledge, { params });
-    void queryClient.invalidateQueries({ queryKey: moderationQueryKeys.ownSanctions });
+    queryClient.setQueryData<OwnSanction[]>(moderationQueryKeys.ownSanctions, (sanctions) =>
+      sanctions?.map((item) =>
+        item.id === params.actionId ? { ...item, isAcknowledged: true } : item,
+      ),
+    );
   },
 };
 
