@@ -18,7 +18,12 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Erro
 export async function connectDatabase(databaseUrl: string, poolSize: number): Promise<Knex> {
   const db = knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl, connectionTimeoutMillis: 5000 },
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 5000,
+      // JIT starts at an estimated cost, which includes branches that never run, as in the feed query.
+      options: '-c jit=off',
+    },
     pool: { min: 0, max: poolSize },
     // Otherwise Knex writes the bound values, such as coordinates, into its error messages.
     compileSqlOnError: false,
