@@ -27,37 +27,39 @@ export const INITIAL_ELEVATION_STATE: ElevationState = {
  * Applies the mean of `windowM`. A change of direction counts only once it exceeds the noise band,
  * so wander adds nothing and a slow climb is counted in full.
  */
-function applyWindow(state: ElevationState, windowM: readonly number[]): ElevationState {
-  const next = { ...state, windowM, gainM: state.gainM ?? 0 };
+function applyWindow(state: ElevationState, windowM: readonly number[], noiseBandM: number): ElevationState {
+  const { extremeAltitudeM, isClimbing: wasClimbing } = state;
+  const next = { windowM, noiseBandM, extremeAltitudeM, isClimbing: wasClimbing, gainM: state.gainM ?? 0 };
   if (windowM.length < MIN_WINDOW_SIZE) return next;
 
   const altitudeM = windowM.reduce((sum, value) => sum + value) / windowM.length;
-  if (state.extremeAltitudeM === null) return { ...next, extremeAltitudeM: altitudeM };
+  if (extremeAltitudeM === null) return { ...next, extremeAltitudeM: altitudeM };
 
-  const changeM = altitudeM - state.extremeAltitudeM;
+  const changeM = altitudeM - extremeAltitudeM;
   const isClimbing = changeM > 0;
-  if (isClimbing !== state.isClimbing && Math.abs(changeM) <= state.noiseBandM) return next;
+  if (isClimbing !== wasClimbing && Math.abs(changeM) <= noiseBandM) return next;
   const gainM = next.gainM + Math.max(0, changeM);
-  return { ...next, extremeAltitudeM: altitudeM, isClimbing, gainM };
+  return { windowM, noiseBandM, extremeAltitudeM: altitudeM, isClimbing, gainM };
 }
 
 /** Returns the gain as if the segment ended now, where a centred window shrinks again. */
 export function getElevationGainM(state: ElevationState): number | null {
   let closed = state;
   while (closed.windowM.length > MIN_WINDOW_SIZE) {
-    closed = applyWindow(closed, closed.windowM.slice(1));
+    closed = applyWindow(closed, closed.windowM.slice(1), closed.noiseBandM);
   }
   return closed.gainM;
 }
 
 /** Sums the positive changes of the centred 5-point mean altitude, within each segment. */
 export function foldElevation(previous: ElevationState, point: RidePoint): ElevationState {
-  const segmentState = point.isSegmentStart
+  let state = point.isSegmentStart
     ? { ...INITIAL_ELEVATION_STATE, gainM: getElevationGainM(previous) }
     : previous;
-  let state = { ...segmentState, noiseBandM: 2 * (point.altAccuracyM ?? 0) };
+  const noiseBandM = 2 * (point.altAccuracyM ?? 0);
   for (const altitudeM of point.altitudesM) {
-    state = applyWindow(state, [...state.windowM, altitudeM].slice(-SMOOTHING_WINDOW_SIZE));
+    const windowM = [...state.windowM, altitudeM].slice(-SMOOTHING_WINDOW_SIZE);
+    state = applyWindow(state, windowM, noiseBandM);
   }
   return state;
 }

@@ -69,10 +69,22 @@ function appendAltitude(altitudesM: readonly number[], { altM }: LocationFix): r
   return altM === null ? altitudesM : [...altitudesM, altM].slice(-MAX_ALTITUDE_COUNT);
 }
 
+/** Every field is named, because object spread here would double the time of a GPX import. */
+function createPoint(
+  { t, lat, lng, altM, speedMs, accuracyM, altAccuracyM }: LocationFix,
+  { isSegmentStart, idleTimeMs, altitudesM }: Omit<RidePoint, keyof LocationFix>,
+): RidePoint {
+  return { t, lat, lng, altM, speedMs, accuracyM, altAccuracyM, isSegmentStart, idleTimeMs, altitudesM };
+}
+
+function createStateAt(fix: LocationFix, lastSpeedMs: number | null): FixFilterState {
+  return { lastPoint: fix, lastFix: fix, lastSpeedMs, outliers: [], idleTimeMs: 0, altitudesM: [] };
+}
+
 function startSegment(fix: LocationFix): FixFilterResult {
   return {
-    state: { ...INITIAL_FIX_FILTER_STATE, lastPoint: fix, lastFix: fix },
-    point: { ...fix, isSegmentStart: true, idleTimeMs: 0, altitudesM: appendAltitude([], fix) },
+    state: createStateAt(fix, null),
+    point: createPoint(fix, { isSegmentStart: true, idleTimeMs: 0, altitudesM: appendAltitude([], fix) }),
   };
 }
 
@@ -95,12 +107,9 @@ export function filterFix(state: FixFilterState, fix: LocationFix): FixFilterRes
   const speedMs = calculateSpeedMs(lastFix, fix);
   const idleTimeMs = state.idleTimeMs + (speedMs > MIN_MOVING_SPEED_MS ? 0 : fix.t - lastFix.t);
   const altitudesM = appendAltitude(state.altitudesM, fix);
-  const next = { ...INITIAL_FIX_FILTER_STATE, lastFix: fix, lastSpeedMs: speedMs };
+  const next = createStateAt(fix, speedMs);
   const isDrift = calculateDistanceM(lastPoint, fix) < getErrorRadiusM(lastPoint, fix);
   if (isDrift) return { state: { ...next, lastPoint, idleTimeMs, altitudesM }, point: null };
 
-  return {
-    state: { ...next, lastPoint: fix },
-    point: { ...fix, isSegmentStart: false, idleTimeMs, altitudesM },
-  };
+  return { state: next, point: createPoint(fix, { isSegmentStart: false, idleTimeMs, altitudesM }) };
 }
