@@ -64,12 +64,17 @@ export function buildDiscoverQuery(
   search: DiscoverSearch,
 ): Knex.QueryBuilder {
   const area = { lat: search.lat, lng: search.lng, radiusM: search.radiusKm * 1000 };
+  // One opaque condition. Separate ones multiply to an estimate of a single row, for which the
+  // planner sorts every ride in the radius and does not read the index in order of distance.
+  const isMatch = db
+    .select(db.raw('true'))
+    .modify(applyFilters, search)
+    .whereNot('rides.userId', viewerId)
+    .where(isVisibleRide(viewerId));
   return db('rides')
     .where('rides.visibility', 'public')
-    .whereNot('rides.userId', viewerId)
-    .where(isVisibleRide(viewerId))
     .modify(filterWithinRadius, createStartPoint(db), area)
-    .modify(applyFilters, search)
+    .whereRaw('?', [isMatch])
     .select(
       ...selectSharedFields([...SUMMARY_FIELDS, ...START_FIELDS]),
       selectRiderSummary(db, 'rides.userId', 'rider'),
