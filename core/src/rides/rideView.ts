@@ -58,7 +58,7 @@ function measureTrimmedTrack(track: RideTrack, ride: RideMeasurements): RideStat
   const stats = measureTrack(track);
   if (stats.elevGainM === null || ride.elevGainM === null) return { ...stats, elevGainM: null };
   const lineGainM = Math.max(1, stats.elevGainM, measureTrack(ride).elevGainM ?? 0);
-  return { ...stats, elevGainM: Math.round((ride.elevGainM * stats.elevGainM) / lineGainM) };
+  return { ...stats, elevGainM: Math.floor((ride.elevGainM * stats.elevGainM) / lineGainM) };
 }
 
 /**

@@ -3,7 +3,6 @@ import {
   MAX_HIDDEN_RADIUS_M,
   MIN_HIDDEN_RADIUS_M,
   offsetPosition,
-  ZONE_RADIUS_M,
   type PrivacyZone,
 } from '@kelok/core';
 import type { ReactNode } from 'react';
@@ -39,8 +38,8 @@ export function PrivacyZoneMap({ zones, focusedZone }: PrivacyZoneMapProps): Rea
   const nearbyZones = zones.filter(
     (zone) => calculateDistanceM(zone, focusedZone) <= MAX_NEIGHBOR_DISTANCE_M,
   );
-  const corners = [-1, 1].map((sign) =>
-    offsetPosition(focusedZone, sign * MAX_HIDDEN_RADIUS_M, sign * ZONE_RADIUS_M),
+  const corners = [-MAX_HIDDEN_RADIUS_M, MAX_HIDDEN_RADIUS_M].map((offsetM) =>
+    offsetPosition(focusedZone, offsetM, offsetM),
   );
   return (
     <RouteMap

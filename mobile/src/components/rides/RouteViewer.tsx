@@ -6,13 +6,13 @@ import {
 } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RouteMap } from '@/components/map/RouteMap';
 import { createRouteMarkers } from '@/components/map/routeMarkers';
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { MapLine } from '@/device/MapRenderer';
+import type { MapLine, MapMarker } from '@/device/MapRenderer';
 import { useReplay } from '@/hooks/useReplay';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
@@ -23,12 +23,13 @@ import { ROUTE_MAP_HEIGHT } from './RoutePage';
 
 interface RouteReplayProps {
   lines: MapLine[];
+  endMarkers: MapMarker[];
   frames: ReplayFrame[];
   children: ReactNode;
 }
 
 /** The part that re-renders on every replay frame; `children` does not. */
-function RouteReplay({ lines, frames, children }: RouteReplayProps): ReactNode {
+function RouteReplay({ lines, endMarkers, frames, children }: RouteReplayProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const replay = useReplay(frames);
@@ -39,7 +40,7 @@ function RouteReplay({ lines, frames, children }: RouteReplayProps): ReactNode {
         style={styles.map}
         focus={{ positions: frames, topInset: insets.top + SPACE.x6, bottomInset: SPACE.x6 }}
         lines={lines}
-        markers={createRouteMarkers({ start: frames[0], end: frames.at(-1), rider: replay.frame })}
+        markers={[...endMarkers, ...createRouteMarkers({ rider: replay.frame })]}
         controls={
           canStartReplay && (
             <ActionButton
@@ -65,6 +66,11 @@ function RouteReplay({ lines, frames, children }: RouteReplayProps): ReactNode {
   );
 }
 
+/** At the zoom of a whole ride, the hidden parts are no larger than the markers on top of them. */
+function dimMarker(marker: MapMarker): MapMarker {
+  return { ...marker, content: <View style={styles.dimmed}>{marker.content}</View> };
+}
+
 interface RouteViewerProps {
   track: RideTrack;
   /** When given, the rest of `track` is dimmed. */
@@ -76,6 +82,8 @@ interface RouteViewerProps {
 export function RouteViewer({ track, sharedTrack, children }: RouteViewerProps): ReactNode {
   const { colors } = useTheme();
   const segments = decodeRideTrack(track);
+  const frames = createReplayTimeline(segments);
+  const endMarkers = createRouteMarkers({ start: frames[0], end: frames.at(-1) });
   const lines = sharedTrack
     ? [
         { id: 'hidden', segments, color: colors.controlBorder },
@@ -83,7 +91,7 @@ export function RouteViewer({ track, sharedTrack, children }: RouteViewerProps):
       ]
     : [{ id: 'route', segments, color: colors.accent }];
   return (
-    <RouteReplay lines={lines} frames={createReplayTimeline(segments)}>
+    <RouteReplay lines={lines} endMarkers={sharedTrack ? endMarkers.map(dimMarker) : endMarkers} frames={frames}>
       {children}
     </RouteReplay>
   );
@@ -91,5 +99,6 @@ export function RouteViewer({ track, sharedTrack, children }: RouteViewerProps):
 
 const styles = StyleSheet.create({
   map: { height: ROUTE_MAP_HEIGHT },
+  dimmed: { opacity: 0.45 },
   replayButton: { borderRadius: CORNER.pill },
 });
