@@ -18,6 +18,7 @@ import { FollowedRouteButton } from './FollowedRouteButton';
 import { RecorderStatusPill } from './RecorderStatusPill';
 
 const FOLLOW_ZOOM = 14;
+const STATUS_PILLS_HEIGHT = 116;
 
 export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
         focus={
           isCenteredOnRider
             ? { center: position, zoom: FOLLOW_ZOOM }
-            : { positions: routeSegments.flat(), topInset: insets.top + SPACE.x12 }
+            : { positions: routeSegments.flat(), topInset: insets.top + STATUS_PILLS_HEIGHT }
         }
         lines={[
           { id: 'followed', segments: routeSegments, color: colors.highlight },
