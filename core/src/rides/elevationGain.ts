@@ -27,9 +27,19 @@ export const INITIAL_ELEVATION_STATE: ElevationState = {
  * Applies the mean of `windowM`. A change of direction counts only once it exceeds the noise band,
  * so wander adds nothing and a slow climb is counted in full.
  */
-function applyWindow(state: ElevationState, windowM: readonly number[], noiseBandM: number): ElevationState {
+function applyWindow(
+  state: ElevationState,
+  windowM: readonly number[],
+  noiseBandM: number,
+): ElevationState {
   const { extremeAltitudeM, isClimbing: wasClimbing } = state;
-  const next = { windowM, noiseBandM, extremeAltitudeM, isClimbing: wasClimbing, gainM: state.gainM ?? 0 };
+  const next = {
+    windowM,
+    noiseBandM,
+    extremeAltitudeM,
+    isClimbing: wasClimbing,
+    gainM: state.gainM ?? 0,
+  };
   if (windowM.length < MIN_WINDOW_SIZE) return next;
 
   const altitudeM = windowM.reduce((sum, value) => sum + value) / windowM.length;

@@ -74,7 +74,18 @@ function createPoint(
   { t, lat, lng, altM, speedMs, accuracyM, altAccuracyM }: LocationFix,
   { isSegmentStart, idleTimeMs, altitudesM }: Omit<RidePoint, keyof LocationFix>,
 ): RidePoint {
-  return { t, lat, lng, altM, speedMs, accuracyM, altAccuracyM, isSegmentStart, idleTimeMs, altitudesM };
+  return {
+    t,
+    lat,
+    lng,
+    altM,
+    speedMs,
+    accuracyM,
+    altAccuracyM,
+    isSegmentStart,
+    idleTimeMs,
+    altitudesM,
+  };
 }
 
 function createStateAt(fix: LocationFix, lastSpeedMs: number | null): FixFilterState {
@@ -84,7 +95,11 @@ function createStateAt(fix: LocationFix, lastSpeedMs: number | null): FixFilterS
 function startSegment(fix: LocationFix): FixFilterResult {
   return {
     state: createStateAt(fix, null),
-    point: createPoint(fix, { isSegmentStart: true, idleTimeMs: 0, altitudesM: appendAltitude([], fix) }),
+    point: createPoint(fix, {
+      isSegmentStart: true,
+      idleTimeMs: 0,
+      altitudesM: appendAltitude([], fix),
+    }),
   };
 }
 
@@ -111,5 +126,8 @@ export function filterFix(state: FixFilterState, fix: LocationFix): FixFilterRes
   const isDrift = calculateDistanceM(lastPoint, fix) < getErrorRadiusM(lastPoint, fix);
   if (isDrift) return { state: { ...next, lastPoint, idleTimeMs, altitudesM }, point: null };
 
-  return { state: next, point: createPoint(fix, { isSegmentStart: false, idleTimeMs, altitudesM }) };
+  return {
+    state: next,
+    point: createPoint(fix, { isSegmentStart: false, idleTimeMs, altitudesM }),
+  };
 }

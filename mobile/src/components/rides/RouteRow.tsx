@@ -46,7 +46,12 @@ export function RouteRow({ route, description, caption, onPress }: RouteRowProps
         {!!description && <Typography variant="caption">{description}</Typography>}
         <View style={styles.caption}>
           <Icon name={icon} size={13} color={color} />
-          <Typography variant="caption" color={color} numberOfLines={description ? 1 : undefined} style={styles.text}>
+          <Typography
+            variant="caption"
+            color={color}
+            numberOfLines={description ? 1 : undefined}
+            style={styles.text}
+          >
             {text}
           </Typography>
         </View>

@@ -91,7 +91,11 @@ export function RouteViewer({ track, sharedTrack, children }: RouteViewerProps):
       ]
     : [{ id: 'route', segments, color: colors.accent }];
   return (
-    <RouteReplay lines={lines} endMarkers={sharedTrack ? endMarkers.map(dimMarker) : endMarkers} frames={frames}>
+    <RouteReplay
+      lines={lines}
+      endMarkers={sharedTrack ? endMarkers.map(dimMarker) : endMarkers}
+      frames={frames}
+    >
       {children}
     </RouteReplay>
   );

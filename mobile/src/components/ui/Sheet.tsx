@@ -45,7 +45,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   useAndroidBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    const sheet = sheetRef.current;
+    sheet?.present();
+    // The library would leave a sheet on screen that is unmounted before it has begun to open.
+    return () => sheet?.dismiss();
   }, []);
 
   return (
