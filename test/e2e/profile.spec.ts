@@ -59,7 +59,7 @@ test('an approved request makes a follower', async ({ openPhone, server }) => {
   const phone = await openPhone(owner, `/rider/${owner.id}`);
   await phone.tapButton('1 follow request');
 
-  await phone.tapButton('Approve');
+  await phone.tapButton(/^Approve/);
 
   await phone.tapButton('Back');
   await expect(phone.getButton('1 follower')).toBeVisible();
@@ -89,7 +89,9 @@ test('a block made on a profile can be lifted in Settings', async ({ openPhone, 
   await phone.tapButton(`Block ${rider.username}`);
   await phone.tapDialogButton('Block');
   await expect.poll(countBlocks).toBe(1);
-  await phone.restartApp('/settings/blocked');
+  await phone.tapButton('Your profile');
+  await phone.tapButton('Settings');
+  await phone.tapButton('Blocked riders');
 
   await phone.tapButton('Unblock');
   await phone.tapDialogButton('Unblock');

@@ -11,6 +11,7 @@ async function getProfilePath({ context }, username) {
 test('own profile', async ({ openSeededPhone, server, captureScreen, translate }) => {
   const path = await getProfilePath(server, 'an_tren_deo');
   const phone = await openSeededPhone(path);
+  await phone.page.waitForLoadState('networkidle');
   await captureScreen(phone, 'profile');
   for (const tab of ['rides', 'mentions']) {
     await phone.getByRole('radio', translate(`profile.tabs.${tab}.title`)).click();

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { createPageSchema, createTextSchema, idSchema } from '../contract/primitives';
+import { createPageSchema, idSchema, searchTextSchema } from '../contract/primitives';
 import { photoUrlSchema } from '../media/mediaContract';
-
-export const MAX_RIDER_SEARCH_LENGTH = 60;
 
 /** How every response names a rider. */
 export const riderSummarySchema = z.object({
@@ -33,7 +31,7 @@ export const riderEndpoints = {
     method: 'get',
     path: '/riders',
     summary: 'Find up to 20 riders by username, followed riders first; no text gives only those',
-    query: z.object({ text: createTextSchema(0, MAX_RIDER_SEARCH_LENGTH).default('') }),
+    query: z.object({ text: searchTextSchema.default('') }),
     response: riderPageSchema,
   },
   listSuggested: {

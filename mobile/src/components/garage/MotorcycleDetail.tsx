@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import { ICON_TILE_SIZE } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PagedList } from '@/components/ui/PagedList';
@@ -28,6 +30,11 @@ export function MotorcycleDetail({ motorcycle }: { motorcycle: GarageMotorcycle 
         actions={<MotorcycleMenuButton motorcycle={motorcycle} />}
       />
       <OfflineNotice />
+      {query.isRefetchError && (
+        <Notice tone="warning" icon="alert-circle" message={t('garage.logIncomplete')} style={styles.notice}>
+          <ActionButton label={t('common.retry')} appearance="link" size="compact" onPress={query.refetch} />
+        </Notice>
+      )}
       <PagedList
         items={entries}
         query={query}
@@ -45,5 +52,6 @@ export function MotorcycleDetail({ motorcycle }: { motorcycle: GarageMotorcycle 
 }
 
 const styles = StyleSheet.create({
+  notice: { borderRadius: 0, paddingHorizontal: GUTTER },
   empty: { padding: GUTTER },
 });

@@ -3,6 +3,7 @@ import {
   MAX_INTERVAL_KM,
   MAX_INTERVAL_MONTHS,
   REMINDER_PRESETS,
+  SERVICE_KINDS,
   type Reminder,
   type ReminderFields,
   type ServiceKind,
@@ -29,6 +30,10 @@ import { NumberField } from './NumberField';
 import { ServiceFields } from './ServiceFields';
 import { useGarageForm } from './useGarageForm';
 import { useGarageTexts } from './useGarageTexts';
+
+function findUnusedKind({ reminders }: GarageMotorcycle): ServiceKind {
+  return SERVICE_KINDS.find((kind) => reminders.every((reminder) => reminder.kind !== kind)) ?? 'other';
+}
 
 /** The reminder starts from the last such service in the log, or else from today. */
 function createPresetReminder(
@@ -70,7 +75,7 @@ export function ReminderForm({ motorcycle, reminderId }: ReminderFormProps): Rea
   const reminder = motorcycle.reminders.find((candidate) => candidate.id === reminderId);
   const initialFields = reminder
     ? applyLastService(reminder, motorcycle)
-    : createPresetReminder('oil', motorcycle, nowMs);
+    : createPresetReminder(findUnusedKind(motorcycle), motorcycle, nowMs);
   const form = useSchemaForm(reminderFormSchema, createFormValues(initialFields));
   const { control, handleSubmit, reset } = form;
   const { mutation, submitChanges, confirmDeletion } = useGarageForm(

@@ -1,4 +1,4 @@
-import { MAX_RIDER_SEARCH_LENGTH, riderEndpoints, type ListedRider } from '@kelok/core';
+import { MAX_SEARCH_TEXT_LENGTH, riderEndpoints, type ListedRider } from '@kelok/core';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -14,7 +14,7 @@ export type RiderListQuery = UseInfiniteQueryResult<ListedRider[]>;
 /** Empty `text` gives the followed riders. The previous results stay while the next ones load. */
 export function useRiderSearchQuery(text: string): RiderListQuery {
   const { api } = useAccountRuntime();
-  const query = { text: Array.from(text.trim()).slice(0, MAX_RIDER_SEARCH_LENGTH).join('') };
+  const query = { text: Array.from(text.trim()).slice(0, MAX_SEARCH_TEXT_LENGTH).join('') };
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: riderQueryKeys.search(query.text),

@@ -2,7 +2,7 @@ import { privacySchema } from '@kelok/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SettingsPage } from '@/components/settings/SettingsPage';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -39,7 +39,7 @@ export default function PrivacyScreen(): ReactNode {
           />
         </Notice>
       )}
-      <Section title={t('common.tabs.rides')}>
+      <Section title={t('common.tabs.rides')}><View style={styles.fields}>
         <FieldFrame
           label={ridesLabel}
           hint={t(`profile.privacy.ridesHints.${privacy.ridesVisibility}`)}
@@ -60,7 +60,7 @@ export default function PrivacyScreen(): ReactNode {
           description={t('profile.privacy.zonesHint')}
           onPress={() => router.push('/settings/privacy-zones')}
         />
-      </Section>
+      </View></Section>
       <Section title={t('riders.followers.title')}>
         <SwitchRow
           label={t('profile.privacy.approveFollowers')}
@@ -94,5 +94,6 @@ export default function PrivacyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: SPACE.x3 },
   error: { marginHorizontal: GUTTER, marginTop: SPACE.x4 },
 });
