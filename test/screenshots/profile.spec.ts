@@ -11,7 +11,8 @@ async function getProfilePath({ context }, username) {
 test('own profile', async ({ openSeededPhone, server, captureScreen, translate }) => {
   const path = await getProfilePath(server, 'an_tren_deo');
   const phone = await openSeededPhone(path);
-  await phone.page.waitForLoadState('networkidle');
+  // The third photo, after the avatar and the motorcycle, is that of a post.
+  await phone.page.locator('img[src*="/media/"]:visible').nth(2).waitFor();
   await captureScreen(phone, 'profile');
   for (const tab of ['rides', 'mentions']) {
     await phone.getByRole('radio', translate(`profile.tabs.${tab}.title`)).click();

@@ -81,6 +81,6 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
 
 const styles = StyleSheet.create({
   chart: { marginBottom: SPACE.x4, pointerEvents: 'none' },
-  labels: { flexDirection: 'row' },
+  labels: { flexDirection: 'row', marginTop: SPACE.x1 },
   label: { flex: 1 },
 });
