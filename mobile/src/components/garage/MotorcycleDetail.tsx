@@ -31,8 +31,18 @@ export function MotorcycleDetail({ motorcycle }: { motorcycle: GarageMotorcycle 
       />
       <OfflineNotice />
       {query.isRefetchError && (
-        <Notice tone="warning" icon="alert-circle" message={t('garage.logIncomplete')} style={styles.notice}>
-          <ActionButton label={t('common.retry')} appearance="link" size="compact" onPress={query.refetch} />
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          message={t('garage.logIncomplete')}
+          style={styles.notice}
+        >
+          <ActionButton
+            label={t('common.retry')}
+            appearance="link"
+            size="compact"
+            onPress={query.refetch}
+          />
         </Notice>
       )}
       <PagedList

@@ -18,7 +18,10 @@ function useGarageEyebrow(count: number): string {
 }
 
 /** The first motorcycle with work due, or else with work due soon, or else the last one ridden. */
-function selectFeaturedMotorcycle(motorcycles: readonly GarageMotorcycle[], now: Date): GarageMotorcycle | undefined {
+function selectFeaturedMotorcycle(
+  motorcycles: readonly GarageMotorcycle[],
+  now: Date,
+): GarageMotorcycle | undefined {
   const findByUrgency = (urgency: ReminderStatus['urgency']): GarageMotorcycle | undefined =>
     motorcycles.find((motorcycle) => listReminderStatuses(motorcycle, now)[0]?.urgency === urgency);
   return findByUrgency('due') ?? findByUrgency('soon') ?? motorcycles[0];
@@ -37,7 +40,14 @@ export function OwnGarageCard(): ReactNode {
     return <OwnMotorcycleCard motorcycle={motorcycle} eyebrow={eyebrow} onPress={openGarage} />;
   if (query.isLoading) return <Skeleton height={GARAGE_CARD_HEIGHT} borderRadius={CORNER.card} />;
   if (query.data === undefined) {
-    return <GarageCard photo={null} eyebrow={eyebrow} title={t('common.loadFailedTitle')} onPress={openGarage} />;
+    return (
+      <GarageCard
+        photo={null}
+        eyebrow={eyebrow}
+        title={t('common.loadFailedTitle')}
+        onPress={openGarage}
+      />
+    );
   }
   return (
     <GarageCard

@@ -32,7 +32,9 @@ import { useGarageForm } from './useGarageForm';
 import { useGarageTexts } from './useGarageTexts';
 
 function findUnusedKind({ reminders }: GarageMotorcycle): ServiceKind {
-  return SERVICE_KINDS.find((kind) => reminders.every((reminder) => reminder.kind !== kind)) ?? 'other';
+  return (
+    SERVICE_KINDS.find((kind) => reminders.every((reminder) => reminder.kind !== kind)) ?? 'other'
+  );
 }
 
 /** The reminder starts from the last such service in the log, or else from today. */

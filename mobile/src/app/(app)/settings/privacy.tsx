@@ -39,28 +39,30 @@ export default function PrivacyScreen(): ReactNode {
           />
         </Notice>
       )}
-      <Section title={t('common.tabs.rides')}><View style={styles.fields}>
-        <FieldFrame
-          label={ridesLabel}
-          hint={t(`profile.privacy.ridesHints.${privacy.ridesVisibility}`)}
-        >
-          <SegmentedControl
+      <Section title={t('common.tabs.rides')}>
+        <View style={styles.fields}>
+          <FieldFrame
             label={ridesLabel}
-            options={privacySchema.shape.ridesVisibility.options}
-            getOptionLabel={(option) =>
-              t(`profile.privacy.audiences.${option === 'public' ? 'everyone' : option}`)
-            }
-            value={privacy.ridesVisibility}
-            onChange={(ridesVisibility) => update.mutate({ ridesVisibility })}
+            hint={t(`profile.privacy.ridesHints.${privacy.ridesVisibility}`)}
+          >
+            <SegmentedControl
+              label={ridesLabel}
+              options={privacySchema.shape.ridesVisibility.options}
+              getOptionLabel={(option) =>
+                t(`profile.privacy.audiences.${option === 'public' ? 'everyone' : option}`)
+              }
+              value={privacy.ridesVisibility}
+              onChange={(ridesVisibility) => update.mutate({ ridesVisibility })}
+            />
+          </FieldFrame>
+          <ListRow
+            icon="home"
+            label={t('profile.privacy.zones')}
+            description={t('profile.privacy.zonesHint')}
+            onPress={() => router.push('/settings/privacy-zones')}
           />
-        </FieldFrame>
-        <ListRow
-          icon="home"
-          label={t('profile.privacy.zones')}
-          description={t('profile.privacy.zonesHint')}
-          onPress={() => router.push('/settings/privacy-zones')}
-        />
-      </View></Section>
+        </View>
+      </Section>
       <Section title={t('riders.followers.title')}>
         <SwitchRow
           label={t('profile.privacy.approveFollowers')}
