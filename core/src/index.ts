@@ -5,6 +5,7 @@ export * from './feed';
 export * from './garage';
 export * from './geo';
 export * from './gpx';
+export * from './groups';
 export * from './maps';
 export * from './market';
 export * from './media';

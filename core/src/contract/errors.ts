@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
 import { CHAT_ERROR_STATUSES } from '../chat/errorCodes';
 import { GARAGE_ERROR_STATUSES } from '../garage/errorCodes';
+import { GROUP_ERROR_STATUSES } from '../groups/errorCodes';
 import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
 import { MODERATION_ERROR_STATUSES } from '../moderation/errorCodes';
 import { RIDE_ERROR_STATUSES } from '../rides/errorCodes';
@@ -21,6 +22,7 @@ export const ERROR_STATUSES = {
   ...ACCOUNT_ERROR_STATUSES,
   ...CHAT_ERROR_STATUSES,
   ...GARAGE_ERROR_STATUSES,
+  ...GROUP_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,
   ...RIDE_ERROR_STATUSES,
   ...SAFETY_ERROR_STATUSES,

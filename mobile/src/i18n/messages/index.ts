@@ -5,6 +5,7 @@ export { common } from './common';
 export { feed } from './feed';
 export { filters } from './filters';
 export { garage } from './garage';
+export { groups } from './groups';
 export { legal } from './legal';
 export { maps } from './maps';
 export { market } from './market';

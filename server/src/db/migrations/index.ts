@@ -15,3 +15,4 @@ export * as m090_listings from './090_listings';
 export * as m091_listingSearch from './091_listingSearch';
 export * as m100_chat from './100_chat';
 export * as m110_moderation from './110_moderation';
+export * as m120_groups from './120_groups';

@@ -1,0 +1,2 @@
+export * from './groupSchemas';
+export * from './inviteCode';

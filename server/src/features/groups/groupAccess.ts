@@ -1,0 +1,52 @@
+import type { GroupRole, MembershipState } from '@kelok/core';
+import type { Knex } from 'knex';
+
+import { ApiError } from '../../http/ApiError';
+import { isReadableGroup } from '../visibility/groupVisibility';
+
+export interface GroupMemberKey {
+  groupId: string;
+  userId: string;
+}
+
+interface Membership {
+  role: GroupRole;
+  state: MembershipState;
+}
+
+export function createGroupNotFoundError(groupId: string): ApiError {
+  return new ApiError('not_found', `group ${groupId} does not exist or is not visible`);
+}
+
+export async function findMembership(
+  db: Knex,
+  { groupId, userId }: GroupMemberKey,
+): Promise<Membership | undefined> {
+  return db('group_members').where({ groupId, userId }).first<Membership>('role', 'state');
+}
+
+export async function assertActiveMember(db: Knex, member: GroupMemberKey): Promise<void> {
+  const membership = await findMembership(db, member);
+  if (membership?.state !== 'active') {
+    throw new ApiError('not_group_member', `the rider is not active in group ${member.groupId}`);
+  }
+}
+
+export async function assertGroupAdmin(db: Knex, member: GroupMemberKey): Promise<void> {
+  const membership = await findMembership(db, member);
+  if (membership?.role !== 'admin') {
+    throw new ApiError('not_group_admin', `the rider is not an admin of group ${member.groupId}`);
+  }
+}
+
+/** Throws `not_found` unless the group is public or the rider is an active member. */
+export async function assertGroupReadable(
+  db: Knex,
+  { groupId, userId }: GroupMemberKey,
+): Promise<void> {
+  const group: unknown = await db('groups')
+    .where({ id: groupId })
+    .where(isReadableGroup(userId, 'groups.id'))
+    .first('id');
+  if (!group) throw createGroupNotFoundError(groupId);
+}
