@@ -1,6 +1,7 @@
 export * from './account';
 export * from './chat';
 export * from './contract';
+export * from './events';
 export * from './feed';
 export * from './garage';
 export * from './geo';

@@ -1,3 +1,4 @@
+import type { ServerEvent } from '@kelok/core';
 import type { RequestHandler } from 'express';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
@@ -10,6 +11,7 @@ import type { SmsSender } from './adapters/SmsSender';
 import type { Config } from './config';
 import type { RateLimiter } from './http/RateLimiter';
 import type { JobQueue } from './jobs/JobQueue';
+import type { Batcher } from './realtime/Batcher';
 import type { RealtimeHub } from './realtime/RealtimeHub';
 
 export interface Clock {
@@ -36,4 +38,5 @@ export interface ServerContext extends ServerDependencies {
   jobs: JobQueue;
   rateLimiter: RateLimiter;
   realtime: RealtimeHub;
+  positionBatcher: Batcher<ServerEvent<'position'>>;
 }

@@ -6,11 +6,13 @@ import type { ServerContext, ServerDependencies } from './context';
 import { connectDatabase } from './db/connectDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
 import { eventHandlers, jobDefinitions, routes } from './features';
+import { POSITION_BATCH_INTERVAL_MS, relayPositions } from './features/events/relayPositions';
 import { AlertDispatcher } from './features/safety/AlertDispatcher';
 import { createApp } from './http/createApp';
 import { RateLimiter } from './http/RateLimiter';
 import { JobQueue } from './jobs/JobQueue';
 import { attachSocketServer } from './realtime/attachSocketServer';
+import { Batcher } from './realtime/Batcher';
 import { RealtimeHub } from './realtime/RealtimeHub';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -44,6 +46,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     jobs,
     realtime,
     rateLimiter: new RateLimiter(db),
+    positionBatcher: new Batcher(POSITION_BATCH_INTERVAL_MS, logger, (positions) =>
+      relayPositions(context, positions),
+    ),
   };
   await jobs.start(jobDefinitions, context);
   const alertDispatcher = await AlertDispatcher.start(context);
@@ -59,6 +64,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     async close() {
       closeSockets();
       await closeHttpServer(httpServer);
+      await context.positionBatcher.stop();
       await alertDispatcher.stop();
       await jobs.stop();
       await realtime.stop();

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ACCOUNT_ERROR_STATUSES } from '../account/errorCodes';
 import { CHAT_ERROR_STATUSES } from '../chat/errorCodes';
+import { EVENT_ERROR_STATUSES } from '../events/errorCodes';
 import { GARAGE_ERROR_STATUSES } from '../garage/errorCodes';
 import { GROUP_ERROR_STATUSES } from '../groups/errorCodes';
 import { MEDIA_ERROR_STATUSES } from '../media/errorCodes';
@@ -21,6 +22,7 @@ export const ERROR_STATUSES = {
   unavailable: 503,
   ...ACCOUNT_ERROR_STATUSES,
   ...CHAT_ERROR_STATUSES,
+  ...EVENT_ERROR_STATUSES,
   ...GARAGE_ERROR_STATUSES,
   ...GROUP_ERROR_STATUSES,
   ...MEDIA_ERROR_STATUSES,

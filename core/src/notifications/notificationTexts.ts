@@ -1,4 +1,5 @@
 import type { Language } from '../account/language';
+import { EVENT_NOTIFICATION_TEXTS } from '../events/eventNotificationTexts';
 import type { NotificationType } from './notificationTypes';
 
 /** Stands for the username of the rider who caused the notification. */
@@ -103,4 +104,5 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     fil: 'Tinanggihan ni {actor} ang offer mo',
     ms: '{actor} menolak tawaran anda',
   },
+  ...EVENT_NOTIFICATION_TEXTS,
 };

@@ -10,7 +10,7 @@ export const NOTIFICATION_PREFERENCES = [
 export type NotificationPreference = (typeof NOTIFICATION_PREFERENCES)[number];
 
 /** The ids of the Android notification channels that pushes use. */
-export const PUSH_CHANNELS = ['activity', 'messages'] as const;
+export const PUSH_CHANNELS = ['activity', 'messages', 'groupRides', 'emergency'] as const;
 export type PushChannel = (typeof PUSH_CHANNELS)[number];
 
 interface NotificationDefinition {
@@ -21,11 +21,15 @@ interface NotificationDefinition {
   path: string;
   /** Listed even while `preference` is off, which then stops only the push. */
   requiresAnswer?: boolean;
+  /** The push sounds even while its screen is open, because the rider is watching the road. */
+  isAlwaysShown?: boolean;
 }
 
 const POST = { channel: 'activity', path: '/post/:refId' } as const;
 const RIDER = { channel: 'activity', path: '/rider/:refId' } as const;
 const THREAD = { channel: 'messages', path: '/messages/:refId' } as const;
+const EVENT = { channel: 'groupRides', path: '/event/:refId', preference: null } as const;
+const LIVE_RIDE = { ...EVENT, path: '/event/:refId/live', isAlwaysShown: true } as const;
 
 /** A new type is a row here and a row in `NOTIFICATION_TEXTS`. */
 const DEFINITIONS = {
@@ -41,6 +45,16 @@ const DEFINITIONS = {
   offer: { ...THREAD, preference: 'offers', requiresAnswer: true },
   offer_accepted: { ...THREAD, preference: 'offers' },
   offer_declined: { ...THREAD, preference: 'offers' },
+  event_planned: { ...EVENT, preference: 'groupInvites' },
+  event_changed: EVENT,
+  event_cancelled: EVENT,
+  event_reminder: EVENT,
+  ride_started: LIVE_RIDE,
+  ride_fuel: LIVE_RIDE,
+  ride_break: LIVE_RIDE,
+  ride_breakdown: LIVE_RIDE,
+  ride_alert: { ...LIVE_RIDE, channel: 'emergency', preference: 'emergency' },
+  ride_alert_resolved: { ...LIVE_RIDE, channel: 'emergency', preference: 'emergency' },
 } satisfies Record<string, NotificationDefinition>;
 
 export type NotificationType = keyof typeof DEFINITIONS;

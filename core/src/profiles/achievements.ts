@@ -11,10 +11,11 @@ export const riderMetricsSchema = z.object({
   /** The most consecutive weeks, Monday to Sunday, that each had a ride. */
   longestStreakWeeks: z.int(),
   earlyStartCount: z.int(),
+  groupRideCount: z.int(),
 });
 export type RiderMetrics = z.infer<typeof riderMetricsSchema>;
 
-export const ACHIEVEMENT_CATEGORIES = ['distance', 'climbing', 'regularity'] as const;
+export const ACHIEVEMENT_CATEGORIES = ['distance', 'climbing', 'regularity', 'together'] as const;
 export type AchievementCategory = (typeof ACHIEVEMENT_CATEGORIES)[number];
 
 interface AchievementDefinition {
@@ -36,6 +37,9 @@ const DEFINITIONS = {
   early_start: { category: 'regularity', metric: 'earlyStartCount', target: 1 },
   weeks_4: { category: 'regularity', metric: 'longestStreakWeeks', target: 4 },
   rides_50: { category: 'regularity', metric: 'rideCount', target: 50 },
+  first_group_ride: { category: 'together', metric: 'groupRideCount', target: 1 },
+  group_rides_5: { category: 'together', metric: 'groupRideCount', target: 5 },
+  group_rides_25: { category: 'together', metric: 'groupRideCount', target: 25 },
 } satisfies Record<string, AchievementDefinition>;
 
 export type AchievementCode = keyof typeof DEFINITIONS;

@@ -2,12 +2,17 @@ import { z } from 'zod';
 
 import { chatClientEventSchemas, chatServerEventSchemas } from '../chat/chatEvents';
 import { errorResponseSchema } from '../contract';
+import {
+  groupRideClientEventSchemas,
+  groupRideServerEventSchemas,
+} from '../events/groupRideEvents';
 
 /** Each frame is one event as JSON text. The first frame of a client is `authenticate`. */
 export const clientEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
   z.object({ type: z.literal('ping') }),
   ...chatClientEventSchemas,
+  ...groupRideClientEventSchemas,
 ]);
 
 export const serverEventSchema = z.discriminatedUnion('type', [
@@ -20,6 +25,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('account_status') }),
   errorResponseSchema.extend({ type: z.literal('error') }),
   ...chatServerEventSchemas,
+  ...groupRideServerEventSchemas,
 ]);
 
 type AnyClientEvent = z.output<typeof clientEventSchema>;

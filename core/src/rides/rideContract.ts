@@ -48,7 +48,12 @@ export const rideMeasurementsSchema = rideFiguresSchema.extend(rideTrackSchema.s
 export type RideMeasurements = z.infer<typeof rideMeasurementsSchema>;
 
 export const rideUploadSchema = z
-  .object({ id: idSchema, ...rideFieldsSchema.shape, ...rideMeasurementsSchema.shape })
+  .object({
+    id: idSchema,
+    groupRideId: idSchema.nullish(),
+    ...rideFieldsSchema.shape,
+    ...rideMeasurementsSchema.shape,
+  })
   .superRefine((ride, context) => {
     const message = findTrackError(ride);
     if (message) context.addIssue({ code: 'custom', path: ['polyline'], message });
@@ -89,6 +94,8 @@ export const rideSchema = rideSummarySchema.extend({
   rider: riderSummarySchema,
   /** For the owner, the ride as others get it; for others, null. */
   sharedView: rideViewSchema.nullable(),
+  /** Only the owner gets it, because the group may be private. */
+  groupRideId: idSchema.nullish(),
 });
 export type Ride = z.infer<typeof rideSchema>;
 

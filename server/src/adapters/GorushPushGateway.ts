@@ -94,6 +94,7 @@ export class GorushPushGateway implements PushGateway {
       ...commonFields,
       topic: this.settings.APP_ID,
       push_type: 'alert',
+      ...(message.channel === 'emergency' && { interruption_level: 'time-sensitive' }),
       collapse_id: message.collapseId,
       'thread-id': message.payload.refId,
     };

@@ -6,6 +6,8 @@ import { revokeAppleTokenJob } from './auth/appleTokens';
 import { authRoutes } from './auth/authRoutes';
 import { challengeJobs } from './auth/challengeJobs';
 import { platformAuthRoutes } from './auth/platformAuthRoutes';
+import { eventJobs } from './events/eventJobs';
+import { eventRoutes, positionEventHandler } from './events/eventRoutes';
 import { feedRoutes } from './feed/feedRoutes';
 import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
@@ -28,6 +30,7 @@ import { sendSupportMailJob } from './support/supportService';
 export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...eventRoutes,
   ...feedRoutes,
   ...garageRoutes,
   ...chatRoutes,
@@ -46,10 +49,11 @@ export const routes: readonly Route[] = [
   ...supportRoutes,
 ];
 
-export const eventHandlers: readonly EventHandler[] = [...chatEventHandlers];
+export const eventHandlers: readonly EventHandler[] = [...chatEventHandlers, positionEventHandler];
 
 export const jobDefinitions: readonly JobDefinition[] = [
   ...challengeJobs,
+  ...eventJobs,
   ...notificationJobs,
   revokeAppleTokenJob,
   sendSupportMailJob,

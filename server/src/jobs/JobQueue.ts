@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 import type { ServerContext } from '../context';
+import { runAfterCommit } from '../db/runAfterCommit';
 import { runWithAdvisoryLock } from '../db/runWithAdvisoryLock';
 
 const POLLING_INTERVAL_S = 0.5;
@@ -74,6 +75,21 @@ export class JobQueue {
     options: Pick<PgBoss.SendOptions, 'startAfter'> = {},
   ): Promise<void> {
     await this.boss.send(definition.name, data, { ...options, db: createSqlExecutor(transaction) });
+  }
+
+  /** For work that must never fail or slow `transaction`. The job is lost if the process dies. */
+  enqueueAfterCommit<Data extends object>(
+    transaction: Knex,
+    { name }: JobDefinition<Data>,
+    data: Data,
+  ): void {
+    runAfterCommit(transaction, () => {
+      this.boss
+        .send(name, data)
+        .catch((error: unknown) =>
+          this.logger.error({ err: error, job: name }, 'job was not enqueued'),
+        );
+    });
   }
 
   async stop(): Promise<void> {

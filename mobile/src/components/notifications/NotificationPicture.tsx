@@ -22,6 +22,16 @@ const ICONS: Record<NotificationType, IconName> = {
   offer: 'tag',
   offer_accepted: 'check',
   offer_declined: 'x',
+  event_planned: 'calendar',
+  event_changed: 'edit-2',
+  event_cancelled: 'x',
+  event_reminder: 'clock',
+  ride_started: 'radio',
+  ride_fuel: 'droplet',
+  ride_break: 'coffee',
+  ride_breakdown: 'tool',
+  ride_alert: 'alert-triangle',
+  ride_alert_resolved: 'check',
 };
 
 /** The actor's avatar marked with the type's icon, or the icon alone when there is no actor. */

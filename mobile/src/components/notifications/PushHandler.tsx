@@ -31,7 +31,7 @@ export function PushHandler(): null {
   useEffect(() => {
     for (const id of PUSH_CHANNELS) {
       notifier
-        .createChannel({ id, name: t(`notifications.channels.${id}`), isAlarm: false })
+        .createChannel({ id, name: t(`notifications.channels.${id}`), isAlarm: id === 'emergency' })
         .catch((error: unknown) => logError(`cannot create notification channel ${id}`, error));
     }
   }, [notifier, t]);

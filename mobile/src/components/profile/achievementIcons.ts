@@ -14,4 +14,7 @@ export const ACHIEVEMENT_ICONS: Record<AchievementCode, IconName> = {
   early_start: 'sunrise',
   weeks_4: 'calendar',
   rides_50: 'repeat',
+  first_group_ride: 'users',
+  group_rides_5: 'radio',
+  group_rides_25: 'star',
 };

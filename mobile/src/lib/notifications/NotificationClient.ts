@@ -1,5 +1,6 @@
 import {
   buildNotificationPath,
+  getNotificationDefinition,
   notificationEndpoints,
   pushPayloadSchema,
   type PushDevice,
@@ -50,7 +51,7 @@ export class NotificationClient {
     releasePushToken(this.context.services);
   }
 
-  /** A push for the open screen is not shown. */
+  /** A push for the open screen is not shown, unless its type is `isAlwaysShown`. */
   setOpenPath(path: string): void {
     this.openPath = path;
   }
@@ -68,7 +69,9 @@ export class NotificationClient {
   private handleForegroundPush(data: unknown): boolean {
     this.refreshQueries();
     const path = this.resolvePushPath(data);
-    return path !== null && path !== this.openPath;
+    if (path === null) return false;
+    const { isAlwaysShown = false } = getNotificationDefinition(pushPayloadSchema.parse(data).type);
+    return isAlwaysShown || path !== this.openPath;
   }
 
   private async ensureRegistration(): Promise<void> {

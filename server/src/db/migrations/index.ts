@@ -16,3 +16,4 @@ export * as m091_listingSearch from './091_listingSearch';
 export * as m100_chat from './100_chat';
 export * as m110_moderation from './110_moderation';
 export * as m120_groups from './120_groups';
+export * as m130_events from './130_events';

@@ -2,6 +2,7 @@ import type { GroupRole, MembershipState } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { leaveGroupEvents } from '../events/participantService';
 import type { GroupMemberKey } from './groupAccess';
 
 export async function setMembershipState(
@@ -47,6 +48,7 @@ export async function endMembership(
   if (reason === 'removed') await setMembershipState(context, transaction, member, 'removed');
   else await transaction('group_members').where({ groupId, userId }).delete();
 
+  await leaveGroupEvents(context, transaction, member);
   await transaction('thread_members')
     .where({ userId })
     .whereIn('threadId', transaction('threads').where({ groupId }).select('id'))

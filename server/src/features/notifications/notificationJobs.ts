@@ -91,9 +91,21 @@ export const sendPushJob: JobDefinition<PendingPush> = {
     const sessionIds = targets
       .filter(({ token }) => retryableTokens.includes(token))
       .map(({ sessionId }) => sessionId);
-    await jobs.enqueue(db, sendPushJob, { ...push, sessionIds });
+    await jobs.enqueue(db, selectPushJob(push.key), { ...push, sessionIds });
   },
 };
+
+const sendEmergencyPushJob: JobDefinition<PendingPush> = {
+  ...sendPushJob,
+  name: 'send-emergency-push',
+};
+
+/** Emergency pushes have a queue of their own, so that no backlog of others delays them. */
+export function selectPushJob({ type }: EventKey): JobDefinition<PendingPush> {
+  return getNotificationDefinition(type).channel === 'emergency'
+    ? sendEmergencyPushJob
+    : sendPushJob;
+}
 
 export const purgeNotificationsJob: JobDefinition = {
   name: 'purge-notifications',
@@ -110,4 +122,4 @@ export const purgeNotificationsJob: JobDefinition = {
   },
 };
 
-export const notificationJobs = [sendPushJob, purgeNotificationsJob];
+export const notificationJobs = [sendPushJob, sendEmergencyPushJob, purgeNotificationsJob];

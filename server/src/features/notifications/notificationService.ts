@@ -2,7 +2,7 @@ import { getNotificationDefinition } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { sendPushJob, type PendingPush } from './notificationJobs';
+import { selectPushJob, type PendingPush } from './notificationJobs';
 import {
   insertNotifications,
   isRecipient,
@@ -41,7 +41,8 @@ async function enqueuePushJob(
   const sessionIds = await buildPushDevicesQuery(transaction, push.key)
     .whereRaw('users.id = any(?)', [[...userIds]])
     .pluck<string[]>('sessions.id');
-  if (sessionIds.length > 0) await jobs.enqueue(transaction, sendPushJob, { ...push, sessionIds });
+  if (sessionIds.length > 0)
+    await jobs.enqueue(transaction, selectPushJob(push.key), { ...push, sessionIds });
 }
 
 /** Stores a notification for each recipient and enqueues its push. A repeated event does nothing. */

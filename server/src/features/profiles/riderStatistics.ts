@@ -18,6 +18,7 @@ const RIDE_FIELDS = [
   'distanceM',
   'movingTimeS',
   'elevGainM',
+  'groupRideId',
 ];
 
 /**
@@ -35,6 +36,7 @@ const METRICS_SQL = `
   coalesce(sum("elevGainM"), 0) as "elevGainM",
   coalesce(max("elevGainM"), 0) as "largestElevGainM",
   count(*) filter (where extract(hour from "solarTime") between 3 and 5)::int as "earlyStartCount",
+  count(distinct "groupRideId")::int as "groupRideCount",
   (select coalesce(max("weekCount"), 0)::int from (
     select count(*) as "weekCount" from (
       select week - row_number() over (order by week) * interval '1 week' as streak

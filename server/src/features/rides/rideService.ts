@@ -14,6 +14,7 @@ import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended, getSuspensionEnd } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
+import { findGroupRideId } from '../events/findGroupRideId';
 import { assignDefaultMotorcycle } from '../garage/rideMotorcycles';
 import { awardAchievements } from '../profiles/achievementService';
 import { serializeRiderSummary } from '../riders/riderSummaries';
@@ -47,7 +48,8 @@ export async function createRide(
   const now = context.clock.now();
   // A suspended rider cannot publish, but a refusal would leave the ride stranded on the phone.
   const visibility = getSuspensionEnd(viewer, now) === null ? upload.visibility : 'private';
-  const ride = { ...createFullView(upload), userId: viewer.id, visibility };
+  const groupRideId = await findGroupRideId(context.db, viewer.id, upload.groupRideId);
+  const ride = { ...createFullView(upload), userId: viewer.id, visibility, groupRideId };
 
   await runWithZoneLock(context.db, viewer.id, async (transaction) => {
     const zoneCenters = await ensureAutomaticZones(transaction, viewer.id, upload, now);

@@ -65,6 +65,7 @@ export async function findVisibleRide(
     .first<RideRow | undefined>(
       ...selectFieldsForViewer(db, viewerId, [...SUMMARY_FIELDS, ...START_FIELDS]),
       ...selectTrackForViewer(db, viewerId),
+      db.raw('case when rides."userId" = ? then "groupRideId" end as "groupRideId"', [viewerId]),
       selectRiderSummary(db, 'rides.userId', 'rider'),
     );
 }

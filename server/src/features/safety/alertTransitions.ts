@@ -4,6 +4,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
+import { relayAlertJob } from '../events/alertRelay';
 import {
   insertAlertMessages,
   listAlertMessages,
@@ -29,6 +30,11 @@ const LATE_CONTACT_WINDOW_MINUTES = 5;
 
 /** `db` is a transaction that holds `lockAlert`. */
 export type LockedAlertContext = ServerContext & { db: Knex.Transaction };
+
+/** The riders of a live group ride are the nearest help. */
+function relayToGroupRides({ db, jobs }: LockedAlertContext, alertId: string): void {
+  jobs.enqueueAfterCommit(db, relayAlertJob, { alertId });
+}
 
 /** A failed attempt counts too: a gateway that timed out may still have sent the text. */
 function mayHaveReachedContact({ purpose, attemptCount }: AlertMessageRow): boolean {
@@ -67,8 +73,12 @@ export async function refreshAlertState(db: Knex.Transaction, alertId: string): 
 export async function dispatchAlert(context: LockedAlertContext, alert: AlertRow): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
-  if (alert.state === 'counting') await updateAlert(db, alert.id, { dueAt: now });
-  else if (alert.dueAt < subMinutes(now, LATE_CONTACT_WINDOW_MINUTES)) return;
+  if (alert.state === 'counting') {
+    await updateAlert(db, alert.id, { dueAt: now });
+    relayToGroupRides(context, alert.id);
+  } else if (alert.dueAt < subMinutes(now, LATE_CONTACT_WINDOW_MINUTES)) {
+    return;
+  }
 
   if (!alert.dispatchedAt && (await hasReachedDailyLimit(context, alert))) {
     return updateAlert(db, alert.id, { state: 'failed', failureReason: 'daily_limit' });
@@ -108,16 +118,19 @@ export async function cancelAlert(context: LockedAlertContext, alertId: string):
   const messages = await listAlertMessages(db, [alertId]);
   if (messages.some(mayHaveReachedContact)) await sendAlertResolution(context, alertId, messages);
   else await updateAlert(db, alertId, { state: 'cancelled', failureReason: null });
+  relayToGroupRides(context, alertId);
 }
 
 /** Stores a newer position. Contacts who got an old one, or none, get the first fresh one. */
 export async function updateAlertPosition(
-  { db, clock }: LockedAlertContext,
+  context: LockedAlertContext,
   alert: AlertRow,
   position: PositionColumns,
 ): Promise<void> {
+  const { db, clock } = context;
   if (!position.locatedAt || (alert.locatedAt && position.locatedAt <= alert.locatedAt)) return;
   await updateAlert(db, alert.id, position);
+  if (alert.state !== 'counting') relayToGroupRides(context, alert.id);
 
   const isFresh = (columns: PositionColumns): boolean =>
     isFreshPosition(getAlertPosition(columns), alert.createdAt.getTime());

@@ -1,0 +1,4 @@
+export * from './eventContract';
+export * from './eventSchemas';
+export * from './groupRideEvents';
+export * from './liveRide';

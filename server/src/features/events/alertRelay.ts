@@ -1,0 +1,90 @@
+import { formatCoordinates } from '@kelok/core';
+import { subMinutes } from 'date-fns';
+import type { Knex } from 'knex';
+
+import type { ServerContext } from '../../context';
+import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
+import type { JobDefinition } from '../../jobs/JobQueue';
+import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
+import { getAlertPosition, type AlertRow } from '../safety/alertQueries';
+import type { Condition } from '../visibility/visibilityConditions';
+import { isLiveRide } from './eventQueries';
+import {
+  listParticipantIds,
+  publishToParticipants,
+  type ParticipantKey,
+} from './participantQueries';
+
+const RECOVERY_WINDOW_MINUTES = 10;
+
+/** The countdown is over and the rider has not said that they are OK. A test is never open. */
+export const isOpenAlert: Condition = (query) =>
+  query
+    .whereNotIn('safety_alerts.state', ['counting', 'cancelled'])
+    .whereNull('safety_alerts.resolvedAt');
+
+/** Pairs each alert with the live rides in which its rider was taking part. */
+function buildRideAlertsQuery(db: Knex, now: Date): Knex.QueryBuilder {
+  return db('safety_alerts')
+    .join('participants', 'participants.userId', 'safety_alerts.userId')
+    .join('events', 'events.id', 'participants.eventId')
+    .where(isLiveRide(now))
+    .where('safety_alerts.dueAt', '>=', db.ref('events.startedAt'));
+}
+
+async function relayAlertToRide(
+  context: ServerContext,
+  transaction: Knex,
+  alertId: string,
+  { eventId, userId }: ParticipantKey,
+): Promise<void> {
+  const key = { type: 'ride_alert', actorId: userId, refId: eventId, sourceId: alertId } as const;
+  const openAlert = await transaction<AlertRow>('safety_alerts')
+    .where({ id: alertId })
+    .where(isOpenAlert)
+    .first();
+  if (openAlert) {
+    const position = getAlertPosition(openAlert);
+    await notifyRiders(context, transaction, {
+      ...key,
+      recipientIds: await listParticipantIds(transaction, eventId),
+      detail: position ? formatCoordinates(position) : '',
+    });
+  } else {
+    const recipientIds = await transaction('notifications')
+      .where({ ...key, withdrawn: false })
+      .pluck<string[]>('userId');
+    await withdrawNotifications(context, transaction, key);
+    await notifyRiders(context, transaction, { ...key, type: 'ride_alert_resolved', recipientIds });
+  }
+  await publishToParticipants(context, transaction, 'riders_changed', eventId);
+}
+
+/**
+ * Tells the rider's live rides the alert's current state, and does so once however often it runs.
+ * It only reads the alert, so it can hold up no text to an emergency contact.
+ */
+export const relayAlertJob: JobDefinition<{ alertId: string }> = {
+  name: 'relay-ride-alert',
+  handleJob: (context, { alertId }) =>
+    runWithAdvisoryLock(context.db, `ride-alert:${alertId}`, async (transaction) => {
+      const participations = await buildRideAlertsQuery(transaction, context.clock.now())
+        .where('safety_alerts.id', alertId)
+        .select<ParticipantKey[]>('participants.eventId', 'participants.userId');
+      for (const key of participations) await relayAlertToRide(context, transaction, alertId, key);
+    }),
+};
+
+/** `relayAlertJob` is enqueued after the alert's commit, so a process that dies then loses it. */
+export const recoverAlertRelaysJob: JobDefinition = {
+  name: 'recover-ride-alerts',
+  cron: '* * * * *',
+  async handleJob({ db, clock, jobs }) {
+    const now = clock.now();
+    const alertIds = await buildRideAlertsQuery(db, now)
+      .whereRaw('coalesce("resolvedAt", "dueAt") > ?', [subMinutes(now, RECOVERY_WINDOW_MINUTES)])
+      .whereNotIn('safety_alerts.state', ['counting', 'cancelled'])
+      .pluck<string[]>('safety_alerts.id');
+    for (const alertId of new Set(alertIds)) await jobs.enqueue(db, relayAlertJob, { alertId });
+  },
+};

@@ -1,0 +1,51 @@
+import { eventEndpoints as endpoints } from '@kelok/core';
+
+import { defineRoute } from '../../http/defineRoute';
+import { defineEventHandler } from '../../realtime/defineEventHandler';
+import { getEvent, listGroupEvents, listOwnEvents } from './eventQueries';
+import { createEvent, setEventState, updateEvent } from './eventService';
+import { listLiveRiders, setSignal, startSharing, stopSharing } from './liveRideService';
+import type { ParticipantKey } from './participantQueries';
+import { joinEvent, leaveEvent } from './participantService';
+
+function getKey(input: { viewer: { id: string }; params: { eventId: string } }): ParticipantKey {
+  return { eventId: input.params.eventId, userId: input.viewer.id };
+}
+
+export const eventRoutes = [
+  defineRoute(endpoints.create, 'contributor', (context, { viewer, body }) =>
+    createEvent(context, viewer.id, body),
+  ),
+  defineRoute(endpoints.listByGroup, 'signedIn', ({ db }, { viewer, params, query }) =>
+    listGroupEvents(db, { groupId: params.groupId, userId: viewer.id }, query),
+  ),
+  defineRoute(endpoints.listOwn, 'signedIn', ({ db }, { viewer }) => listOwnEvents(db, viewer.id)),
+  defineRoute(endpoints.get, 'signedIn', (context, input) => getEvent(context, getKey(input))),
+  defineRoute(endpoints.update, 'contributor', (context, input) =>
+    updateEvent(context, getKey(input), input.body),
+  ),
+  defineRoute(endpoints.setState, 'contributor', (context, input) =>
+    setEventState(context, getKey(input), input.body.state),
+  ),
+  defineRoute(endpoints.join, 'contributor', (context, input) => joinEvent(context, getKey(input))),
+  defineRoute(endpoints.leave, 'signedIn', (context, input) => leaveEvent(context, getKey(input))),
+  defineRoute(endpoints.listLiveRiders, 'signedIn', (context, input) =>
+    listLiveRiders(context, getKey(input)),
+  ),
+  defineRoute(endpoints.startSharing, 'contributor', (context, input) =>
+    startSharing(context, getKey(input)),
+  ),
+  defineRoute(endpoints.stopSharing, 'signedIn', (context, input) =>
+    stopSharing(context, getKey(input)),
+  ),
+  defineRoute(endpoints.setSignal, 'contributor', (context, input) =>
+    setSignal(context, getKey(input), input.body.signal),
+  ),
+];
+
+export const positionEventHandler = defineEventHandler(
+  'position',
+  'signedIn',
+  async ({ positionBatcher }, viewer, position) =>
+    positionBatcher.addItem(viewer.id, { ...position, userId: viewer.id }),
+);

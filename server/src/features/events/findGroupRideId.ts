@@ -1,0 +1,21 @@
+import type { Knex } from 'knex';
+
+import { isActiveMember } from '../visibility/groupVisibility';
+
+/**
+ * Returns `eventId` if it is a started ride of one of the rider's groups, and otherwise null:
+ * refusing the upload would leave the ride stranded on the phone.
+ */
+export async function findGroupRideId(
+  db: Knex,
+  userId: string,
+  eventId: string | null | undefined,
+): Promise<string | null> {
+  if (!eventId) return null;
+  const event: unknown = await db('events')
+    .where({ id: eventId })
+    .whereNotNull('startedAt')
+    .where(isActiveMember(userId, 'events.groupId'))
+    .first('id');
+  return event ? eventId : null;
+}
