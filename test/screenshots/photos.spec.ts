@@ -16,6 +16,7 @@ test('field, viewer and upload', async ({ server, openPhone, captureScreen, tran
   await thirdPhoto.click();
   await captureScreen(phone, 'photos-menu');
   await phone.tapButton(translate('media.viewPhoto'));
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(phone, 'photos-viewer');
   await phone.tapButton(translate('common.close'));
 

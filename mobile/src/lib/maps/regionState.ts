@@ -11,7 +11,7 @@ export const regionIndexSchema = z.object({
 });
 
 export type DownloadFailure = 'noSpace' | 'damaged' | 'replaced' | 'failed';
-export type DownloadStatus = 'downloading' | 'waiting' | 'verifying' | 'paused' | DownloadFailure;
+type DownloadStatus = 'downloading' | 'waiting' | 'verifying' | 'paused' | DownloadFailure;
 
 export interface RegionDownload {
   region: MapRegion;

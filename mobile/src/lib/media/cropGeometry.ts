@@ -9,7 +9,7 @@ export interface ZoomTransform {
   y: number;
 }
 
-export const MAX_ZOOM_SCALE = 5;
+const MAX_ZOOM_SCALE = 5;
 
 function clampValue(value: number, minimum: number, maximum: number): number {
   'worklet';
