@@ -72,3 +72,18 @@ test('the crop keeps the part that the rider dragged into the frame', async ({
     height: 900,
   });
 });
+
+test('a form cannot be submitted while its photo is being resized', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createUser(server.context), '/settings/profile');
+  await phone.page.evaluate(() => {
+    window.kelokPhone.services.photos.renderJpeg = () => new Promise(() => undefined);
+  });
+
+  await phone.tapButton('Add a photo');
+  await phone.tapButton('Gallery');
+
+  await expect(phone.getButton('Save')).toBeDisabled();
+});

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_SIDE_PX } from '@kelok/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImageFile, PhotoSource } from '@/device/PhotoService';
@@ -9,6 +9,7 @@ import { storeLocalPhoto } from '@/lib/media/localPhotos';
 import type { LocalPhoto } from '@/lib/media/photo';
 import { StorageError } from '@/storage/AccountFileStore';
 import { requestSquareCrop } from '@/store/cropStore';
+import { setIsPreparingPhotos } from '@/store/photoPickerStore';
 import { showToast } from '@/store/toastStore';
 
 import { useAccountRuntime } from './useAccount';
@@ -48,6 +49,12 @@ export function usePhotoPicker(onExcess?: () => void): PhotoPicker {
   const queryClient = useQueryClient();
   const [isBusy, setIsBusy] = useState(false);
   const { photos } = runtime.services;
+
+  useEffect(() => {
+    if (!isBusy) return;
+    setIsPreparingPhotos(true);
+    return () => setIsPreparingPhotos(false);
+  }, [isBusy]);
 
   function reportFailure(error: unknown): null {
     const isStorageFull = error instanceof StorageError;

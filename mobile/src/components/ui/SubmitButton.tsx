@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, isTransientError, type RequestErrorCode } from '@/api/RequestError';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useIsPreparingPhotos } from '@/store/photoPickerStore';
 
 import { ActionButton } from './ActionButton';
 import { Notice } from './Notice';
@@ -24,6 +25,7 @@ export function SubmitButton({
 }: SubmitButtonProps): ReactNode {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
+  const isPreparingPhotos = useIsPreparingPhotos();
   return (
     <>
       {error && !hasErrorCode(error, ...fieldErrorCodes) && (
@@ -32,6 +34,7 @@ export function SubmitButton({
       <ActionButton
         label={isTransientError(error) ? t('common.retry') : label}
         isBusy={isPending}
+        isDisabled={isPreparingPhotos}
         onPress={onPress}
       />
     </>
