@@ -55,6 +55,12 @@ test('composer', async ({ openSeededPhone, captureScreen, translate }) => {
   await phone.setState({ isOnline: false });
   await phone.tapButton(translate('feed.composer.submit'));
   await captureScreen(phone, 'feed-unsent');
+
+  const refusal = { code: 'photo_not_found', message: '', details: {} };
+  await phone.page.route('**/posts', (route) => route.fulfill({ status: 400, json: refusal }));
+  await phone.setState({ isOnline: true });
+  await phone.getButton(translate('common.retry')).waitFor();
+  await captureScreen(phone, 'feed-failed');
 });
 
 test('search', async ({ openSeededPhone, captureScreen, translate }) => {

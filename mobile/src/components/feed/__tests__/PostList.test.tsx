@@ -17,7 +17,9 @@ import { PostList } from '../PostList';
 jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
   FlashList: ({ data, renderItem }) =>
-    jest.requireActual('react').Children.toArray(data.map((item) => renderItem({ item }))),
+    data.map((item) =>
+      jest.requireActual('react').cloneElement(renderItem({ item }), { key: item.id }),
+    ),
 }));
 // A hook runs on every render, so these two count the renders of each card and of its like button.
 jest.mock('@/hooks/queries/usePosts', () => {
