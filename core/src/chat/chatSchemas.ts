@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema, timestampSchema } from '../contract';
+import { groupSummarySchema } from '../groups/groupSchemas';
 import { currencySchema, listingStateSchema, priceMinorSchema } from '../market';
 import { photoUrlSchema } from '../media';
 import { riderSummarySchema } from '../riders';
@@ -76,6 +77,7 @@ export const threadSchema = z.object({
   peer: riderSummarySchema.nullable(),
   /** Also null in a listing thread whose listing the viewer can no longer see. */
   listing: threadListingSchema.nullable(),
+  group: groupSummarySchema.nullable(),
   lastMessage: messageSchema.nullable(),
   /** Null until the first message. Such a thread is not listed. */
   lastMessageAt: timestampSchema.nullable(),

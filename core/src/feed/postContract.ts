@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
 import { createTextSchema, idSchema, timestampSchema } from '../contract/primitives';
+import { groupReferenceSchema } from '../groups/groupSchemas';
 import { photoIdsSchema, photoUrlSchema } from '../media/mediaContract';
 import { riderSummarySchema } from '../riders/riderContract';
 import { rideSummarySchema } from '../rides/rideContract';
@@ -22,7 +23,11 @@ const postFieldsSchema = z
   });
 export type PostFields = z.infer<typeof postFieldsSchema>;
 
-const newPostSchema = postFieldsSchema.safeExtend({ id: idSchema });
+const newPostSchema = postFieldsSchema.safeExtend({
+  id: idSchema,
+  /** A group of which the author is an active member. An edit cannot change it. */
+  groupId: idSchema.nullable().default(null),
+});
 export type NewPost = z.infer<typeof newPostSchema>;
 
 /** What posts and comments have in common. */
@@ -51,6 +56,7 @@ export const postSchema = authoredTextSchema.extend({
   photoUrls: z.array(photoUrlSchema),
   /** Null also when the viewer may not see the attached ride. */
   ride: rideSummarySchema.nullable(),
+  group: groupReferenceSchema.nullable(),
 });
 export type Post = z.infer<typeof postSchema>;
 

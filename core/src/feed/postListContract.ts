@@ -30,7 +30,7 @@ export const postListEndpoints = {
   listFeed: {
     method: 'get',
     path: '/feed',
-    summary: 'List own posts and those of followed riders, newest first',
+    summary: 'List own posts and those of followed riders and own groups, newest first',
     query: pageQuerySchema,
     response: postPageSchema,
   },

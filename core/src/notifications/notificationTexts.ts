@@ -1,5 +1,6 @@
 import type { Language } from '../account/language';
 import { EVENT_NOTIFICATION_TEXTS } from '../events/eventNotificationTexts';
+import { GROUP_NOTIFICATION_TEXTS } from '../groups/groupNotificationTexts';
 import type { NotificationType } from './notificationTypes';
 
 /** Stands for the username of the rider who caused the notification. */
@@ -104,5 +105,6 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     fil: 'Tinanggihan ni {actor} ang offer mo',
     ms: '{actor} menolak tawaran anda',
   },
+  ...GROUP_NOTIFICATION_TEXTS,
   ...EVENT_NOTIFICATION_TEXTS,
 };

@@ -27,6 +27,7 @@ interface NotificationDefinition {
 
 const POST = { channel: 'activity', path: '/post/:refId' } as const;
 const RIDER = { channel: 'activity', path: '/rider/:refId' } as const;
+const GROUP = { channel: 'activity', path: '/group/:refId', preference: 'groupInvites' } as const;
 const THREAD = { channel: 'messages', path: '/messages/:refId' } as const;
 const EVENT = { channel: 'groupRides', path: '/event/:refId', preference: null } as const;
 const LIVE_RIDE = { ...EVENT, path: '/event/:refId/live', isAlwaysShown: true } as const;
@@ -45,6 +46,10 @@ const DEFINITIONS = {
   offer: { ...THREAD, preference: 'offers', requiresAnswer: true },
   offer_accepted: { ...THREAD, preference: 'offers' },
   offer_declined: { ...THREAD, preference: 'offers' },
+  group_invite: { ...GROUP, requiresAnswer: true },
+  group_request: { ...GROUP, path: '/group/:refId/requests', requiresAnswer: true },
+  group_approved: GROUP,
+  group_promoted: { ...GROUP, preference: null },
   event_planned: { ...EVENT, preference: 'groupInvites' },
   event_changed: EVENT,
   event_cancelled: EVENT,

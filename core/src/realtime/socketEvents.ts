@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { chatClientEventSchemas, chatServerEventSchemas } from '../chat/chatEvents';
-import { errorResponseSchema } from '../contract';
+import { errorResponseSchema, idSchema } from '../contract';
 import {
   groupRideClientEventSchemas,
   groupRideServerEventSchemas,
@@ -23,6 +23,10 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('notification') }),
   // A moderator applied or lifted a sanction.
   z.object({ type: z.literal('account_status') }),
+  // The rider's own membership changed, or the group was deleted.
+  z.object({ type: z.literal('group_changed'), groupId: idSchema }),
+  // For admins: another rider's membership changed.
+  z.object({ type: z.literal('group_members_changed'), groupId: idSchema }),
   errorResponseSchema.extend({ type: z.literal('error') }),
   ...chatServerEventSchemas,
   ...groupRideServerEventSchemas,

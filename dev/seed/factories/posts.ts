@@ -11,7 +11,7 @@ export function createPost(
   overrides: Partial<NewPost> = {},
 ): Promise<Post> {
   const defaults = { id: randomUUID(), text: 'Good roads today.', photoIds: [], rideId: null };
-  return publishPost(context, author.id, { ...defaults, ...overrides });
+  return publishPost(context, author.id, { ...defaults, groupId: null, ...overrides });
 }
 
 export function createComment(

@@ -11,6 +11,8 @@ import { eventRoutes, positionEventHandler } from './events/eventRoutes';
 import { feedRoutes } from './feed/feedRoutes';
 import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
+import { groupRoutes } from './groups/groupRoutes';
+import { membershipRoutes } from './groups/membershipRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { marketRoutes } from './market/marketRoutes';
 import { mapRegionRoutes } from './maps/mapRegionRoutes';
@@ -34,6 +36,8 @@ export const routes: readonly Route[] = [
   ...feedRoutes,
   ...garageRoutes,
   ...chatRoutes,
+  ...groupRoutes,
+  ...membershipRoutes,
   ...healthRoutes,
   ...marketRoutes,
   ...mapRegionRoutes,

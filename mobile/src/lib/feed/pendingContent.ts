@@ -17,8 +17,8 @@ export interface ListedPost extends Post, Partial<Pick<MentioningPost, 'mentioni
 }
 
 /** Returns what a post shows now, as the composer would hold it. */
-export function getPostContent({ draft, text, photoUrls, ride }: ListedPost): PostDraft {
-  return draft ?? { text, photos: photoUrls, rideId: ride?.id ?? null };
+export function getPostContent({ draft, text, photoUrls, ride, group }: ListedPost): PostDraft {
+  return draft ?? { text, photos: photoUrls, rideId: ride?.id ?? null, group };
 }
 
 const UNSENT_TEXT_FIELDS = { mentions: [], hidden: false, isRemoved: false, isEdited: false };
@@ -49,6 +49,7 @@ export function listPendingPosts(
       hashtags: [],
       photoUrls: [],
       ride: null,
+      group: draft.group,
       likeCount: 0,
       isLiked: false,
       commentCount: 0,

@@ -15,7 +15,8 @@ export interface PostPayload {
 
 export const createPostOperation: OutboxOperation<PostPayload & { createdAt: string }> = {
   type: 'post.create',
-  async send({ postId, draft: { photos, ...fields } }, context) {
+  async send({ postId, draft: { photos, text, rideId, group } }, context) {
+    const fields = { text, rideId, groupId: group?.id };
     const post = await sendWithPhotos(context, photos, (photoIds) =>
       context.api.call(postEndpoints.create, { body: { ...fields, id: postId, photoIds } }),
     );
@@ -27,9 +28,12 @@ export const createPostOperation: OutboxOperation<PostPayload & { createdAt: str
 
 export const updatePostOperation: OutboxOperation<PostPayload> = {
   type: 'post.update',
-  async send({ postId, draft: { photos, ...fields } }, context) {
+  async send({ postId, draft: { photos, text, rideId } }, context) {
     const post = await sendWithPhotos(context, photos, (photoIds) =>
-      context.api.call(postEndpoints.update, { params: { postId }, body: { ...fields, photoIds } }),
+      context.api.call(postEndpoints.update, {
+        params: { postId },
+        body: { text, rideId, photoIds },
+      }),
     );
     updateCachedPost(context.queryClient, postId, () => post);
     refreshFeedQueries(context.queryClient);

@@ -52,6 +52,7 @@ export async function up(db: Knex): Promise<void> {
 
     alter table groups add "searchText" text
       generated always as (normalize_search_text(name || ' ' || "locationText")) stored;
+    create index groups_cover_index on groups (((cover ->> 'id')::uuid));
     create index groups_search_index on groups using gin ("searchText" gin_trgm_ops);
   `);
 

@@ -1,7 +1,8 @@
-import type { ReadReceipt, SendRestriction } from '@kelok/core';
+import type { GroupReference, ReadReceipt, SendRestriction } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { ApiError } from '../../http/ApiError';
+import { selectGroupReference } from '../groups/groupSummaries';
 import {
   acceptsMessagesFrom,
   isActiveRider,
@@ -17,6 +18,7 @@ export interface MemberKey {
 
 export interface Membership {
   listingId: string | null;
+  group: GroupReference | null;
   revision: number;
   sendRestriction: SendRestriction | null;
 }
@@ -66,7 +68,12 @@ export async function getMembership(
 ): Promise<Membership> {
   const membership = await buildMemberThreadsQuery(db, userId)
     .where('member.threadId', threadId)
-    .first<Membership | undefined>('listingId', 'revision', selectSendRestriction(db, userId));
+    .first<Membership | undefined>(
+      'listingId',
+      'revision',
+      selectGroupReference(db, 'threads.groupId'),
+      selectSendRestriction(db, userId),
+    );
   if (!membership) throw createThreadNotFoundError(threadId);
   return membership;
 }

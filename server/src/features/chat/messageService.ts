@@ -59,6 +59,7 @@ function notifyRecipients(
   transaction: Knex,
   { message, recipients }: Delivery,
   offerListing: LockedListing | undefined,
+  groupName: string | undefined,
 ): Promise<void> {
   const event = {
     actorId: message.senderId,
@@ -74,7 +75,8 @@ function notifyRecipients(
     });
   }
   const type = message.photoUrl ? 'photo_message' : 'message';
-  return pushToRiders(context, transaction, { ...event, type, detail: message.body });
+  const detail = [groupName, message.body].filter(Boolean).join(' · ');
+  return pushToRiders(context, transaction, { ...event, type, detail });
 }
 
 async function storeMessage(
@@ -106,7 +108,7 @@ async function storeMessage(
   });
   const recipients = await recordDelivery(transaction, sender, { sequence: row.sequence, sentAt });
   const delivery = { message: serializeMessage(context, row), recipients };
-  await notifyRecipients(context, transaction, delivery, listing);
+  await notifyRecipients(context, transaction, delivery, listing, membership.group?.name);
   return delivery;
 }
 

@@ -10,6 +10,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { fetchPage, type SortOrder } from '../../db/pagination';
+import { selectGroupSummary, serializeGroup, type GroupSummaryRow } from '../groups/groupSummaries';
 import { signPhotoUrl } from '../media/photoUrls';
 import {
   selectRiderSummary,
@@ -34,6 +35,7 @@ type ListingRow = Omit<ThreadListing, 'photoUrl'> & { photo: StoredPhoto | null 
 type ThreadRow = Pick<Thread, 'id' | 'kind' | 'unreadCount' | 'isMuted'> & {
   peer: RiderSummaryRow | null;
   listing: ListingRow | null;
+  group: GroupSummaryRow | null;
   lastMessage: MessageRow | null;
   lastMessageAt: Date | null;
 };
@@ -54,6 +56,7 @@ function serializeThread(context: ServerContext, row: ThreadRow): Thread {
     ...row,
     peer: row.peer && serializeRiderSummary(context, row.peer),
     listing: row.listing && serializeListing(context, row.listing),
+    group: row.group && serializeGroup(context, row.group),
     lastMessage: row.lastMessage && serializeMessage(context, row.lastMessage),
     lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
   };
@@ -83,6 +86,7 @@ function buildThreadsQuery(db: Knex, userId: string): Knex.QueryBuilder {
     'member.isMuted',
     'member.lastMessageAt',
     selectRiderSummary(db, 'peer.id', 'peer'),
+    selectGroupSummary(db, 'threads.groupId'),
     db.raw('(select to_json(listing) from ? as listing) as listing', [listing]),
     db.raw('(select to_json(message) from ? as message) as "lastMessage"', [lastMessage]),
     db.raw('(select count(*)::int from ? as unread) as "unreadCount"', [unreadMessages]),

@@ -5,10 +5,12 @@ import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
+import { assertNotRemovedFromPostGroup } from '../groups/groupAccess';
 import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
 import { findComments } from './commentQueries';
 import { replaceMentions } from './mentionService';
 import { lockVisiblePost } from './postQueries';
+import { filterPostViewers } from './postVisibility';
 
 const COMMENT_LIMIT: RateLimit = { name: 'comment', maxCount: 240, windowS: 3600 };
 
@@ -51,7 +53,7 @@ async function notifyAboutComment(
   await notifyRiders(context, transaction, {
     ...source,
     type: 'comment',
-    recipientIds: [postAuthorId],
+    recipientIds: await filterPostViewers(transaction, comment.postId, [postAuthorId]),
     detail: comment.text,
   });
 }
@@ -65,6 +67,7 @@ export async function publishComment(
   const comment = { ...fields, authorId, hidden: false, createdAt: context.clock.now() };
   await context.db.transaction(async (transaction) => {
     const post = await lockVisiblePost(transaction, authorId, comment.postId);
+    await assertNotRemovedFromPostGroup(transaction, authorId, comment.postId);
     const isNew = await insertOnce(transaction, 'comments', comment, 'authorId');
     if (isNew) await notifyAboutComment(context, transaction, comment, post.authorId);
   });
@@ -85,6 +88,7 @@ export async function updateComment(
     if (!comment) throw createCommentNotFoundError(commentId);
     // The post is locked before the comment, in the same order as by a deletion of the post.
     const post = await lockVisiblePost(transaction, authorId, comment.postId);
+    await assertNotRemovedFromPostGroup(transaction, authorId, comment.postId);
     const updatedCount = await transaction('comments')
       .where({ id: commentId })
       .update({ text, isEdited: true });

@@ -19,7 +19,7 @@ function selectNewestPosts(db: Knex, cursor: string | undefined, count: number):
 /**
  * Gives the `PostRow`s of one feed page, for `fetchPostPage`. A rider who follows many fills the page
  * from a bounded scan of everyone's newest posts. Only if that falls short is each followed author
- * looked up, which is cheap for a rider who follows few. Neither plan depends on statistics.
+ * and group looked up, which is cheap for a rider who follows few. Neither plan depends on statistics.
  */
 export function buildFeedQuery(
   db: Knex,
@@ -35,30 +35,39 @@ export function buildFeedQuery(
     'select "followeeId" as id from follows where "followerId" = ? union all select ?::uuid',
     [viewerId, viewerId],
   );
+  const ownGroups = db('group_members')
+    .where({ userId: viewerId, state: 'active' })
+    .select('groupId as id');
   const scannedIds = db
     .from(selectNewestPosts(db, cursor, SCANNED_POST_COUNT).as('newest'))
     // `is true` makes this a hashed filter, which keeps the index order and stops at the limit.
-    .whereRaw('("authorId" in (select id from authors)) is true')
+    .whereRaw(
+      '("authorId" in (select id from authors) or "groupId" in (select id from own_groups)) is true',
+    )
     .orderByRaw('"createdAt" desc, id desc')
     .limit(2 * rowCount)
     .select('id');
   const scanned = selectCandidates().whereRaw('posts.id = any(array?)', [scannedIds]);
-  const lookedUp = db('authors')
-    .crossJoin(
-      db.raw('lateral ? candidate', [
-        selectCandidates().where('posts.authorId', db.ref('authors.id')),
-      ]),
-    )
-    .whereRaw('(select count(*) from scanned) < ?', [rowCount])
-    .select('candidate.*');
+  const lookUpPosts = (sourceTable: string, postColumn: string): Knex.QueryBuilder =>
+    db({ source: sourceTable })
+      .crossJoin(
+        db.raw('lateral ? candidate', [selectCandidates().where(postColumn, db.ref('source.id'))]),
+      )
+      .whereRaw('(select count(*) from scanned) < ?', [rowCount])
+      .select('candidate.*');
+  const lookedUp = [
+    lookUpPosts('authors', 'posts.authorId'),
+    lookUpPosts('own_groups', 'posts.groupId'),
+  ];
 
   const pageIds = db
-    .from(db.union([db('scanned'), lookedUp], true).as('candidates'))
+    .from(db.union([db('scanned'), ...lookedUp], true).as('candidates'))
     .orderByRaw('"createdAt" desc, id desc')
     .limit(rowCount)
     .select('id');
   return db('posts')
     .with('authors', authors)
+    .with('own_groups', ownGroups)
     .with('scanned', scanned)
     .whereRaw('posts.id = any(array?)', [pageIds])
     .select(selectPostColumns(db, viewerId));

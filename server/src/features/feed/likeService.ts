@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../http/RateLimiter';
 import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
 import { lockVisiblePost } from './postQueries';
+import { filterPostViewers } from './postVisibility';
 
 const LIKE_LIMIT: RateLimit = { name: 'like', maxCount: 1000, windowS: 3600 };
 
@@ -19,7 +20,8 @@ export async function setPostLiked(
     const event = { type: 'like', actorId: userId, refId: postId } as const;
     if (isLiked) {
       await transaction('likes').insert({ postId, userId }).onConflict().ignore();
-      await notifyRiders(context, transaction, { ...event, recipientIds: [authorId] });
+      const recipientIds = await filterPostViewers(transaction, postId, [authorId]);
+      await notifyRiders(context, transaction, { ...event, recipientIds });
     } else {
       await transaction('likes').where({ postId, userId }).delete();
       await withdrawNotifications(context, transaction, { ...event, sourceId: postId });

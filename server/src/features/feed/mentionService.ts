@@ -4,7 +4,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
 import { isVisibleRider } from '../visibility/visibilityConditions';
-import { isVisiblePost } from './postVisibility';
+import { filterPostViewers } from './postVisibility';
 
 /** A post, or one of its comments. */
 interface MentionSource {
@@ -41,10 +41,6 @@ export async function replaceMentions(
     .merge(['writtenUsername']);
   if (hidden) return;
 
-  const recipientIds = await transaction('users as recipient')
-    .joinRaw('join posts on posts.id = ?', [postId])
-    .whereIn('recipient.id', userIds)
-    .where(isVisiblePost(transaction.ref('recipient.id')))
-    .pluck<string[]>('recipient.id');
+  const recipientIds = await filterPostViewers(transaction, postId, userIds);
   await notifyRiders(context, transaction, { ...event, recipientIds, detail: text });
 }

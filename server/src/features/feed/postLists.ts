@@ -16,7 +16,7 @@ const NEWEST_TAGGED_FIRST: SortOrder<PostRow> = {
   columns: ['post_tags.createdAt', 'post_tags.postId'],
 };
 
-async function fetchPostPage(
+export async function fetchPostPage(
   context: ServerContext,
   viewerId: string,
   query: Knex.QueryBuilder,

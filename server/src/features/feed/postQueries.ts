@@ -4,6 +4,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import type { SortOrder } from '../../db/pagination';
 import { ApiError } from '../../http/ApiError';
+import { selectGroupReference } from '../groups/groupSummaries';
 import { signPhotoUrls } from '../media/photoUrls';
 import { findVisibleRideSummaries } from '../rides/visibleRides';
 import { selectAuthoredText, serializeAuthoredText, type AuthoredTextRow } from './authoredText';
@@ -13,6 +14,7 @@ export interface PostRow extends AuthoredTextRow, LikeState {
   commentCount: number;
   photos: StoredPhoto[];
   rideId: string | null;
+  group: Post['group'];
 }
 
 export const NEWEST_POST_FIRST: SortOrder<PostRow> = {
@@ -37,6 +39,7 @@ export function selectPostColumns(db: Knex, viewerId: string): (string | Knex.Ra
     'posts.photos',
     'posts.rideId',
     'posts.likeCount',
+    selectGroupReference(db, 'posts.groupId'),
     db.raw('?::int as "commentCount"', [commentCount]),
     db.raw('exists (select from likes where "postId" = posts.id and "userId" = ?) as "isLiked"', [
       viewerId,
@@ -79,6 +82,7 @@ export async function serializePosts(
       likeCount: row.likeCount,
       isLiked: row.isLiked,
       commentCount: row.commentCount,
+      group: row.group,
       hashtags: extractHashtags(row.text),
       photoUrls: signPhotoUrls(context, row.photos),
       ride: ride?.userId === row.author.id ? ride : null,

@@ -4,6 +4,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
 import type { RateLimit } from '../../http/RateLimiter';
+import { assertActiveMember, assertNotRemovedFromPostGroup } from '../groups/groupAccess';
 import { claimPhotos } from '../media/claimPhotos';
 import { withdrawNotifications } from '../notifications/notificationService';
 import { replaceMentions } from './mentionService';
@@ -55,6 +56,8 @@ export async function publishPost(
   const photos = JSON.stringify(await claimPhotos(context, authorId, photoIds));
   const post = { ...fields, authorId, photos, hidden: false, createdAt: context.clock.now() };
   await context.db.transaction(async (transaction) => {
+    const { groupId } = post;
+    if (groupId) await assertActiveMember(transaction, { groupId, userId: authorId });
     const isNew = await insertOnce(transaction, 'posts', post, 'authorId');
     if (isNew) await indexPostText(context, transaction, post);
   });
@@ -70,6 +73,7 @@ export async function updatePost(
   await context.rateLimiter.consume(POST_LIMIT, authorId);
   const photos = JSON.stringify(await claimPhotos(context, authorId, photoIds));
   await context.db.transaction(async (transaction) => {
+    await assertNotRemovedFromPostGroup(transaction, authorId, postId);
     const [post] = await transaction('posts')
       .where({ id: postId, authorId })
       .where(isVisiblePost(authorId))

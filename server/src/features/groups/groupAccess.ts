@@ -1,4 +1,4 @@
-import type { GroupRole, MembershipState } from '@kelok/core';
+import type { GroupMembership } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { ApiError } from '../../http/ApiError';
@@ -9,20 +9,19 @@ export interface GroupMemberKey {
   userId: string;
 }
 
-interface Membership {
-  role: GroupRole;
-  state: MembershipState;
-}
-
 export function createGroupNotFoundError(groupId: string): ApiError {
   return new ApiError('not_found', `group ${groupId} does not exist or is not visible`);
+}
+
+export function createRemovedError(groupId: string): ApiError {
+  return new ApiError('removed_from_group', `the rider was removed from group ${groupId}`);
 }
 
 export async function findMembership(
   db: Knex,
   { groupId, userId }: GroupMemberKey,
-): Promise<Membership | undefined> {
-  return db('group_members').where({ groupId, userId }).first<Membership>('role', 'state');
+): Promise<GroupMembership | undefined> {
+  return db('group_members').where({ groupId, userId }).first<GroupMembership>('role', 'state');
 }
 
 export async function assertActiveMember(db: Knex, member: GroupMemberKey): Promise<void> {
@@ -49,4 +48,17 @@ export async function assertGroupReadable(
     .where(isReadableGroup(userId, 'groups.id'))
     .first('id');
   if (!group) throw createGroupNotFoundError(groupId);
+}
+
+/** A removed member can still read a public group, but can add no text to its posts. */
+export async function assertNotRemovedFromPostGroup(
+  db: Knex,
+  userId: string,
+  postId: string,
+): Promise<void> {
+  const [groupId] = await db('group_members')
+    .where({ userId, state: 'removed' })
+    .whereIn('groupId', db('posts').where({ id: postId }).select('groupId'))
+    .pluck<string[]>('groupId');
+  if (groupId) throw createRemovedError(groupId);
 }

@@ -1,11 +1,31 @@
-import type { NewGroup } from '@kelok/core';
+import type { GroupUpdate, NewGroup } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
+import { ApiError } from '../../http/ApiError';
 import { claimPhoto } from '../media/claimPhotos';
 import { generateInviteCode } from './generateInviteCode';
+import { assertGroupAdmin, type GroupMemberKey } from './groupAccess';
+import {
+  withdrawAllGroupNotifications,
+  withdrawUnreadableNotifications,
+} from './groupNotifications';
+import type { GroupSummaryRow } from './groupSummaries';
 import { startMembership } from './membershipChanges';
+import { runWithGroupLock } from './runWithGroupLock';
+
+async function publishToMembers(
+  { realtime }: ServerContext,
+  transaction: Knex,
+  groupId: string,
+): Promise<void> {
+  const userIds = await transaction('group_members')
+    .where({ groupId })
+    .whereNot({ state: 'removed' })
+    .pluck<string[]>('userId');
+  realtime.publish(transaction, userIds, { type: 'group_changed', groupId });
+}
 
 /** Stores the group with its chat, and makes its founder the first admin. */
 export async function insertGroup(
@@ -20,9 +40,56 @@ export async function insertGroup(
     inviteCode: await generateInviteCode(context.db),
     createdAt: context.clock.now(),
   };
-  await context.db.transaction(async (transaction: Knex) => {
+  await context.db.transaction(async (transaction) => {
     if (!(await insertOnce(transaction, 'groups', group, 'ownerId'))) return;
     await transaction('threads').insert({ kind: 'group', groupId: group.id });
     await startMembership(context, transaction, { groupId: group.id, userId: ownerId }, 'admin');
+  });
+}
+
+export function updateGroup(
+  context: ServerContext,
+  admin: GroupMemberKey,
+  { coverId, ...fields }: GroupUpdate,
+): Promise<void> {
+  const { groupId, userId } = admin;
+  return runWithGroupLock(context.db, groupId, async (transaction) => {
+    await assertGroupAdmin(transaction, admin);
+    const group = await transaction('groups').where({ id: groupId }).first<GroupSummaryRow>();
+    // Members wrote its posts for one another only.
+    if (group.visibility === 'private' && fields.visibility === 'public') {
+      throw new ApiError('group_stays_private', 'visibility cannot change from private to public');
+    }
+    // The current cover can be the upload of another admin.
+    const cover =
+      coverId === group.cover?.id
+        ? group.cover
+        : await claimPhoto({ ...context, db: transaction }, userId, coverId);
+    await transaction('groups')
+      .where({ id: groupId })
+      .update({ ...fields, cover });
+    if (fields.visibility !== group.visibility) {
+      await withdrawUnreadableNotifications(context, transaction, { groupId });
+    }
+  });
+}
+
+/** Applies no access rule. The group's posts, chat and events go with it. */
+export async function eraseGroup(
+  context: ServerContext,
+  transaction: Knex,
+  groupId: string,
+): Promise<void> {
+  await publishToMembers(context, transaction, groupId);
+  await withdrawAllGroupNotifications(context, transaction, groupId);
+  await transaction('groups').where({ id: groupId }).delete();
+}
+
+export function deleteGroup(context: ServerContext, admin: GroupMemberKey): Promise<void> {
+  return runWithGroupLock(context.db, admin.groupId, async (transaction) => {
+    const group: unknown = await transaction('groups').where({ id: admin.groupId }).first('id');
+    if (!group) return;
+    await assertGroupAdmin(transaction, admin);
+    await eraseGroup(context, transaction, admin.groupId);
   });
 }

@@ -1,9 +1,21 @@
-import type { GroupRole, MembershipState } from '@kelok/core';
+import { MAX_GROUP_COUNT, type GroupRole, type MembershipState } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { ApiError } from '../../http/ApiError';
 import { leaveGroupEvents } from '../events/participantService';
+import { withdrawNotifications } from '../notifications/notificationService';
 import type { GroupMemberKey } from './groupAccess';
+import { withdrawUnreadableNotifications } from './groupNotifications';
+
+async function assertBelowGroupLimit(db: Knex, userId: string): Promise<void> {
+  const groupIds = await db('group_members')
+    .where({ userId, state: 'active' })
+    .pluck<string[]>('groupId');
+  if (groupIds.length >= MAX_GROUP_COUNT) {
+    throw new ApiError('too_many_groups', `rider ${userId} is in ${MAX_GROUP_COUNT} groups`);
+  }
+}
 
 export async function setMembershipState(
   { clock }: ServerContext,
@@ -25,6 +37,7 @@ export async function startMembership(
   member: GroupMemberKey,
   role: GroupRole = 'member',
 ): Promise<void> {
+  await assertBelowGroupLimit(transaction, member.userId);
   await setMembershipState(context, transaction, member, 'active', role);
   // Earlier messages can be read, but are not unread.
   await transaction.raw(
@@ -53,4 +66,6 @@ export async function endMembership(
     .where({ userId })
     .whereIn('threadId', transaction('threads').where({ groupId }).select('id'))
     .delete();
+  await withdrawNotifications(context, transaction, { refId: groupId, userId });
+  await withdrawUnreadableNotifications(context, transaction, { groupId, userId });
 }

@@ -14,6 +14,7 @@ import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { lockUser, updateUser, type UserRow } from '../account/userQueries';
 import { deleteUserSessions } from '../auth/sessionQueries';
+import { appointSuccessors } from '../groups/adminSuccession';
 import { getCase, runWithTargetLock, saveCase, type CaseRow } from './reportQueries';
 import { canHideTarget, setTargetHidden } from './reportTargets';
 
@@ -39,16 +40,18 @@ async function runWithCase(
 }
 
 async function updateStanding(
-  { realtime }: ServerContext,
+  context: ServerContext,
   transaction: Knex.Transaction,
   user: UserRow,
   standing: Standing,
 ): Promise<void> {
+  const { realtime } = context;
   await updateUser(transaction, user.id, standing);
   // During a ban its sessions remain only to be answered with account_banned; none may outlast it.
   if (user.status === 'banned' && standing.status !== 'banned') {
     await deleteUserSessions(transaction, user.id);
   }
+  if (standing.status === 'banned') await appointSuccessors(context, transaction, user.id);
   realtime.publish(transaction, [user.id], { type: 'account_status' });
   realtime.disconnectUser(transaction, user.id);
 }

@@ -2,6 +2,7 @@ import { getNotificationDefinition } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import type { Condition } from '../visibility/visibilityConditions';
 import { selectPushJob, type PendingPush } from './notificationJobs';
 import {
   insertNotifications,
@@ -90,13 +91,22 @@ export async function pushToRiders(
  * undone, and when content is deleted or hidden: `{ refId: postId }` matches all of a post's.
  * The rows stay for a day, so that liking and unliking repeatedly pushes only once.
  */
-export async function withdrawNotifications(
-  { realtime }: ServerContext,
+export function withdrawNotifications(
+  context: ServerContext,
   transaction: Knex,
   filter: Pick<EventKey, 'refId'> & Partial<EventKey & { userId: string }>,
 ): Promise<void> {
+  return withdrawNotificationsWhere(context, transaction, (query) => query.where(filter));
+}
+
+export async function withdrawNotificationsWhere(
+  { realtime }: ServerContext,
+  transaction: Knex,
+  condition: Condition,
+): Promise<void> {
   const rows = await transaction('notifications')
-    .where({ ...filter, withdrawn: false })
+    .where({ withdrawn: false })
+    .where(condition)
     .update({ withdrawn: true, detail: '' })
     .returning<{ userId: string }[]>('userId');
   const userIds = new Set(rows.map(({ userId }) => userId));
