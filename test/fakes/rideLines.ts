@@ -10,7 +10,7 @@ import { FIX_ORIGIN, FIX_START_TIME_MS } from './locationFixes';
 
 const SPEED_MS = 10;
 
-export type Corner = [eastM: number, northM: number];
+type Corner = [eastM: number, northM: number];
 
 /** Returns a ride at 36 km/h whose only vertices are `corners`, given in metres from `origin`. */
 export function createRideThrough(

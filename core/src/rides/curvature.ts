@@ -30,7 +30,7 @@ export const curvatureSchema = z.object({
   curvatureScore: z.int(),
   bendCount: z.int(),
 });
-export type Curvature = z.infer<typeof curvatureSchema>;
+type Curvature = z.infer<typeof curvatureSchema>;
 
 /** A stretch that keeps turning to one side. */
 interface Turn {

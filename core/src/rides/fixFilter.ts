@@ -1,7 +1,7 @@
 import { calculateDistanceM } from '../geo/distance';
 import { KMH_PER_MS, MIN_MOVING_SPEED_MS, type LocationFix, type RidePoint } from './locationFix';
 
-export const MAX_FIX_ACCURACY_M = 30;
+const MAX_FIX_ACCURACY_M = 30;
 /** Fixes that wander within 4 m of one spot are up to 8 m apart. */
 const MIN_DRIFT_RADIUS_M = 9;
 const MAX_SPEED_MS = 300 / KMH_PER_MS;
@@ -24,7 +24,7 @@ export interface FixFilterState {
   altitudesM: readonly number[];
 }
 
-export interface FixFilterResult {
+interface FixFilterResult {
   state: FixFilterState;
   point: RidePoint | null;
 }

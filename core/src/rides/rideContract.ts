@@ -89,7 +89,7 @@ export const rideSummarySchema = z.object({
 });
 export type RideSummary = z.infer<typeof rideSummarySchema>;
 
-export const rideSchema = rideSummarySchema.extend({
+const rideSchema = rideSummarySchema.extend({
   ...rideViewSchema.shape,
   rider: riderSummarySchema,
   /** For the owner, the ride as others get it; for others, null. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { FIX_ORIGIN } from '../../../../test/fakes/locationFixes';
+import { createRideUpload } from '../../../../dev/seed/factories/rides';
+import { createStraightFixes, FIX_ORIGIN } from '../../../../test/fakes/locationFixes';
 import { createRideThrough } from '../../../../test/fakes/rideLines';
 import { calculateDistanceM, offsetPosition } from '../../geo/distance';
 import { decodePolyline } from '../../geo/polyline';
@@ -96,4 +97,13 @@ test('a ride wholly inside a zone keeps only its figures', () => {
     startLat: null,
     startLng: null,
   });
+});
+
+test('a stop on a straight road does not count as shared moving time', () => {
+  const fixes = createStraightFixes({ count: 4000 }).map((fix, index) =>
+    index > 2005 ? { ...fix, t: fix.t + 120_000 } : fix,
+  );
+  const ride = createRideUpload({}, fixes);
+
+  expect(createSharedView(ride, []).movingTimeS).toBe(ride.movingTimeS);
 });

@@ -6,7 +6,7 @@ import { insertOnce } from '../../db/insertOnce';
 type PrivacyZoneRow = Omit<PrivacyZone, 'createdAt'> & { createdAt: Date };
 
 /** The secret part of a zone, which no response may hold. */
-export interface ZoneCenter extends LatLng {
+interface ZoneCenter extends LatLng {
   id: string;
   name: string | null;
 }
