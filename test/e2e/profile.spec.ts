@@ -116,3 +116,21 @@ test('a privacy change rolls back offline, and Retry saves it', async ({ openPho
     .toBe('private');
   await expect(phone.getByRole('radio', 'Only me')).toBeChecked();
 });
+
+test('profile setup takes a photo before the rider has a username', async ({
+  openPhone,
+  server,
+}) => {
+  const user = await createUser(server.context, { username: null });
+  const phone = await openPhone(user);
+  await phone.getField('Username').fill(`new_${user.id.slice(0, 8)}`);
+  await phone.tapButton('Add a photo');
+  await phone.tapButton('Camera');
+  await phone.tapButton('Use photo');
+  await expect(phone.getButton('Change photo')).toBeVisible();
+
+  await phone.tapButton('Let’s ride');
+
+  await expect(phone.getButton('Your profile')).toBeVisible();
+  expect((await getAccount(server, user)).avatarUrl).not.toBeNull();
+});

@@ -6,7 +6,7 @@ import { currencySchema, MAX_PRICE_MINOR } from '../market/money';
 export const SERVICE_KINDS = ['oil', 'chain', 'tyres', 'road_tax', 'other'] as const;
 export type ServiceKind = (typeof SERVICE_KINDS)[number];
 
-export const MAX_ODOMETER_KM = 9_999_999;
+const MAX_ODOMETER_KM = 9_999_999;
 export const MAX_INTERVAL_KM = 200_000;
 export const MAX_INTERVAL_MONTHS = 120;
 
@@ -31,7 +31,6 @@ export const serviceEntryFieldsSchema = namedServiceSchema.safeExtend({
   costMinor: z.int().min(0).max(MAX_PRICE_MINOR).nullable(),
   currency: currencySchema,
 });
-export type ServiceEntryFields = z.infer<typeof serviceEntryFieldsSchema>;
 
 export const serviceEntrySchema = serviceEntryFieldsSchema.safeExtend({ id: idSchema });
 export type ServiceEntry = z.infer<typeof serviceEntrySchema>;
