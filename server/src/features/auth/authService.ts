@@ -9,6 +9,7 @@ import {
   createEmailAuthId,
   findUserByAuthId,
   insertUser,
+  lockUser,
   updateUser,
   type UserRow,
 } from '../account/userQueries';
@@ -38,9 +39,19 @@ export async function assertEmailNotBanned(db: Knex, email: string): Promise<voi
   if (bannedUser) assertNotBanned(bannedUser);
 }
 
+/**
+ * `user` is the row that the credentials were checked against. It is read again under a lock, so
+ * that a deletion, a ban or a new password during that check cannot miss this session.
+ */
 export async function startSession(context: ServerContext, user: UserRow): Promise<Session> {
-  assertNotBanned(user);
-  const token = await insertSession(context.db, user.id, context.clock.now());
+  const token = await context.db.transaction(async (transaction) => {
+    const currentUser = await lockUser(transaction, user.id);
+    if (currentUser.deletedAt || currentUser.passwordHash !== user.passwordHash) {
+      throw new ApiError('invalid_credentials', 'deletedAt or passwordHash changed during sign-in');
+    }
+    assertNotBanned(currentUser);
+    return insertSession(transaction, user.id, context.clock.now());
+  });
   return { token, account: await getAccount(context, user.id) };
 }
 
@@ -107,5 +118,5 @@ export async function resetPassword(
     await deleteUserSessions(transaction, user.id);
     context.realtime.disconnectUser(transaction, user.id);
   });
-  return startSession(context, user);
+  return startSession(context, { ...user, passwordHash });
 }

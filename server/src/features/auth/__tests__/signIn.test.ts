@@ -5,6 +5,7 @@ import { createUser } from '../../../../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
 import { waitForCode } from '../../../../test/emailCodes';
 import { startTestServer } from '../../../../test/startTestServer';
+import { startSession } from '../authService';
 
 const { callApi, context, fakes } = await startTestServer();
 
@@ -96,4 +97,15 @@ describe('password reset', () => {
 
     expect(body).toEqual({ challengeId: expect.any(String) });
   });
+});
+
+test.each([
+  ['a password change', { passwordHash: 'another hash' }, 'invalid_credentials'],
+  ['a deletion', { deletedAt: new Date() }, 'invalid_credentials'],
+  ['a ban', { status: 'banned' }, 'account_banned'],
+])('%s during the password check prevents the session', async (_event, changes, expectedCode) => {
+  const user = await createUser(context);
+  await context.db('users').where({ id: user.id }).update(changes);
+
+  await expect(startSession(context, user)).rejects.toMatchObject({ code: expectedCode });
 });
