@@ -174,3 +174,13 @@ test('sign-out returns to Sign-in and revokes the session', async ({ openPhone, 
     .poll(async () => server.context.db('sessions').where({ userId: user.id }))
     .toEqual([]);
 });
+
+test('a banned rider who continues with Google gets the support address', async ({ openPhone, server }) => {
+  const { email } = await createUser(server.context, { status: 'banned' });
+  const phone = await openSignIn(openPhone);
+  await phone.setState({ platformEmail: email });
+
+  await phone.tapButton('Continue with Google');
+
+  await expect(phone.getText(server.context.config.SUPPORT_EMAIL)).toBeVisible();
+});

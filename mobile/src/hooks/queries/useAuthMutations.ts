@@ -24,7 +24,7 @@ export function createConsent(birthDate: string): Consent {
 }
 
 /** A request that ends with the rider signed in. */
-export function useSessionMutation<Values>(
+function useSessionMutation<Values>(
   requestSession: (api: ApiClient, values: Values) => Promise<Session>,
 ): Mutation<Values> {
   const { publicApi, session } = useAppRuntime();

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { hasErrorCode } from '@/api/RequestError';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { requestPlatformCredential } from '@/lib/auth/requestPlatformCredential';
+import { requestStatusScreen } from '@/store/accountStatusStore';
 import { useSignUpStore } from '@/store/signUpStore';
 
 import { createConsent } from './useAuthMutations';
@@ -43,7 +44,7 @@ export function usePlatformSignIn(): PlatformSignInFlow {
     );
   }
   // The variables can hold an identity token, so they leave the cache with the screen.
-  const mutation = useMutation({ gcTime: 0, mutationFn: signIn });
+  const mutation = useMutation({ gcTime: 0, mutationFn: signIn, onError: requestStatusScreen });
 
   return {
     pendingProvider: mutation.isPending ? mutation.variables.provider : null,
