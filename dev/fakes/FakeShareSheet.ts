@@ -29,6 +29,10 @@ export class FakeShareSheet implements ShareSheet {
     });
   }
 
+  async deleteSharedFile(): Promise<void> {
+    this.store.setState({ items: [] });
+  }
+
   private addItem(item: SharedItem): void {
     this.store.setState(({ items }) => ({ items: [...items, item] }));
   }

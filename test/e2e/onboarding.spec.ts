@@ -175,7 +175,10 @@ test('sign-out returns to Sign-in and revokes the session', async ({ openPhone, 
     .toEqual([]);
 });
 
-test('a banned rider who continues with Google gets the support address', async ({ openPhone, server }) => {
+test('a banned rider who continues with Google gets the support address', async ({
+  openPhone,
+  server,
+}) => {
   const { email } = await createUser(server.context, { status: 'banned' });
   const phone = await openSignIn(openPhone);
   await phone.setState({ platformEmail: email });

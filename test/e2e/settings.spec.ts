@@ -4,6 +4,7 @@ import { insertSession } from '@kelok/server/features/auth/sessionQueries';
 import { createRideUpload } from '../../dev/seed/factories/rides';
 import { createUser } from '../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { readZipEntries } from '../fakes/readZipEntries';
 import { expect, test } from './support/fixtures';
 
 async function getAccount(server, user) {
@@ -16,6 +17,26 @@ async function writeToSupport(phone, message) {
   await phone.getField('Your message').fill(message);
   await phone.tapButton('Send');
   await expect(phone.getByRole('heading', 'Help & Support')).toBeVisible();
+}
+
+async function confirmDeletion(phone) {
+  await phone.tapButton('Delete account');
+  await phone.tapButton('Delete my account');
+  await phone.tapDialogButton('Delete');
+}
+
+function listStoredAccounts(phone) {
+  return phone.page.evaluate(() => window.kelokPhone.services.files.listFileNames('accounts'));
+}
+
+async function readSharedFile({ page }) {
+  await page.waitForFunction(() => window.kelokPhone.services.shareSheet.store.getState().items[0]);
+  const bytes = await page.evaluate(async () => {
+    const { shareSheet, files } = window.kelokPhone.services;
+    const { storedPath } = shareSheet.store.getState().items[0].content;
+    return [...(await files.readBytes(storedPath, 0, await files.getByteCount(storedPath)))];
+  });
+  return Buffer.from(bytes);
 }
 
 test('a new language applies to the screen and to the account', async ({ openPhone, server }) => {
@@ -114,4 +135,51 @@ test('the outbox discards a write made offline', async ({ openPhone, server }) =
   await phone.tapDialogButton('Discard');
 
   await expect(phone.getByRole('heading', 'Everything is sent')).toBeVisible();
+});
+
+test('Download my data shares an archive with the ride as GPX', async ({ openPhone, server }) => {
+  const user = await createUser(server.context);
+  const ride = createRideUpload();
+  await server.callApi(user, rideEndpoints.create, { body: ride });
+  const phone = await openPhone(user, '/settings');
+
+  await phone.tapButton('Download my data');
+  await phone.tapButton('Prepare my file');
+  await phone.tapButton('Download and save');
+
+  const paths = [...readZipEntries(await readSharedFile(phone)).keys()];
+  expect(paths).toContainEqual(expect.stringContaining(`${ride.id}.gpx`));
+});
+
+test('Delete account ends the account and erases it from both phones', async ({
+  openPhone,
+  server,
+}) => {
+  const { db, clock } = server.context;
+  const user = await createUser(server.context);
+  const otherPhone = await openPhone({
+    ...user,
+    token: await insertSession(db, user.id, clock.now()),
+  });
+  await expect.poll(() => listStoredAccounts(otherPhone)).toEqual([user.id]);
+  const phone = await openPhone(user, '/settings');
+
+  await confirmDeletion(phone);
+
+  await expect(phone.getText('Your account is deleted.')).toBeVisible();
+  for (const erasedPhone of [phone, otherPhone]) {
+    await expect(erasedPhone.getByRole('heading', 'Sign in')).toBeVisible();
+    await expect.poll(() => listStoredAccounts(erasedPhone)).toEqual([]);
+  }
+  expect(await getAccount(server, user)).toMatchObject({ code: 'unauthenticated' });
+});
+
+test('a rider deletes the account before Profile setup', async ({ openPhone, server }) => {
+  const user = await createUser(server.context, { username: null });
+  const phone = await openPhone(user);
+
+  await confirmDeletion(phone);
+
+  await expect(phone.getByRole('heading', 'Sign in')).toBeVisible();
+  expect(await getAccount(server, user)).toMatchObject({ details: { isAccountDeleted: true } });
 });

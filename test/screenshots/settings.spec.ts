@@ -44,6 +44,46 @@ test('help', async ({ openSeededPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'settings-help-form');
 });
 
+test('data export', async ({
+  openSeededPhone,
+  server,
+  captureScreen,
+  captureQueryStates,
+  translate,
+}) => {
+  const phone = await openSeededPhone('/settings/export');
+  await captureScreen(phone, 'settings-export');
+  await phone.tapButton(translate('settings.export.prepare'));
+  await captureScreen(phone, 'settings-export-preparing');
+  await phone.getButton(translate('settings.export.download')).waitFor();
+  await captureScreen(phone, 'settings-export-ready');
+  await phone.setState({ isStorageFull: true });
+  await phone.tapButton(translate('settings.export.download'));
+  await captureScreen(phone, 'settings-export-storage-full');
+  await phone.setState({ isStorageFull: false });
+  await phone.page.route(`${server.url}/me/export/*`, () => undefined);
+  await phone.tapButton(translate('common.retry'));
+  await captureScreen(phone, 'settings-export-downloading');
+  await server.context.db('data_exports').update({ state: 'failed' });
+  await phone.restartApp('/settings/export');
+  await captureScreen(phone, 'settings-export-failed');
+  await captureQueryStates(phone, '/settings/export', 'settings-export');
+});
+
+test('account deletion', async ({ openPhone, server, captureScreen, translate }) => {
+  const phone = await openPhone(await createUser(server.context), '/delete-account');
+  await captureScreen(phone, 'settings-deletion');
+  await phone.tapButton(translate('settings.deletion.submit'));
+  await captureScreen(phone, 'settings-deletion-confirmation');
+  await phone.setState({ isOnline: false });
+  await phone.tapDialogButton(translate('common.delete'));
+  await captureScreen(phone, 'settings-deletion-offline');
+  await phone.setState({ isOnline: true });
+  await phone.tapButton(translate('settings.deletion.submit'));
+  await phone.tapDialogButton(translate('common.delete'));
+  await captureScreen(phone, 'settings-deletion-done');
+});
+
 test('outbox', async ({ openPhone, server, captureScreen, translate }) => {
   const phone = await openPhone(await createUser(server.context), '/settings/outbox');
   await captureScreen(phone, 'settings-outbox-empty');

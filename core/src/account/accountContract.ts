@@ -68,4 +68,9 @@ export const accountEndpoints = {
     body: accountChangesSchema,
     response: accountSchema,
   },
+  delete: {
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account; its tokens then get a 401 with `details.isAccountDeleted`',
+  },
 } satisfies Record<string, Endpoint>;

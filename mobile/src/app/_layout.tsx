@@ -59,6 +59,9 @@ export default function RootLayout(): ReactNode {
                 <Stack.Protected guard={!!account?.username}>
                   <Stack.Screen name="sos" />
                 </Stack.Protected>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="delete-account" />
+                </Stack.Protected>
               </Stack>
               <SafetyLayer />
             </BottomSheetModalProvider>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { DeleteAccountRow } from '@/components/accountData/DeleteAccountRow';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { FormPage } from '@/components/ui/FormPage';
@@ -10,7 +12,10 @@ export default function ProfileSetupScreen(): ReactNode {
   return (
     <FormPage isRoot eyebrow={t('profile.setupEyebrow')} title={t('profile.setupTitle')}>
       <ProfileForm submitLabel={t('profile.setupSubmit')} />
-      <SignOutRow />
+      <View>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </View>
     </FormPage>
   );
 }

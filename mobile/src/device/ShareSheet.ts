@@ -12,4 +12,6 @@ export interface SharedFile {
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy that the last `shareFile` left for the receiving app. */
+  deleteSharedFile(): Promise<void>;
 }

@@ -8,6 +8,10 @@ import { challengeJobs } from './auth/challengeJobs';
 import { platformAuthRoutes } from './auth/platformAuthRoutes';
 import { eventJobs } from './events/eventJobs';
 import { eventRoutes, positionEventHandler } from './events/eventRoutes';
+import { buildExportJob, purgeExportsJob } from './dataExport/dataExportJobs';
+import { dataExportRoutes } from './dataExport/dataExportRoutes';
+import { deletionRoutes } from './deletion/deletionRoutes';
+import { purgeAccountsJob } from './deletion/purgeAccountsJob';
 import { feedRoutes } from './feed/feedRoutes';
 import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
@@ -32,6 +36,8 @@ import { sendSupportMailJob } from './support/supportService';
 export const routes: readonly Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...dataExportRoutes,
+  ...deletionRoutes,
   ...eventRoutes,
   ...feedRoutes,
   ...garageRoutes,
@@ -59,6 +65,9 @@ export const jobDefinitions: readonly JobDefinition[] = [
   ...challengeJobs,
   ...eventJobs,
   ...notificationJobs,
+  buildExportJob,
+  purgeExportsJob,
+  purgeAccountsJob,
   revokeAppleTokenJob,
   sendSupportMailJob,
   purgeMediaJob,

@@ -1,6 +1,10 @@
 import type { ServerContext } from '../context';
 import { assertNotBanned, assertNotSuspended } from '../features/account/accountStatus';
-import { findViewerByToken, type Viewer } from '../features/auth/sessionQueries';
+import {
+  findViewerByToken,
+  isDeletedAccountToken,
+  type Viewer,
+} from '../features/auth/sessionQueries';
 import { ApiError } from './ApiError';
 
 /**
@@ -17,7 +21,11 @@ export async function authorizeToken(
   access: Exclude<Access, 'public'>,
 ): Promise<Viewer> {
   const viewer = token ? await findViewerByToken(context.db, token) : undefined;
-  if (!viewer) throw new ApiError('unauthenticated', 'the session token is missing or revoked');
+  if (!viewer) {
+    const isAccountDeleted = !!token && (await isDeletedAccountToken(context.db, token));
+    const details = isAccountDeleted ? { isAccountDeleted } : {};
+    throw new ApiError('unauthenticated', 'the session token is missing or revoked', details);
+  }
   assertAccess(viewer, access, context.clock.now());
   return viewer;
 }

@@ -37,6 +37,11 @@ export function AccountSection(): ReactNode {
         label={t('settings.security.title')}
         onPress={() => router.push('/settings/security')}
       />
+      <ListRow
+        icon="download"
+        label={t('settings.export.title')}
+        onPress={() => router.push('/settings/export')}
+      />
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useRecorderStatus } from '@/hooks/useActiveRide';
-import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { useAppRuntime, useIsOnline } from '@/hooks/useAppRuntime';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { requestConfirmation } from '@/store/confirmationStore';
@@ -11,6 +11,7 @@ import { requestConfirmation } from '@/store/confirmationStore';
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const { session } = useAppRuntime();
+  const isOnline = useIsOnline();
   const showError = useErrorToast();
   const hasUnsavedRide = useRecorderStatus() !== 'idle';
   const unsentCount = useOutboxEntries().length;
@@ -19,6 +20,7 @@ export function SignOutRow(): ReactNode {
     const warnings = [
       ...(hasUnsavedRide ? [t('settings.signOutUnsavedRide')] : []),
       ...(unsentCount > 0 ? [t('settings.signOutUnsent', { count: unsentCount })] : []),
+      ...(isOnline ? [] : [t('settings.signOutOffline')]),
     ];
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),

@@ -12,15 +12,25 @@ async function writeContent(file: File, content: SharedFile['content']): Promise
   file.write(base64, { encoding: 'base64' });
 }
 
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+async function deleteSharedFile(): Promise<void> {
+  const directory = getSharedDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export const nativeShareSheet: ShareSheet = {
+  deleteSharedFile,
   async shareText(text) {
     // expo-sharing takes only files, and Android ignores the `url` field.
     await Share.share({ message: text });
   },
   async shareFile({ name, mimeType, content }) {
     // The other app can read the file after the sheet closes, so it stays until the next share.
-    const directory = new Directory(Paths.cache, 'shared');
-    if (directory.exists) directory.delete();
+    await deleteSharedFile();
+    const directory = getSharedDirectory();
     directory.create();
 
     const file = new File(directory, name);

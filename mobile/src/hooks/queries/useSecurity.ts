@@ -5,8 +5,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useAccountRuntime } from '@/hooks/useAccount';
+import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { showToast } from '@/store/toastStore';
 
 const SECURITY_QUERY_KEY = ['security'];
 
@@ -26,6 +29,15 @@ export function useChangePasswordMutation(): UseMutationResult<void, Error, Pass
     gcTime: 0,
     mutationFn: (body) => api.call(authEndpoints.changePassword, { body }),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: SECURITY_QUERY_KEY }),
+  });
+}
+
+export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { session } = useAppRuntime();
+  return useMutation({
+    mutationFn: () => session.deleteAccount(),
+    onSuccess: () => showToast(t('settings.deletion.done')),
   });
 }
 

@@ -1,4 +1,10 @@
-import { accountSchema, authEndpoints, type Account, type Session } from '@kelok/core';
+import {
+  accountEndpoints,
+  accountSchema,
+  authEndpoints,
+  type Account,
+  type Session,
+} from '@kelok/core';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
@@ -28,6 +34,10 @@ export interface SessionState {
 }
 
 const SIGNED_OUT: SessionState = { status: 'signedOut', account: null, accountRuntime: null };
+
+function isAccountDeletedError(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthenticated') && error.details.isAccountDeleted === true;
+}
 
 /** Owns the token, and opens and closes the `AccountRuntime` of the account that it belongs to. */
 export class SessionManager {
@@ -66,18 +76,37 @@ export class SessionManager {
   }
 
   /** Erases all of the account's data from the phone, unsent work included. Works offline. */
-  signOut(): Promise<void> {
+  async signOut(): Promise<void> {
+    const { account } = this.store.getState();
+    if (!account) return;
+    const token = await this.getToken(account.id);
+    await this.eraseAccount(account.id).finally(() => void this.revokeToken(token));
+  }
+
+  /** Erases the phone's copy only once the server has deleted the account. */
+  async deleteAccount(): Promise<void> {
+    const { accountRuntime } = this.store.getState();
+    if (!accountRuntime) return;
+    try {
+      await accountRuntime.api.call(accountEndpoints.delete, {});
+    } catch (error) {
+      // The reply to an earlier attempt was lost.
+      if (!isAccountDeletedError(error)) throw error;
+    }
+    await this.eraseAccount(accountRuntime.accountId);
+  }
+
+  private eraseAccount(accountId: string): Promise<void> {
     return this.queue.runTask(async () => {
       const { accountRuntime } = this.store.getState();
-      if (!accountRuntime) return;
-      const token = await this.getToken(accountRuntime.accountId);
+      if (accountRuntime?.accountId !== accountId) return;
       this.store.setState(SIGNED_OUT);
       await accountRuntime.close();
       await accountRuntime.files.eraseAll();
       accountRuntime.drafts.eraseAll();
       await this.file.delete();
       await this.deleteToken();
-      void this.revokeToken(token);
+      await this.services.shareSheet.deleteSharedFile();
       await this.services.photos.clearImageCache();
     });
   }
@@ -121,6 +150,12 @@ export class SessionManager {
   private handleRefusal(accountId: string, error: RequestError, token: string | null): void {
     if (error.code === 'account_suspended') return this.handleSuspension(accountId, error);
     if (!hasErrorCode(error, 'unauthenticated', 'account_banned')) return;
+    if (isAccountDeletedError(error)) {
+      this.eraseAccount(accountId).catch((cause: unknown) =>
+        logError('cannot erase the deleted account', cause),
+      );
+      return;
+    }
     const status = error.code === 'account_banned' ? 'banned' : 'expired';
     this.queue
       .runTask(async () => {

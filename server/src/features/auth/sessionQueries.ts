@@ -39,6 +39,26 @@ export async function deleteSession(db: Knex, sessionId: string): Promise<void> 
   await db('sessions').where({ id: sessionId }).delete();
 }
 
+/** Keeps the token hashes, by which `isDeletedAccountToken` recognizes the account's phones. */
+export async function revokeDeletedAccountSessions(
+  db: Knex,
+  userId: string,
+  deletedAt: Date,
+): Promise<void> {
+  await db.raw(
+    `with revoked as (delete from sessions where "userId" = :userId returning "tokenHash")
+     insert into deleted_account_tokens select "tokenHash", :deletedAt from revoked`,
+    { userId, deletedAt },
+  );
+}
+
+export async function isDeletedAccountToken(db: Knex, token: string): Promise<boolean> {
+  const row: unknown = await db('deleted_account_tokens')
+    .where({ tokenHash: hashToken(token) })
+    .first();
+  return row !== undefined;
+}
+
 export async function deleteUserSessions(db: Knex, userId: string): Promise<void> {
   await db('sessions').where({ userId }).delete();
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { DeleteAccountRow } from '@/components/accountData/DeleteAccountRow';
 import { LegalSection } from '@/components/legal/LegalSection';
 import { ModerationSection } from '@/components/moderation/ModerationSection';
 import { OfflineMapsRow } from '@/components/offlineMaps/OfflineMapsRow';
@@ -44,6 +45,7 @@ export default function SettingsScreen(): ReactNode {
         <LegalSection />
         <View style={styles.exitRows}>
           <SignOutRow />
+          <DeleteAccountRow />
         </View>
         <AppVersion />
       </ScrollView>

@@ -67,3 +67,36 @@ test('sign-out erases every file, also offline', async () => {
 
   expect([...phone.disk.keys()]).toEqual([]);
 });
+
+test('sign-out deletes the copy of the last shared file', async () => {
+  const { session, services } = await createSignedInPhone();
+  await services.shareSheet.shareFile({
+    name: 'a.gpx',
+    mimeType: 'text/xml',
+    content: { text: '' },
+  });
+
+  await session.signOut();
+
+  expect(services.shareSheet.store.getState().items).toEqual([]);
+});
+
+test('a deletion that gets no reply keeps the rider signed in', async () => {
+  const phone = await createSignedInPhone();
+
+  await expect(phone.session.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+
+  expect(phone.session.store.getState().status).toBe('signedIn');
+});
+
+test('a repeated deletion whose first reply was lost erases every file', async () => {
+  const phone = await createSignedInPhone();
+  await phone.accountRuntime.recorder.start();
+  phone.api.setHandler(accountEndpoints.delete, () =>
+    createErrorReply('unauthenticated', { isAccountDeleted: true }),
+  );
+
+  await phone.session.deleteAccount();
+
+  expect([...phone.disk.keys()]).toEqual([]);
+});

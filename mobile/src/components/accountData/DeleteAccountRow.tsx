@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+
+export function DeleteAccountRow(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="trash-2"
+      label={t('settings.deletion.title')}
+      isDestructive
+      onPress={() => router.push('/delete-account')}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { dataExportEndpoints, ZIP_MIME_TYPE, type DataExport } from '@kelok/core';
+import { formatISO } from 'date-fns/formatISO';
+
+import type { FileStore } from '@/device/FileStore';
+import { downloadFile } from '@/lib/downloads/downloadFile';
+import type { AccountRuntime } from '@/lib/runtime/AccountRuntime';
+
+const ARCHIVE_DIRECTORY = 'exports';
+
+export function deleteArchiveFiles(files: FileStore): Promise<void> {
+  return files.deleteDirectory(ARCHIVE_DIRECTORY);
+}
+
+/** Downloads the part of the archive that is not on the phone yet, and opens the share sheet. */
+export async function shareArchive(
+  runtime: AccountRuntime,
+  { id: exportId, byteCount, createdAt }: DataExport,
+  options: { signal: AbortSignal; onProgress: (receivedByteCount: number) => void },
+): Promise<void> {
+  const { files, services } = runtime;
+  const path = `${ARCHIVE_DIRECTORY}/${exportId}.zip`;
+  if ((await files.getByteCount(path)) === 0) await deleteArchiveFiles(files);
+  await downloadFile(runtime, {
+    ...options,
+    endpoint: dataExportEndpoints.download,
+    input: { params: { exportId } },
+    byteCount,
+    path,
+  });
+  await services.shareSheet.shareFile({
+    name: `kelok-${formatISO(createdAt, { representation: 'date' })}.zip`,
+    mimeType: ZIP_MIME_TYPE,
+    content: { storedPath: files.resolvePath(path) },
+  });
+}
