@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { EventDetail } from '@/components/events/EventDetail';
+import { EventLoader } from '@/components/events/EventLoader';
+
+export default function EventScreen(): ReactNode {
+  return <EventLoader renderEvent={(event) => <EventDetail event={event} />} />;
+}

@@ -1,0 +1,22 @@
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { EventForm } from '@/components/events/EventForm';
+import { useEventMutation } from '@/hooks/queries/useEvents';
+import { useGroup } from '@/hooks/queries/useGroups';
+import { createEventOperation } from '@/lib/events/eventOperations';
+
+export default function NewEventScreen(): ReactNode {
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const groupName = useGroup(groupId).group?.name ?? '';
+  const [eventId] = useState(randomUUID);
+  const { mutateAsync } = useEventMutation(createEventOperation);
+  return (
+    <EventForm
+      groupName={groupName}
+      saveFields={(fields) => mutateAsync({ eventId, groupId, groupName, fields })}
+      onSaved={() => router.replace(`/event/${eventId}`)}
+    />
+  );
+}

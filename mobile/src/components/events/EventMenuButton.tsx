@@ -1,0 +1,38 @@
+import { isOpenEvent, type GroupEvent } from '@kelok/core';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import type { ListRowProps } from '@/components/ui/ListRow';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+
+import { useEventActions, type EventAction } from './useEventActions';
+
+export function EventMenuButton({ event }: { event: GroupEvent }): ReactNode {
+  const { t } = useTranslation();
+  const runAction = useEventActions(event);
+  const [isOpen, setIsOpen] = useState(false);
+  const isAdmin = event.viewerRole === 'admin';
+
+  function createItem(action: EventAction, icon: IconName): ListRowProps {
+    return { icon, label: t(`events.actions.${action}`), isDestructive: action !== 'start', onPress: () => runAction(action) };
+  }
+
+  const items: ListRowProps[] = [{ icon: 'users', label: t('events.openGroup'), onPress: () => router.push(`/group/${event.groupId}`) }];
+  if (isAdmin && event.state === 'planned') {
+    items.push({ icon: 'edit-2', label: t('events.edit'), onPress: () => router.push(`/event/${event.id}/edit`) });
+    if (event.isGroupRide) items.push(createItem('start', 'play'));
+    items.push(createItem('cancel', 'x-circle'));
+  }
+  if (isAdmin && event.state === 'live') items.push(createItem('end', 'flag'));
+  if (event.isParticipant && isOpenEvent(event)) items.push(createItem('leave', 'log-out'));
+
+  return (
+    <>
+      <IconButton icon="more-horizontal" label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
+      {isOpen && <MenuSheet title={event.title} items={items} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

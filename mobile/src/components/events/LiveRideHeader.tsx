@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SosButton } from '@/components/safety/SosButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { Typography } from '@/components/ui/Typography';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { navigateBack } from '@/lib/navigateBack';
+import { SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+const STATUS_COLORS = { sharing: 'statusOk', notSharing: 'accent', reconnecting: 'textSubtle' } as const;
+
+export function LiveRideHeader({ title, isSharing }: { title: string; isSharing: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isConnected } = useStore(useAccountRuntime().realtime.store);
+  const connectedStatus = isSharing ? 'sharing' : 'notSharing';
+  const status = isConnected ? connectedStatus : 'reconnecting';
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon="arrow-left" label={t('common.back')} size="glove" onPress={navigateBack} />
+      <View style={styles.titles}>
+        <Typography variant="eyebrow" color={STATUS_COLORS[status]} aria-live="polite" numberOfLines={2}>{t(`events.live.${status}`)}</Typography>
+        <Typography variant="smallFigure" role="heading" numberOfLines={1}>{title}</Typography>
+      </View>
+      <SosButton size="glove" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.x2, paddingRight: SPACE.x3, borderBottomWidth: 2, borderBottomColor: colors.divider },
+  titles: { flex: 1, paddingRight: SPACE.x2 },
+}));

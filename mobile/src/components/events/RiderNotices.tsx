@@ -1,0 +1,71 @@
+import { calculateDistanceM, formatCoordinates, type LatLng, type Separation } from '@kelok/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/hooks/useAccount';
+import type { TrackedRider } from '@/lib/events/trackedRiders';
+
+import { RiderNotice } from './RiderNotice';
+import { SIGNAL_ICONS } from './signalIcons';
+import { useRiderLabels } from './useRiderLabels';
+
+interface RiderNoticesProps {
+  otherRiders: readonly TrackedRider[];
+  separations: readonly Separation<TrackedRider>[];
+  ownPosition: LatLng | null;
+  onFollow: (riderId: string | null) => void;
+}
+
+/** Alerts first, then signals, then the riders who are away from the group. */
+export function RiderNotices({ otherRiders, separations, ownPosition, onFollow }: RiderNoticesProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { formatDistance } = useRiderLabels();
+
+  function describeDistance({ position }: TrackedRider): string | null {
+    if (!position) return t('events.live.positionUnknown');
+    return ownPosition && t('events.live.distanceFromYou', { distance: formatDistance(calculateDistanceM(ownPosition, position)) });
+  }
+
+  return (
+    <>
+      {otherRiders.map(
+        (rider) =>
+          rider.alertKind && (
+            <RiderNotice
+              key={rider.id}
+              kind="alert"
+              icon="alert-triangle"
+              title={t(`events.alerts.${rider.alertKind}`, { username: rider.username })}
+              details={[describeDistance(rider), rider.position && formatCoordinates(rider.position)]}
+              destination={rider.position}
+              onPress={() => onFollow(rider.id)}
+            />
+          ),
+      )}
+      {otherRiders.map(
+        (rider) =>
+          rider.signal && (
+            <RiderNotice
+              key={rider.id}
+              kind="signal"
+              icon={SIGNAL_ICONS[rider.signal]}
+              title={t(`events.signalNotices.${rider.signal}`, { username: rider.username })}
+              details={[describeDistance(rider)]}
+              onPress={() => onFollow(rider.id)}
+            />
+          ),
+      )}
+      {separations.map(({ rider: { id, username }, distanceM }) => (
+        <RiderNotice
+          key={id}
+          kind="separation"
+          icon="user-x"
+          title={id === account.id ? t('events.separation.own') : t('events.separation.other', { username })}
+          details={[t('events.separation.distance', { distance: formatDistance(distanceM) })]}
+          onPress={() => onFollow(id === account.id ? null : id)}
+        />
+      ))}
+    </>
+  );
+}
