@@ -24,3 +24,9 @@ export function isTransientError(error: unknown): error is RequestError {
   const { status } = error;
   return status === null || status === 408 || status === 429 || status >= 500;
 }
+
+/** For an outbox write: what is gone has no screen on which the refusal could be discarded. */
+export function ignoreNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null;
+  throw error;
+}

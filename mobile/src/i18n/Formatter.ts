@@ -20,6 +20,8 @@ const DATE_STYLES = {
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  shortWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayName: { weekday: 'long' },
   month: { month: 'short' },
   monthWithYear: { month: 'long', year: 'numeric' },
   time: { hour: '2-digit', minute: '2-digit' },

@@ -11,6 +11,7 @@ const JOURNAL_PATH = 'recording.jsonl';
 const journalEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('start'), version: z.literal(1), rideId: idSchema, t: z.number() }),
   z.object({ type: z.literal('stop'), t: z.number() }),
+  z.object({ type: z.literal('group_ride'), groupRideId: idSchema, t: z.number() }),
   ...recordingEventSchema.options,
 ]);
 export type JournalEntry = z.infer<typeof journalEntrySchema>;

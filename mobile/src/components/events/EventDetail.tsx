@@ -28,17 +28,28 @@ export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
   const account = useAccount();
   const queryClient = useQueryClient();
   const entry = useFirstOutboxEntry(event.id);
-  const refresh = useMutation({ mutationFn: () => queryClient.refetchQueries({ queryKey: eventQueryKeys.detail(event.id) }) });
+  const refresh = useMutation({
+    mutationFn: () => queryClient.refetchQueries({ queryKey: eventQueryKeys.detail(event.id) }),
+  });
   const isOpen = isOpenEvent(event);
 
   return (
     <Page>
-      <PageHeader eyebrow={event.groupName} title={event.title} actions={<EventMenuButton event={event} />} />
+      <PageHeader
+        eyebrow={event.groupName}
+        title={event.title}
+        actions={<EventMenuButton event={event} />}
+      />
       <OfflineNotice />
       <FlashList
         data={event.participants}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <RiderRow rider={item} description={item.id === account.id ? t('events.you') : undefined} />}
+        renderItem={({ item }) => (
+          <RiderRow
+            rider={item}
+            description={item.id === account.id ? t('events.you') : undefined}
+          />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={refresh.isPending}
         onRefresh={refresh.mutate}
@@ -46,15 +57,29 @@ export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
           <>
             <EventOverview event={event} />
             <View style={styles.section}>
-              {isOpen && event.isGroupRide && <Notice tone="neutral" icon="shield" message={t('events.privacyNote')} />}
-              <Typography variant="eyebrow" color="accent" role="heading">{t('events.riders')}</Typography>
+              {isOpen && event.isGroupRide && (
+                <Notice tone="neutral" icon="shield" message={t('events.privacyNote')} />
+              )}
+              <Typography variant="eyebrow" color="accent" role="heading">
+                {t('events.riders')}
+              </Typography>
             </View>
           </>
         }
-        ListEmptyComponent={<Typography color="textSubtle" style={styles.section}>{t('events.noRiders')}</Typography>}
+        ListEmptyComponent={
+          <Typography color="textSubtle" style={styles.section}>
+            {t('events.noRiders')}
+          </Typography>
+        }
       />
       {(isOpen || !!entry?.failure) && (
-        <View style={styles.footer}>{entry?.failure ? <OutboxFailureNotice entry={entry} /> : <EventMainButton event={event} />}</View>
+        <View style={styles.footer}>
+          {entry?.failure ? (
+            <OutboxFailureNotice entry={entry} />
+          ) : (
+            <EventMainButton event={event} />
+          )}
+        </View>
       )}
     </Page>
   );
@@ -62,5 +87,10 @@ export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: SPACE.x4, paddingHorizontal: GUTTER, paddingTop: SPACE.x4 },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3, borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x3,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -11,7 +11,12 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { convertToDraft, createEmptyDraft, createEventFormSchema, EVENT_KINDS } from '@/lib/events/eventForm';
+import {
+  convertToDraft,
+  createEmptyDraft,
+  createEventFormSchema,
+  EVENT_KINDS,
+} from '@/lib/events/eventForm';
 
 import { EventStartFields } from './EventStartFields';
 import { MeetingPinField } from './MeetingPinField';
@@ -24,11 +29,21 @@ interface EventFormProps {
   onSaved: () => void;
 }
 
-export function EventForm({ groupName, savedFields, saveFields, onSaved }: EventFormProps): ReactNode {
+export function EventForm({
+  groupName,
+  savedFields,
+  saveFields,
+  onSaved,
+}: EventFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const [draft] = useState(() => (savedFields ? convertToDraft(savedFields) : createEmptyDraft(clock.now())));
-  const { control, handleSubmit } = useSchemaForm(createEventFormSchema(clock, savedFields?.startsAt), draft);
+  const [draft] = useState(() =>
+    savedFields ? convertToDraft(savedFields) : createEmptyDraft(clock.now()),
+  );
+  const { control, handleSubmit } = useSchemaForm(
+    createEventFormSchema(clock, savedFields?.startsAt),
+    draft,
+  );
   const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
   const save = useMutation({
     mutationFn: saveFields,
@@ -51,8 +66,18 @@ export function EventForm({ groupName, savedFields, saveFields, onSaved }: Event
       <FormTextField control={control} name="title" label={t('events.form.title')} />
       <EventStartFields control={control} />
       <MeetingPinField control={control} />
-      <FormTextField control={control} name="meetText" label={t('events.form.meetText')} hint={t('events.form.meetTextHint')} multiline />
-      <SubmitButton label={t(savedFields ? 'common.save' : 'events.form.publish')} mutation={save} onPress={handleSubmit((fields) => save.mutate(fields))} />
+      <FormTextField
+        control={control}
+        name="meetText"
+        label={t('events.form.meetText')}
+        hint={t('events.form.meetTextHint')}
+        multiline
+      />
+      <SubmitButton
+        label={t(savedFields ? 'common.save' : 'events.form.publish')}
+        mutation={save}
+        onPress={handleSubmit((fields) => save.mutate(fields))}
+      />
     </FormPage>
   );
 }

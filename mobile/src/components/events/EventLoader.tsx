@@ -13,7 +13,11 @@ import { useGroupEvent } from '@/hooks/queries/useEvents';
 import { EVENT_MAP_HEIGHT } from './EventOverview';
 
 /** Loads the event of the route's `eventId`, and stands in for the screen until it has. */
-export function EventLoader({ renderEvent }: { renderEvent: (event: GroupEvent) => ReactNode }): ReactNode {
+export function EventLoader({
+  renderEvent,
+}: {
+  renderEvent: (event: GroupEvent) => ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const { event, query } = useGroupEvent(eventId);

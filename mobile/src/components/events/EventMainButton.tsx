@@ -15,18 +15,50 @@ export function EventMainButton({ event }: { event: GroupEvent }): ReactNode {
   const isSending = useFirstOutboxEntry(event.id)?.failure === null;
 
   if (!event.viewerRole) {
-    return <ActionButton icon="users" label={t('events.joinGroupFirst')} onPress={() => router.dismissTo(`/group/${event.groupId}`)} />;
+    return (
+      <ActionButton
+        icon="users"
+        label={t('events.joinGroupFirst')}
+        onPress={() => router.dismissTo(`/group/${event.groupId}`)}
+      />
+    );
   }
   if (!event.isParticipant) {
-    return <ActionButton icon="plus" label={t('events.actions.join')} onPress={() => runAction('join')} />;
+    return (
+      <ActionButton
+        icon="plus"
+        label={t('events.actions.join')}
+        onPress={() => runAction('join')}
+      />
+    );
   }
   if (event.state === 'live') {
     return (
-      <ActionButton icon="radio" label={t('events.openLiveMap')} appearance="highlighted" size="glove" isDisabled={isSending} onPress={() => router.push(`/event/${event.id}/live`)} />
+      <ActionButton
+        icon="radio"
+        label={t('events.openLiveMap')}
+        appearance="highlighted"
+        size="glove"
+        isDisabled={isSending}
+        onPress={() => router.push(`/event/${event.id}/live`)}
+      />
     );
   }
   if (event.isGroupRide && event.viewerRole === 'admin') {
-    return <ActionButton icon="play" label={t('events.actions.start')} isDisabled={isSending} onPress={() => runAction('start')} />;
+    return (
+      <ActionButton
+        icon="play"
+        label={t('events.actions.start')}
+        isDisabled={isSending}
+        onPress={() => runAction('start')}
+      />
+    );
   }
-  return <ActionButton label={t('events.actions.leave')} appearance="outlined" onPress={() => runAction('leave')} />;
+  return (
+    <ActionButton
+      label={t('events.actions.leave')}
+      appearance="outlined"
+      onPress={() => runAction('leave')}
+    />
+  );
 }

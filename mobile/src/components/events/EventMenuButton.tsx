@@ -17,12 +17,27 @@ export function EventMenuButton({ event }: { event: GroupEvent }): ReactNode {
   const isAdmin = event.viewerRole === 'admin';
 
   function createItem(action: EventAction, icon: IconName): ListRowProps {
-    return { icon, label: t(`events.actions.${action}`), isDestructive: action !== 'start', onPress: () => runAction(action) };
+    return {
+      icon,
+      label: t(`events.actions.${action}`),
+      isDestructive: action !== 'start',
+      onPress: () => runAction(action),
+    };
   }
 
-  const items: ListRowProps[] = [{ icon: 'users', label: t('events.openGroup'), onPress: () => router.push(`/group/${event.groupId}`) }];
+  const items: ListRowProps[] = [
+    {
+      icon: 'users',
+      label: t('events.openGroup'),
+      onPress: () => router.push(`/group/${event.groupId}`),
+    },
+  ];
   if (isAdmin && event.state === 'planned') {
-    items.push({ icon: 'edit-2', label: t('events.edit'), onPress: () => router.push(`/event/${event.id}/edit`) });
+    items.push({
+      icon: 'edit-2',
+      label: t('events.edit'),
+      onPress: () => router.push(`/event/${event.id}/edit`),
+    });
     if (event.isGroupRide) items.push(createItem('start', 'play'));
     items.push(createItem('cancel', 'x-circle'));
   }
@@ -31,7 +46,11 @@ export function EventMenuButton({ event }: { event: GroupEvent }): ReactNode {
 
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('common.moreActions')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <MenuSheet title={event.title} items={items} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -32,7 +32,12 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
       <View>
         <MeetingPointMap position={position} style={styles.map} />
         <View style={styles.directions}>
-          <IconButton icon="navigation" label={t('events.directions')} appearance="floating" onPress={() => openInMaps(position)} />
+          <IconButton
+            icon="navigation"
+            label={t('events.directions')}
+            appearance="floating"
+            onPress={() => openInMaps(position)}
+          />
         </View>
       </View>
       <FigureColumns
@@ -48,10 +53,15 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
       />
       <View style={styles.meeting}>
         <View style={styles.badges}>
-          <Badge label={t(`events.kinds.${getEventKind(event)}`)} icon={event.isGroupRide ? 'navigation' : 'coffee'} />
+          <Badge
+            label={t(`events.kinds.${getEventKind(event)}`)}
+            icon={event.isGroupRide ? 'navigation' : 'coffee'}
+          />
           {status && <Badge {...status} />}
         </View>
-        <Typography variant="eyebrow" color="accent" role="heading">{t('events.meetingPoint')}</Typography>
+        <Typography variant="eyebrow" color="accent" role="heading">
+          {t('events.meetingPoint')}
+        </Typography>
         <Typography selectable>{event.meetText}</Typography>
       </View>
     </>
@@ -61,6 +71,12 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   map: { height: EVENT_MAP_HEIGHT },
   directions: { position: 'absolute', right: SPACE.x4, bottom: SPACE.x6 },
-  meeting: { gap: SPACE.x1, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  meeting: {
+    gap: SPACE.x1,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x4,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginBottom: SPACE.x3 },
 }));

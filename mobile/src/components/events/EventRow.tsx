@@ -42,18 +42,37 @@ export function EventRow({ event, showsGroupName = false }: EventRowProps): Reac
       style={styles.row}
     >
       <View style={[styles.tile, !isOpen && styles.pastTile]}>
-        <Typography variant="eyebrow" color={isOpen ? 'highlight' : 'textSubtle'} allowFontScaling={false} numberOfLines={1} style={styles.month}>
+        <Typography
+          variant="eyebrow"
+          color={isOpen ? 'highlight' : 'textSubtle'}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.month}
+        >
           {formatter.formatDate(event.startsAt, 'month')}
         </Typography>
-        <Typography variant="smallFigure" color={isOpen ? 'onInk' : 'textSubtle'} allowFontScaling={false}>
+        <Typography
+          variant="smallFigure"
+          color={isOpen ? 'onInk' : 'textSubtle'}
+          allowFontScaling={false}
+        >
           {formatter.formatNumber(new Date(event.startsAt).getDate())}
         </Typography>
       </View>
       <View style={styles.text}>
-        <Typography variant="subheading" numberOfLines={2}>{event.title}</Typography>
-        <Typography variant="caption" color="textSubtle" numberOfLines={1}>{description}</Typography>
+        <Typography variant="subheading" numberOfLines={2}>
+          {event.title}
+        </Typography>
+        <Typography variant="caption" color="textSubtle" numberOfLines={1}>
+          {description}
+        </Typography>
         <Typography variant="caption" color="textSubtle">
-          {status && <Typography variant="captionStrong" color={status.tone === 'highlight' ? 'accent' : TONES[status.tone].content}>{`${status.label} · `}</Typography>}
+          {status && (
+            <Typography
+              variant="captionStrong"
+              color={status.tone === 'highlight' ? 'accent' : TONES[status.tone].content}
+            >{`${status.label} · `}</Typography>
+          )}
           {countLabel}
         </Typography>
       </View>
@@ -63,8 +82,23 @@ export function EventRow({ event, showsGroupName = false }: EventRowProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x3, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  tile: { width: DATE_TILE_SIZE, height: DATE_TILE_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.control, backgroundColor: colors.ink },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x3,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  tile: {
+    width: DATE_TILE_SIZE,
+    height: DATE_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.control,
+    backgroundColor: colors.ink,
+  },
   pastTile: { backgroundColor: colors.control },
   // Digits do not use the room that the line height keeps for accents.
   month: { marginTop: SPACE.x1, marginBottom: -SPACE.x1 },

@@ -14,7 +14,11 @@ import { formatDraftTime, getStartTime, type EventDraft } from '@/lib/events/eve
 
 const MAX_LEAD_YEARS = 2;
 
-export function EventStartFields({ control }: { control: Control<EventDraft, unknown, EventFields> }): ReactNode {
+export function EventStartFields({
+  control,
+}: {
+  control: Control<EventDraft, unknown, EventFields>;
+}): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { DateTimePicker } = useServices();

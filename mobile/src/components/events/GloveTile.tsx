@@ -7,7 +7,12 @@ import { Typography } from '@/components/ui/Typography';
 import { CORNER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-const CONTENT_COLORS = { plain: 'text', outlined: 'text', filled: 'onAction', highlighted: 'onHighlight' } as const;
+const CONTENT_COLORS = {
+  plain: 'text',
+  outlined: 'text',
+  filled: 'onAction',
+  highlighted: 'onHighlight',
+} as const;
 
 interface GloveTileProps {
   icon: IconName;
@@ -34,13 +39,25 @@ export function GloveTile({ icon, label, appearance, isOn, onPress }: GloveTileP
       style={[styles.tile, styles[appearance]]}
     >
       <Icon name={icon} size={22} color={color} />
-      <Typography variant="captionStrong" color={color} align="center">{label}</Typography>
+      <Typography variant="captionStrong" color={color} align="center">
+        {label}
+      </Typography>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.x1, minHeight: TARGET_SIZE.glove, padding: 2, borderRadius: CORNER.card, borderWidth: 1, borderColor: 'transparent' },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.x1,
+    minHeight: TARGET_SIZE.glove,
+    padding: 2,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   plain: { backgroundColor: colors.control },
   outlined: { borderColor: colors.text },
   filled: { backgroundColor: colors.action },

@@ -15,7 +15,7 @@ import { SPACE } from '@/theme/metrics';
 import { DATE_TILE_SIZE, EventRow } from './EventRow';
 
 interface GroupEventListProps {
-  groupId: string;
+  group: { id: string; name: string };
   isAdmin: boolean;
   /** Scrolls with the list. */
   header?: ReactElement;
@@ -23,7 +23,12 @@ interface GroupEventListProps {
   onRefresh?: () => void;
 }
 
-export function GroupEventList({ groupId, isAdmin, header, onRefresh }: GroupEventListProps): ReactNode {
+export function GroupEventList({
+  group: { id: groupId, name: groupName },
+  isAdmin,
+  header,
+  onRefresh,
+}: GroupEventListProps): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
   const { events, query } = useGroupEvents(groupId, period);
@@ -52,11 +57,19 @@ export function GroupEventList({ groupId, isAdmin, header, onRefresh }: GroupEve
         }
         skeleton={<SkeletonRows pictureSize={DATE_TILE_SIZE} />}
         emptyState={
-          <StatusMessage icon="calendar" title={t(`events.empty.${period}`)} message={t(isAdmin ? 'events.empty.adminMessage' : 'events.empty.memberMessage')} />
+          <StatusMessage
+            icon="calendar"
+            title={t(`events.empty.${period}`)}
+            message={t(isAdmin ? 'events.empty.adminMessage' : 'events.empty.memberMessage')}
+          />
         }
       />
       {isAdmin && (
-        <FloatingButton icon="plus" label={t('events.plan')} onPress={() => router.push({ pathname: '/event/new', params: { groupId } })} />
+        <FloatingButton
+          icon="plus"
+          label={t('events.plan')}
+          onPress={() => router.push({ pathname: '/event/new', params: { groupId, groupName } })}
+        />
       )}
     </>
   );

@@ -31,13 +31,19 @@ function RideLink({ ride, isSharing }: { ride: EventSummary; isSharing: boolean 
     <Touchable
       label={`${status}: ${ride.title}`}
       // The recorder and the live map link to each other, so each replaces the other in the stack.
-      onPress={() => (isLive ? router.replace(`/event/${ride.id}/live`) : router.push(`/event/${ride.id}`))}
+      onPress={() =>
+        isLive ? router.replace(`/event/${ride.id}/live`) : router.push(`/event/${ride.id}`)
+      }
       style={styles.banner}
     >
       <Icon name={isLive ? 'radio' : 'calendar'} size={22} color="highlight" />
       <View style={styles.text}>
-        <Typography variant="eyebrow" color="highlight" numberOfLines={1}>{status}</Typography>
-        <Typography variant="subheading" color="onInk" numberOfLines={1}>{ride.title}</Typography>
+        <Typography variant="eyebrow" color="highlight" numberOfLines={1}>
+          {status}
+        </Typography>
+        <Typography variant="subheading" color="onInk" numberOfLines={1}>
+          {ride.title}
+        </Typography>
       </View>
       <Icon name="chevron-right" color="onInk" />
     </Touchable>
@@ -49,13 +55,21 @@ export function GroupRideBanner(): ReactNode {
   const nowMs = useNow(60_000);
   const sharedEventId = useSharedEventId();
   const rides = useOwnEvents().filter(
-    ({ isGroupRide, state, startsAt }) => isGroupRide && (state === 'live' || differenceInHours(startsAt, nowMs) < MAX_LEAD_HOURS),
+    ({ isGroupRide, state, startsAt }) =>
+      isGroupRide && (state === 'live' || differenceInHours(startsAt, nowMs) < MAX_LEAD_HOURS),
   );
   const ride = rides.find(({ id }) => id === sharedEventId) ?? rides[0];
   return ride && <RideLink ride={ride} isSharing={ride.id === sharedEventId} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, minHeight: TARGET_SIZE.glove, paddingHorizontal: GUTTER, backgroundColor: colors.ink },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    minHeight: TARGET_SIZE.glove,
+    paddingHorizontal: GUTTER,
+    backgroundColor: colors.ink,
+  },
   text: { flex: 1 },
 }));

@@ -27,7 +27,13 @@ interface LiveRideControlsProps {
   onOpenRiders: () => void;
 }
 
-export function LiveRideControls({ eventId, riders, riderCount, isSharing, onOpenRiders }: LiveRideControlsProps): ReactNode {
+export function LiveRideControls({
+  eventId,
+  riders,
+  riderCount,
+  isSharing,
+  onOpenRiders,
+}: LiveRideControlsProps): ReactNode {
   const { t } = useTranslation();
   const { positionSharing, recorder, services } = useAccountRuntime();
   const { requestAccess } = useLocationAccess();
@@ -36,8 +42,13 @@ export function LiveRideControls({ eventId, riders, riderCount, isSharing, onOpe
 
   async function confirmRecording(): Promise<boolean> {
     const { ride } = recorder.store.getState();
-    if (!ride || isTracking(ride) || positionSharing.store.getState().eventId === eventId) return true;
-    return requestConfirmation({ title: t('events.live.unsavedTitle'), message: t('events.live.unsavedMessage'), confirmLabel: t('common.continue') });
+    if (!ride || isTracking(ride) || positionSharing.store.getState().eventId === eventId)
+      return true;
+    return requestConfirmation({
+      title: t('events.live.unsavedTitle'),
+      message: t('events.live.unsavedMessage'),
+      confirmLabel: t('common.continue'),
+    });
   }
 
   const start = useMutation({
@@ -48,15 +59,32 @@ export function LiveRideControls({ eventId, riders, riderCount, isSharing, onOpe
     },
     onError: showError,
   });
-  const ridersTile = <GloveTile icon="users" label={t('events.riderCount', { count: riderCount })} appearance={isSharing ? 'filled' : 'outlined'} onPress={onOpenRiders} />;
+  const ridersTile = (
+    <GloveTile
+      icon="users"
+      label={t('events.riderCount', { count: riderCount })}
+      appearance={isSharing ? 'filled' : 'outlined'}
+      onPress={onOpenRiders}
+    />
+  );
 
   if (!isSharing) {
     return (
       <View style={styles.panel}>
-        <Typography variant="caption" color="textSubtle" align="center">{t('events.live.shareHint')}</Typography>
+        <Typography variant="caption" color="textSubtle" align="center">
+          {t('events.live.shareHint')}
+        </Typography>
         <View style={styles.row}>
           {ridersTile}
-          <ActionButton icon="radio" label={t('events.live.share')} appearance="highlighted" size="glove" isBusy={start.isPending} onPress={start.mutate} style={styles.share} />
+          <ActionButton
+            icon="radio"
+            label={t('events.live.share')}
+            appearance="highlighted"
+            size="glove"
+            isBusy={start.isPending}
+            onPress={start.mutate}
+            style={styles.share}
+          />
         </View>
       </View>
     );
@@ -80,8 +108,18 @@ export function LiveRideControls({ eventId, riders, riderCount, isSharing, onOpe
       </View>
       <View style={styles.row}>
         {ridersTile}
-        <GloveTile icon="disc" label={t('events.live.recorder')} appearance="plain" onPress={() => router.replace('/recorder')} />
-        <GloveTile icon="eye-off" label={t('events.live.stopSharing')} appearance="plain" onPress={() => positionSharing.stopSharing().catch(showError)} />
+        <GloveTile
+          icon="disc"
+          label={t('events.live.recorder')}
+          appearance="plain"
+          onPress={() => router.replace('/recorder')}
+        />
+        <GloveTile
+          icon="eye-off"
+          label={t('events.live.stopSharing')}
+          appearance="plain"
+          onPress={() => positionSharing.stopSharing().catch(showError)}
+        />
       </View>
     </View>
   );

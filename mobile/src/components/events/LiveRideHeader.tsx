@@ -11,9 +11,19 @@ import { navigateBack } from '@/lib/navigateBack';
 import { SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-const STATUS_COLORS = { sharing: 'statusOk', notSharing: 'accent', reconnecting: 'textSubtle' } as const;
+const STATUS_COLORS = {
+  sharing: 'statusOk',
+  notSharing: 'accent',
+  reconnecting: 'textSubtle',
+} as const;
 
-export function LiveRideHeader({ title, isSharing }: { title: string; isSharing: boolean }): ReactNode {
+export function LiveRideHeader({
+  title,
+  isSharing,
+}: {
+  title: string;
+  isSharing: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isConnected } = useStore(useAccountRuntime().realtime.store);
@@ -24,8 +34,17 @@ export function LiveRideHeader({ title, isSharing }: { title: string; isSharing:
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} size="glove" onPress={navigateBack} />
       <View style={styles.titles}>
-        <Typography variant="eyebrow" color={STATUS_COLORS[status]} aria-live="polite" numberOfLines={2}>{t(`events.live.${status}`)}</Typography>
-        <Typography variant="smallFigure" role="heading" numberOfLines={1}>{title}</Typography>
+        <Typography
+          variant="eyebrow"
+          color={STATUS_COLORS[status]}
+          aria-live="polite"
+          numberOfLines={2}
+        >
+          {t(`events.live.${status}`)}
+        </Typography>
+        <Typography variant="smallFigure" role="heading" numberOfLines={1}>
+          {title}
+        </Typography>
       </View>
       <SosButton size="glove" />
     </View>
@@ -33,6 +52,13 @@ export function LiveRideHeader({ title, isSharing }: { title: string; isSharing:
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.x2, paddingRight: SPACE.x3, borderBottomWidth: 2, borderBottomColor: colors.divider },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACE.x2,
+    paddingRight: SPACE.x3,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.divider,
+  },
   titles: { flex: 1, paddingRight: SPACE.x2 },
 }));

@@ -31,12 +31,20 @@ interface LiveRideMapProps {
   onTargetChange: (target: MapTarget) => void;
 }
 
-export function LiveRideMap({ otherRiders, ownPosition, meetingPoint, target, onTargetChange }: LiveRideMapProps): ReactNode {
+export function LiveRideMap({
+  otherRiders,
+  ownPosition,
+  meetingPoint,
+  target,
+  onTargetChange,
+}: LiveRideMapProps): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNow(1000);
   const [listMarkers] = useState(() => createMarkerCache((riderId) => onTargetChange({ riderId })));
   const followedPosition = otherRiders.find(({ id }) => id === target.riderId)?.position;
-  const positions = [ownPosition, ...otherRiders.map(({ position }) => position)].filter((position) => position !== null);
+  const positions = [ownPosition, ...otherRiders.map(({ position }) => position)].filter(
+    (position) => position !== null,
+  );
   // Later markers are drawn on top.
   const orderedRiders = [...otherRiders].sort((a, b) => getUrgency(a) - getUrgency(b));
 
@@ -48,11 +56,21 @@ export function LiveRideMap({ otherRiders, ownPosition, meetingPoint, target, on
           : { positions, sideInset: LABEL_INSET, bottomInset: SPACE.x6 }
       }
       focusKey={target}
-      markers={[createMeetingMarker(meetingPoint), ...listMarkers(orderedRiders, nowMs), ...createRouteMarkers({ rider: ownPosition })]}
+      markers={[
+        createMeetingMarker(meetingPoint),
+        ...listMarkers(orderedRiders, nowMs),
+        ...createRouteMarkers({ rider: ownPosition }),
+      ]}
       controlSize="glove"
       controls={
         followedPosition && (
-          <IconButton icon="maximize" label={t('events.live.fitAll')} appearance="floating" size="glove" onPress={() => onTargetChange({ riderId: null })} />
+          <IconButton
+            icon="maximize"
+            label={t('events.live.fitAll')}
+            appearance="floating"
+            size="glove"
+            onPress={() => onTargetChange({ riderId: null })}
+          />
         )
       }
       style={styles.map}

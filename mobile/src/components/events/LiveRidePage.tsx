@@ -57,24 +57,60 @@ export function LiveRidePage({ event }: { event: GroupEvent }): ReactNode {
     <Page>
       {isSharing && <KeepAwake />}
       <LiveRideHeader title={event.title} isSharing={isSharing} />
-      <LiveRideMap otherRiders={otherRiders} ownPosition={ownFix} meetingPoint={getMeetingPoint(event)} target={target} onTargetChange={setTarget} />
+      <LiveRideMap
+        otherRiders={otherRiders}
+        ownPosition={ownFix}
+        meetingPoint={getMeetingPoint(event)}
+        target={target}
+        onTargetChange={setTarget}
+      />
       <ScrollView alwaysBounceVertical={false} style={styles.notices}>
-        <RiderNotices otherRiders={otherRiders} separations={separations} ownPosition={ownFix} onFollow={followRider} />
+        <RiderNotices
+          otherRiders={otherRiders}
+          separations={separations}
+          ownPosition={ownFix}
+          onFollow={followRider}
+        />
         {(!!problem || !!error || !!entry?.failure) && (
           <View style={styles.problems}>
-            {problem && <LocationProblemNotice problem={problem} reason={t('events.live.locationReason')} />}
+            {problem && (
+              <LocationProblemNotice problem={problem} reason={t('events.live.locationReason')} />
+            )}
             {entry && <OutboxFailureNotice entry={entry} />}
             {error && (
-              <Notice tone="error" icon="alert-circle" title={t('common.loadFailedTitle')} message={getErrorText(error)}>
-                <ActionButton label={t('common.retry')} appearance="link" size="compact" onPress={refetch} />
+              <Notice
+                tone="error"
+                icon="alert-circle"
+                title={t('common.loadFailedTitle')}
+                message={getErrorText(error)}
+              >
+                <ActionButton
+                  label={t('common.retry')}
+                  appearance="link"
+                  size="compact"
+                  onPress={refetch}
+                />
               </Notice>
             )}
           </View>
         )}
       </ScrollView>
-      <LiveRideControls eventId={event.id} riders={riders} riderCount={event.participantCount} isSharing={isSharing} onOpenRiders={() => setIsSheetOpen(true)} />
+      <LiveRideControls
+        eventId={event.id}
+        riders={riders}
+        riderCount={event.participantCount}
+        isSharing={isSharing}
+        onOpenRiders={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
-        <RidersSheet event={event} otherRiders={otherRiders} ownPosition={ownFix} followedRiderId={target.riderId} onFollow={followRider} onClose={() => setIsSheetOpen(false)} />
+        <RidersSheet
+          event={event}
+          otherRiders={otherRiders}
+          ownPosition={ownFix}
+          followedRiderId={target.riderId}
+          onFollow={followRider}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Page>
   );

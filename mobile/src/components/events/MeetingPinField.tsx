@@ -13,11 +13,18 @@ import { CORNER } from '@/theme/metrics';
 
 import { MeetingPointMap } from './MeetingPointMap';
 
-export function MeetingPinField({ control }: { control: Control<EventDraft, unknown, EventFields> }): ReactNode {
+export function MeetingPinField({
+  control,
+}: {
+  control: Control<EventDraft, unknown, EventFields>;
+}): ReactNode {
   const { t } = useTranslation();
   const language = useSettingsStore((settings) => settings.language);
   const origin = useMapOrigin();
-  const { field: { value: position, onChange }, fieldState } = useController({ control, name: 'position' });
+  const {
+    field: { value: position, onChange },
+    fieldState,
+  } = useController({ control, name: 'position' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (

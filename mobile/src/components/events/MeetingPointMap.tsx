@@ -27,7 +27,13 @@ export function createMeetingMarker(position: LatLng): MapMarker {
 }
 
 /** It ignores touches, so that the page around it scrolls. */
-export function MeetingPointMap({ position, style }: { position: LatLng; style: StyleProp<ViewStyle> }): ReactNode {
+export function MeetingPointMap({
+  position,
+  style,
+}: {
+  position: LatLng;
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.preview, style]}>
@@ -42,5 +48,14 @@ export function MeetingPointMap({ position, style }: { position: LatLng; style: 
 
 const useStyles = createThemedStyles((colors) => ({
   preview: { overflow: 'hidden', pointerEvents: 'none' },
-  flag: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.control, borderWidth: 2, borderColor: colors.onInk, backgroundColor: colors.ink },
+  flag: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.control,
+    borderWidth: 2,
+    borderColor: colors.onInk,
+    backgroundColor: colors.ink,
+  },
 }));

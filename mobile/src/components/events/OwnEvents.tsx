@@ -20,10 +20,18 @@ function LiveRideCard({ ride }: { ride: EventSummary }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Touchable label={`${t('events.openLiveMap')}: ${ride.title}`} onPress={() => router.push(`/event/${ride.id}/live`)} style={styles.card}>
+    <Touchable
+      label={`${t('events.openLiveMap')}: ${ride.title}`}
+      onPress={() => router.push(`/event/${ride.id}/live`)}
+      style={styles.card}
+    >
       <View style={styles.text}>
-        <Typography variant="eyebrow" color="highlight">{t('events.status.live')}</Typography>
-        <Typography variant="smallFigure" color="onInk" numberOfLines={2}>{ride.title}</Typography>
+        <Typography variant="eyebrow" color="highlight">
+          {t('events.status.live')}
+        </Typography>
+        <Typography variant="smallFigure" color="onInk" numberOfLines={2}>
+          {ride.title}
+        </Typography>
         <Typography variant="caption" color="onInkSubtle" numberOfLines={1}>
           {`${t('events.riderCount', { count: ride.participantCount })} · ${ride.groupName}`}
         </Typography>
@@ -46,21 +54,48 @@ export function OwnEvents(): ReactNode {
 
   return (
     <>
-      {events.map((event) => event.state === 'live' && <LiveRideCard key={event.id} ride={event} />)}
-      {plannedEvents.length > 0 && (
-        <Typography variant="eyebrow" color="accent" role="heading" style={styles.heading}>{t('events.nextEvents')}</Typography>
+      {events.map(
+        (event) => event.state === 'live' && <LiveRideCard key={event.id} ride={event} />,
       )}
-      {visibleEvents.map((event) => <EventRow key={event.id} event={event} showsGroupName />)}
+      {plannedEvents.length > 0 && (
+        <Typography variant="eyebrow" color="accent" role="heading" style={styles.heading}>
+          {t('events.nextEvents')}
+        </Typography>
+      )}
+      {visibleEvents.map((event) => (
+        <EventRow key={event.id} event={event} showsGroupName />
+      ))}
       {visibleEvents.length < plannedEvents.length && (
-        <ActionButton label={t('events.showAll')} appearance="link" size="compact" onPress={() => setIsExpanded(true)} />
+        <ActionButton
+          label={t('events.showAll')}
+          appearance="link"
+          size="compact"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, marginHorizontal: GUTTER, marginTop: SPACE.x3, padding: SPACE.x4, borderRadius: CORNER.card, backgroundColor: colors.ink },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    marginHorizontal: GUTTER,
+    marginTop: SPACE.x3,
+    padding: SPACE.x4,
+    borderRadius: CORNER.card,
+    backgroundColor: colors.ink,
+  },
   text: { flex: 1 },
-  circle: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill, backgroundColor: colors.highlight },
+  circle: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.pill,
+    backgroundColor: colors.highlight,
+  },
   heading: { paddingHorizontal: GUTTER, paddingTop: SPACE.x4 },
 }));

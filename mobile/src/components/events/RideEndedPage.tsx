@@ -22,7 +22,11 @@ export function RideEndedPage({ event }: { event: GroupEvent }): ReactNode {
         icon="flag"
         title={t('events.live.endedTitle')}
         message={hasRecording ? `${message} ${t('events.live.stillRecording')}` : message}
-        action={hasRecording ? { label: t('recorder.backToRide'), onPress: () => router.replace('/recorder') } : { label: t('common.done'), onPress: navigateBack }}
+        action={
+          hasRecording
+            ? { label: t('recorder.backToRide'), onPress: () => router.replace('/recorder') }
+            : { label: t('common.done'), onPress: navigateBack }
+        }
       />
     </Page>
   );

@@ -51,10 +51,20 @@ export const RiderMarker = memo(function RiderMarker(props: RiderMarkerProps): R
       </View>
       <View style={[styles.label, { backgroundColor }]}>
         {icon && <Icon name={icon} size={11} color={content} />}
-        <Typography variant="tab" color={content} allowFontScaling={false} numberOfLines={1} style={styles.name}>
+        <Typography
+          variant="tab"
+          color={content}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {rider.username}
         </Typography>
-        <Typography variant="tab" color={content} allowFontScaling={false}>{`· ${formatAge(ageS)}`}</Typography>
+        <Typography
+          variant="tab"
+          color={content}
+          allowFontScaling={false}
+        >{`· ${formatAge(ageS)}`}</Typography>
       </View>
     </View>
   );
@@ -65,6 +75,14 @@ const styles = StyleSheet.create({
   marker: { alignItems: 'center', paddingTop: LABEL_HEIGHT },
   ring: { padding: 3, borderRadius: CORNER.pill },
   stalePhoto: { opacity: 0.3 },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 3, height: LABEL_HEIGHT, top: -SPACE.x1, paddingHorizontal: 7, borderRadius: CORNER.pill },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    height: LABEL_HEIGHT,
+    top: -SPACE.x1,
+    paddingHorizontal: 7,
+    borderRadius: CORNER.pill,
+  },
   name: { maxWidth: 72 },
 });

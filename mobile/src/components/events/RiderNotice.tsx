@@ -29,7 +29,14 @@ interface RiderNoticeProps {
 }
 
 /** A glove-sized strip beneath the live map. */
-export function RiderNotice({ kind, icon, title, details, destination, onPress }: RiderNoticeProps): ReactNode {
+export function RiderNotice({
+  kind,
+  icon,
+  title,
+  details,
+  destination,
+  onPress,
+}: RiderNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openInMaps = useOpenInMaps();
@@ -37,16 +44,30 @@ export function RiderNotice({ kind, icon, title, details, destination, onPress }
   const description = details.filter(Boolean).join(' · ');
 
   return (
-    <View role={kind === 'alert' ? 'alert' : undefined} aria-live={kind === 'alert' ? 'assertive' : 'off'} style={[styles.strip, { backgroundColor: colors[surface] }]}>
+    <View
+      role={kind === 'alert' ? 'alert' : undefined}
+      aria-live={kind === 'alert' ? 'assertive' : 'off'}
+      style={[styles.strip, { backgroundColor: colors[surface] }]}
+    >
       <Touchable label={`${title}, ${description}`} onPress={onPress} style={styles.body}>
         <Icon name={icon} size={24} color={content} />
         <View style={styles.text}>
-          <Typography variant="bodyStrong" color={content}>{title}</Typography>
-          {!!description && <Typography variant="caption" color={content}>{description}</Typography>}
+          <Typography variant="bodyStrong" color={content}>
+            {title}
+          </Typography>
+          {!!description && (
+            <Typography variant="caption" color={content}>
+              {description}
+            </Typography>
+          )}
         </View>
       </Touchable>
       {destination && (
-        <Touchable label={t('events.directions')} onPress={() => openInMaps(destination)} style={[styles.directions, { borderLeftColor: colors.emergencyTrack }]}>
+        <Touchable
+          label={t('events.directions')}
+          onPress={() => openInMaps(destination)}
+          style={[styles.directions, { borderLeftColor: colors.emergencyTrack }]}
+        >
           <Icon name="navigation" size={24} color={content} />
         </Touchable>
       )}
@@ -56,7 +77,21 @@ export function RiderNotice({ kind, icon, title, details, destination, onPress }
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, minHeight: TARGET_SIZE.glove, paddingLeft: SPACE.x4, paddingRight: SPACE.x2, paddingVertical: SPACE.x1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    minHeight: TARGET_SIZE.glove,
+    paddingLeft: SPACE.x4,
+    paddingRight: SPACE.x2,
+    paddingVertical: SPACE.x1,
+  },
   text: { flex: 1 },
-  directions: { width: TARGET_SIZE.glove, alignItems: 'center', justifyContent: 'center', borderLeftWidth: 1 },
+  directions: {
+    width: TARGET_SIZE.glove,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+  },
 });

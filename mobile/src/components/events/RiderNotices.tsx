@@ -17,14 +17,24 @@ interface RiderNoticesProps {
 }
 
 /** Alerts first, then signals, then the riders who are away from the group. */
-export function RiderNotices({ otherRiders, separations, ownPosition, onFollow }: RiderNoticesProps): ReactNode {
+export function RiderNotices({
+  otherRiders,
+  separations,
+  ownPosition,
+  onFollow,
+}: RiderNoticesProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { formatDistance } = useRiderLabels();
 
   function describeDistance({ position }: TrackedRider): string | null {
     if (!position) return t('events.live.positionUnknown');
-    return ownPosition && t('events.live.distanceFromYou', { distance: formatDistance(calculateDistanceM(ownPosition, position)) });
+    return (
+      ownPosition &&
+      t('events.live.distanceFromYou', {
+        distance: formatDistance(calculateDistanceM(ownPosition, position)),
+      })
+    );
   }
 
   return (
@@ -37,7 +47,10 @@ export function RiderNotices({ otherRiders, separations, ownPosition, onFollow }
               kind="alert"
               icon="alert-triangle"
               title={t(`events.alerts.${rider.alertKind}`, { username: rider.username })}
-              details={[describeDistance(rider), rider.position && formatCoordinates(rider.position)]}
+              details={[
+                describeDistance(rider),
+                rider.position && formatCoordinates(rider.position),
+              ]}
               destination={rider.position}
               onPress={() => onFollow(rider.id)}
             />
@@ -61,7 +74,11 @@ export function RiderNotices({ otherRiders, separations, ownPosition, onFollow }
           key={id}
           kind="separation"
           icon="user-x"
-          title={id === account.id ? t('events.separation.own') : t('events.separation.other', { username })}
+          title={
+            id === account.id
+              ? t('events.separation.own')
+              : t('events.separation.other', { username })
+          }
           details={[t('events.separation.distance', { distance: formatDistance(distanceM) })]}
           onPress={() => onFollow(id === account.id ? null : id)}
         />

@@ -28,7 +28,13 @@ interface RiderDistanceRowProps {
   onPress: () => void;
 }
 
-function RiderDistanceRow({ rider, distanceM, nowMs, isFollowed, onPress }: RiderDistanceRowProps): ReactNode {
+function RiderDistanceRow({
+  rider,
+  distanceM,
+  nowMs,
+  isFollowed,
+  onPress,
+}: RiderDistanceRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatAge, formatDistance, getDistanceFigure } = useRiderLabels();
@@ -38,12 +44,18 @@ function RiderDistanceRow({ rider, distanceM, nowMs, isFollowed, onPress }: Ride
   const description = [
     alertKind && t('events.alerts.needsHelp'),
     signal && t(`events.signals.${signal}`),
-    position && isStalePosition(position, nowMs) ? t('events.age.stale', { age }) : (age ?? t('events.live.notSharing')),
-  ].filter(Boolean).join(' · ');
+    position && isStalePosition(position, nowMs)
+      ? t('events.age.stale', { age })
+      : (age ?? t('events.live.notSharing')),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Touchable
-      label={[username, description, hasDistance && formatDistance(distanceM)].filter(Boolean).join(', ')}
+      label={[username, description, hasDistance && formatDistance(distanceM)]
+        .filter(Boolean)
+        .join(', ')}
       aria-selected={isFollowed}
       disabled={!position}
       onPress={onPress}
@@ -51,8 +63,12 @@ function RiderDistanceRow({ rider, distanceM, nowMs, isFollowed, onPress }: Ride
     >
       <RiderAvatar rider={rider} size={RIDER_ROW_AVATAR_SIZE} />
       <View style={styles.fill}>
-        <Typography variant="bodyStrong" numberOfLines={1}>{username}</Typography>
-        <Typography variant="caption" color={alertKind ? 'statusError' : 'textSubtle'}>{description}</Typography>
+        <Typography variant="bodyStrong" numberOfLines={1}>
+          {username}
+        </Typography>
+        <Typography variant="caption" color={alertKind ? 'statusError' : 'textSubtle'}>
+          {description}
+        </Typography>
       </View>
       {isFollowed && <Icon name="crosshair" color="accent" />}
       {hasDistance && <Figure variant="smallFigure" {...getDistanceFigure(distanceM)} />}
@@ -69,13 +85,24 @@ interface RidersSheetProps {
   onClose: () => void;
 }
 
-export function RidersSheet({ event, otherRiders, ownPosition, followedRiderId, onFollow, onClose }: RidersSheetProps): ReactNode {
+export function RidersSheet({
+  event,
+  otherRiders,
+  ownPosition,
+  followedRiderId,
+  onFollow,
+  onClose,
+}: RidersSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useNow(1000);
   const runAction = useEventActions(event);
   const rows = otherRiders
-    .map((rider) => ({ rider, distanceM: ownPosition && rider.position ? calculateDistanceM(ownPosition, rider.position) : Infinity }))
+    .map((rider) => ({
+      rider,
+      distanceM:
+        ownPosition && rider.position ? calculateDistanceM(ownPosition, rider.position) : Infinity,
+    }))
     .sort((a, b) => getUrgency(b.rider) - getUrgency(a.rider) || a.distanceM - b.distanceM);
 
   return (
@@ -84,16 +111,36 @@ export function RidersSheet({ event, otherRiders, ownPosition, followedRiderId, 
       onClose={onClose}
       footer={
         <>
-          <ActionButton label={t('events.live.fitAll')} size="glove" onPress={() => onFollow(null)} style={styles.fill} />
+          <ActionButton
+            label={t('events.live.fitAll')}
+            size="glove"
+            onPress={() => onFollow(null)}
+            style={styles.fill}
+          />
           {event.viewerRole === 'admin' && (
-            <ActionButton label={t('events.actions.end')} appearance="outlined" size="glove" onPress={() => runAction('end')} style={styles.fill} />
+            <ActionButton
+              label={t('events.actions.end')}
+              appearance="outlined"
+              size="glove"
+              onPress={() => runAction('end')}
+              style={styles.fill}
+            />
           )}
         </>
       }
     >
-      <Typography variant="caption" color="textSubtle">{t(event.participantCount > 1 ? 'events.live.followHint' : 'events.live.noOtherRiders')}</Typography>
+      <Typography variant="caption" color="textSubtle">
+        {t(event.participantCount > 1 ? 'events.live.followHint' : 'events.live.noOtherRiders')}
+      </Typography>
       {rows.map(({ rider, distanceM }) => (
-        <RiderDistanceRow key={rider.id} rider={rider} distanceM={distanceM} nowMs={nowMs} isFollowed={rider.id === followedRiderId} onPress={() => onFollow(rider.id)} />
+        <RiderDistanceRow
+          key={rider.id}
+          rider={rider}
+          distanceM={distanceM}
+          nowMs={nowMs}
+          isFollowed={rider.id === followedRiderId}
+          onPress={() => onFollow(rider.id)}
+        />
       ))}
     </Sheet>
   );
@@ -101,5 +148,12 @@ export function RidersSheet({ event, otherRiders, ownPosition, followedRiderId, 
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, minHeight: TARGET_SIZE.glove, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    minHeight: TARGET_SIZE.glove,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
 }));

@@ -10,7 +10,9 @@ import { calculateDisplayedAgeS } from './useRiderLabels';
  * Returns a function that lists the markers of the located riders. A marker keeps its identity
  * until its rider or its displayed age changes, so that a renderer repaints no other.
  */
-export function createMarkerCache(onSelect: (riderId: string) => void): (riders: readonly TrackedRider[], nowMs: number) => MapMarker[] {
+export function createMarkerCache(
+  onSelect: (riderId: string) => void,
+): (riders: readonly TrackedRider[], nowMs: number) => MapMarker[] {
   const entryByRider = new WeakMap<TrackedRider, { ageS: number; marker: MapMarker }>();
   return (riders, nowMs) =>
     riders.flatMap((rider) => {
@@ -20,7 +22,9 @@ export function createMarkerCache(onSelect: (riderId: string) => void): (riders:
       const entry = entryByRider.get(rider);
       if (entry?.ageS === ageS) return entry.marker;
 
-      const content = <RiderMarker rider={rider} ageS={ageS} isStale={isStalePosition(position, nowMs)} />;
+      const content = (
+        <RiderMarker rider={rider} ageS={ageS} isStale={isStalePosition(position, nowMs)} />
+      );
       const marker = { id, position, content, label: username, onPress: () => onSelect(id) };
       entryByRider.set(rider, { ageS, marker });
       return marker;

@@ -10,7 +10,10 @@ import { requestConfirmation } from '@/store/confirmationStore';
 
 export type EventAction = 'join' | 'leave' | 'start' | 'end' | 'cancel';
 
-const NEXT_STATES = { start: 'live', end: 'ended', cancel: 'cancelled' } satisfies Record<string, SettableEventState>;
+const NEXT_STATES = { start: 'live', end: 'ended', cancel: 'cancelled' } satisfies Record<
+  string,
+  SettableEventState
+>;
 
 /** Returns a function that queues an action, after a confirmation for all but joining. */
 export function useEventActions({ id: eventId }: GroupEvent): (action: EventAction) => void {

@@ -19,6 +19,7 @@ export function useEventStatus({ id, state, isParticipant }: EventSummary): Even
   if (entry) return { label: t('events.status.unsent'), tone: 'neutral', icon: 'upload-cloud' };
   if (state === 'live') return { label: t('events.status.live'), tone: 'highlight', icon: 'radio' };
   if (state === 'ended') return { label: t('events.status.ended'), tone: 'neutral', icon: 'flag' };
-  if (state === 'cancelled') return { label: t('events.status.cancelled'), tone: 'warning', icon: 'x-circle' };
+  if (state === 'cancelled')
+    return { label: t('events.status.cancelled'), tone: 'warning', icon: 'x-circle' };
   return isParticipant ? { label: t('events.status.going'), tone: 'success', icon: 'check' } : null;
 }

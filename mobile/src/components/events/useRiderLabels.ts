@@ -35,7 +35,9 @@ export function useRiderLabels(): RiderLabels {
     },
     formatAge(ageS) {
       if (ageS === 0) return t('events.age.now');
-      return ageS < 60 ? t('events.age.seconds', { value: ageS }) : t('events.age.minutes', { value: ageS / 60 });
+      return ageS < 60
+        ? t('events.age.seconds', { value: ageS })
+        : t('events.age.minutes', { value: ageS / 60 });
     },
   };
 }

@@ -22,10 +22,13 @@ const FIT_PADDING = 36;
 
 /** What the map shows until the rider moves it: a fixed camera, or all of some positions. */
 type MapFocus =
-  MapCamera | { positions: readonly LatLng[]; topInset?: number; bottomInset?: number };
+  | MapCamera
+  | { positions: readonly LatLng[]; topInset?: number; bottomInset?: number; sideInset?: number };
 
 interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circles' | 'markers'>> {
   focus: MapFocus;
+  /** A new value returns the map to `focus`, as Recentre does. */
+  focusKey?: unknown;
   /** Shows this downloaded region even when online. */
   region?: MapRegion;
   /** Called for the rider's gestures and for Recentre, not for a change of `focus`. */
@@ -38,9 +41,9 @@ interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circle
 
 function resolveFocus(focus: MapFocus, { width, height }: ScreenSize): MapCamera {
   if ('center' in focus) return focus;
-  const { positions, topInset = 0, bottomInset = 0 } = focus;
+  const { positions, topInset = 0, bottomInset = 0, sideInset = 0 } = focus;
   const camera = fitCamera(positions, {
-    width: width - 2 * FIT_PADDING,
+    width: width - 2 * (FIT_PADDING + sideInset),
     height: height - 2 * FIT_PADDING - topInset - bottomInset,
   });
   return camera
@@ -51,6 +54,7 @@ function resolveFocus(focus: MapFocus, { width, height }: ScreenSize): MapCamera
 /** The app's one map. It owns the camera, which therefore survives a change of renderer. */
 export function RouteMap({
   focus,
+  focusKey,
   region,
   lines = [],
   circles = [],
@@ -63,11 +67,12 @@ export function RouteMap({
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState<ScreenSize>({ width: 0, height: 0 });
-  const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
+  const [move, setMove] = useState({ focusKey, camera: null as MapCamera | null });
+  const movedCamera = move.focusKey === focusKey ? move.camera : null;
   const focusCamera = resolveFocus(focus, size);
 
   function changeCamera(camera: MapCamera | null): void {
-    setMovedCamera(camera);
+    setMove({ focusKey, camera });
     onCameraChange?.(camera ?? focusCamera, size);
   }
 

@@ -1,5 +1,18 @@
-import { eventEndpoints, isOpenEvent, type EventPeriod, type EventSummary, type GroupEvent } from '@kelok/core';
-import { useInfiniteQuery, useMutation, useQuery, type UseInfiniteQueryResult, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  eventEndpoints,
+  isOpenEvent,
+  type EventPeriod,
+  type EventSummary,
+  type GroupEvent,
+} from '@kelok/core';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { hasErrorCode } from '@/api/RequestError';
@@ -10,18 +23,27 @@ import { eventQueryKeys } from '@/lib/events/eventQueryKeys';
 import { applyPendingWrites, listPendingEvents } from '@/lib/events/pendingEvents';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
-export function useGroupEvents(groupId: string, period: EventPeriod): { events: EventSummary[]; query: UseInfiniteQueryResult } {
+export function useGroupEvents(
+  groupId: string,
+  period: EventPeriod,
+): { events: EventSummary[]; query: UseInfiniteQueryResult } {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
   const query = useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: eventQueryKeys.groupList(groupId, period),
-    queryFn: ({ pageParam }) => api.call(eventEndpoints.listByGroup, { params: { groupId }, query: { period, cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      api.call(eventEndpoints.listByGroup, {
+        params: { groupId },
+        query: { period, cursor: pageParam },
+      }),
     select: flattenPages<EventSummary>,
     staleTime: 0,
   });
   const isUpcoming = period === 'upcoming';
-  const eventById = new Map([...listPendingEvents(entries), ...(query.data ?? [])].map((event) => [event.id, event]));
+  const eventById = new Map(
+    [...listPendingEvents(entries), ...(query.data ?? [])].map((event) => [event.id, event]),
+  );
   const events = [...eventById.values()]
     .map((event) => applyPendingWrites(event, entries))
     .filter((event) => event.groupId === groupId && isOpenEvent(event) === isUpcoming)
@@ -33,11 +55,20 @@ export function useGroupEvents(groupId: string, period: EventPeriod): { events: 
 export function useOwnEvents(): EventSummary[] {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
-  const { data } = useQuery({ queryKey: eventQueryKeys.own, queryFn: () => api.call(eventEndpoints.listOwn, {}) });
-  return (data?.items ?? []).map((event) => applyPendingWrites(event, entries)).filter((event) => event.isParticipant && isOpenEvent(event));
+  const { data } = useQuery({
+    queryKey: eventQueryKeys.own,
+    queryFn: () => api.call(eventEndpoints.listOwn, {}),
+    staleTime: 0,
+  });
+  return (data?.items ?? [])
+    .map((event) => applyPendingWrites(event, entries))
+    .filter((event) => event.isParticipant && isOpenEvent(event));
 }
 
-export function useGroupEvent(eventId: string): { event: GroupEvent | undefined; query: UseQueryResult } {
+export function useGroupEvent(eventId: string): {
+  event: GroupEvent | undefined;
+  query: UseQueryResult;
+} {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
   const ownRider = useOwnRiderSummary();
@@ -48,16 +79,24 @@ export function useGroupEvent(eventId: string): { event: GroupEvent | undefined;
     enabled: !pendingEvent,
     staleTime: 0,
   });
-  const storedEvent = pendingEvent ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
+  const storedEvent =
+    pendingEvent ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
   if (!storedEvent) return { event: undefined, query };
 
   const event = applyPendingWrites(storedEvent, entries);
   const others = event.participants.filter(({ id }) => id !== ownRider.id);
-  return { event: { ...event, participants: event.isParticipant ? [ownRider, ...others] : others }, query };
+  return {
+    event: { ...event, participants: event.isParticipant ? [ownRider, ...others] : others },
+    query,
+  };
 }
 
 /** Queues a write to an event's fields, state or participants. */
-export function useEventMutation<Payload extends { eventId: string }>(operation: OutboxOperation<Payload>): UseMutationResult<void, Error, Payload> {
+export function useEventMutation<Payload extends { eventId: string }>(
+  operation: OutboxOperation<Payload>,
+): UseMutationResult<void, Error, Payload> {
   const { outbox } = useAccountRuntime();
-  return useMutation({ mutationFn: (payload) => outbox.enqueue(operation, payload.eventId, payload) });
+  return useMutation({
+    mutationFn: (payload) => outbox.enqueue(operation, payload.eventId, payload),
+  });
 }

@@ -41,9 +41,12 @@ interface OwnSignal {
 
 export function useOwnSignal(eventId: string, riders: readonly TrackedRider[]): OwnSignal {
   const { outbox, accountId } = useAccountRuntime();
-  const unsentEntry = selectEntries(useOutboxEntries(), setSignalOperation).findLast(({ payload, failure }) => payload.eventId === eventId && !failure);
+  const unsentEntry = selectEntries(useOutboxEntries(), setSignalOperation).findLast(
+    ({ payload, failure }) => payload.eventId === eventId && !failure,
+  );
   const { mutate } = useMutation({
-    mutationFn: (signal: RideSignal | null) => outbox.enqueue(setSignalOperation, getSharingResourceId(eventId), { eventId, signal }),
+    mutationFn: (signal: RideSignal | null) =>
+      outbox.enqueue(setSignalOperation, getSharingResourceId(eventId), { eventId, signal }),
     onError: useErrorToast(),
   });
   const source = unsentEntry?.payload ?? riders.find(({ id }) => id === accountId);

@@ -2,6 +2,7 @@ export { achievements } from './achievements';
 export { auth } from './auth';
 export { chat } from './chat';
 export { common } from './common';
+export { events } from './events';
 export { feed } from './feed';
 export { filters } from './filters';
 export { garage } from './garage';

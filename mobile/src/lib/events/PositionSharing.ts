@@ -1,4 +1,10 @@
-import { eventEndpoints, idSchema, isStalePosition, POSITION_INTERVAL_MS, type TimedPosition } from '@kelok/core';
+import {
+  eventEndpoints,
+  idSchema,
+  isStalePosition,
+  POSITION_INTERVAL_MS,
+  type TimedPosition,
+} from '@kelok/core';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
@@ -21,7 +27,11 @@ const MAX_SHARED_ACCURACY_M = 200;
 
 const storedSharingSchema = z.object({ version: z.literal(1), eventId: idSchema });
 
-type SharingContext = OutboxContext & { outbox: Outbox; realtime: RealtimeClient; recorder: RideRecorder };
+type SharingContext = OutboxContext & {
+  outbox: Outbox;
+  realtime: RealtimeClient;
+  recorder: RideRecorder;
+};
 
 /**
  * Sends the recorder's position to one live ride. Fixes drive it and its state is on disk, so it
@@ -49,7 +59,9 @@ export class PositionSharing {
       recorder.store.subscribe(() => this.stopIfRecordingEnded()),
       realtime.subscribe('ready', () => this.sendDuePosition()),
       realtime.subscribe('event_changed', ({ eventId }) => {
-        this.stopIfRevoked(eventId).catch((error: unknown) => logError(`cannot check sharing in event ${eventId}`, error));
+        this.stopIfRevoked(eventId).catch((error: unknown) =>
+          logError(`cannot check sharing in event ${eventId}`, error),
+        );
       }),
     ];
   }
@@ -78,12 +90,16 @@ export class PositionSharing {
     const nowMs = services.clock.now();
     // Counted from the start, so that a late batch of fixes does not delay the following positions.
     const intervalIndex = Math.floor((nowMs - this.startedAtMs) / POSITION_INTERVAL_MS);
-    if (!eventId || intervalIndex === this.lastSentIntervalIndex || this.hasUnsentChange(eventId)) return;
+    if (!eventId || intervalIndex === this.lastSentIntervalIndex || this.hasUnsentChange(eventId))
+      return;
 
     const position = this.findPosition();
     if (!position || isStalePosition(position, nowMs)) return;
     const { lat, lng, seenAtMs } = position;
-    if (!realtime.send({ type: 'position', eventId, lat, lng, ageMs: Math.max(0, nowMs - seenAtMs) })) return;
+    if (
+      !realtime.send({ type: 'position', eventId, lat, lng, ageMs: Math.max(0, nowMs - seenAtMs) })
+    )
+      return;
     this.lastSentIntervalIndex = intervalIndex;
     this.separations.checkRiders(eventId, position);
   }
@@ -114,20 +130,26 @@ export class PositionSharing {
   private async enqueueSharing(eventId: string, isSharing: boolean): Promise<void> {
     const { outbox } = this.context;
     const resourceId = getSharingResourceId(eventId);
-    const isBlocked = outbox.store.getState().entries.some((entry) => entry.resourceId === resourceId && entry.failure);
+    const isBlocked = outbox.store
+      .getState()
+      .entries.some((entry) => entry.resourceId === resourceId && entry.failure);
     if (isBlocked) await outbox.discardResource(resourceId);
     await outbox.enqueue(setSharingOperation, resourceId, { eventId, isSharing });
   }
 
   private hasUnsentChange(eventId: string): boolean {
     const { entries } = this.context.outbox.store.getState();
-    return selectEntries(entries, setSharingOperation).some(({ payload, failure }) => payload.eventId === eventId && !failure);
+    return selectEntries(entries, setSharingOperation).some(
+      ({ payload, failure }) => payload.eventId === eventId && !failure,
+    );
   }
 
   private stopIfRecordingEnded(): void {
     const { ride } = this.context.recorder.store.getState();
     if (ride && ride.status !== 'stopped') return;
-    this.stopSharing().catch((error: unknown) => logError('cannot store the end of position sharing', error));
+    this.stopSharing().catch((error: unknown) =>
+      logError('cannot store the end of position sharing', error),
+    );
   }
 
   private async stopIfRevoked(eventId: string): Promise<void> {
@@ -144,7 +166,9 @@ export class PositionSharing {
 
   private async fetchIsRevoked(eventId: string): Promise<boolean> {
     try {
-      const { isSharing } = await this.context.api.call(eventEndpoints.get, { params: { eventId } });
+      const { isSharing } = await this.context.api.call(eventEndpoints.get, {
+        params: { eventId },
+      });
       return !isSharing;
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;

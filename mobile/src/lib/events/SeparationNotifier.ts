@@ -19,18 +19,26 @@ export class SeparationNotifier {
   checkRiders(eventId: string, ownPosition: TimedPosition): void {
     const { queryClient, services, accountId } = this.context;
     const options = createRidersQueryOptions(this.context, eventId);
-    const state = queryClient.getQueryState<TrackedRider[]>(options.queryKey);
+    const riders = queryClient.getQueryData<TrackedRider[]>(options.queryKey);
     // A retry would wait for a timer, which is held while the screen is locked.
-    if (!state?.data || state.isInvalidated) void queryClient.prefetchQuery({ ...options, retry: false, networkMode: 'always' });
+    if (!riders)
+      void queryClient.prefetchQuery({ ...options, retry: false, networkMode: 'always' });
 
     const nowMs = services.clock.now();
-    for (const { rider } of listSeparations(state?.data ?? [], { id: accountId, position: ownPosition }, nowMs)) {
+    for (const { rider } of listSeparations(
+      riders ?? [],
+      { id: accountId, position: ownPosition },
+      nowMs,
+    )) {
       const lastSeparatedAtMs = this.lastSeparatedAtMsByRiderId.get(rider.id) ?? 0;
       this.lastSeparatedAtMsByRiderId.set(rider.id, nowMs);
       if (nowMs - lastSeparatedAtMs < REARM_DELAY_MS) continue;
       showRideNotification(this.context, eventId, {
         id: `separation-${rider.id}`,
-        title: rider.id === accountId ? i18n.t('events.separation.own') : i18n.t('events.separation.other', { username: rider.username }),
+        title:
+          rider.id === accountId
+            ? i18n.t('events.separation.own')
+            : i18n.t('events.separation.other', { username: rider.username }),
         body: i18n.t('events.separation.notificationBody'),
       });
     }

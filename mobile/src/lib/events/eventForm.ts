@@ -49,8 +49,12 @@ export function convertToDraft(event: EventFields): EventDraft {
 }
 
 /** The start must be in the future, unless it is still `savedStartsAt`. */
-export function createEventFormSchema(clock: Clock, savedStartsAt?: string): z.ZodType<EventFields, EventDraft> {
-  const isSavedStart = (start: Date): boolean => !!savedStartsAt && isSameMinute(start, savedStartsAt);
+export function createEventFormSchema(
+  clock: Clock,
+  savedStartsAt?: string,
+): z.ZodType<EventFields, EventDraft> {
+  const isSavedStart = (start: Date): boolean =>
+    !!savedStartsAt && isSameMinute(start, savedStartsAt);
   return eventFieldsSchema
     .pick({ title: true, meetText: true })
     .extend({
@@ -59,11 +63,14 @@ export function createEventFormSchema(clock: Clock, savedStartsAt?: string): z.Z
       time: z.string(),
       position: z.custom<LatLng | null>().pipe(z.object({ lat: z.number(), lng: z.number() })),
     })
-    .refine((draft) => isSavedStart(getStartTime(draft)) || getStartTime(draft).getTime() > clock.now(), {
-      path: ['time'],
-      // By default it is skipped while another field has an error.
-      when: () => true,
-    })
+    .refine(
+      (draft) => isSavedStart(getStartTime(draft)) || getStartTime(draft).getTime() > clock.now(),
+      {
+        path: ['time'],
+        // By default it is skipped while another field has an error.
+        when: () => true,
+      },
+    )
     .transform(({ kind, title, meetText, position, ...draft }) => {
       const start = getStartTime(draft);
       return {

@@ -1,18 +1,19 @@
-import { eventEndpoints, type EventFields, type EventSummary, type GroupEvent, type RideSignal, type SettableEventState } from '@kelok/core';
+import {
+  eventEndpoints,
+  type EventFields,
+  type EventSummary,
+  type GroupEvent,
+  type RideSignal,
+  type SettableEventState,
+} from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { updateCachedPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
+import { ignoreNotFound } from '@/api/RequestError';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { eventQueryKeys } from './eventQueryKeys';
 import { updateTrackedRider } from './trackedRiders';
-
-/** An event that is gone, or a ride that is over, has no screen on which to discard a refusal. */
-function ignoreNotFound(error: unknown): null {
-  if (hasErrorCode(error, 'not_found')) return null;
-  throw error;
-}
 
 /** Writes to the cache directly, so that the change stays if the signal drops again. */
 function cacheEvent(queryClient: QueryClient, event: GroupEvent | null): void {
@@ -25,12 +26,21 @@ function cacheEvent(queryClient: QueryClient, event: GroupEvent | null): void {
   void queryClient.invalidateQueries({ queryKey: eventQueryKeys.all });
 }
 
-export const createEventOperation: OutboxOperation<{ eventId: string; groupId: string; groupName: string; fields: EventFields }> = {
+export const createEventOperation: OutboxOperation<{
+  eventId: string;
+  groupId: string;
+  groupName: string;
+  fields: EventFields;
+}> = {
   type: 'event.create',
   async send({ eventId, groupId, fields }, { api, queryClient }) {
-    const event = await api.call(eventEndpoints.create, { body: { ...fields, id: eventId, groupId } });
-    updateCachedPages<EventSummary>(queryClient, eventQueryKeys.groupList(groupId, 'upcoming'), (items, pageIndex) =>
-      pageIndex === 0 ? [event, ...items] : items,
+    const event = await api.call(eventEndpoints.create, {
+      body: { ...fields, id: eventId, groupId },
+    });
+    updateCachedPages<EventSummary>(
+      queryClient,
+      eventQueryKeys.groupList(groupId, 'upcoming'),
+      (items, pageIndex) => (pageIndex === 0 ? [event, ...items] : items),
     );
     cacheEvent(queryClient, event);
   },
@@ -39,20 +49,30 @@ export const createEventOperation: OutboxOperation<{ eventId: string; groupId: s
 export const updateEventOperation: OutboxOperation<{ eventId: string; fields: EventFields }> = {
   type: 'event.update',
   async send({ eventId, fields }, { api, queryClient }) {
-    const event = await api.call(eventEndpoints.update, { params: { eventId }, body: fields }).catch(ignoreNotFound);
+    const event = await api
+      .call(eventEndpoints.update, { params: { eventId }, body: fields })
+      .catch(ignoreNotFound);
     cacheEvent(queryClient, event);
   },
 };
 
-export const setEventStateOperation: OutboxOperation<{ eventId: string; state: SettableEventState }> = {
+export const setEventStateOperation: OutboxOperation<{
+  eventId: string;
+  state: SettableEventState;
+}> = {
   type: 'event.setState',
   async send({ eventId, state }, { api, queryClient }) {
-    const event = await api.call(eventEndpoints.setState, { params: { eventId }, body: { state } }).catch(ignoreNotFound);
+    const event = await api
+      .call(eventEndpoints.setState, { params: { eventId }, body: { state } })
+      .catch(ignoreNotFound);
     cacheEvent(queryClient, event);
   },
 };
 
-export const setParticipationOperation: OutboxOperation<{ eventId: string; isParticipant: boolean }> = {
+export const setParticipationOperation: OutboxOperation<{
+  eventId: string;
+  isParticipant: boolean;
+}> = {
   type: 'event.setParticipation',
   async send({ eventId, isParticipant }, { api, queryClient }) {
     const { join, leave, get } = eventEndpoints;
@@ -71,16 +91,27 @@ export const setSharingOperation: OutboxOperation<{ eventId: string; isSharing: 
   type: 'event.setSharing',
   async send({ eventId, isSharing }, { api }) {
     const { startSharing, stopSharing } = eventEndpoints;
-    await api.call(isSharing ? startSharing : stopSharing, { params: { eventId } }).catch(ignoreNotFound);
+    await api
+      .call(isSharing ? startSharing : stopSharing, { params: { eventId } })
+      .catch(ignoreNotFound);
   },
 };
 
 export const setSignalOperation: OutboxOperation<{ eventId: string; signal: RideSignal | null }> = {
   type: 'event.setSignal',
   async send({ eventId, signal }, { api, queryClient, accountId }) {
-    await api.call(eventEndpoints.setSignal, { params: { eventId }, body: { signal } }).catch(ignoreNotFound);
+    await api
+      .call(eventEndpoints.setSignal, { params: { eventId }, body: { signal } })
+      .catch(ignoreNotFound);
     updateTrackedRider(queryClient, { eventId, userId: accountId }, { signal });
   },
 };
 
-export const eventOperations = [createEventOperation, updateEventOperation, setEventStateOperation, setParticipationOperation, setSharingOperation, setSignalOperation];
+export const eventOperations = [
+  createEventOperation,
+  updateEventOperation,
+  setEventStateOperation,
+  setParticipationOperation,
+  setSharingOperation,
+  setSignalOperation,
+];

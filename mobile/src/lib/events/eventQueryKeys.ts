@@ -6,7 +6,13 @@ export const eventQueryKeys = {
   lists: ['events', 'list'],
   own: ['events', 'list', 'own'],
   groupLists: ['events', 'list', 'group'],
-  groupList: (groupId: string, period: EventPeriod): QueryKey => ['events', 'list', 'group', groupId, period],
+  groupList: (groupId: string, period: EventPeriod): QueryKey => [
+    'events',
+    'list',
+    'group',
+    groupId,
+    period,
+  ],
   detail: (eventId: string): QueryKey => ['events', 'detail', eventId],
   riders: (eventId: string): QueryKey => ['events', 'riders', eventId],
 };

@@ -11,7 +11,10 @@ export function listSeparations(
   viewer: Pick<TrackedRider, 'id' | 'position'>,
   nowMs: number,
 ): Separation<TrackedRider>[] {
-  const separations = findSeparatedRiders(riders.map((rider) => (rider.id === viewer.id ? { ...rider, ...viewer } : rider)), nowMs);
+  const separations = findSeparatedRiders(
+    riders.map((rider) => (rider.id === viewer.id ? { ...rider, ...viewer } : rider)),
+    nowMs,
+  );
   const ownSeparation = separations.find(({ rider }) => rider.id === viewer.id);
   return ownSeparation ? [ownSeparation] : separations;
 }

@@ -2,29 +2,42 @@ import type { EventSummary, GroupEvent } from '@kelok/core';
 
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
-import { createEventOperation, setEventStateOperation, setParticipationOperation, updateEventOperation } from './eventOperations';
+import {
+  createEventOperation,
+  setEventStateOperation,
+  setParticipationOperation,
+  updateEventOperation,
+} from './eventOperations';
 
 /** Returns the new events that are still in the outbox. */
 export function listPendingEvents(entries: readonly OutboxEntry[]): GroupEvent[] {
-  return selectEntries(entries, createEventOperation).map(({ payload: { eventId, fields, ...group } }) => ({
-    id: eventId,
-    ...group,
-    ...fields,
-    state: 'planned',
-    viewerRole: 'admin',
-    isParticipant: true,
-    isSharing: false,
-    participantCount: 1,
-    participants: [],
-  }));
+  return selectEntries(entries, createEventOperation).map(
+    ({ payload: { eventId, fields, ...group } }) => ({
+      id: eventId,
+      ...group,
+      ...fields,
+      state: 'planned',
+      viewerRole: 'admin',
+      isParticipant: true,
+      isSharing: false,
+      participantCount: 1,
+      participants: [],
+    }),
+  );
 }
 
 /** Applies the unsent writes to `event`. A write that the server refused is rolled back. */
-export function applyPendingWrites<Event extends EventSummary>(event: Event, allEntries: readonly OutboxEntry[]): Event {
-  const entries = allEntries.filter(({ resourceId, failure }) => resourceId === event.id && !failure);
+export function applyPendingWrites<Event extends EventSummary>(
+  event: Event,
+  allEntries: readonly OutboxEntry[],
+): Event {
+  const entries = allEntries.filter(
+    ({ resourceId, failure }) => resourceId === event.id && !failure,
+  );
   if (entries.length === 0) return event;
 
-  const { isParticipant } = selectEntries(entries, setParticipationOperation).at(-1)?.payload ?? event;
+  const { isParticipant } =
+    selectEntries(entries, setParticipationOperation).at(-1)?.payload ?? event;
   const { state } = selectEntries(entries, setEventStateOperation).at(-1)?.payload ?? event;
   return {
     ...event,

@@ -14,7 +14,11 @@ export function showRideNotification(
   services.notifier
     .showNotification({
       ...content,
-      channel: { id: 'groupRides', name: i18n.t('notifications.channels.groupRides'), isAlarm: false },
+      channel: {
+        id: 'groupRides',
+        name: i18n.t('notifications.channels.groupRides'),
+        isAlarm: false,
+      },
       data: { userId: accountId, type: 'ride_started', refId: eventId } satisfies PushPayload,
     })
     .catch((error: unknown) => logError(`cannot show notification ${content.id}`, error));

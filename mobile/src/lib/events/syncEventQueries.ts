@@ -6,16 +6,29 @@ import { eventQueryKeys } from './eventQueryKeys';
 import { convertToTimedPosition, updateTrackedRider } from './trackedRiders';
 
 /** Applies socket events to the cached events and riders. Returns the functions that unsubscribe. */
-export function syncEventQueries({ realtime, queryClient, services }: OutboxContext & { realtime: RealtimeClient }): (() => void)[] {
-  const { all, lists, detail, riders } = eventQueryKeys;
+export function syncEventQueries({
+  realtime,
+  queryClient,
+  services,
+}: OutboxContext & { realtime: RealtimeClient }): (() => void)[] {
+  function refreshRiders(eventId: string): void {
+    const queryKey = eventQueryKeys.riders(eventId);
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+    refetchActiveQueries(queryClient, queryKey);
+  }
+
   return [
-    realtime.subscribe('ready', () => void refetchActiveQueries(queryClient, all)),
+    realtime.subscribe('ready', () => refetchActiveQueries(queryClient, eventQueryKeys.all)),
     realtime.subscribe('event_changed', ({ eventId }) => {
-      for (const queryKey of [lists, detail(eventId), riders(eventId)]) void refetchActiveQueries(queryClient, queryKey);
+      refetchActiveQueries(queryClient, eventQueryKeys.lists);
+      refetchActiveQueries(queryClient, eventQueryKeys.detail(eventId));
+      refreshRiders(eventId);
     }),
-    realtime.subscribe('riders_changed', ({ eventId }) => void refetchActiveQueries(queryClient, riders(eventId))),
+    realtime.subscribe('riders_changed', ({ eventId }) => refreshRiders(eventId)),
     realtime.subscribe('position', (event) =>
-      updateTrackedRider(queryClient, event, { position: convertToTimedPosition(event, services.clock.now()) }),
+      updateTrackedRider(queryClient, event, {
+        position: convertToTimedPosition(event, services.clock.now()),
+      }),
     ),
   ];
 }

@@ -19,12 +19,21 @@ export function getUrgency({ alertKind, signal }: TrackedRider): number {
   return signal ? 1 : 0;
 }
 
-export function convertToTimedPosition({ lat, lng, ageMs }: AgedPosition, nowMs: number): TimedPosition {
+export function convertToTimedPosition(
+  { lat, lng, ageMs }: AgedPosition,
+  nowMs: number,
+): TimedPosition {
   return { lat, lng, seenAtMs: nowMs - ageMs };
 }
 
-function createTrackedRider({ position, alert, ...rider }: LiveRider, cachedRider: TrackedRider | undefined, nowMs: number): TrackedRider {
-  const positions = [position, alert?.position].flatMap((aged) => (aged ? convertToTimedPosition(aged, nowMs) : []));
+function createTrackedRider(
+  { position, alert, ...rider }: LiveRider,
+  cachedRider: TrackedRider | undefined,
+  nowMs: number,
+): TrackedRider {
+  const positions = [position, alert?.position].flatMap((aged) =>
+    aged ? convertToTimedPosition(aged, nowMs) : [],
+  );
   // A `position` event can overtake the response.
   if (rider.isSharing && cachedRider?.position) positions.push(cachedRider.position);
   const [newestPosition = null] = positions.sort((a, b) => b.seenAtMs - a.seenAtMs);
@@ -43,7 +52,13 @@ export function createRidersQueryOptions(
       const { items } = await api.call(eventEndpoints.listLiveRiders, { params: { eventId } });
       const cachedRiders = queryClient.getQueryData<TrackedRider[]>(queryKey);
       const nowMs = services.clock.now();
-      return items.map((rider) => createTrackedRider(rider, cachedRiders?.find(({ id }) => id === rider.id), nowMs));
+      return items.map((rider) =>
+        createTrackedRider(
+          rider,
+          cachedRiders?.find(({ id }) => id === rider.id),
+          nowMs,
+        ),
+      );
     },
     staleTime: 0,
     gcTime: UNUSED_RIDERS_TIMEOUT_MS,

@@ -9,7 +9,7 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 
 import { updateCachedPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
+import { ignoreNotFound } from '@/api/RequestError';
 import type { Photo } from '@/lib/media/photo';
 import { discardPhotos, sendWithPhotos } from '@/lib/media/sendWithPhotos';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
@@ -28,12 +28,6 @@ function cacheListing(queryClient: QueryClient, listing: Listing): void {
   );
   void queryClient.invalidateQueries({ queryKey: listingQueryKeys.all });
   queryClient.setQueryData(listingQueryKeys.detail(listing.id), listing);
-}
-
-/** A listing that is gone has no screen on which its refused write could be discarded. */
-function ignoreNotFound(error: unknown): null {
-  if (hasErrorCode(error, 'not_found')) return null;
-  throw error;
 }
 
 export const createListingOperation: OutboxOperation<

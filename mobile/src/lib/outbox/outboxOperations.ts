@@ -1,4 +1,5 @@
 import { chatOperations } from '@/lib/chat/chatOperations';
+import { eventOperations } from '@/lib/events/eventOperations';
 import { commentOperations } from '@/lib/feed/commentOperations';
 import { postOperations } from '@/lib/feed/postOperations';
 import { garageOperations } from '@/lib/garage/garageOperations';
@@ -15,6 +16,7 @@ import type { OutboxOperation } from './outboxEntry';
 export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...chatOperations,
   ...commentOperations,
+  ...eventOperations,
   ...listingOperations,
   ...garageOperations,
   ...moderationOperations,

@@ -109,6 +109,14 @@ export class RideRecorder {
     });
   }
 
+  setGroupRideId(groupRideId: string): Promise<void> {
+    return this.runWithRide(async (ride) => {
+      if (!isTracking(ride)) return;
+      const t = this.services.clock.now();
+      await this.commitEntries(ride, ride.status, [{ type: 'group_ride', groupRideId, t }]);
+    });
+  }
+
   stop(): Promise<void> {
     return this.runWithRide(async (ride) => {
       if (ride.status === 'stopped') return;

@@ -14,11 +14,12 @@ export function getEndTimeMs({ startedAtMs, pausedAtMs, lastEventAtMs }: Recordi
 }
 
 export function createRideUpload(
-  { rideId, recording, points }: RecordedRide,
+  { rideId, groupRideId, recording, points }: RecordedRide,
   fields: RideFields,
 ): RideUpload {
   return {
     id: rideId,
+    groupRideId,
     startedAt: new Date(recording.startedAtMs).toISOString(),
     endedAt: new Date(getEndTimeMs(recording)).toISOString(),
     ...fields,

@@ -1,4 +1,6 @@
 import type { LocationFix } from '@kelok/core';
+import { PositionSharing } from '@/lib/events/PositionSharing';
+import { syncEventQueries } from '@/lib/events/syncEventQueries';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
@@ -30,6 +32,7 @@ export class AccountRuntime {
   readonly notifications: NotificationClient;
   readonly offlineMaps: OfflineMaps;
   readonly outbox: Outbox;
+  readonly positionSharing: PositionSharing;
   readonly realtime: RealtimeClient;
   readonly recorder: RideRecorder;
   readonly routes: RouteStorage;
@@ -54,6 +57,7 @@ export class AccountRuntime {
     this.recorder = new RideRecorder(services, this.files);
     this.emergencyContacts = new EmergencyContactCache(this.files);
     this.safety = new SafetyRuntime(this);
+    this.positionSharing = new PositionSharing(this);
   }
 
   async open(): Promise<void> {
@@ -61,6 +65,7 @@ export class AccountRuntime {
     await this.emergencyContacts.restore();
     this.subscriptions.push(await this.safety.start());
     await this.outbox.restore();
+    this.subscriptions.push(...(await this.positionSharing.restore()), ...syncEventQueries(this));
     await this.drafts.restore();
     await this.offlineMaps.restore();
     deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
@@ -94,6 +99,7 @@ export class AccountRuntime {
     await this.recorder.handleFixes(fixes);
     this.outbox.sendDueEntries();
     this.realtime.checkDeadline();
+    this.positionSharing.sendDuePosition();
   }
 
   async close(): Promise<void> {

@@ -4,12 +4,10 @@ import { useState, type ReactNode } from 'react';
 
 import { EventForm } from '@/components/events/EventForm';
 import { useEventMutation } from '@/hooks/queries/useEvents';
-import { useGroup } from '@/hooks/queries/useGroups';
 import { createEventOperation } from '@/lib/events/eventOperations';
 
 export default function NewEventScreen(): ReactNode {
-  const { groupId } = useLocalSearchParams<{ groupId: string }>();
-  const groupName = useGroup(groupId).group?.name ?? '';
+  const { groupId, groupName } = useLocalSearchParams<{ groupId: string; groupName: string }>();
   const [eventId] = useState(randomUUID);
   const { mutateAsync } = useEventMutation(createEventOperation);
   return (

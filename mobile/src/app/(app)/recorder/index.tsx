@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { GroupRideBanner } from '@/components/events/GroupRideBanner';
 import { LocationProblemNotice } from '@/components/location/LocationProblemNotice';
 import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { LiveFigures } from '@/components/recorder/LiveFigures';
@@ -27,6 +28,7 @@ export default function RecorderScreen(): ReactNode {
     <Page safeEdges="bottom">
       {ride?.status === 'recording' && <KeepAwake />}
       <RecorderMap ride={ride} />
+      <GroupRideBanner />
       <View style={styles.panel}>
         <ScrollView alwaysBounceVertical={false}>
           {hasNotice && (

@@ -11,7 +11,12 @@ export default function EditEventScreen(): ReactNode {
   return (
     <EventLoader
       renderEvent={(event) => (
-        <EventForm groupName={event.groupName} savedFields={event} saveFields={(fields) => mutateAsync({ eventId: event.id, fields })} onSaved={navigateBack} />
+        <EventForm
+          groupName={event.groupName}
+          savedFields={event}
+          saveFields={(fields) => mutateAsync({ eventId: event.id, fields })}
+          onSaved={navigateBack}
+        />
       )}
     />
   );

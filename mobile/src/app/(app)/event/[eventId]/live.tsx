@@ -9,7 +9,11 @@ import { RideEndedPage } from '@/components/events/RideEndedPage';
 /** A rider who has not joined gets the list of participants and the Join button. */
 function renderRide(event: GroupEvent): ReactNode {
   if (event.state === 'ended') return <RideEndedPage event={event} />;
-  return event.state === 'live' && event.isParticipant ? <LiveRidePage event={event} /> : <EventDetail event={event} />;
+  return event.state === 'live' && event.isParticipant ? (
+    <LiveRidePage event={event} />
+  ) : (
+    <EventDetail event={event} />
+  );
 }
 
 export default function LiveRideScreen(): ReactNode {
