@@ -4,6 +4,7 @@ import { createPageSchema, idSchema, pageQuerySchema, type Endpoint } from '../c
 import { listingParamsSchema } from '../market';
 import { riderParamsSchema } from '../riders';
 import {
+  listedMessageSchema,
   MAX_UNREAD_MESSAGE_COUNT,
   messageSchema,
   newMessageSchema,
@@ -57,7 +58,7 @@ export const chatEndpoints = {
     summary: 'List messages, newest first',
     params: threadParamsSchema,
     query: pageQuerySchema,
-    response: createPageSchema(messageSchema),
+    response: createPageSchema(listedMessageSchema),
   },
   sendMessage: {
     method: 'post',
@@ -87,7 +88,7 @@ export const offerEndpoints = {
   answer: {
     method: 'put',
     path: '/messages/:messageId/offer',
-    summary: 'Answer an offer; accepting reserves the listing and declines its other offers',
+    summary: 'Answer an offer; accepting reserves the listing and declines rival offers',
     params: z.object({ messageId: idSchema }),
     body: z.object({ state: offerAnswerSchema }),
     response: messageSchema,
@@ -95,7 +96,7 @@ export const offerEndpoints = {
   releaseReservation: {
     method: 'delete',
     path: '/listings/:listingId/reservation',
-    summary: 'Make a reserved listing active again, and decline its accepted offer',
+    summary: 'Make a reserved listing active again, and release its accepted offer',
     params: listingParamsSchema,
   },
 } satisfies Record<string, Endpoint>;

@@ -19,9 +19,11 @@ export type OfferTerms = z.infer<typeof offerTermsSchema>;
 export const offerAnswerSchema = z.enum(['accepted', 'declined']);
 export type OfferAnswer = z.infer<typeof offerAnswerSchema>;
 
-const offerSchema = offerTermsSchema.extend({
-  state: z.enum(['pending', ...offerAnswerSchema.options]),
-});
+/** `released` ends a reservation; `closed` ends an offer that a change to the listing made void. */
+const offerStateSchema = z.enum(['pending', ...offerAnswerSchema.options, 'released', 'closed']);
+export type OfferState = z.infer<typeof offerStateSchema>;
+
+const offerSchema = offerTermsSchema.extend({ state: offerStateSchema });
 export type Offer = z.infer<typeof offerSchema>;
 
 export const messageSchema = z.object({
@@ -41,6 +43,10 @@ export const messageSchema = z.object({
   sentAt: timestampSchema,
 });
 export type Message = z.infer<typeof messageSchema>;
+
+/** An event has no `readBy`, because `read` events report it for all earlier messages at once. */
+export const listedMessageSchema = messageSchema.extend({ readBy: z.array(idSchema) });
+export type ListedMessage = z.infer<typeof listedMessageSchema>;
 
 export const newMessageSchema = z
   .object({
@@ -73,6 +79,9 @@ export type ThreadListing = z.infer<typeof threadListingSchema>;
 export const threadSchema = z.object({
   id: idSchema,
   kind: z.enum(['direct', 'group', 'listing']),
+  listingId: idSchema.nullable(),
+  /** Null in a group thread, whose members are those of the group's paged list. */
+  memberIds: z.array(idSchema).nullable(),
   /** The other member; null in a group thread. */
   peer: riderSummarySchema.nullable(),
   /** Also null in a listing thread whose listing the viewer can no longer see. */
@@ -99,7 +108,7 @@ export const threadSyncSchema = z.object({
   /** `changes` extend the client's copy; `latest` is the newest page, and replaces it. */
   scope: z.enum(['changes', 'latest']),
   /** Newest first. */
-  messages: z.array(messageSchema),
+  messages: z.array(listedMessageSchema),
   removedMessageIds: z.array(idSchema),
   /** With `latest`, the cursor of the older messages. */
   nextCursor: z.string().nullable(),

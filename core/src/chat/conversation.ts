@@ -3,7 +3,10 @@ import type { ConversationEvent } from './chatEvents';
 import type { Message, ReadReceipt, ThreadSync } from './chatSchemas';
 
 /** A client's copy of a thread. It has every change up to `revision`, and possibly later ones. */
-export type Conversation = Omit<ThreadSync, 'scope' | 'removedMessageIds'>;
+export interface Conversation extends Omit<ThreadSync, 'scope' | 'messages' | 'removedMessageIds'> {
+  /** Newest first. A fetched `readBy` goes out of date, so a client uses `getReadBy`. */
+  messages: Message[];
+}
 
 /** Keeps the later revision of each message, and the stored object when they are equal. */
 function mergeMessages(stored: readonly Message[], received: readonly Message[]): Message[] {
@@ -44,7 +47,7 @@ export function getReadSequence(readReceipts: readonly ReadReceipt[], userId: st
   return readReceipts.find((receipt) => receipt.userId === userId)?.sequence ?? 0;
 }
 
-/** Returns the message's `readBy`: the ids of the other members who have read it. */
+/** Returns the ids of the members other than its sender who have read `message`. */
 export function getReadBy(message: Message, readReceipts: readonly ReadReceipt[]): string[] {
   return readReceipts
     .filter(({ userId, sequence }) => userId !== message.senderId && sequence >= message.sequence)

@@ -105,6 +105,14 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     fil: 'Tinanggihan ni {actor} ang offer mo',
     ms: '{actor} menolak tawaran anda',
   },
+  offer_released: {
+    en: '{actor} ended your reservation',
+    id: '{actor} membatalkan pesananmu',
+    th: '{actor} ยกเลิกการจองของคุณ',
+    vi: '{actor} đã hủy giữ hàng cho bạn',
+    fil: 'Inalis ni {actor} ang reserbasyon mo',
+    ms: '{actor} melepaskan tempahan anda',
+  },
   ...GROUP_NOTIFICATION_TEXTS,
   ...EVENT_NOTIFICATION_TEXTS,
 };

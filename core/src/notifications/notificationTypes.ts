@@ -46,6 +46,7 @@ const DEFINITIONS = {
   offer: { ...THREAD, preference: 'offers', requiresAnswer: true },
   offer_accepted: { ...THREAD, preference: 'offers' },
   offer_declined: { ...THREAD, preference: 'offers' },
+  offer_released: { ...THREAD, preference: 'offers' },
   group_invite: { ...GROUP, requiresAnswer: true },
   group_request: { ...GROUP, path: '/group/:refId/requests', requiresAnswer: true },
   group_approved: GROUP,

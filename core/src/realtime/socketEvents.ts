@@ -21,6 +21,8 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   // The rider's list of notifications changed.
   z.object({ type: z.literal('notification') }),
+  // A block that involves the rider began or ended. It does not say whose.
+  z.object({ type: z.literal('visibility_changed') }),
   // A moderator applied or lifted a sanction.
   z.object({ type: z.literal('account_status') }),
   // The rider's own membership changed, or the group was deleted.

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhotoSourceSheet } from '@/components/media/PhotoSourceSheet';
+import { ComposerInput } from '@/components/ui/ComposerInput';
 import { IconButton } from '@/components/ui/IconButton';
-import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { Typography } from '@/components/ui/Typography';
 import type { PhotoSource } from '@/device/PhotoService';
 import { useEnqueueMessage } from '@/hooks/queries/useConversation';
@@ -15,7 +15,7 @@ import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useTypingReporter } from '@/hooks/useTyping';
 import { readMessageDraft, updateMessageDraft } from '@/lib/chat/messageDraft';
 import { showToast } from '@/store/toastStore';
-import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { DraftPhotos } from './DraftPhotos';
@@ -86,15 +86,13 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
             onPress={() => setOpenSheet('offer')}
           />
         )}
-        <ThemedTextInput
-          multiline
-          // Only while empty: with text, a line count would keep the field from growing.
-          numberOfLines={body === '' ? 1 : undefined}
+        <ComposerInput
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           value={body}
           onChangeText={changeText}
-          style={[styles.input, isTooLong && styles.invalidInput]}
+          isInvalid={isTooLong}
+          style={styles.input}
         />
         <IconButton
           icon="arrow-up"
@@ -131,19 +129,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACE.x3,
     paddingLeft: SPACE.x2,
   },
-  input: {
-    minHeight: TARGET_SIZE.finger,
-    maxHeight: 132,
-    marginLeft: SPACE.x1,
-    marginRight: SPACE.x2,
-    paddingHorizontal: SPACE.x4,
-    // iOS gives a multiline input a top padding of its own, which paddingVertical does not replace.
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    borderRadius: CORNER.sheet,
-    backgroundColor: colors.card,
-  },
-  invalidInput: { borderColor: colors.statusError },
+  input: { marginLeft: SPACE.x1, marginRight: SPACE.x2 },
 }));

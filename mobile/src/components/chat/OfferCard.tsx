@@ -3,14 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PriceText } from '@/components/market/PriceText';
 import { Badge } from '@/components/ui/Badge';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-const STATE_TONES = { pending: 'info', accepted: 'success', declined: 'neutral' } as const;
-const MAX_LARGE_AMOUNT_LENGTH = 13;
+const STATE_TONES = {
+  pending: 'info',
+  accepted: 'success',
+  declined: 'neutral',
+  released: 'neutral',
+  closed: 'neutral',
+} as const;
 
 interface OfferCardProps {
   /** An offer that is still in the outbox has no state. */
@@ -23,6 +29,8 @@ export function OfferCard({ offer, isOwn, children }: OfferCardProps): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const { state } = offer;
+  const hasEnded = state && STATE_TONES[state] === 'neutral';
+  const hasNote = state === 'accepted' || state === 'released' || state === 'closed';
   const amount = useFormatter().formatPrice(offer.amountMinor, offer.currency);
   return (
     <View
@@ -35,17 +43,10 @@ export function OfferCard({ offer, isOwn, children }: OfferCardProps): ReactNode
           </Typography>
           {state && <Badge label={t(`chat.offer.states.${state}`)} tone={STATE_TONES[state]} />}
         </View>
-        <Typography
-          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'heading' : 'title'}
-          color={state === 'declined' ? 'textSubtle' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {amount}
-        </Typography>
-        {state === 'accepted' && (
+        <PriceText variant="title" price={amount} color={hasEnded ? 'textSubtle' : 'text'} />
+        {hasNote && (
           <Typography variant="caption" color="textSubtle">
-            {t('chat.offer.nextStep')}
+            {t(`chat.offer.notes.${state}`)}
           </Typography>
         )}
       </View>

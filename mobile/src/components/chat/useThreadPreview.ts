@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsOnline } from '@/hooks/useAppRuntime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
@@ -19,13 +20,15 @@ export function useThreadPreview({ id, kind, lastMessage, unreadCount }: Thread)
   const { t } = useTranslation();
   const formatter = useFormatter();
   const account = useAccount();
+  const isOnline = useIsOnline();
   const unsentEntry = useFirstOutboxEntry(id);
   const draftText = useMessageDraft(id).body.trim();
   const color = unreadCount > 0 ? 'text' : 'textSubtle';
 
   if (unsentEntry?.failure)
     return { text: t('common.notSent'), color: 'statusError', icon: 'alert-circle' };
-  if (unsentEntry) return { text: t('chat.status.sending'), color, icon: 'clock' };
+  if (unsentEntry)
+    return { text: t(`chat.status.${isOnline ? 'sending' : 'waiting'}`), color, icon: 'clock' };
   if (draftText && unreadCount === 0)
     return { text: t('chat.draft', { text: draftText }), color: 'accent', icon: 'edit-2' };
   if (!lastMessage) return { text: t('chat.noMessages'), color };

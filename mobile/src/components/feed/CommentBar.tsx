@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ComposerInput } from '@/components/ui/ComposerInput';
 import { IconButton } from '@/components/ui/IconButton';
-import { ThemedTextInput } from '@/components/ui/ThemedTextInput';
 import { Typography } from '@/components/ui/Typography';
 import { useSaveCommentMutation } from '@/hooks/queries/useComments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorToast } from '@/hooks/useErrorText';
-import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { MentionSuggestions } from './MentionSuggestions';
@@ -77,15 +77,12 @@ export function CommentBar(props: CommentBarProps): ReactNode {
         </Typography>
       )}
       <View style={styles.row}>
-        <ThemedTextInput
+        <ComposerInput
           {...inputProps}
           ref={inputRef}
-          multiline
-          // Only while empty: with text, a line count would keep the field from growing.
-          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('feed.comment.own')}
           placeholder={t('feed.comment.placeholder')}
-          style={styles.input}
+          isInvalid={excessCount > 0}
         />
         <IconButton
           icon={edit ? 'check' : 'arrow-up'}
@@ -114,15 +111,4 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: -SPACE.x2,
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.x2 },
-  input: {
-    minHeight: TARGET_SIZE.finger,
-    maxHeight: 120,
-    paddingHorizontal: SPACE.x4,
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    borderRadius: CORNER.sheet,
-    backgroundColor: colors.card,
-  },
 }));

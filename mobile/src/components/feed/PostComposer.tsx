@@ -14,8 +14,6 @@ import {
   postDraftSchema,
   type PostDraft,
 } from '@/lib/feed/postDraft';
-import { logError } from '@/lib/logError';
-import { filterExistingPhotos } from '@/lib/media/filterExistingPhotos';
 import { discardPhotos } from '@/lib/media/sendWithPhotos';
 import { requestConfirmation } from '@/store/confirmationStore';
 
@@ -28,20 +26,12 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
   const showError = useErrorToast();
   const creation = useCreatePostMutation();
   const [storedDraft, setStoredDraft] = useDraft('post', postDraftSchema);
-  const [initialDraft] = useState({ ...EMPTY_POST_DRAFT, ...storedDraft, ...initialFields });
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState({ ...EMPTY_POST_DRAFT, ...storedDraft, ...initialFields });
   // A ride alone is not kept: it would reappear, unasked, on the next post.
   const isWorthKeeping = !isPostDraftEmpty({ ...draft, rideId: null });
 
   const storeDraft = useEffectEvent(setStoredDraft);
   useEffect(() => storeDraft(isWorthKeeping ? draft : undefined), [draft, isWorthKeeping]);
-
-  useEffect(() => {
-    filterExistingPhotos(runtime.files, initialDraft.photos).then(
-      (photos) => setDraft((current) => ({ ...current, photos })),
-      (error: unknown) => logError('cannot check the photos of the post draft', error),
-    );
-  }, [runtime.files, initialDraft]);
 
   function showFeed(): void {
     setStoredDraft(undefined);

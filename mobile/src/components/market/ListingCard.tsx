@@ -12,6 +12,7 @@ import type { DisplayedSummary } from '@/lib/market/pendingListings';
 import { CORNER, SPACE } from '@/theme/metrics';
 
 import { ListingStatusBadge, useListingStatus } from './ListingStatusBadge';
+import { PriceText } from './PriceText';
 import { useDistanceLabel } from './useDistanceLabel';
 
 /** Half of the gap between two cards. */
@@ -47,9 +48,7 @@ export function ListingCard({ listing, center }: ListingCardProps): ReactNode {
           </View>
         )}
       </View>
-      <Typography variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
-        {price}
-      </Typography>
+      <PriceText variant="subheading" price={price} />
       <Typography numberOfLines={1}>{listing.title}</Typography>
       <Typography variant="caption" color="textSubtle" numberOfLines={1}>
         {caption}

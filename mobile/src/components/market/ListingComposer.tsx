@@ -4,29 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useErrorToast } from '@/hooks/useErrorText';
-import type { ListingDraft } from '@/lib/market/listingForm';
-import type { ListingDraftFile } from '@/storage/ListingDraftFile';
+import { useDraft } from '@/hooks/useDraft';
+import { listingDraftSchema, type ListingDraft } from '@/lib/market/listingForm';
 import { requestConfirmation } from '@/store/confirmationStore';
 
 import { NewListingForm } from './NewListingForm';
 
 interface ListingComposerProps {
-  savedDraft: ListingDraft | null;
   /** Values from the screen that opened this one. */
   prefill: Partial<ListingDraft>;
-  draftFile: ListingDraftFile;
 }
 
 /** Decides what the form starts from. A saved draft is replaced only when the rider says so. */
-export function ListingComposer({
-  savedDraft,
-  prefill,
-  draftFile,
-}: ListingComposerProps): ReactNode {
+export function ListingComposer({ prefill }: ListingComposerProps): ReactNode {
   const { t } = useTranslation();
-  const showError = useErrorToast();
-  const [draft, setDraft] = useState(savedDraft);
+  const [storedDraft, setStoredDraft] = useDraft('listing', listingDraftSchema);
+  const [restoredDraft, setRestoredDraft] = useState(storedDraft);
   const [isChoiceOpen, setIsChoiceOpen] = useState(Object.keys(prefill).length > 0);
 
   async function confirmDiscard(): Promise<void> {
@@ -36,15 +29,17 @@ export function ListingComposer({
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await draftFile.delete().then(() => setDraft(null), showError);
+    if (!isConfirmed) return;
+    setStoredDraft(undefined);
+    setRestoredDraft(undefined);
   }
 
-  if (draft && isChoiceOpen) {
+  if (restoredDraft && isChoiceOpen) {
     return (
       <>
         <StatusMessage
           icon="edit-3"
-          title={draft.title.trim() || t('market.draft.untitled')}
+          title={restoredDraft.title.trim() || t('market.draft.untitled')}
           message={t('market.draft.conflict')}
         />
         <ActionButton label={t('market.draft.resume')} onPress={() => setIsChoiceOpen(false)} />
@@ -58,7 +53,7 @@ export function ListingComposer({
   }
   return (
     <>
-      {draft && (
+      {restoredDraft && (
         <Notice tone="info" icon="edit-3" message={t('market.draft.restored')}>
           <ActionButton
             label={t('market.draft.startOver')}
@@ -69,9 +64,9 @@ export function ListingComposer({
         </Notice>
       )}
       <NewListingForm
-        key={draft ? 'draft' : 'new'}
-        initialValues={draft ?? prefill}
-        draftFile={draftFile}
+        key={restoredDraft ? 'draft' : 'new'}
+        initialValues={restoredDraft ?? prefill}
+        onDraftChange={setStoredDraft}
       />
     </>
   );

@@ -19,6 +19,7 @@ import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { ListingStatusBadge, useListingStatus } from './ListingStatusBadge';
+import { PriceText } from './PriceText';
 import { useDistanceLabel } from './useDistanceLabel';
 
 export const PHOTO_ASPECT_RATIO = 4 / 3;
@@ -56,9 +57,10 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
           </Typography>
           {status && <ListingStatusBadge status={status} />}
         </View>
-        <Typography variant="title" numberOfLines={1} adjustsFontSizeToFit>
-          {formatter.formatPrice(listing.priceMinor, listing.currency)}
-        </Typography>
+        <PriceText
+          variant="title"
+          price={formatter.formatPrice(listing.priceMinor, listing.currency)}
+        />
         <Typography variant="largeStrong" role="heading">
           {listing.title}
         </Typography>

@@ -1,29 +1,29 @@
 import { getLocalCurrency } from '@kelok/core';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Typography } from '@/components/ui/Typography';
 import { useListingMutation } from '@/hooks/queries/useListings';
 import { useServices } from '@/hooks/useAppRuntime';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useErrorText, useErrorToast } from '@/hooks/useErrorText';
 import { useMarketPlace } from '@/hooks/useMarketPlace';
 import { useMapOrigin } from '@/hooks/usePlace';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { listingFormSchema, type ListingDraft } from '@/lib/market/listingForm';
+import {
+  isListingDraftEmpty,
+  listingFormSchema,
+  type ListingDraft,
+} from '@/lib/market/listingForm';
 import { createListingOperation, type ListingContent } from '@/lib/market/listingOperations';
-import type { ListingDraftFile } from '@/storage/ListingDraftFile';
 
 import { ListingFormFields } from './ListingFormFields';
 
 interface NewListingFormProps {
   initialValues: Partial<ListingDraft>;
-  /** Receives every change. */
-  draftFile: ListingDraftFile;
+  /** Receives `undefined` when there is nothing to keep. */
+  onDraftChange: (draft: ListingDraft | undefined) => void;
 }
 
 function useEmptyDraft(): ListingDraft {
@@ -42,32 +42,25 @@ function useEmptyDraft(): ListingDraft {
   };
 }
 
-export function NewListingForm({ initialValues, draftFile }: NewListingFormProps): ReactNode {
+export function NewListingForm({ initialValues, onDraftChange }: NewListingFormProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const getErrorText = useErrorText();
-  const showError = useErrorToast();
   const creation = useListingMutation(createListingOperation);
   const emptyDraft = useEmptyDraft();
   const form = useSchemaForm(listingFormSchema, { ...emptyDraft, ...initialValues });
   const [listingId] = useState(() => randomUUID());
-  const [draftError, setDraftError] = useState<Error | null>(null);
-  const releaseGuard = useDiscardGuard(draftError !== null);
   const { subscribe, handleSubmit } = form;
 
+  const storeDraft = useEffectEvent((draft: ListingDraft) =>
+    onDraftChange(isListingDraftEmpty(draft) || creation.isSuccess ? undefined : { ...draft }),
+  );
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          void draftFile.write(values).then(() => setDraftError(null), setDraftError),
-      }),
-    [subscribe, draftFile],
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
+    [subscribe],
   );
 
   function openListing(): void {
-    draftFile.delete().catch(showError);
-    releaseGuard();
+    onDraftChange(undefined);
     router.replace(`/market/${listingId}`);
   }
 
@@ -84,18 +77,9 @@ export function NewListingForm({ initialValues, draftFile }: NewListingFormProps
         mutation={creation}
         onPress={handleSubmit(publishListing)}
       />
-      {draftError ? (
-        <Notice
-          tone="warning"
-          icon="alert-circle"
-          title={t('market.draft.notSaved')}
-          message={getErrorText(draftError)}
-        />
-      ) : (
-        <Typography variant="caption" color="textSubtle" align="center">
-          {t('market.draft.autosave')}
-        </Typography>
-      )}
+      <Typography variant="caption" color="textSubtle" align="center">
+        {t('market.draft.autosave')}
+      </Typography>
     </>
   );
 }

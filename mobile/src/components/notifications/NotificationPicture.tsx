@@ -22,6 +22,7 @@ const ICONS: Record<NotificationType, IconName> = {
   offer: 'tag',
   offer_accepted: 'check',
   offer_declined: 'x',
+  offer_released: 'unlock',
   group_invite: 'users',
   group_request: 'users',
   group_approved: 'users',

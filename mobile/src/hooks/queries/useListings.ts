@@ -23,6 +23,7 @@ import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useAppRuntime';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import type { ListingFilters } from '@/lib/market/listingFilters';
+import type { ListingContent } from '@/lib/market/listingOperations';
 import { listingQueryKeys } from '@/lib/market/listingQueryKeys';
 import {
   applyPendingWrites,
@@ -30,6 +31,7 @@ import {
   type DisplayedListing,
   type DisplayedSummary,
 } from '@/lib/market/pendingListings';
+import { saveListingEdit } from '@/lib/market/saveListingEdit';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 export interface ListingList {
@@ -124,6 +126,13 @@ export function useListing(listingId: string): {
   const listing =
     pendingListing ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
   return { listing: listing && applyPendingWrites<DisplayedListing>([listing], entries)[0], query };
+}
+
+export function useEditListingMutation(
+  listingId: string,
+): UseMutationResult<void, Error, ListingContent> {
+  const { outbox } = useAccountRuntime();
+  return useMutation({ mutationFn: (content) => saveListingEdit(outbox, listingId, content) });
 }
 
 /** Queues one of `listingOperations`. */

@@ -7,7 +7,12 @@ import {
   type Conversation,
   type ConversationEvent,
 } from '@kelok/core';
-import { matchQuery, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  matchQuery,
+  type QueryClient,
+  type QueryFilters,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/ApiClient';
 import { isTransientError } from '@/api/RequestError';
@@ -48,6 +53,7 @@ export class ChatSync {
     for (const type of CONVERSATION_EVENT_TYPES)
       realtime.subscribe(type, (event) => this.applyEvent(event));
     realtime.subscribe('thread_changed', ({ threadId }) => this.handleThreadChange(threadId));
+    realtime.subscribe('visibility_changed', () => this.handleVisibilityChange());
     realtime.subscribe('ready', () => this.catchUp());
   }
 
@@ -107,8 +113,11 @@ export class ChatSync {
   }
 
   handleThreadChange(threadId: string): void {
+    const { queryClient } = this.context;
     this.catchUp(threadId);
-    void this.context.queryClient.invalidateQueries({ queryKey: listingQueryKeys.all });
+    // A seller gets one event for each buyer, and the default refetch would send a request for each.
+    void queryClient.invalidateQueries({ queryKey: listingQueryKeys.all, refetchType: 'none' });
+    refetchActiveQueries(queryClient, listingQueryKeys.all);
   }
 
   /** Fetches the list, the badge and the changes of `threadId`, or of every open thread. */
@@ -131,6 +140,19 @@ export class ChatSync {
     this.context.queryClient.setQueryData(chatQueryKeys.conversation(threadId), conversation);
   }
 
+  /** A block changes what every feature shows, and no revision records it. */
+  private handleVisibilityChange(): void {
+    this.loadedThreadIds.clear();
+    void this.reloadQueries({});
+  }
+
+  private async reloadQueries(filters: QueryFilters): Promise<void> {
+    const { queryClient } = this.context;
+    // Invalidation alone joins a query's first request, whose reply may predate the change.
+    await queryClient.cancelQueries({ ...filters, type: 'active' });
+    await queryClient.invalidateQueries(filters);
+  }
+
   private async fetchConversation(threadId: string): Promise<Conversation> {
     const { api, queryClient } = this.context;
     const state = queryClient.getQueryState<Conversation>(chatQueryKeys.conversation(threadId));
@@ -145,12 +167,10 @@ export class ChatSync {
       api.call(chatEndpoints.syncThread, { params: { threadId }, query }),
     );
     this.loadedThreadIds.add(threadId);
-    // This is how the phone learns of the peer's block, which also hides content that it has cached.
+    // The peer's block can predate the socket, in which case no `visibility_changed` reported it.
     if (sync.sendRestriction === 'unavailable' && state?.data?.sendRestriction !== 'unavailable') {
       const conversations = { queryKey: chatQueryKeys.conversations };
-      void queryClient.invalidateQueries({
-        predicate: (other) => !matchQuery(conversations, other),
-      });
+      void this.reloadQueries({ predicate: (other) => !matchQuery(conversations, other) });
     }
     return events.reduce(
       applyConversationEvent,

@@ -27,6 +27,16 @@ export const listingDraftSchema = z.object({
 });
 export type ListingDraft = z.infer<typeof listingDraftSchema>;
 
+/** True for a form that holds only defaults. */
+export function isListingDraftEmpty({
+  photos,
+  title,
+  description,
+  priceText,
+}: ListingDraft): boolean {
+  return photos.length === 0 && `${title}${description}${priceText}`.trim() === '';
+}
+
 export const listingFormSchema = listingDraftSchema
   .extend({ title, description, placeName, photos: z.array(photoSchema).min(1) })
   .refine((draft) => draft.position !== null, { path: ['position'] })

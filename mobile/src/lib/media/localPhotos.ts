@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { ImageFile } from '@/device/PhotoService';
-import type { OutboxContext, OutboxEntry } from '@/lib/outbox/outboxEntry';
+import type { OutboxContext } from '@/lib/outbox/outboxEntry';
 
 import type { LocalPhoto } from './photo';
 
-export const PHOTO_DIRECTORY = 'photos';
-/** How long a photo outside the outbox is kept, for a draft that may still use it. */
+const PHOTO_DIRECTORY = 'photos';
+/** How long a photo that is in neither the outbox nor a draft is kept. */
 const UNSENT_PHOTO_TTL_MS = 30 * 24 * 3_600_000;
 
 type PhotoContext = Pick<OutboxContext, 'services' | 'files'>;
@@ -22,15 +22,15 @@ export async function storeLocalPhoto(
   return { id, path, width, height };
 }
 
-/** Deletes the photos that were picked long ago and never submitted. */
+/** Deletes the photos that were picked long ago and that `unsentWork` does not name. */
 export async function deleteAbandonedPhotos(
   { services, files }: PhotoContext,
-  outboxEntries: readonly OutboxEntry[],
+  unsentWork: readonly unknown[],
 ): Promise<void> {
-  const outboxJson = JSON.stringify(outboxEntries);
+  const unsentJson = JSON.stringify(unsentWork);
   for (const fileName of await files.listFileNames(PHOTO_DIRECTORY)) {
     const ageMs = services.clock.now() - Number.parseInt(fileName, 10);
-    if (ageMs > UNSENT_PHOTO_TTL_MS && !outboxJson.includes(fileName)) {
+    if (ageMs > UNSENT_PHOTO_TTL_MS && !unsentJson.includes(fileName)) {
       await files.deleteFile(`${PHOTO_DIRECTORY}/${fileName}`);
     }
   }

@@ -42,7 +42,7 @@ export class Outbox {
     this.sendAllEntries();
   }
 
-  /** Resolves once the entry is on disk. */
+  /** Resolves once the entry is on disk. Overlapping calls keep their order, as the writes do. */
   async enqueue<Payload>(
     operation: OutboxOperation<Payload>,
     resourceId: string,
@@ -62,14 +62,21 @@ export class Outbox {
     this.sendDueEntries();
   }
 
+  listEntries(resourceId: string): OutboxEntry[] {
+    return this.store.getState().entries.filter((entry) => entry.resourceId === resourceId);
+  }
+
+  /** `entry` replaces the stored one, so it can carry a corrected payload. */
   async retryEntry(entry: OutboxEntry): Promise<void> {
     await this.replaceEntry({ ...entry, failure: null });
     this.sendAllEntries();
   }
 
+  /** The later entries of its resource, which it may have held up, are then sent. */
   async discardEntry(entry: OutboxEntry): Promise<void> {
     await this.removeEntry(entry);
     await this.getOperation(entry).discard?.(entry.payload, this.context);
+    this.sendDueEntries();
   }
 
   async discardResource(resourceId: string): Promise<void> {
@@ -132,10 +139,6 @@ export class Outbox {
       retryAtMs: clock.now() + delayMs,
       cancelTimer: clock.startTimer(() => void this.sendFirstEntry(resourceId), delayMs),
     });
-  }
-
-  private listEntries(resourceId: string): OutboxEntry[] {
-    return this.store.getState().entries.filter((entry) => entry.resourceId === resourceId);
   }
 
   private getOperation({ type }: OutboxEntry): OutboxOperation {

@@ -68,7 +68,8 @@ export class AccountRuntime {
     this.subscriptions.push(...(await this.positionSharing.restore()), ...syncEventQueries(this));
     await this.drafts.restore();
     await this.offlineMaps.restore();
-    deleteAbandonedPhotos(this, this.outbox.store.getState().entries).catch((error: unknown) =>
+    const unsentWork = [this.outbox.store.getState(), this.drafts.store.getState()];
+    deleteAbandonedPhotos(this, unsentWork).catch((error: unknown) =>
       logError('cannot delete abandoned photos', error),
     );
     this.subscriptions.push(

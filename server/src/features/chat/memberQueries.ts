@@ -100,6 +100,10 @@ export function getUserIds(recipients: readonly Recipient[]): string[] {
   return recipients.map(({ userId }) => userId);
 }
 
+export function getUnmutedUserIds(recipients: readonly Recipient[]): string[] {
+  return getUserIds(recipients.filter(({ isMuted }) => !isMuted));
+}
+
 /** Moves the thread to the top of the list of each member who can see `sender`, and returns them. */
 export async function recordDelivery(
   db: Knex,

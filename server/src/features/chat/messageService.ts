@@ -5,17 +5,18 @@ import type { ServerContext } from '../../context';
 import { isUniqueViolation } from '../../db/isUniqueViolation';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
-import { claimPhoto } from '../media/claimPhotos';
-import { notifyRiders, pushToRiders } from '../notifications/notificationService';
 import {
   assertListingActive,
   assertSameCurrency,
   lockListing,
   type LockedListing,
-} from './listingQueries';
+} from '../market/lockedListing';
+import { claimPhoto } from '../media/claimPhotos';
+import { notifyRiders, pushToRiders } from '../notifications/notificationService';
 import {
   assertCanSend,
   getMembership,
+  getUnmutedUserIds,
   getUserIds,
   listRecipients,
   recordDelivery,
@@ -65,7 +66,7 @@ function notifyRecipients(
     actorId: message.senderId,
     refId: message.threadId,
     sourceId: message.id,
-    recipientIds: getUserIds(recipients.filter(({ isMuted }) => !isMuted)),
+    recipientIds: getUnmutedUserIds(recipients),
   };
   if (offerListing) {
     return notifyRiders(context, transaction, {

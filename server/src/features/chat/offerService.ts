@@ -1,32 +1,19 @@
-import type { ListingState, Message, Offer, OfferAnswer } from '@kelok/core';
+import type { ListingState, Message, OfferAnswer } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
-import { notifyRiders } from '../notifications/notificationService';
+import { assertListingActive, assertSameCurrency, lockListing } from '../market/lockedListing';
+import { publishListingChange } from '../market/publishListingChange';
+import { assertCanSend, getMembership } from './memberQueries';
+import { findMessage, serializeMessage } from './messageQueries';
 import {
-  assertListingActive,
-  assertSameCurrency,
-  lockListing,
-  type LockedListing,
-} from './listingQueries';
-import { assertCanSend, getMembership, getUserIds, listRecipients } from './memberQueries';
-import {
-  findMessage,
-  listMessageColumns,
-  serializeMessage,
-  updateMessage,
-  type MessageRow,
-} from './messageQueries';
-
-type OfferRow = MessageRow & { offer: Offer };
-
-/** A transaction that holds the lock of `listing`. */
-interface ListingChange {
-  context: ServerContext;
-  transaction: Knex;
-  listing: LockedListing;
-}
+  endOffers,
+  listOffers,
+  setOfferState,
+  type ListingChange,
+  type OfferRow,
+} from './offerStates';
 
 async function getOffer(db: Knex, messageId: string): Promise<OfferRow> {
   const row = await findMessage(db, messageId);
@@ -36,59 +23,23 @@ async function getOffer(db: Knex, messageId: string): Promise<OfferRow> {
   return { ...row, offer: row.offer };
 }
 
-async function setOfferState(
-  { context, transaction, listing }: ListingChange,
-  row: OfferRow,
-  state: OfferAnswer,
-  actorId: string,
-): Promise<Message> {
-  const { id, threadId, senderId, offer } = row;
-  const updatedRow = await updateMessage(transaction, row, { offer: { ...offer, state } });
-  const message = serializeMessage(context, updatedRow);
-  const recipients = await listRecipients(transaction, { threadId, userId: senderId });
-  const userIds = message.hidden ? [senderId] : getUserIds(recipients);
-  context.realtime.publish(transaction, userIds, { type: 'offer_state', threadId, message });
-  await notifyRiders(context, transaction, {
-    type: `offer_${state}`,
-    actorId,
-    refId: threadId,
-    sourceId: id,
-    recipientIds: getUserIds(
-      recipients.filter(({ userId, isMuted }) => userId === senderId && !isMuted),
-    ),
-    detail: listing.title,
-  });
-  return message;
-}
-
-async function declineOffers(change: ListingChange, state: Offer['state']): Promise<void> {
-  const { transaction, listing } = change;
-  const rows = await transaction('messages')
-    .join('threads', 'threads.id', 'messages.threadId')
-    .where('threads.listingId', listing.id)
-    .whereRaw(`messages.offer is not null and messages.offer ->> 'state' = ?`, [state])
-    .select<OfferRow[]>(listMessageColumns(transaction));
-  for (const row of rows) await setOfferState(change, row, 'declined', listing.sellerId);
-}
-
-async function setListingState(
+async function updateListingState(
   { context, transaction, listing }: ListingChange,
   state: ListingState,
 ): Promise<void> {
   await transaction('listings').where({ id: listing.id }).update({ state });
-  const threads = await transaction('threads')
-    .where({ listingId: listing.id })
-    .select<{ id: string; firstUserId: string; secondUserId: string }[]>(
-      'id',
-      'firstUserId',
-      'secondUserId',
-    );
-  for (const { id, firstUserId, secondUserId } of threads) {
-    context.realtime.publish(transaction, [firstUserId, secondUserId], {
-      type: 'thread_changed',
-      threadId: id,
-    });
+  await publishListingChange(context, transaction, listing.id);
+}
+
+async function acceptOffer(change: ListingChange, row: OfferRow, userId: string): Promise<Message> {
+  assertSameCurrency(change.listing, row.offer);
+  const message = await setOfferState(change, row, 'accepted', userId);
+  for (const other of await listOffers(change, 'pending')) {
+    const isRival = other.senderId !== row.senderId && other.senderId !== userId;
+    await setOfferState(change, other, isRival ? 'declined' : 'closed');
   }
+  await updateListingState(change, 'reserved');
+  return message;
 }
 
 /** Repeating the stored answer succeeds and has no other effect. */
@@ -114,14 +65,9 @@ export function answerOffer(
     assertListingActive(listing);
 
     const change = { context, transaction, listing };
-    if (answer === 'declined') return setOfferState(change, row, answer, userId);
-    assertSameCurrency(listing, row.offer);
-    // An offer that was accepted before the listing was relisted no longer holds.
-    await declineOffers(change, 'accepted');
-    const message = await setOfferState(change, row, answer, userId);
-    await declineOffers(change, 'pending');
-    await setListingState(change, 'reserved');
-    return message;
+    return answer === 'accepted'
+      ? acceptOffer(change, row, userId)
+      : setOfferState(change, row, 'declined', userId);
   });
 }
 
@@ -139,7 +85,7 @@ export function releaseReservation(
     if (listing.state !== 'reserved') return;
 
     const change = { context, transaction, listing };
-    await declineOffers(change, 'accepted');
-    await setListingState(change, 'active');
+    await endOffers(change, 'active');
+    await updateListingState(change, 'active');
   });
 }

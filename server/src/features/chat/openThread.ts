@@ -8,8 +8,8 @@ import { assertAccess } from '../../http/access';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import type { Viewer } from '../auth/sessionQueries';
+import { buildVisibleListingsQuery } from '../market/listingQueries';
 import { assertRiderVisible } from '../visibility/riderVisibility';
-import { buildVisibleListingsQuery } from './listingQueries';
 
 const NEW_THREAD_LIMIT: RateLimit = { name: 'new-thread', maxCount: 60, windowS: 3600 };
 

@@ -11,13 +11,13 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { fetchPage, type SortOrder } from '../../db/pagination';
 import { selectGroupSummary, serializeGroup, type GroupSummaryRow } from '../groups/groupSummaries';
+import { buildVisibleListingsQuery } from '../market/listingQueries';
 import { signPhotoUrl } from '../media/photoUrls';
 import {
   selectRiderSummary,
   serializeRiderSummary,
   type RiderSummaryRow,
 } from '../riders/riderSummaries';
-import { buildVisibleListingsQuery } from './listingQueries';
 import {
   buildMemberThreadsQuery,
   createThreadNotFoundError,
@@ -32,7 +32,10 @@ import {
 
 type ListingRow = Omit<ThreadListing, 'photoUrl'> & { photo: StoredPhoto | null };
 
-type ThreadRow = Pick<Thread, 'id' | 'kind' | 'unreadCount' | 'isMuted'> & {
+type ThreadRow = Pick<
+  Thread,
+  'id' | 'kind' | 'listingId' | 'memberIds' | 'unreadCount' | 'isMuted'
+> & {
   peer: RiderSummaryRow | null;
   listing: ListingRow | null;
   group: GroupSummaryRow | null;
@@ -83,6 +86,8 @@ function buildThreadsQuery(db: Knex, userId: string): Knex.QueryBuilder {
   return buildMemberThreadsQuery(db, userId).select(
     'threads.id',
     'threads.kind',
+    'threads.listingId',
+    db.raw(`case when peer.id is not null then array[member."userId", peer.id] end as "memberIds"`),
     'member.isMuted',
     'member.lastMessageAt',
     selectRiderSummary(db, 'peer.id', 'peer'),

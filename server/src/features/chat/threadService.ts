@@ -1,4 +1,12 @@
-import type { Message, Page, PageQuery, ThreadSync } from '@kelok/core';
+import {
+  getReadBy,
+  type ListedMessage,
+  type Message,
+  type Page,
+  type PageQuery,
+  type ReadReceipt,
+  type ThreadSync,
+} from '@kelok/core';
 
 import type { ServerContext } from '../../context';
 import type { Viewer } from '../auth/sessionQueries';
@@ -18,6 +26,10 @@ const LATEST_MESSAGE_COUNT = 30;
 /** A client that has missed more changes gets the newest page, and pages back from there. */
 const MAX_CHANGE_COUNT = 100;
 
+function addReadBy(messages: Message[], readReceipts: ReadReceipt[]): ListedMessage[] {
+  return messages.map((message) => ({ ...message, readBy: getReadBy(message, readReceipts) }));
+}
+
 export async function syncThread(
   context: ServerContext,
   viewer: MemberKey,
@@ -27,35 +39,34 @@ export async function syncThread(
   // The revision is read first, so the messages include at least every change up to it.
   const { revision, sendRestriction } = await getMembership(db, viewer);
   const thread = await getThread(context, viewer);
-  const state = {
-    thread,
-    revision,
-    sendRestriction,
-    readReceipts: await listReadReceipts(db, viewer),
-  };
+  const readReceipts = await listReadReceipts(db, viewer);
+  const state = { thread, revision, sendRestriction, readReceipts };
 
   const canCatchUp =
     afterRevision !== undefined &&
     afterRevision <= revision &&
     revision - afterRevision <= MAX_CHANGE_COUNT;
   if (canCatchUp) {
-    const messages = await listChangedMessages(context, viewer, afterRevision);
+    const changedMessages = await listChangedMessages(context, viewer, afterRevision);
+    const messages = addReadBy(changedMessages, readReceipts);
     const removedMessageIds = await listRemovedMessageIds(db, viewer, afterRevision);
     return { ...state, scope: 'changes', messages, removedMessageIds, nextCursor: null };
   }
   const { items, nextCursor } = await fetchMessagePage(context, viewer, {
     limit: LATEST_MESSAGE_COUNT,
   });
-  return { ...state, scope: 'latest', messages: items, removedMessageIds: [], nextCursor };
+  const messages = addReadBy(items, readReceipts);
+  return { ...state, scope: 'latest', messages, removedMessageIds: [], nextCursor };
 }
 
 export async function listMessages(
   context: ServerContext,
   viewer: MemberKey,
   pageQuery: PageQuery,
-): Promise<Page<Message>> {
+): Promise<Page<ListedMessage>> {
   await getMembership(context.db, viewer);
-  return fetchMessagePage(context, viewer, pageQuery);
+  const { items, nextCursor } = await fetchMessagePage(context, viewer, pageQuery);
+  return { items: addReadBy(items, await listReadReceipts(context.db, viewer)), nextCursor };
 }
 
 export async function markThreadRead(

@@ -45,6 +45,12 @@ const LAST_SAVED_FIRST: SortOrder<SavedListingRow> = {
   getCursorValues: (listing) => [listing.savedAt, listing.id],
 };
 
+export function buildVisibleListingsQuery(db: Knex, viewerId: string): Knex.QueryBuilder {
+  return db('listings')
+    .whereNot('listings.state', 'removed')
+    .where(isVisibleContent(viewerId, 'listings.sellerId', 'listings.hidden'));
+}
+
 /** Selects a `ListingSummaryRow` of each listing, in any state, whose content the viewer may see. */
 export function selectListingSummaries(db: Knex, viewerId: string): Knex.QueryBuilder {
   return db('listings')

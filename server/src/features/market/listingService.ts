@@ -3,7 +3,6 @@ import {
   type Listing,
   type ListingFields,
   type ListingInput,
-  type ListingState,
   type SettableListingState,
 } from '@kelok/core';
 import { subDays } from 'date-fns';
@@ -15,8 +14,10 @@ import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
+import { endOffers, transitionOffers } from '../chat/offerStates';
 import { claimPhotos } from '../media/claimPhotos';
 import { findVisibleListing } from './listingQueries';
+import { createListingNotFoundError, lockListing, type LockedListing } from './lockedListing';
 import { publishListingChange } from './publishListingChange';
 import { serializeListing } from './serializeListing';
 
@@ -24,25 +25,13 @@ const CREATION_LIMIT: RateLimit = { name: 'listing-create', maxCount: 30, window
 /** Relisting a younger listing keeps its date, so that it cannot be held at the top of "newest". */
 const MIN_RENEWAL_AGE_DAYS = 7;
 
-interface LockedListing {
-  state: ListingState;
-  createdAt: Date;
-}
-
-function createNotFoundError(listingId: string): ApiError {
-  return new ApiError('not_found', `listing ${listingId} does not exist or is not visible`);
-}
-
 async function lockOwnListing(
-  transaction: Knex.Transaction,
+  transaction: Knex,
   sellerId: string,
   id: string,
 ): Promise<LockedListing> {
-  const listing = await transaction('listings')
-    .where({ id, sellerId })
-    .forNoKeyUpdate()
-    .first<LockedListing | undefined>('state', 'createdAt');
-  if (!listing) throw createNotFoundError(id);
+  const listing = await lockListing(transaction, id);
+  if (listing.sellerId !== sellerId) throw createListingNotFoundError(id);
   return listing;
 }
 
@@ -62,7 +51,7 @@ export async function getListing(
   listingId: string,
 ): Promise<Listing> {
   const listing = await findVisibleListing(context.db, viewerId, listingId);
-  if (!listing) throw createNotFoundError(listingId);
+  if (!listing) throw createListingNotFoundError(listingId);
   return serializeListing(context, listing);
 }
 
@@ -84,11 +73,14 @@ export async function updateListing(
   id: string,
   input: ListingInput,
 ): Promise<Listing> {
-  await context.db.transaction(async (db) => {
-    await lockOwnListing(db, sellerId, id);
-    const columns = await convertToColumns({ ...context, db }, sellerId, input);
-    await db('listings').where({ id }).update(columns);
-    await publishListingChange(context, db, id);
+  await context.db.transaction(async (transaction) => {
+    const listing = await lockOwnListing(transaction, sellerId, id);
+    const columns = await convertToColumns({ ...context, db: transaction }, sellerId, input);
+    await transaction('listings').where({ id }).update(columns);
+    if (input.currency !== listing.currency) {
+      await transitionOffers({ context, transaction, listing }, 'pending', 'closed');
+    }
+    await publishListingChange(context, transaction, id);
   });
   return getListing(context, sellerId, id);
 }
@@ -103,15 +95,16 @@ export async function setListingState(
   const isRelisting = state === 'active';
   if (isRelisting) assertNotSuspended(seller, now);
 
-  await context.db.transaction(async (db) => {
-    const listing = await lockOwnListing(db, seller.id, id);
+  await context.db.transaction(async (transaction) => {
+    const listing = await lockOwnListing(transaction, seller.id, id);
     // A repeated request to relist can arrive after an offer has been accepted.
     if (listing.state === state || (isRelisting && listing.state === 'reserved')) return;
     const isRenewed = isRelisting && listing.createdAt <= subDays(now, MIN_RENEWAL_AGE_DAYS);
-    await db('listings')
+    await transaction('listings')
       .where({ id })
       .update({ state, createdAt: isRenewed ? now : listing.createdAt });
-    await publishListingChange(context, db, id);
+    await endOffers({ context, transaction, listing }, state);
+    await publishListingChange(context, transaction, id);
   });
   return getListing(context, seller.id, id);
 }
@@ -121,8 +114,8 @@ export async function saveListing(
   userId: string,
   listingId: string,
 ): Promise<void> {
-  if (!(await findVisibleListing(context.db, userId, listingId)))
-    throw createNotFoundError(listingId);
+  const listing = await findVisibleListing(context.db, userId, listingId);
+  if (!listing) throw createListingNotFoundError(listingId);
   await context
     .db('saved_listings')
     .insert({ userId, listingId, savedAt: context.clock.now() })

@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { isVisibleRider } from '../visibility/visibilityConditions';
 
 /** Tells the two members of each thread about `listingId` to reload its price and state. */
 export async function publishListingChange(
@@ -10,6 +11,7 @@ export async function publishListingChange(
 ): Promise<void> {
   const threads = await transaction('threads')
     .where({ listingId })
+    .where(isVisibleRider(transaction.ref('threads.firstUserId'), 'threads.secondUserId'))
     .select<Record<'id' | 'firstUserId' | 'secondUserId', string>[]>(
       'id',
       'firstUserId',

@@ -6,6 +6,8 @@ import { buildMemberThreadsQuery } from '../chat/memberQueries';
 import { setMessageHidden } from '../chat/setMessageHidden';
 import { buildVisibleCommentsQuery } from '../feed/commentQueries';
 import { isVisiblePost } from '../feed/postVisibility';
+import { buildVisibleListingsQuery } from '../market/listingQueries';
+import { publishListingChange } from '../market/publishListingChange';
 import { withdrawNotifications } from '../notifications/notificationService';
 import { isActiveRider, isVisibleContent, isVisibleRide } from '../visibility/visibilityConditions';
 
@@ -61,14 +63,13 @@ const TARGET_DEFINITIONS: Record<ReportTargetType, TargetDefinition> = {
   },
   listing: {
     buildQuery: (db, viewerId, id) =>
-      db('listings')
+      buildVisibleListingsQuery(db, viewerId)
         .where({ id })
-        .whereNot({ state: 'removed' })
-        .where(isVisibleContent(viewerId, 'listings.sellerId', 'listings.hidden'))
         .select('sellerId as authorId', 'photos')
         .select(db.raw(`concat_ws(E'\\n', title, "placeName", nullif(description, '')) as text`)),
-    async setHidden(_context, transaction, id, hidden) {
+    async setHidden(context, transaction, id, hidden) {
       await transaction('listings').where({ id }).update({ hidden });
+      await publishListingChange(context, transaction, id);
     },
   },
   message: {

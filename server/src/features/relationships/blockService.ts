@@ -1,5 +1,9 @@
 import type { ServerContext } from '../../context';
+import type { RateLimit } from '../../http/RateLimiter';
 import { changeRelationship, deleteFollowAndRequest } from './followService';
+
+/** For each pair, because every change makes the other rider's phone reload its screens. */
+const UNBLOCK_LIMIT: RateLimit = { name: 'unblock', maxCount: 10, windowS: 3600 };
 
 interface Block {
   blockerId: string;
@@ -11,10 +15,14 @@ export function blockRider(context: ServerContext, block: Block): Promise<void> 
   const { blockerId, blockedId } = block;
   return changeRelationship(context.db, [blockerId, blockedId], async (transaction) => {
     if (!(await transaction('users').where({ id: blockedId }).first('id'))) return;
-    await transaction('blocks')
+    const insertedRows = await transaction('blocks')
       .insert({ ...block, createdAt: context.clock.now() })
       .onConflict()
-      .ignore();
+      .ignore()
+      .returning('blockedId');
+    if (insertedRows.length === 0) return;
+
+    context.realtime.publish(transaction, [blockerId, blockedId], { type: 'visibility_changed' });
     await deleteFollowAndRequest(context, transaction, {
       followerId: blockerId,
       followeeId: blockedId,
@@ -26,6 +34,12 @@ export function blockRider(context: ServerContext, block: Block): Promise<void> 
   });
 }
 
-export async function unblockRider({ db }: ServerContext, block: Block): Promise<void> {
-  await db('blocks').where(block).delete();
+export async function unblockRider(
+  { db, rateLimiter, realtime }: ServerContext,
+  block: Block,
+): Promise<void> {
+  const userIds = [block.blockerId, block.blockedId];
+  await rateLimiter.consume(UNBLOCK_LIMIT, userIds.join());
+  const rowCount = await db('blocks').where(block).delete();
+  if (rowCount > 0) realtime.publish(db, userIds, { type: 'visibility_changed' });
 }

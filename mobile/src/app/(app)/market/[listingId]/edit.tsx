@@ -8,19 +8,18 @@ import { FormPage } from '@/components/ui/FormPage';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { useListing, useListingMutation } from '@/hooks/queries/useListings';
+import { useEditListingMutation, useListing } from '@/hooks/queries/useListings';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { convertListingToDraft, listingFormSchema } from '@/lib/market/listingForm';
-import { updateListingOperation } from '@/lib/market/listingOperations';
 import type { DisplayedListing } from '@/lib/market/pendingListings';
 import { navigateBack } from '@/lib/navigateBack';
 
 function EditListingForm({ listing }: { listing: DisplayedListing }): ReactNode {
   const { t } = useTranslation();
   const decimalSeparator = useFormatter().getDecimalSeparator();
-  const update = useListingMutation(updateListingOperation);
+  const update = useEditListingMutation(listing.id);
   const form = useSchemaForm(listingFormSchema, convertListingToDraft(listing, decimalSeparator));
   const releaseGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
@@ -35,9 +34,7 @@ function EditListingForm({ listing }: { listing: DisplayedListing }): ReactNode 
       <SubmitButton
         label={t('common.save')}
         mutation={update}
-        onPress={form.handleSubmit((content) =>
-          update.mutate({ ...content, listingId: listing.id }, { onSuccess: closeScreen }),
-        )}
+        onPress={form.handleSubmit((content) => update.mutate(content, { onSuccess: closeScreen }))}
       />
     </>
   );

@@ -2,7 +2,6 @@ import type { Currency, ListingState, OfferTerms } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { ApiError } from '../../http/ApiError';
-import { isVisibleContent } from '../visibility/visibilityConditions';
 
 export interface LockedListing {
   id: string;
@@ -11,15 +10,14 @@ export interface LockedListing {
   currency: Currency;
   state: ListingState;
   hidden: boolean;
+  createdAt: Date;
 }
 
-export function buildVisibleListingsQuery(db: Knex, viewerId: string): Knex.QueryBuilder {
-  return db('listings')
-    .whereNot('listings.state', 'removed')
-    .where(isVisibleContent(viewerId, 'listings.sellerId', 'listings.hidden'));
+export function createListingNotFoundError(listingId: string | null): ApiError {
+  return new ApiError('not_found', `listing ${listingId} does not exist or is not visible`);
 }
 
-/** Every change to a listing's offers takes this lock, and takes it before any thread's. */
+/** Every change to a listing or its offers takes this lock, and takes it before any thread's. */
 export async function lockListing(
   transaction: Knex,
   listingId: string | null,
@@ -27,8 +25,16 @@ export async function lockListing(
   const listing = await transaction('listings')
     .where({ id: listingId })
     .forNoKeyUpdate()
-    .first<LockedListing | undefined>('id', 'sellerId', 'title', 'currency', 'state', 'hidden');
-  if (!listing) throw new ApiError('not_found', `listingId ${listingId} names no listing`);
+    .first<LockedListing | undefined>(
+      'id',
+      'sellerId',
+      'title',
+      'currency',
+      'state',
+      'hidden',
+      'createdAt',
+    );
+  if (!listing) throw createListingNotFoundError(listingId);
   return listing;
 }
 

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Typography } from '@/components/ui/Typography';
+import type { ColorRole } from '@/theme/colors';
+import { getTextStyle } from '@/theme/textStyles';
+
+/** The longest price that fits a card at full size on a 320 pt phone. */
+const MAX_FULL_SIZE_LENGTH = 14;
+
+interface PriceTextProps {
+  price: string;
+  variant: 'title' | 'subheading';
+  color?: ColorRole;
+}
+
+/** A longer price shrinks within the same line height, so that cards in a row stay aligned. */
+export function PriceText({ price, variant, color }: PriceTextProps): ReactNode {
+  const { fontSize = 0 } = getTextStyle(variant, 'latin');
+  const scale = Math.min(1, MAX_FULL_SIZE_LENGTH / price.length);
+  return (
+    <Typography
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      // For the phone's larger text sizes.
+      adjustsFontSizeToFit
+      style={{ fontSize: fontSize * scale }}
+    >
+      {price}
+    </Typography>
+  );
+}
