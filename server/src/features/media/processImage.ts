@@ -1,13 +1,14 @@
 import { MAX_PHOTO_SIDE_PX, type PhotoSize, type StoredPhoto } from '@kelok/core';
+import { encode as encodeBlurhash } from 'blurhash';
 import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../../http/ApiError';
-import { encodeBlurhash } from './encodeBlurhash';
 
 /** Admits an unresized 24-megapixel photo, and bounds the memory of one decode. */
 const MAX_INPUT_SIDE_PX = 6000;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const BLURHASH_SIDE_PX = 16;
+const BLURHASH_COMPONENT_COUNT = 3;
 const ENCODINGS: Record<PhotoSize, { sidePx: number; quality: number }> = {
   list: { sidePx: 800, quality: 66 },
   full: { sidePx: MAX_PHOTO_SIDE_PX, quality: 80 },
@@ -59,20 +60,31 @@ function createEncoder(input: Buffer, size: PhotoSize): Sharp {
     .webp({ quality });
 }
 
+async function createBlurhash(image: Buffer): Promise<string> {
+  const pixels = await sharp(image)
+    .resize(BLURHASH_SIDE_PX, BLURHASH_SIDE_PX, { fit: 'fill' })
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  return encodeBlurhash(
+    new Uint8ClampedArray(pixels),
+    BLURHASH_SIDE_PX,
+    BLURHASH_SIDE_PX,
+    BLURHASH_COMPONENT_COUNT,
+    BLURHASH_COMPONENT_COUNT,
+  );
+}
+
 export async function processImage(input: Buffer): Promise<ProcessedImage> {
   await checkHeader(input);
   const [full, list] = await Promise.all([
     createEncoder(input, 'full').toBuffer({ resolveWithObject: true }),
     createEncoder(input, 'list').toBuffer(),
   ]).catch(throwUnreadable);
-  const pixels = await sharp(list)
-    .resize(BLURHASH_SIDE_PX, BLURHASH_SIDE_PX, { fit: 'fill' })
-    .raw()
-    .toBuffer();
   return {
     width: full.info.width,
     height: full.info.height,
-    blurhash: encodeBlurhash(pixels, BLURHASH_SIDE_PX),
+    blurhash: await createBlurhash(list),
     contents: { list, full: full.data },
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSizedPhotoUrl, MAX_PHOTO_BYTE_COUNT, mediaEndpoints, parsePhotoUrl } from '@kelok/core';
+import { decode as decodeBlurhash } from 'blurhash';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 
@@ -31,6 +32,16 @@ test.each(['jpeg', 'png', 'webp'])('stores a %s upload as WebP', async (format) 
   const { body } = await uploadFile(await createPlainImage().toFormat(format).toBuffer());
 
   expect(await fetchMetadata(body.url)).toMatchObject({ format: 'webp', width: 64, height: 48 });
+});
+
+test('the placeholder has the colour of the photo', async () => {
+  const create = { width: 64, height: 48, channels: 3, background: 'red' };
+
+  const { body } = await uploadFile(await sharp({ create }).png().toBuffer());
+
+  const [red, green, blue] = decodeBlurhash(parsePhotoUrl(body.url).blurhash, 1, 1);
+  expect(red).toBeGreaterThan(240);
+  expect(Math.max(green, blue)).toBeLessThan(15);
 });
 
 test.each([
