@@ -42,7 +42,13 @@ export function buildRiderSearchQuery(
   const sources = [followedMatches];
   if (text !== '') sources.push(prefixMatches);
   if (SUBSTRING_TEXT_PATTERN.test(text)) sources.push(substringMatches);
-  const candidateIds = sources.map((source) => source.select('users.id').limit(RESULT_COUNT));
+  const candidateIds = sources.map((source) =>
+    source
+      .whereNot('users.id', viewerId)
+      .where(isVisibleRider(viewerId, 'users.id'))
+      .select('users.id')
+      .limit(RESULT_COUNT),
+  );
 
   return selectListedRiders(db, viewerId)
     .leftJoin('follows', {
@@ -50,8 +56,6 @@ export function buildRiderSearchQuery(
       'follows.followerId': db.raw('?', [viewerId]),
     })
     .whereIn('users.id', db.unionAll(candidateIds, true))
-    .whereNot('users.id', viewerId)
-    .where(isVisibleRider(viewerId, 'users.id'))
     .orderByRaw('username <> ?, follows."followerId" is null, username not like ?, username', [
       text,
       prefixPattern,

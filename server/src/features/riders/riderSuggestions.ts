@@ -20,11 +20,12 @@ const CANDIDATES_SQL = `
     union all (select id, 0 from users order by "createdAt" desc limit 30)
   ) samples group by id`;
 
-/** Riders of the viewer's own town come first. */
+/** Riders of the viewer's own town come first. Staff and sanctioned riders are not promoted. */
 export function buildSuggestedRidersQuery(db: Knex, viewerId: string): Knex.QueryBuilder {
   return selectListedRiders(db, viewerId)
     .with('candidates', db.raw(CANDIDATES_SQL, [viewerId]))
     .join('candidates', 'candidates.id', 'users.id')
+    .where({ 'users.role': 'rider', 'users.status': 'active' })
     .whereNot('users.id', viewerId)
     .whereNot(isFollowedBy(viewerId, 'users.id'))
     .where(isVisibleRider(viewerId, 'users.id'))

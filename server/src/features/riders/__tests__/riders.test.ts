@@ -64,6 +64,24 @@ test.each(['search', 'listSuggested'])('%s omits riders who are not visible', as
   expect(await listUsernames(riderEndpoints[name], { text: 'rider' })).toEqual(['rider_visible']);
 });
 
+test('a page of banned matches does not displace a visible one', async () => {
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) => createRider(`sa_${index}`, { status: 'banned' })),
+  );
+  await createRider('sari');
+
+  expect(await listUsernames(riderEndpoints.search, { text: 'sa' })).toEqual(['sari']);
+});
+
+test.each([{ role: 'moderator' }, { status: 'warned' }, { status: 'suspended' }])(
+  'suggestions omit a rider with %j',
+  async (columns) => {
+    await createRider('newcomer', columns);
+
+    expect(await listUsernames(riderEndpoints.listSuggested)).toEqual([]);
+  },
+);
+
 test('suggestions order the own town, followees of followees and the rest', async () => {
   const followed = await createRider('followed');
   await createFollow(context, viewer, followed);
