@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isPostDraftEmpty, type PostDraft } from '@/lib/feed/postDraft';
+import { useIsPreparingPhotos } from '@/store/photoPickerStore';
 import { SPACE } from '@/theme/metrics';
 
 import { MentionSuggestions } from './MentionSuggestions';
@@ -34,6 +35,7 @@ export function PostForm(props: PostFormProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getErrorText = useErrorText();
+  const isPreparingPhotos = useIsPreparingPhotos();
   const inputRef = useRef<TextInput>(null);
   const { inputProps, suggestionProps } = useMentionInput(inputRef, draft.text, (text) =>
     onChange({ text }),
@@ -52,7 +54,7 @@ export function PostForm(props: PostFormProps): ReactNode {
       label={submitLabel}
       size="compact"
       isBusy={mutation.isPending}
-      isDisabled={!isTextValid || isPostDraftEmpty(draft) || mutation.isSuccess}
+      isDisabled={!isTextValid || isPostDraftEmpty(draft) || isPreparingPhotos || mutation.isSuccess}
       onPress={onSubmit}
       style={styles.submit}
     />

@@ -88,6 +88,18 @@ test.each([
   expect(await listFiles()).toHaveLength(expectedCount);
 });
 
+test('a restart keeps an old photo that a draft refers to', async () => {
+  const { files, drafts } = phone.accountRuntime;
+  await files.writeText('photos/0-drafted.jpg', 'jpeg');
+  await files.writeText('photos/0-abandoned.jpg', 'jpeg');
+  drafts.setDraft('post', { photos: [{ path: 'photos/0-drafted.jpg' }] });
+
+  await phone.restartApp();
+
+  expect(await listFiles()).toContain('0-drafted.jpg');
+  expect(await listFiles()).not.toContain('0-abandoned.jpg');
+});
+
 test('keeps an old photo that an outbox entry refers to', async () => {
   await phone.advanceTime(31 * DAY_MS);
 
