@@ -1,16 +1,14 @@
+import { normalizeDigits } from '../text/normalizeDigits';
+
 const BUDDHIST_ERA_OFFSET_YEARS = 543;
 const FIRST_BUDDHIST_ERA_YEAR = 2400;
-const THAI_ZERO_CODE = 0x0e50;
 
 /** Digits in groups of three or in none, then the tenths that an odometer shows, then a unit. */
 const WHOLE_NUMBER_PATTERN = /^(\d{1,3}(?:[., ]\d{3})+|\d+)(?:[.,]\d{0,2})? ?(?:km|กม\.?)?$/i;
 
 /** Reads `12345`, `12.345`, `12,345.6` and `12 345 km` alike. Returns NaN for other text. */
 export function parseWholeNumberInput(text: string): number {
-  const latinText = text
-    .normalize('NFKC')
-    .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO_CODE));
-  return Number(WHOLE_NUMBER_PATTERN.exec(latinText.trim())?.[1]?.replace(/\D/g, ''));
+  return Number(WHOLE_NUMBER_PATTERN.exec(normalizeDigits(text).trim())?.[1]?.replace(/\D/g, ''));
 }
 
 /** Also reads a Buddhist Era year, which Thai registration papers use. */

@@ -1,3 +1,4 @@
+import { normalizeDigits } from '../text/normalizeDigits';
 import {
   convertToMajorAmount,
   CURRENCY_DEFINITIONS,
@@ -33,14 +34,10 @@ const NUMBER_PATTERNS = [
   /^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](\d{0,2}))?$/,
 ];
 
-const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';
-
 /** Returns minor units, or null when `text` is not one amount of `currency` up to the maximum. */
 export function parsePriceInput(text: string, currency: Currency): number | null {
-  const amountText = text
-    .normalize('NFKC')
+  const amountText = normalizeDigits(text)
     .toLowerCase()
-    .replace(/[๐-๙]/g, (digit) => String(THAI_DIGITS.indexOf(digit)))
     .trim()
     .replace(CURRENCY_MARKS[currency], '')
     .trim()

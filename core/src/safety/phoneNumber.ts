@@ -1,18 +1,15 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
 
+import { normalizeDigits } from '../text/normalizeDigits';
+
 export { getCountryCallingCode } from 'libphonenumber-js/max';
 
-const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';
 /** Includes the invisible direction marks that address books put around a copied number. */
 const SEPARATOR_PATTERN = /[\s().\-\u200B-\u2015\u202A-\u202E\u2066-\u2069\u2212]/g;
 
 /** Returns the E.164 form of a typed or pasted number, or null unless it is one valid number. */
 export function normalizePhoneNumber(text: string, defaultCountry?: CountryCode): string | null {
-  const digits = text
-    .normalize('NFKC')
-    .replace(/[๐-๙]/g, (digit) => String(THAI_DIGITS.indexOf(digit)))
-    .replace(SEPARATOR_PATTERN, '')
-    .replace(/^tel:/i, '');
+  const digits = normalizeDigits(text).replace(SEPARATOR_PATTERN, '').replace(/^tel:/i, '');
   if (!/^\+?\d+$/.test(digits)) return null;
 
   // People write 00 for + also in countries whose own international prefix is 001 or 008.

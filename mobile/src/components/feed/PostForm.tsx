@@ -54,7 +54,9 @@ export function PostForm(props: PostFormProps): ReactNode {
       label={submitLabel}
       size="compact"
       isBusy={mutation.isPending}
-      isDisabled={!isTextValid || isPostDraftEmpty(draft) || isPreparingPhotos || mutation.isSuccess}
+      isDisabled={
+        !isTextValid || isPostDraftEmpty(draft) || isPreparingPhotos || mutation.isSuccess
+      }
       onPress={onSubmit}
       style={styles.submit}
     />

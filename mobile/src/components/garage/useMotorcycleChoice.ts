@@ -5,6 +5,7 @@ import { useRideMotorcycleMutation } from '@/hooks/queries/useGarage';
 export interface MotorcycleChoice {
   /** Undefined while unknown, and null for a motorcycle that is not in the garage. */
   motorcycleId: string | null | undefined;
+  isChanged: boolean;
   setMotorcycleId: (motorcycleId: string | null) => void;
   /** Call it after the ride's own write is queued, so that it is sent after that one. */
   saveChoice: () => void;
@@ -20,5 +21,5 @@ export function useMotorcycleChoice(
   function saveChoice(): void {
     if (motorcycleId !== undefined) mutation.mutate(motorcycleId);
   }
-  return { motorcycleId, setMotorcycleId, saveChoice };
+  return { motorcycleId, isChanged: motorcycleId !== defaultId, setMotorcycleId, saveChoice };
 }

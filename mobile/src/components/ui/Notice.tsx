@@ -19,7 +19,8 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 interface NoticeProps {
-  tone: Tone;
+  /** `highlight` is for badges: body text and links lack contrast on it. */
+  tone: Exclude<Tone, 'highlight'>;
   icon: IconName;
   title?: string;
   message: string;

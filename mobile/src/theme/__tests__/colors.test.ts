@@ -4,6 +4,7 @@ import { TONES } from '@/components/ui/Notice';
 
 import { DARK_COLORS, LIGHT_COLORS } from '../colors';
 
+const NOTICE_TONES = Object.values(TONES).filter((tone) => tone !== TONES.highlight);
 const TEXT_PAIRS = [
   ...['background', 'card', 'control'].flatMap((surface) =>
     ['text', 'textSubtle', 'accent', 'statusOk', 'statusError'].map((content) => [
@@ -11,7 +12,7 @@ const TEXT_PAIRS = [
       surface,
     ]),
   ),
-  ...Object.values(TONES).flatMap(({ content, surface }) =>
+  ...NOTICE_TONES.flatMap(({ content, surface }) =>
     [content, 'text', 'accent'].map((role) => [role, surface]),
   ),
   ['onAction', 'action'],

@@ -40,7 +40,9 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
     visibility: lastChoice?.accountId === accountId ? lastChoice.visibility : 'private',
   });
   const motorcycleChoice = useMotorcycleChoice(rideId, useGarage().motorcycles[0]?.id);
-  const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const releaseGuard = useDiscardGuard(
+    useFormState({ control }).isDirty || motorcycleChoice.isChanged,
+  );
   const stats = getRideStats(recording.stats);
 
   function leaveRecorder(): void {

@@ -19,7 +19,9 @@ function EditRideForm({ ride }: { ride: Ride }): ReactNode {
   const update = useUpdateRideMutation(ride.id);
   const { control, handleSubmit } = useSchemaForm(rideFieldsSchema, rideFieldsSchema.parse(ride));
   const motorcycleChoice = useMotorcycleChoice(ride.id, useRideMotorcycleId(ride.id));
-  const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
+  const releaseGuard = useDiscardGuard(
+    useFormState({ control }).isDirty || motorcycleChoice.isChanged,
+  );
 
   function handleRideSaved(): void {
     motorcycleChoice.saveChoice();
