@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupLoader } from '@/components/groups/GroupLoader';
+import { PENDING_STATES, PendingMemberList, type PendingState } from '@/components/groups/PendingMemberList';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { GUTTER, SPACE } from '@/theme/metrics';
+
+export default function GroupRequestsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [state, setState] = useState<PendingState>('requested');
+  const title = t('groups.requests.title');
+  return (
+    <GroupLoader title={title} requiredRole="admin">
+      {(group) => (
+        <Page>
+          <PageHeader eyebrow={group.name} title={title} />
+          <OfflineNotice />
+          <View style={styles.stateSwitch}>
+            <SegmentedControl
+              label={title}
+              options={PENDING_STATES}
+              getOptionLabel={(option) => t(`groups.requests.tabs.${option}`)}
+              value={state}
+              onChange={setState}
+            />
+          </View>
+          <PendingMemberList key={state} groupId={group.id} state={state} />
+        </Page>
+      )}
+    </GroupLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  stateSwitch: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
+});

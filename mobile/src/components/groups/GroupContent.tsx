@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { PagedList } from '@/components/ui/PagedList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import type { GroupDetail } from '@/lib/groups/pendingGroups';
+
+import { GroupActions } from './GroupActions';
+import { GroupHeader } from './GroupHeader';
+import { GROUP_TAB_NAMES, useGroupTabs, type GroupTabName } from './useGroupTabs';
+
+interface GroupTabsProps {
+  group: GroupDetail;
+  onRefresh: () => void;
+}
+
+function GroupTabs({ group, onRefresh }: GroupTabsProps): ReactNode {
+  const { t } = useTranslation();
+  const [tabName, setTabName] = useState<GroupTabName>('posts');
+  const { rows, ...listProps } = useGroupTabs(group)[tabName];
+  return (
+    <PagedList
+      {...listProps}
+      items={rows}
+      renderItem={({ item }) => item.element}
+      getItemType={() => tabName}
+      onRefresh={onRefresh}
+      ListHeaderComponent={
+        <GroupHeader group={group}>
+          <GroupActions group={group} />
+          <SegmentedControl
+            label={t('groups.group')}
+            options={GROUP_TAB_NAMES}
+            getOptionLabel={(option) => t(`groups.tabs.${option}`)}
+            value={tabName}
+            onChange={setTabName}
+          />
+        </GroupHeader>
+      }
+    />
+  );
+}
+
+export function GroupContent({ isUnsent, ...props }: GroupTabsProps & { isUnsent: boolean }): ReactNode {
+  const { group } = props;
+  const { t } = useTranslation();
+  const state = group.membership?.state;
+  const isReadable = group.visibility === 'public' || state === 'active';
+  if (isReadable && !isUnsent) return <GroupTabs {...props} />;
+
+  const codeAction = { label: t('groups.code.enter'), onPress: () => router.replace('/group/join') };
+  const needsCode = state === undefined || state === 'requested';
+  return (
+    <ScrollView>
+      <GroupHeader group={group}>
+        <GroupActions group={group} />
+      </GroupHeader>
+      {!isReadable && (
+        <StatusMessage
+          icon="lock"
+          title={t('groups.lockedTitle')}
+          message={t('groups.lockedMessage')}
+          action={needsCode ? codeAction : undefined}
+        />
+      )}
+    </ScrollView>
+  );
+}

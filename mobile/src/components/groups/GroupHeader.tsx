@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Typography } from '@/components/ui/Typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { GroupItem } from '@/lib/groups/pendingGroups';
+import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+
+import { GROUP_VISIBILITY_ICONS } from './groupIcons';
+import { GroupPicture } from './GroupPicture';
+
+const COVER_HEIGHT = 164;
+
+interface GroupHeaderProps {
+  group: GroupItem;
+  /** Controls beneath the description. */
+  children: ReactNode;
+}
+
+export function GroupHeader({ group, children }: GroupHeaderProps): ReactNode {
+  const { name, description, locationText, visibility, memberCount, membership } = group;
+  const { t } = useTranslation();
+  const countText = useFormatter().formatNumber(memberCount);
+  return (
+    <>
+      <GroupPicture group={group} style={styles.cover} />
+      <View style={styles.body}>
+        <View>
+          <Typography variant="eyebrow" color="accent">
+            {locationText || t('groups.group')}
+          </Typography>
+          <Typography variant="figure" role="heading">
+            {name}
+          </Typography>
+          <View style={styles.badges}>
+            <Badge
+              tone="info"
+              icon={GROUP_VISIBILITY_ICONS[visibility]}
+              label={t(`groups.visibility.${visibility}`)}
+            />
+            <Badge
+              tone="info"
+              icon="users"
+              label={`${countText} ${t('groups.memberUnit', { count: memberCount })}`}
+            />
+            {membership?.role === 'admin' && (
+              <Badge tone="warning" icon="shield" label={t('groups.admin')} />
+            )}
+          </View>
+        </View>
+        {description !== '' && <Typography>{description}</Typography>}
+        {children}
+      </View>
+    </>
+  );
+}
+
+export function GroupHeaderSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={COVER_HEIGHT} borderRadius={0} />
+      <View style={styles.body}>
+        <Skeleton width="25%" height={12} />
+        <Skeleton width="70%" height={32} />
+        <Skeleton width="50%" height={20} />
+        <Skeleton height={TARGET_SIZE.finger} borderRadius={CORNER.control} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { height: COVER_HEIGHT },
+  body: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingTop: SPACE.x4, paddingBottom: SPACE.x3 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginTop: SPACE.x1 },
+});

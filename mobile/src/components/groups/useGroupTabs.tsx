@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PostCard } from '@/components/feed/PostCard';
+import { PostSkeleton } from '@/components/feed/PostSkeleton';
+import { createPostGridRows, PostGridSkeleton } from '@/components/profile/PostGridRow';
+import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
+import { Badge } from '@/components/ui/Badge';
+import type { ListTab } from '@/components/ui/ListTab';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useGroupMembers } from '@/hooks/queries/useGroupMembers';
+import { useGroupPosts } from '@/hooks/queries/useGroups';
+import type { GroupDetail } from '@/lib/groups/pendingGroups';
+
+import { MemberMenuButton } from './MemberMenuButton';
+import { MemberRow } from './MemberRow';
+
+export const GROUP_TAB_NAMES = ['posts', 'photos', 'members'] as const;
+export type GroupTabName = (typeof GROUP_TAB_NAMES)[number];
+
+function usePostsTab({ id, membership }: GroupDetail): ListTab {
+  const { t } = useTranslation();
+  const { posts, query } = useGroupPosts(id, 'all');
+  const action = {
+    label: t('profile.tabs.posts.action'),
+    onPress: () => router.push(`/group/${id}/compose`),
+  };
+  return {
+    query,
+    rows: posts.map((post) => ({ id: post.id, element: <PostCard post={post} /> })),
+    skeleton: <PostSkeleton />,
+    emptyState: (
+      <StatusMessage
+        icon="edit-3"
+        title={t('profile.tabs.posts.emptyTitle')}
+        message={t('groups.posts.emptyMessage')}
+        action={membership?.state === 'active' ? action : undefined}
+      />
+    ),
+  };
+}
+
+function usePhotosTab({ id }: GroupDetail): ListTab {
+  const { t } = useTranslation();
+  const { posts, query } = useGroupPosts(id, 'photos');
+  return {
+    query,
+    rows: createPostGridRows(posts),
+    skeleton: <PostGridSkeleton />,
+    emptyState: (
+      <StatusMessage
+        icon="camera"
+        title={t('groups.photos.emptyTitle')}
+        message={t('groups.photos.emptyMessage')}
+      />
+    ),
+  };
+}
+
+function useMembersTab({ id, membership, isLastAdmin }: GroupDetail): ListTab {
+  const { t } = useTranslation();
+  const { riders, query } = useGroupMembers(id, 'active');
+  return {
+    query,
+    rows: riders.map((member) => ({
+      id: member.id,
+      element: (
+        <MemberRow
+          groupId={id}
+          rider={member}
+          renderControls={(changeMember) => (
+            <>
+              {member.membership?.role === 'admin' && (
+                <View>
+                  <Badge tone="info" label={t('groups.admin')} />
+                </View>
+              )}
+              {membership?.role === 'admin' && (
+                <MemberMenuButton member={member} isLastAdmin={isLastAdmin} onAction={changeMember} />
+              )}
+            </>
+          )}
+        />
+      ),
+    })),
+    skeleton: <SkeletonRows isRound pictureSize={RIDER_ROW_AVATAR_SIZE} />,
+    emptyState: (
+      <StatusMessage
+        icon="users"
+        title={t('groups.members.emptyTitle')}
+        message={t('groups.members.emptyMessage')}
+      />
+    ),
+  };
+}
+
+export function useGroupTabs(group: GroupDetail): Record<GroupTabName, ListTab> {
+  return { posts: usePostsTab(group), photos: usePhotosTab(group), members: useMembersTab(group) };
+}

@@ -1,0 +1,72 @@
+import {
+  MAX_SEARCH_TEXT_LENGTH,
+  membershipEndpoints,
+  type GroupRider,
+  type MemberAction,
+  type MembershipState,
+} from '@kelok/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
+import { useAccountRuntime } from '@/hooks/useAccount';
+import { useFirstOutboxEntry, useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
+import { changeMemberOperation } from '@/lib/groups/groupOperations';
+import { groupQueryKeys } from '@/lib/groups/groupQueryKeys';
+import { applyPendingMemberChanges } from '@/lib/groups/pendingGroups';
+import type { OutboxEntry } from '@/lib/outbox/outboxEntry';
+
+/** `riders` includes the actions that are still in the outbox. */
+interface GroupRiderListState {
+  riders: GroupRider[];
+  query: UseInfiniteQueryResult;
+}
+
+export function useGroupMembers(groupId: string, state: MembershipState): GroupRiderListState {
+  const { api } = useAccountRuntime();
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: groupQueryKeys.members(groupId, state),
+    queryFn: ({ pageParam: cursor }) =>
+      api.call(membershipEndpoints.listMembers, { params: { groupId }, query: { state, cursor } }),
+    select: flattenPages<GroupRider>,
+    staleTime: 0,
+  });
+  const riders = applyPendingMemberChanges(groupId, query.data ?? [], useOutboxEntries());
+  return { riders: riders.filter(({ membership }) => membership?.state === state), query };
+}
+
+/** Empty `typedText` gives the followed riders. */
+export function useInviteeSearch(groupId: string, typedText: string): GroupRiderListState {
+  const { api } = useAccountRuntime();
+  const text = Array.from(typedText).slice(0, MAX_SEARCH_TEXT_LENGTH).join('');
+  const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: groupQueryKeys.invitees(groupId, text),
+    queryFn: () =>
+      api.call(membershipEndpoints.searchInvitees, { params: { groupId }, query: { text } }),
+    select: flattenPages<GroupRider>,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    meta: { isTransient: text !== '' },
+  });
+  const riders = applyPendingMemberChanges(groupId, query.data ?? [], useOutboxEntries());
+  return { riders, query };
+}
+
+/** `entry` is the unsent or refused action on the rider, if there is one. */
+export function useMemberChange(
+  groupId: string,
+  userId: string,
+): { entry: OutboxEntry | undefined; changeMember: (action: MemberAction) => void } {
+  const resourceId = `member:${groupId}:${userId}`;
+  const { mutate } = useOutboxMutation(changeMemberOperation, resourceId);
+  return {
+    entry: useFirstOutboxEntry(resourceId),
+    changeMember: (action) => mutate({ groupId, userId, action }),
+  };
+}
