@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PendingInviteHandler } from '@/components/groups/PendingInviteHandler';
 import { AccountStatusHandler } from '@/components/moderation/AccountStatusHandler';
 import { PushHandler } from '@/components/notifications/PushHandler';
 import { useAccountSync } from '@/hooks/queries/useAccountQueries';
@@ -21,6 +22,7 @@ export default function SignedInLayout(): ReactNode {
         <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <PushHandler />
+      <PendingInviteHandler />
       <AccountStatusHandler />
     </>
   );

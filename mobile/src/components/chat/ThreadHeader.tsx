@@ -1,4 +1,5 @@
 import type { Conversation } from '@kelok/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { thread } = conversation;
-  const { peer } = thread;
+  const { peer, group } = thread;
   const title = useThreadTitle(thread);
   const isMuted = useIsMuted(thread);
   const typingUsernames = useTypingUsernames(thread.id);
@@ -29,6 +30,11 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
   const typingText = peer
     ? t('chat.typing')
     : t('chat.typingInGroup', { usernames: typingUsernames.join(', ') });
+
+  function openSubject(): void {
+    if (peer) openRiderProfile(peer.id);
+    if (group) router.push(`/group/${group.id}`);
+  }
 
   const identity = (
     <>
@@ -52,17 +58,13 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
-      {peer ? (
-        <Touchable
-          label={isTyping ? `${title}, ${typingText}` : title}
-          onPress={() => openRiderProfile(peer.id)}
-          style={styles.identity}
-        >
-          {identity}
-        </Touchable>
-      ) : (
-        <View style={styles.identity}>{identity}</View>
-      )}
+      <Touchable
+        label={isTyping ? `${title}, ${typingText}` : title}
+        onPress={openSubject}
+        style={styles.identity}
+      >
+        {identity}
+      </Touchable>
       <ThreadMenuButton
         thread={thread}
         isPeerBlocked={conversation.sendRestriction === 'blocked_by_viewer'}

@@ -1,7 +1,7 @@
 import type { Thread } from '@kelok/core';
 import { useTranslation } from 'react-i18next';
 
-export function useThreadTitle({ peer }: Thread): string {
+export function useThreadTitle({ peer, group }: Thread): string {
   const { t } = useTranslation();
-  return peer?.username ?? t('chat.groupChat');
+  return peer?.username ?? group?.name ?? t('chat.groupChat');
 }

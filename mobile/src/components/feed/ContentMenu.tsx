@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useBlockAction } from '@/components/riders/useBlockAction';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { requestConfirmation } from '@/store/confirmationStore';
 
-interface ContentMenuProps {
+export interface ContentMenuProps {
   type: 'post' | 'comment';
   content: AuthoredText;
   /** Absent while the content cannot be edited. */
@@ -20,10 +20,12 @@ interface ContentMenuProps {
   /** Called after a deletion or a block, either of which takes the content off the screen. */
   onRemoved?: () => void;
   onClose: () => void;
+  /** Shown above the menu's own items. */
+  extraItems?: ListRowProps[];
 }
 
 function OwnContentMenu(props: ContentMenuProps): ReactNode {
-  const { type, onEdit, deleteContent, onRemoved, onClose } = props;
+  const { type, onEdit, deleteContent, onRemoved, onClose, extraItems = [] } = props;
   const { t } = useTranslation();
   const showError = useErrorToast();
 
@@ -46,10 +48,13 @@ function OwnContentMenu(props: ContentMenuProps): ReactNode {
   const items: ListRowProps[] = onEdit
     ? [{ icon: 'edit-2', label: t(`feed.${type}.edit`), onPress: onEdit }, deleteItem]
     : [deleteItem];
-  return <MenuSheet title={t(`feed.${type}.own`)} items={items} onClose={onClose} />;
+  return (
+    <MenuSheet title={t(`feed.${type}.own`)} items={[...extraItems, ...items]} onClose={onClose} />
+  );
 }
 
-function OtherContentMenu({ type, content, onRemoved, onClose }: ContentMenuProps): ReactNode {
+function OtherContentMenu(props: ContentMenuProps): ReactNode {
+  const { type, content, onRemoved, onClose, extraItems = [] } = props;
   const { t } = useTranslation();
   const blockAction = useBlockAction(content.author, onRemoved);
   const [isReporting, setIsReporting] = useState(false);
@@ -57,15 +62,11 @@ function OtherContentMenu({ type, content, onRemoved, onClose }: ContentMenuProp
 
   return (
     <Sheet title={t(`feed.${type}.by`, { username: content.author.username })} onClose={onClose}>
+      {extraItems.map((item) => (
+        <MenuItem key={item.label} item={item} onClose={onClose} />
+      ))}
       <ListRow icon="flag" label={t('reports.action')} onPress={() => setIsReporting(true)} />
-      <ListRow
-        {...blockAction}
-        trailingIcon={null}
-        onPress={() => {
-          onClose();
-          blockAction.onPress();
-        }}
-      />
+      <MenuItem item={blockAction} onClose={onClose} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { GroupPostMenu } from '@/components/groups/GroupPostMenu';
 import { PhotoCarousel } from '@/components/media/PhotoCarousel';
 import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
@@ -17,7 +18,7 @@ import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { AttachedRideCard } from './AttachedRideCard';
-import { ContentMenu } from './ContentMenu';
+import { ContentMenu, type ContentMenuProps } from './ContentMenu';
 import { ContentNotice } from './ContentNotice';
 import { LinkedText } from './LinkedText';
 import { PostActions } from './PostActions';
@@ -48,6 +49,14 @@ export const PostCard = memo(function PostCard({ post, onFocusComment }: PostCar
   const isInList = !onFocusComment;
   const openMenu = (): void => setIsMenuOpen(true);
   const openPost = (): void => router.push(`/post/${post.id}`);
+  const menuProps: ContentMenuProps = {
+    type: 'post',
+    content: post,
+    onEdit: entry?.failure ? undefined : () => router.push(`/post/${post.id}/edit`),
+    deleteContent: deletion.mutateAsync,
+    onRemoved: isInList ? undefined : navigateBack,
+    onClose: () => setIsMenuOpen(false),
+  };
 
   return (
     <>
@@ -92,16 +101,12 @@ export const PostCard = memo(function PostCard({ post, onFocusComment }: PostCar
           <PostActions post={post} onComment={onFocusComment ?? openPost} />
         )}
       </Pressable>
-      {isMenuOpen && (
-        <ContentMenu
-          type="post"
-          content={post}
-          onEdit={entry?.failure ? undefined : () => router.push(`/post/${post.id}/edit`)}
-          deleteContent={deletion.mutateAsync}
-          onRemoved={isInList ? undefined : navigateBack}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      {isMenuOpen &&
+        (post.group ? (
+          <GroupPostMenu {...menuProps} group={post.group} />
+        ) : (
+          <ContentMenu {...menuProps} />
+        ))}
     </>
   );
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupField } from '@/components/groups/GroupField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { useCreatePostMutation } from '@/hooks/queries/usePosts';
@@ -15,6 +16,7 @@ import {
   type PostDraft,
 } from '@/lib/feed/postDraft';
 import { discardPhotos } from '@/lib/media/sendWithPhotos';
+import { navigateBack } from '@/lib/navigateBack';
 import { requestConfirmation } from '@/store/confirmationStore';
 
 import { PostForm } from './PostForm';
@@ -33,9 +35,11 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
   const storeDraft = useEffectEvent(setStoredDraft);
   useEffect(() => storeDraft(isWorthKeeping ? draft : undefined), [draft, isWorthKeeping]);
 
-  function showFeed(): void {
+  function showPost(): void {
     setStoredDraft(undefined);
-    router.dismissTo('/');
+    const isFromGroup = draft.group && draft.group.id === initialFields.group?.id;
+    if (isFromGroup) navigateBack();
+    else router.dismissTo('/');
   }
 
   async function confirmDiscard(): Promise<void> {
@@ -57,7 +61,13 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
       draft={draft}
       onChange={(changes) => setDraft((current) => ({ ...current, ...changes }))}
       mutation={creation}
-      onSubmit={() => creation.mutate(draft, { onSuccess: showFeed })}
+      onSubmit={() => creation.mutate(draft, { onSuccess: showPost })}
+      groupField={
+        <GroupField
+          group={draft.group}
+          onChange={(group) => setDraft((current) => ({ ...current, group }))}
+        />
+      }
     >
       {isWorthKeeping && (
         <Notice tone="neutral" icon="save" message={t('feed.composer.draftKept')}>

@@ -26,12 +26,14 @@ interface PostFormProps {
   onChange: (changes: Partial<PostDraft>) => void;
   mutation: { error: Error | null; isPending: boolean; isSuccess: boolean };
   onSubmit: () => void;
+  /** Shown above the text. */
+  groupField?: ReactNode;
   /** Shown beneath the fields. */
   children?: ReactNode;
 }
 
 export function PostForm(props: PostFormProps): ReactNode {
-  const { title, submitLabel, draft, onChange, mutation, onSubmit, children } = props;
+  const { title, submitLabel, draft, onChange, mutation, onSubmit, groupField, children } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const getErrorText = useErrorText();
@@ -42,6 +44,11 @@ export function PostForm(props: PostFormProps): ReactNode {
   );
   const length = countCharacters(draft.text.trim());
   const counter = `${formatter.formatNumber(length)} / ${formatter.formatNumber(MAX_POST_LENGTH)}`;
+  const audience = t(
+    draft.group?.visibility === 'private'
+      ? 'groups.picker.privateAudience'
+      : 'feed.composer.audience',
+  );
   const isTextValid = postTextSchema.safeParse(draft.text).success;
   const textError =
     length > MAX_POST_LENGTH
@@ -66,13 +73,14 @@ export function PostForm(props: PostFormProps): ReactNode {
       {mutation.error && (
         <Notice tone="error" icon="alert-circle" message={getErrorText(mutation.error)} />
       )}
+      {groupField}
       <TextField
         {...inputProps}
         ref={inputRef}
         multiline
         label={t('feed.post.own')}
         placeholder={t('feed.composer.placeholder')}
-        hint={`${t('feed.composer.audience')} · ${counter}`}
+        hint={`${audience} · ${counter}`}
         error={isTextValid ? undefined : textError}
       />
       {suggestionProps && <MentionSuggestions {...suggestionProps} />}

@@ -19,9 +19,11 @@ interface PostHeaderProps {
 export function PostHeader({ post, entry, onOpenMenu }: PostHeaderProps): ReactNode {
   const { t } = useTranslation();
   const caption = useContentCaption(post, entry);
+  // A long name would hide the state of an unsent write.
+  const description = post.group && !entry ? `${post.group.name} · ${caption}` : caption;
   return (
     <View style={styles.header}>
-      <RiderRow rider={post.author} description={caption}>
+      <RiderRow rider={post.author} description={description}>
         <IconButton icon="more-horizontal" label={t('feed.post.menu')} onPress={onOpenMenu} />
       </RiderRow>
     </View>

@@ -66,7 +66,13 @@ export function InvitationButtons({ groupId }: { groupId: string }): ReactNode {
 }
 
 /** An admin's answer to the request of `userId`. */
-export function JoinRequestButtons({ groupId, userId }: { groupId: string; userId: string }): ReactNode {
+export function JoinRequestButtons({
+  groupId,
+  userId,
+}: {
+  groupId: string;
+  userId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { entry, changeMember } = useMemberChange(groupId, userId);
   return (

@@ -65,7 +65,9 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactNode {
     return (
       <>
         <UnsentChangeNotice entry={entry} />
-        {entry.type === updateGroupOperation.type && !!group.threadId && <MemberActions group={group} />}
+        {entry.type === updateGroupOperation.type && !!group.threadId && (
+          <MemberActions group={group} />
+        )}
       </>
     );
   }
@@ -91,7 +93,9 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactNode {
         </Notice>
       );
     case 'removed':
-      return <Notice tone="neutral" icon="user-x" message={t('groups.errors.removed_from_group')} />;
+      return (
+        <Notice tone="neutral" icon="user-x" message={t('groups.errors.removed_from_group')} />
+      );
     case undefined:
       return (
         <ActionButton

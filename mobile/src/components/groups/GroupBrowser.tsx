@@ -32,7 +32,9 @@ export function GroupBrowser(): ReactNode {
         items={groups}
         query={query}
         // Rows leave more results in view above the keyboard.
-        renderItem={({ item }) => <GroupRow group={item} appearance={searchText ? 'row' : 'card'} />}
+        renderItem={({ item }) => (
+          <GroupRow group={item} appearance={searchText ? 'row' : 'card'} />
+        )}
         contentContainerStyle={styles.content}
         skeleton={
           <View style={styles.skeleton}>

@@ -44,14 +44,20 @@ function GroupTabs({ group, onRefresh }: GroupTabsProps): ReactNode {
   );
 }
 
-export function GroupContent({ isUnsent, ...props }: GroupTabsProps & { isUnsent: boolean }): ReactNode {
+export function GroupContent({
+  isUnsent,
+  ...props
+}: GroupTabsProps & { isUnsent: boolean }): ReactNode {
   const { group } = props;
   const { t } = useTranslation();
   const state = group.membership?.state;
   const isReadable = group.visibility === 'public' || state === 'active';
   if (isReadable && !isUnsent) return <GroupTabs {...props} />;
 
-  const codeAction = { label: t('groups.code.enter'), onPress: () => router.replace('/group/join') };
+  const codeAction = {
+    label: t('groups.code.enter'),
+    onPress: () => router.replace('/group/join'),
+  };
   const needsCode = state === undefined || state === 'requested';
   return (
     <ScrollView>

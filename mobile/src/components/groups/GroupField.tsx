@@ -22,15 +22,13 @@ export function GroupField({ group, onChange }: GroupFieldProps): ReactNode {
   const storedGroups = useOwnGroups().query.data ?? [];
   const groupItems = storedGroups
     .filter(({ membership }) => membership?.state === 'active')
-    .map(
-      ({ id, name, visibility }): ListRowProps => ({
-        icon: GROUP_VISIBILITY_ICONS[visibility],
-        label: name,
-        description: t(`groups.visibility.${visibility}`),
-        isSelected: id === group?.id,
-        onPress: () => onChange({ id, name, visibility }),
-      }),
-    );
+    .map(({ id, name, visibility }): ListRowProps => ({
+      icon: GROUP_VISIBILITY_ICONS[visibility],
+      label: name,
+      description: t(`groups.visibility.${visibility}`),
+      isSelected: id === group?.id,
+      onPress: () => onChange({ id, name, visibility }),
+    }));
   if (!group && groupItems.length === 0) return null;
 
   const profileItem: ListRowProps = {

@@ -12,7 +12,10 @@ import { removeGroupPostOperation } from '@/lib/groups/groupOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
 
 /** A post's menu, with a link to its group and, for that group's admins, Remove. */
-export function GroupPostMenu({ group, ...menuProps }: ContentMenuProps & { group: GroupReference }): ReactNode {
+export function GroupPostMenu({
+  group,
+  ...menuProps
+}: ContentMenuProps & { group: GroupReference }): ReactNode {
   const { content: post, onRemoved } = menuProps;
   const { t } = useTranslation();
   const { mutate: removePost } = useOutboxMutation(removeGroupPostOperation, post.id);

@@ -53,7 +53,9 @@ export function GroupRow({ group, appearance = 'row', children }: GroupRowProps)
   return (
     <View style={styles[appearance]}>
       <Touchable
-        label={[name, caption, `${countText} ${countUnit}`, badge?.label].filter(Boolean).join(', ')}
+        label={[name, caption, `${countText} ${countUnit}`, badge?.label]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => router.push(`/group/${id}`)}
       >
         {isCard && <GroupPicture group={group} style={styles.cover} />}
@@ -65,7 +67,12 @@ export function GroupRow({ group, appearance = 'row', children }: GroupRowProps)
             </Typography>
             <View style={styles.caption}>
               <Icon name={GROUP_VISIBILITY_ICONS[visibility]} size={12} color="textSubtle" />
-              <Typography variant="caption" color="textSubtle" numberOfLines={1} style={styles.text}>
+              <Typography
+                variant="caption"
+                color="textSubtle"
+                numberOfLines={1}
+                style={styles.text}
+              >
                 {caption}
               </Typography>
             </View>

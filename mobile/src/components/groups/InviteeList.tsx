@@ -28,7 +28,10 @@ function InviteeRow({ groupId, rider }: { groupId: string; rider: GroupRider }):
       renderControls={(changeMember) =>
         state && state !== 'requested' ? (
           <View>
-            <Badge tone={state === 'invited' ? 'warning' : 'neutral'} label={t(`groups.states.${state}`)} />
+            <Badge
+              tone={state === 'invited' ? 'warning' : 'neutral'}
+              label={t(`groups.states.${state}`)}
+            />
           </View>
         ) : (
           <ActionButton

@@ -17,7 +17,11 @@ interface MemberMenuButtonProps {
   onAction: (action: MemberAction) => void;
 }
 
-export function MemberMenuButton({ member, isLastAdmin, onAction }: MemberMenuButtonProps): ReactNode {
+export function MemberMenuButton({
+  member,
+  isLastAdmin,
+  onAction,
+}: MemberMenuButtonProps): ReactNode {
   const { id, username, membership } = member;
   const { t } = useTranslation();
   const isOwn = useAccount().id === id;

@@ -15,11 +15,20 @@ import { MemberRow } from './MemberRow';
 export const PENDING_STATES = ['requested', 'invited', 'removed'] as const;
 export type PendingState = (typeof PENDING_STATES)[number];
 
-export function PendingMemberList({ groupId, state }: { groupId: string; state: PendingState }): ReactNode {
+export function PendingMemberList({
+  groupId,
+  state,
+}: {
+  groupId: string;
+  state: PendingState;
+}): ReactNode {
   const { t } = useTranslation();
   const { riders, query } = useGroupMembers(groupId, state);
 
-  function renderControls(rider: GroupRider, changeMember: (action: MemberAction) => void): ReactNode {
+  function renderControls(
+    rider: GroupRider,
+    changeMember: (action: MemberAction) => void,
+  ): ReactNode {
     if (state !== 'requested') {
       return (
         <ActionButton

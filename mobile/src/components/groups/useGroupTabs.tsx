@@ -78,7 +78,11 @@ function useMembersTab({ id, membership, isLastAdmin }: GroupDetail): ListTab {
                 </View>
               )}
               {membership?.role === 'admin' && (
-                <MemberMenuButton member={member} isLastAdmin={isLastAdmin} onAction={changeMember} />
+                <MemberMenuButton
+                  member={member}
+                  isLastAdmin={isLastAdmin}
+                  onAction={changeMember}
+                />
               )}
             </>
           )}

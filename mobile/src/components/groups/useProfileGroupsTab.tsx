@@ -21,7 +21,9 @@ export function useProfileGroupsTab({ profile: { id, username }, isOwn }: Profil
       <StatusMessage
         icon="users"
         title={t('groups.profile.emptyTitle')}
-        message={isOwn ? t('groups.own.emptyMessage') : t('groups.profile.emptyOther', { username })}
+        message={
+          isOwn ? t('groups.own.emptyMessage') : t('groups.profile.emptyOther', { username })
+        }
         action={isOwn ? action : undefined}
       />
     ),

@@ -11,6 +11,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GroupNotificationActions } from '@/components/groups/GroupNotificationActions';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useAgeLabel } from '@/hooks/useAgeLabel';
@@ -26,6 +27,8 @@ const ACTIONS: Partial<
   Record<NotificationType, ComponentType<{ notification: RiderNotification }>>
 > = {
   follow_request: FollowRequestActions,
+  group_invite: GroupNotificationActions,
+  group_request: GroupNotificationActions,
 };
 
 function useDetailText({ type, sourceId, detail }: RiderNotification): string {

@@ -6,6 +6,7 @@ import { useAccountRuntime } from '@/hooks/useAccount';
 import { sendMessageOperation } from '@/lib/chat/chatOperations';
 import { createCommentOperation } from '@/lib/feed/commentOperations';
 import { createPostOperation } from '@/lib/feed/postOperations';
+import { changeMembershipOperation, createGroupOperation } from '@/lib/groups/groupOperations';
 import { logError } from '@/lib/logError';
 import { createListingOperation } from '@/lib/market/listingOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
@@ -16,6 +17,8 @@ const ANSWERABLE_TYPES = [
   createPostOperation.type,
   createCommentOperation.type,
   createListingOperation.type,
+  createGroupOperation.type,
+  changeMembershipOperation.type,
 ];
 
 /** Offers the permission once, when the rider first writes something that others can answer. */

@@ -7,6 +7,7 @@ import { useContentCaption } from '@/components/feed/useContentCaption';
 import { PhotoImage } from '@/components/media/PhotoImage';
 import { RouteOutline } from '@/components/rides/RouteOutline';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import type { ListTab } from '@/components/ui/ListTab';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
@@ -15,7 +16,7 @@ import type { OutboxEntry } from '@/lib/outbox/outboxEntry';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-export const POST_GRID_COLUMN_COUNT = 3;
+const POST_GRID_COLUMN_COUNT = 3;
 const GAP = 2;
 const MAX_TEXT_LINE_COUNT = 4;
 
@@ -68,7 +69,7 @@ function PostTile({ post }: { post: ListedPost }): ReactNode {
   );
 }
 
-export function PostGridRow({ posts }: { posts: readonly ListedPost[] }): ReactNode {
+function PostGridRow({ posts }: { posts: readonly ListedPost[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -77,6 +78,14 @@ export function PostGridRow({ posts }: { posts: readonly ListedPost[] }): ReactN
       ))}
     </View>
   );
+}
+
+export function createPostGridRows(posts: readonly ListedPost[]): ListTab['rows'] {
+  return posts.flatMap((post, index) => {
+    if (index % POST_GRID_COLUMN_COUNT !== 0) return [];
+    const rowPosts = posts.slice(index, index + POST_GRID_COLUMN_COUNT);
+    return { id: `grid:${post.id}`, element: <PostGridRow posts={rowPosts} /> };
+  });
 }
 
 export function PostGridSkeleton(): ReactNode {

@@ -1,42 +1,30 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PostCard } from '@/components/feed/PostCard';
 import { PostSkeleton } from '@/components/feed/PostSkeleton';
+import { useProfileGroupsTab } from '@/components/groups/useProfileGroupsTab';
 import { RideRow } from '@/components/rides/RideRow';
 import { RIDE_OUTLINE_SIZE } from '@/components/rides/RouteRow';
+import type { ListTab } from '@/components/ui/ListTab';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useMentioningPosts, useRiderPosts } from '@/hooks/queries/usePostLists';
 import { useRiderRidesQuery } from '@/hooks/queries/useRides';
 
-import { POST_GRID_COLUMN_COUNT, PostGridRow, PostGridSkeleton } from './PostGridRow';
+import { createPostGridRows, PostGridSkeleton } from './PostGridRow';
 import type { ProfileProps } from './ProfileHeader';
 
-export const PROFILE_TAB_NAMES = ['posts', 'rides', 'mentions'] as const;
+export const PROFILE_TAB_NAMES = ['posts', 'rides', 'groups', 'mentions'] as const;
 export type ProfileTabName = (typeof PROFILE_TAB_NAMES)[number];
 
-/** The tabs share one list, so that a switch keeps the header and the scroll position. */
-interface ProfileTab {
-  rows: { id: string; element: ReactElement }[];
-  query: UseInfiniteQueryResult;
-  skeleton: ReactNode;
-  emptyState: ReactElement;
-}
-
-function usePostsTab({ profile: { id, username }, isOwn }: ProfileProps): ProfileTab {
+function usePostsTab({ profile: { id, username }, isOwn }: ProfileProps): ListTab {
   const { t } = useTranslation();
   const { posts, query } = useRiderPosts(id);
   const action = { label: t('profile.tabs.posts.action'), onPress: () => router.push('/compose') };
   return {
     query,
-    rows: posts.flatMap((post, index) => {
-      if (index % POST_GRID_COLUMN_COUNT !== 0) return [];
-      const rowPosts = posts.slice(index, index + POST_GRID_COLUMN_COUNT);
-      return { id: `grid:${post.id}`, element: <PostGridRow posts={rowPosts} /> };
-    }),
+    rows: createPostGridRows(posts),
     skeleton: <PostGridSkeleton />,
     emptyState: (
       <StatusMessage
@@ -49,7 +37,7 @@ function usePostsTab({ profile: { id, username }, isOwn }: ProfileProps): Profil
   };
 }
 
-function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): ProfileTab {
+function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): ListTab {
   const { t } = useTranslation();
   const query = useRiderRidesQuery(id);
   const action = { label: t('profile.tabs.rides.action'), onPress: () => router.push('/recorder') };
@@ -68,7 +56,7 @@ function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): Profil
   };
 }
 
-function useMentionsTab({ profile: { id, username } }: ProfileProps): ProfileTab {
+function useMentionsTab({ profile: { id, username } }: ProfileProps): ListTab {
   const { t } = useTranslation();
   const { posts, query } = useMentioningPosts(id);
   return {
@@ -85,6 +73,11 @@ function useMentionsTab({ profile: { id, username } }: ProfileProps): ProfileTab
   };
 }
 
-export function useProfileTabs(props: ProfileProps): Record<ProfileTabName, ProfileTab> {
-  return { posts: usePostsTab(props), rides: useRidesTab(props), mentions: useMentionsTab(props) };
+export function useProfileTabs(props: ProfileProps): Record<ProfileTabName, ListTab> {
+  return {
+    posts: usePostsTab(props),
+    rides: useRidesTab(props),
+    groups: useProfileGroupsTab(props),
+    mentions: useMentionsTab(props),
+  };
 }

@@ -9,20 +9,31 @@ interface MenuSheetProps {
   onClose: () => void;
 }
 
+export function MenuItem({
+  item,
+  onClose,
+}: {
+  item: ListRowProps;
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <ListRow
+      {...item}
+      trailingIcon={item.isSelected ? 'check' : null}
+      onPress={() => {
+        onClose();
+        item.onPress();
+      }}
+    />
+  );
+}
+
 /** A sheet of actions or options; choosing one closes it. */
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      {items.map((item) => (
-        <ListRow
-          key={item.label}
-          {...item}
-          trailingIcon={item.isSelected ? 'check' : null}
-          onPress={() => {
-            onClose();
-            item.onPress();
-          }}
-        />
+      {items.map((item, index) => (
+        <MenuItem key={index} item={item} onClose={onClose} />
       ))}
     </Sheet>
   );

@@ -1,5 +1,4 @@
 import {
-  MAX_SEARCH_TEXT_LENGTH,
   membershipEndpoints,
   type GroupRider,
   type MemberAction,
@@ -40,10 +39,9 @@ export function useGroupMembers(groupId: string, state: MembershipState): GroupR
   return { riders: riders.filter(({ membership }) => membership?.state === state), query };
 }
 
-/** Empty `typedText` gives the followed riders. */
-export function useInviteeSearch(groupId: string, typedText: string): GroupRiderListState {
+/** Empty `text` gives the followed riders. */
+export function useInviteeSearch(groupId: string, text: string): GroupRiderListState {
   const { api } = useAccountRuntime();
-  const text = Array.from(typedText).slice(0, MAX_SEARCH_TEXT_LENGTH).join('');
   const query = useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: groupQueryKeys.invitees(groupId, text),

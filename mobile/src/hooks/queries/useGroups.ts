@@ -1,10 +1,4 @@
-import {
-  groupEndpoints,
-  MAX_SEARCH_TEXT_LENGTH,
-  type GroupPostFilter,
-  type ListedGroup,
-  type Page,
-} from '@kelok/core';
+import { groupEndpoints, type GroupPostFilter, type ListedGroup, type Page } from '@kelok/core';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -63,10 +57,9 @@ export function useOwnGroups(): GroupListState {
   return { groups: allGroups, query };
 }
 
-/** Empty `typedText` gives the largest groups. The previous results stay while the next ones load. */
-export function useGroupSearch(typedText: string): GroupListState {
+/** Empty `text` gives the largest groups. The previous results stay while the next ones load. */
+export function useGroupSearch(text: string): GroupListState {
   const { api } = useAccountRuntime();
-  const text = Array.from(typedText).slice(0, MAX_SEARCH_TEXT_LENGTH).join('');
   return useGroupList(
     groupQueryKeys.search(text),
     (cursor) => api.call(groupEndpoints.search, { query: { text, cursor } }),

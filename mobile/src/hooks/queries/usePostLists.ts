@@ -31,7 +31,7 @@ export interface PostListState {
   query: UseInfiniteQueryResult;
 }
 
-function usePostList(
+export function usePostList(
   queryKey: QueryKey,
   fetchPage: (query: { cursor: string | undefined }) => Promise<Page<Post | MentioningPost>>,
   includesPendingPost: (post: ListedPost) => boolean,

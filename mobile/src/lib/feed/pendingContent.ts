@@ -1,5 +1,6 @@
 import type { AuthoredText, MentioningPost, Post, PostComment, RiderSummary } from '@kelok/core';
 
+import { removeGroupPostOperation } from '@/lib/groups/groupOperations';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 
@@ -69,6 +70,9 @@ export function applyPendingPostChanges(
   }
   for (const { payload } of selectEntries(entries, deletePostOperation)) {
     postById.delete(payload.postId);
+  }
+  for (const { payload, failure } of selectEntries(entries, removeGroupPostOperation)) {
+    if (!failure) postById.delete(payload.postId);
   }
   return removeBlockedAuthors(postById.values(), entries);
 }

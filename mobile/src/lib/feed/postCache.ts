@@ -2,13 +2,16 @@ import type { Post } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { updateCachedPages } from '@/api/pagedQueries';
+import { groupQueryKeys } from '@/lib/groups/groupQueryKeys';
 
 import { feedQueryKeys } from './feedQueryKeys';
 
 // Results are written to the cache directly, so that they stay on screen if the signal drops again.
 
 export function addCachedPost(queryClient: QueryClient, post: Post): void {
-  for (const queryKey of [feedQueryKeys.home, feedQueryKeys.byRider(post.author.id)]) {
+  const queryKeys = [feedQueryKeys.home, feedQueryKeys.byRider(post.author.id)];
+  if (post.group) queryKeys.push(groupQueryKeys.posts(post.group.id, 'all'));
+  for (const queryKey of queryKeys) {
     updateCachedPages<Post>(queryClient, queryKey, (posts, pageIndex) => {
       const otherPosts = posts.filter(({ id }) => id !== post.id);
       return pageIndex === 0 ? [post, ...otherPosts] : otherPosts;

@@ -42,7 +42,10 @@ export const updateGroupOperation: OutboxOperation<GroupPayload> = {
   type: 'group.update',
   async send({ groupId, draft: { photos, ...fields } }, context) {
     const group = await sendWithPhotos(context, photos, ([coverId = null]) =>
-      context.api.call(groupEndpoints.update, { params: { groupId }, body: { ...fields, coverId } }),
+      context.api.call(groupEndpoints.update, {
+        params: { groupId },
+        body: { ...fields, coverId },
+      }),
     );
     cacheGroup(context.queryClient, group);
   },

@@ -15,5 +15,10 @@ export const groupQueryKeys = {
   members: (groupId: string, state: MembershipState) => ['groups', 'riders', groupId, state],
   invitees: (groupId: string, text: string) => ['groups', 'riders', groupId, 'search', text],
   // Under the feed's key, so that likes, edits and deletions reach these lists too.
-  posts: (groupId: string, filter: GroupPostFilter) => [...feedQueryKeys.lists, 'group', groupId, filter],
+  posts: (groupId: string, filter: GroupPostFilter) => [
+    ...feedQueryKeys.lists,
+    'group',
+    groupId,
+    filter,
+  ],
 };

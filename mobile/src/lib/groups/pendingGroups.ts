@@ -26,18 +26,16 @@ function convertDraft({
 /** Returns the groups whose creation is waiting to be sent, newest first. */
 export function listUnsentGroups(entries: readonly OutboxEntry[]): GroupDetail[] {
   return selectEntries(entries, createGroupOperation)
-    .map(
-      ({ payload }): GroupDetail => ({
-        ...convertDraft(payload.draft),
-        id: payload.groupId,
-        memberCount: 1,
-        membership: { state: 'active', role: 'admin' },
-        threadId: null,
-        invite: null,
-        requestCount: 0,
-        isLastAdmin: true,
-      }),
-    )
+    .map(({ payload }): GroupDetail => ({
+      ...convertDraft(payload.draft),
+      id: payload.groupId,
+      memberCount: 1,
+      membership: { state: 'active', role: 'admin' },
+      threadId: null,
+      invite: null,
+      requestCount: 0,
+      isLastAdmin: true,
+    }))
     .reverse();
 }
 

@@ -3,6 +3,7 @@ import { eventOperations } from '@/lib/events/eventOperations';
 import { commentOperations } from '@/lib/feed/commentOperations';
 import { postOperations } from '@/lib/feed/postOperations';
 import { garageOperations } from '@/lib/garage/garageOperations';
+import { groupOperations } from '@/lib/groups/groupOperations';
 import { listingOperations } from '@/lib/market/listingOperations';
 import { moderationOperations } from '@/lib/moderation/moderationOperations';
 import { notificationOperations } from '@/lib/notifications/notificationOperations';
@@ -19,6 +20,7 @@ export const OUTBOX_OPERATIONS: readonly OutboxOperation[] = [
   ...eventOperations,
   ...listingOperations,
   ...garageOperations,
+  ...groupOperations,
   ...moderationOperations,
   ...notificationOperations,
   ...postOperations,

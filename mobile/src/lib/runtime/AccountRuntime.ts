@@ -7,6 +7,7 @@ import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
 import { createQueryClient } from '@/api/createQueryClient';
 import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { ChatSync } from '@/lib/chat/ChatSync';
+import { subscribeToGroupEvents } from '@/lib/groups/groupCache';
 import { logError } from '@/lib/logError';
 import { OfflineMaps } from '@/lib/maps/OfflineMaps';
 import { deleteAbandonedPhotos } from '@/lib/media/localPhotos';
@@ -50,6 +51,7 @@ export class AccountRuntime {
     this.realtime = new RealtimeClient(services, credentials);
     this.notifications = new NotificationClient(this);
     this.chat = new ChatSync(this);
+    subscribeToGroupEvents(this.realtime, this.queryClient);
     this.drafts = new DraftStore(accountId);
     this.offlineMaps = new OfflineMaps(this);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);

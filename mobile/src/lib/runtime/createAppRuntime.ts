@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiClient } from '@/api/ApiClient';
 import type { DeviceServices } from '@/device/DeviceServices';
 import { releasePushTokenWhile } from '@/lib/notifications/releasePushToken';
+import { usePendingInviteStore } from '@/store/pendingInviteStore';
 import { useSignUpStore } from '@/store/signUpStore';
 import { useSettingsStore } from '@/store/settingsStore';
 
@@ -30,6 +31,7 @@ function connectQueryManagers({ status }: DeviceServices): void {
 async function restoreState(session: SessionManager): Promise<void> {
   await useSettingsStore.persist.rehydrate();
   await useSignUpStore.persist.rehydrate();
+  await usePendingInviteStore.persist.rehydrate();
   await session.restore();
 }
 

@@ -41,7 +41,11 @@ test.each([
 test.each([
   ['an unsent approval', 'active', createEntry('changeMember', approval)],
   ['a refused approval', 'requested', createEntry('changeMember', approval, REFUSAL)],
-  ['an approval in another group', 'requested', createEntry('changeMember', { ...approval, groupId: 'other' })],
+  [
+    'an approval in another group',
+    'requested',
+    createEntry('changeMember', { ...approval, groupId: 'other' }),
+  ],
 ])('after %s the state is %s', (_name, expectedState, entry) => {
   const [rider] = applyPendingMemberChanges('group', [requester], [entry]);
 

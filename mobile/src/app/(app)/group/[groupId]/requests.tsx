@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupLoader } from '@/components/groups/GroupLoader';
-import { PENDING_STATES, PendingMemberList, type PendingState } from '@/components/groups/PendingMemberList';
+import {
+  PENDING_STATES,
+  PendingMemberList,
+  type PendingState,
+} from '@/components/groups/PendingMemberList';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
