@@ -3,6 +3,7 @@ import type { ServerContext } from '@kelok/server/context';
 import { seedChats } from './seedChats';
 import { seedFollows } from './seedFollows';
 import { seedGarages } from './seedGarages';
+import { seedGroups } from './seedGroups';
 import { seedListings } from './seedListings';
 import { seedNotifications } from './seedNotifications';
 import { seedPosts } from './seedPosts';
@@ -26,6 +27,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedRides(context, riders);
     await seedPosts(context, riders);
     await seedReports(context, riders);
+    await seedGroups(context, riders);
     await seedSafety(context, riders);
     await seedNotifications(context, riders);
   });

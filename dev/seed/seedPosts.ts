@@ -5,15 +5,17 @@ import { subDays } from 'date-fns';
 import { createPastContext } from './createPastContext';
 import { createSeedPhoto } from './factories/photos';
 import { createComment, createPost } from './factories/posts';
+import type { TestUser } from './factories/users';
 import { SAMPLE_POSTS, type SamplePost } from './samplePosts';
 import type { SeededRiders } from './seedRiders';
 
 const REACTION_INTERVAL_HOURS = 0.25;
 
-async function seedPost(
+export async function seedPost(
   context: ServerContext,
   riders: SeededRiders,
   { ageHours, text, pictures, hasRide, likeCount, comments = [], ...sample }: SamplePost,
+  group?: { id: string; members: TestUser[] },
 ): Promise<void> {
   const author = riders[sample.author];
   const createReactionContext = (index: number): ServerContext =>
@@ -27,10 +29,10 @@ async function seedPost(
     .where({ userId: author.id })
     .orderBy('startedAt', 'desc')
     .first<{ id: string }>('id');
-  const fields = { text, photoIds, rideId: hasRide ? ride.id : null };
+  const fields = { text, photoIds, rideId: hasRide ? ride.id : null, groupId: group?.id ?? null };
   const post = await createPost(createPastContext(context, ageHours), author, fields);
 
-  const likers = Object.values(riders).filter((rider) => rider !== author);
+  const likers = (group?.members ?? Object.values(riders)).filter((rider) => rider !== author);
   for (const [index, liker] of likers.slice(-likeCount).entries()) {
     await setPostLiked(createReactionContext(index), liker.id, post.id, true);
   }

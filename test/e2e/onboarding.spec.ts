@@ -1,32 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatISO, subYears } from 'date-fns';
-
 import { createUser } from '../../dev/seed/factories/users';
-import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { expect, test } from './support/fixtures';
-
-async function fillWelcome(phone, ageYears = 30) {
-  await phone.tapButton(/^Date of birth/);
-  await phone
-    .getField('Date of birth')
-    .fill(formatISO(subYears(new Date(), ageYears), { representation: 'date' }));
-  await phone.tapButton('Done');
-  for (const name of ['Community Guidelines', 'Privacy Policy', 'Terms of Service']) {
-    await phone.getByRole('checkbox', name).click();
-  }
-}
+import { fillCredentials, fillWelcome } from './support/onboardingActions';
 
 async function openSignIn(openPhone) {
   const phone = await openPhone();
   await fillWelcome(phone);
   await phone.tapButton('Continue');
   return phone;
-}
-
-async function fillCredentials(phone, email) {
-  await phone.getField('E-mail').fill(email);
-  await phone.getField('Password').fill(TEST_PASSWORD);
 }
 
 async function fillMailedCode(phone, { fakes }, email) {

@@ -5,6 +5,7 @@ import type { ServerContext } from '@kelok/server/context';
 import { sendMessage } from '@kelok/server/features/chat/messageService';
 import { createPairKey, createPairThread } from '@kelok/server/features/chat/openThread';
 
+import { createGroup } from './groups';
 import type { TestListing } from './listings';
 
 interface Rider {
@@ -29,13 +30,10 @@ export function createListingThread(
 }
 
 export async function createGroupThread(
-  { db }: ServerContext,
-  members: readonly Rider[],
+  context: ServerContext,
+  [founder, ...members]: [Rider, ...Rider[]],
 ): Promise<string> {
-  const threadId = randomUUID();
-  await db('threads').insert({ id: threadId, kind: 'group' });
-  await db('thread_members').insert(members.map(({ id }) => ({ threadId, userId: id })));
-  return threadId;
+  return (await createGroup(context, founder, { members })).threadId;
 }
 
 /** Sends through the service, so sockets and pushes receive the message too. */

@@ -9,6 +9,7 @@ import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import { useOutboxMutation } from '@/hooks/useOutboxMutation';
 import { changeMembershipOperation } from '@/lib/groups/groupOperations';
 import type { OutboxEntry } from '@/lib/outbox/outboxEntry';
+import { SPACE } from '@/theme/metrics';
 
 import { UnsentChangeNotice } from './UnsentChangeNotice';
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { GroupEventList } from '@/components/events/GroupEventList';
 import { PagedList } from '@/components/ui/PagedList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -10,7 +11,9 @@ import type { GroupDetail } from '@/lib/groups/pendingGroups';
 
 import { GroupActions } from './GroupActions';
 import { GroupHeader } from './GroupHeader';
-import { GROUP_TAB_NAMES, useGroupTabs, type GroupTabName } from './useGroupTabs';
+import { useGroupTabs } from './useGroupTabs';
+
+const TAB_NAMES = ['posts', 'photos', 'events', 'members'] as const;
 
 interface GroupTabsProps {
   group: GroupDetail;
@@ -19,8 +22,26 @@ interface GroupTabsProps {
 
 function GroupTabs({ group, onRefresh }: GroupTabsProps): ReactNode {
   const { t } = useTranslation();
-  const [tabName, setTabName] = useState<GroupTabName>('posts');
-  const { rows, ...listProps } = useGroupTabs(group)[tabName];
+  const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('posts');
+  const tabs = useGroupTabs(group);
+  const header = (
+    <GroupHeader group={group}>
+      <GroupActions group={group} />
+      <SegmentedControl
+        label={t('groups.group')}
+        options={TAB_NAMES}
+        getOptionLabel={(option) => t(`groups.tabs.${option}`)}
+        value={tabName}
+        onChange={setTabName}
+      />
+    </GroupHeader>
+  );
+  if (tabName === 'events') {
+    const isAdmin = group.membership?.role === 'admin';
+    return <GroupEventList group={group} isAdmin={isAdmin} header={header} onRefresh={onRefresh} />;
+  }
+
+  const { rows, ...listProps } = tabs[tabName];
   return (
     <PagedList
       {...listProps}
@@ -28,18 +49,7 @@ function GroupTabs({ group, onRefresh }: GroupTabsProps): ReactNode {
       renderItem={({ item }) => item.element}
       getItemType={() => tabName}
       onRefresh={onRefresh}
-      ListHeaderComponent={
-        <GroupHeader group={group}>
-          <GroupActions group={group} />
-          <SegmentedControl
-            label={t('groups.group')}
-            options={GROUP_TAB_NAMES}
-            getOptionLabel={(option) => t(`groups.tabs.${option}`)}
-            value={tabName}
-            onChange={setTabName}
-          />
-        </GroupHeader>
-      }
+      ListHeaderComponent={header}
     />
   );
 }

@@ -28,7 +28,7 @@ export function GroupPostMenu({
     const isConfirmed = await requestConfirmation({
       title: t('groups.posts.removeTitle'),
       message: t('groups.posts.removeMessage'),
-      confirmLabel: t('groups.remove'),
+      confirmLabel: t('groups.posts.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OwnEvents } from '@/components/events/OwnEvents';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { Typography } from '@/components/ui/Typography';
 import { useOwnGroups } from '@/hooks/queries/useGroups';
 import type { GroupItem } from '@/lib/groups/pendingGroups';
-import { GUTTER } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 
 import { InvitationButtons } from './AnswerButtons';
 import { GROUP_PICTURE_SIZE, GroupRow } from './GroupRow';
@@ -33,13 +35,21 @@ export function OwnGroupList({ onDiscover }: { onDiscover: () => void }): ReactN
       )}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <ListRow
-            icon="key"
-            label={t('groups.code.enter')}
-            onPress={() => router.push('/group/join')}
-          />
-        </View>
+        <>
+          <OwnEvents />
+          <View style={styles.header}>
+            <Typography variant="eyebrow" color="accent" role="heading">
+              {t('groups.views.own')}
+            </Typography>
+            <ActionButton
+              appearance="link"
+              size="compact"
+              icon="key"
+              label={t('groups.code.enter')}
+              onPress={() => router.push('/group/join')}
+            />
+          </View>
+        </>
       }
       skeleton={<SkeletonRows pictureSize={GROUP_PICTURE_SIZE} />}
       emptyState={
@@ -56,5 +66,12 @@ export function OwnGroupList({ onDiscover }: { onDiscover: () => void }): ReactN
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  header: { paddingHorizontal: GUTTER },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: GUTTER,
+    paddingRight: SPACE.x3,
+  },
 });

@@ -17,9 +17,6 @@ import type { GroupDetail } from '@/lib/groups/pendingGroups';
 import { MemberMenuButton } from './MemberMenuButton';
 import { MemberRow } from './MemberRow';
 
-export const GROUP_TAB_NAMES = ['posts', 'photos', 'members'] as const;
-export type GroupTabName = (typeof GROUP_TAB_NAMES)[number];
-
 function usePostsTab({ id, membership }: GroupDetail): ListTab {
   const { t } = useTranslation();
   const { posts, query } = useGroupPosts(id, 'all');
@@ -100,6 +97,6 @@ function useMembersTab({ id, membership, isLastAdmin }: GroupDetail): ListTab {
   };
 }
 
-export function useGroupTabs(group: GroupDetail): Record<GroupTabName, ListTab> {
+export function useGroupTabs(group: GroupDetail): Record<'posts' | 'photos' | 'members', ListTab> {
   return { posts: usePostsTab(group), photos: usePhotosTab(group), members: useMembersTab(group) };
 }

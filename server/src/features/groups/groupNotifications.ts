@@ -4,7 +4,6 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { notifyRiders, withdrawNotificationsWhere } from '../notifications/notificationService';
 import { isReadableGroup } from '../visibility/groupVisibility';
-import type { Condition } from '../visibility/visibilityConditions';
 
 interface GroupNotification {
   type: NotificationType;
@@ -36,10 +35,6 @@ export function withdrawPendingNotifications(
   );
 }
 
-function isAboutGroupPost(db: Knex, groupId: string): Condition {
-  return (query) => query.whereIn('refId', db('posts').where({ groupId }).select('id'));
-}
-
 /** Withdraws the notifications that quote the group's posts from riders who can no longer read them. */
 export function withdrawUnreadableNotifications(
   context: ServerContext,
@@ -52,16 +47,22 @@ export function withdrawUnreadableNotifications(
   return withdrawNotificationsWhere(context, transaction, (query) =>
     query
       .where(recipient)
-      .where(isAboutGroupPost(transaction, groupId))
+      .whereIn('refId', transaction('posts').where({ groupId }).select('id'))
       .whereNotExists(readableGroup),
   );
 }
 
-export async function withdrawAllGroupNotifications(
+export function withdrawAllGroupNotifications(
   context: ServerContext,
   transaction: Knex,
   groupId: string,
 ): Promise<void> {
-  await withdrawNotificationsWhere(context, transaction, isAboutGroupPost(transaction, groupId));
-  await withdrawNotificationsWhere(context, transaction, (query) => query.where('refId', groupId));
+  const refIds = transaction.unionAll([
+    transaction('groups').where({ id: groupId }).select('id'),
+    transaction('posts').where({ groupId }).select('id'),
+    transaction('events').where({ groupId }).select('id'),
+  ]);
+  return withdrawNotificationsWhere(context, transaction, (query) =>
+    query.whereIn('refId', refIds),
+  );
 }

@@ -4,6 +4,8 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
 import { ApiError } from '../../http/ApiError';
+import { hasOpenState } from '../events/eventQueries';
+import { publishToParticipants } from '../events/participantQueries';
 import { claimPhoto } from '../media/claimPhotos';
 import { generateInviteCode } from './generateInviteCode';
 import { assertGroupAdmin, type GroupMemberKey } from './groupAccess';
@@ -15,8 +17,8 @@ import type { GroupSummaryRow } from './groupSummaries';
 import { startMembership } from './membershipChanges';
 import { runWithGroupLock } from './runWithGroupLock';
 
-async function publishToMembers(
-  { realtime }: ServerContext,
+async function publishDeletion(
+  context: ServerContext,
   transaction: Knex,
   groupId: string,
 ): Promise<void> {
@@ -24,7 +26,15 @@ async function publishToMembers(
     .where({ groupId })
     .whereNot({ state: 'removed' })
     .pluck<string[]>('userId');
-  realtime.publish(transaction, userIds, { type: 'group_changed', groupId });
+  context.realtime.publish(transaction, userIds, { type: 'group_changed', groupId });
+
+  const eventIds = await transaction('events')
+    .where({ groupId })
+    .where(hasOpenState)
+    .pluck<string[]>('id');
+  for (const eventId of eventIds) {
+    await publishToParticipants(context, transaction, 'event_changed', eventId);
+  }
 }
 
 /** Stores the group with its chat, and makes its founder the first admin. */
@@ -80,7 +90,7 @@ export async function eraseGroup(
   transaction: Knex,
   groupId: string,
 ): Promise<void> {
-  await publishToMembers(context, transaction, groupId);
+  await publishDeletion(context, transaction, groupId);
   await withdrawAllGroupNotifications(context, transaction, groupId);
   await transaction('groups').where({ id: groupId }).delete();
 }
