@@ -1,5 +1,6 @@
 export * from './account';
 export * from './chat';
+export * from './checkIn';
 export * from './contract';
 export * from './events';
 export * from './feed';

@@ -49,7 +49,7 @@ export type AlertDelivery = z.infer<typeof alertDeliverySchema>;
 
 export const safetyAlertSchema = z.object({
   id: idSchema,
-  kind: z.enum(['crash', 'sos']),
+  kind: z.enum(['crash', 'sos', 'overdue']),
   test: z.boolean(),
   lat: latitudeSchema.nullable(),
   lng: longitudeSchema.nullable(),

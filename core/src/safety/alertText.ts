@@ -1,6 +1,7 @@
 import type { Language } from '../account/language';
 import type { LatLng } from '../geo';
-import { ALERT_TEMPLATES, type AlertTemplates } from './alertTemplates';
+import { ALERT_TEMPLATES } from './alertTemplates';
+import { formatLocalTime } from './localTime';
 
 const MINUTE_MS = 60_000;
 const MAX_AGE_IN_MINUTES = 120;
@@ -17,6 +18,17 @@ export interface AlertFacts {
   position: AlertPosition | null;
 }
 
+interface CheckInFacts {
+  username: string;
+  arriveByMs: number;
+  utcOffsetMinutes: number;
+}
+
+interface TextOptions {
+  language: Language;
+  hasLink: boolean;
+}
+
 export function isFreshPosition(position: AlertPosition | null, timeMs: number): boolean {
   return position !== null && timeMs - position.locatedAtMs < MINUTE_MS;
 }
@@ -29,42 +41,58 @@ export function createMapLink(position: LatLng): string {
   return `https://maps.google.com/?q=${formatCoordinates(position, ',')}`;
 }
 
-/** Avoids Intl, whose output can hold a Buddhist year or a space outside the GSM alphabet. */
-function formatLocalTime(timeMs: number, utcOffsetMinutes: number): string {
-  const timestamp = new Date(timeMs + utcOffsetMinutes * MINUTE_MS).toISOString();
-  const sign = utcOffsetMinutes < 0 ? '-' : '+';
-  const hours = Math.floor(Math.abs(utcOffsetMinutes) / 60);
-  const minutes = Math.abs(utcOffsetMinutes) % 60;
-  const offset = minutes === 0 ? hours : `${hours}:${String(minutes).padStart(2, '0')}`;
-  return `${timestamp.slice(0, 10)} ${timestamp.slice(11, 16)} (UTC${sign}${offset})`;
+/** Rounds to at least one minute, and to hours from two hours. */
+export function roundAge(ageMs: number): { count: number; unit: 'minute' | 'hour' } {
+  const minuteCount = Math.max(1, Math.round(ageMs / MINUTE_MS));
+  return minuteCount < MAX_AGE_IN_MINUTES
+    ? { count: minuteCount, unit: 'minute' }
+    : { count: Math.round(minuteCount / 60), unit: 'hour' };
 }
 
+/** States the age that `position` has at `timeMs`, unless `timeMs` is null. */
 function formatLocation(
-  { position, createdAtMs }: AlertFacts,
-  templates: AlertTemplates,
-  hasLink: boolean,
+  position: AlertPosition | null,
+  timeMs: number | null,
+  { language, hasLink }: TextOptions,
 ): string {
+  const templates = ALERT_TEMPLATES[language];
   if (!position) return templates.unknownLocation;
   const location = hasLink ? createMapLink(position) : formatCoordinates(position);
-  if (isFreshPosition(position, createdAtMs)) return location;
-
-  const minuteCount = Math.round((createdAtMs - position.locatedAtMs) / MINUTE_MS);
-  const age =
-    minuteCount < MAX_AGE_IN_MINUTES
-      ? `${minuteCount} ${templates.minuteUnit}`
-      : `${Math.round(minuteCount / 60)} ${templates.hourUnit}`;
+  if (timeMs === null) return location;
+  const { count, unit } = roundAge(timeMs - position.locatedAtMs);
+  const age = `${count} ${unit === 'minute' ? templates.minuteUnit : templates.hourUnit}`;
   return `${location} (${templates.formatPositionAge(age)})`;
 }
 
-export function createAlertText(
-  facts: AlertFacts,
-  { language, hasLink }: { language: Language; hasLink: boolean },
-): string {
-  const templates = ALERT_TEMPLATES[language];
-  const location = formatLocation(facts, templates, hasLink);
-  const time = formatLocalTime(facts.createdAtMs, facts.utcOffsetMinutes);
+export function createAlertText(facts: AlertFacts, options: TextOptions): string {
+  const { position, createdAtMs } = facts;
+  const templates = ALERT_TEMPLATES[options.language];
+  const isFresh = isFreshPosition(position, createdAtMs);
+  const location = formatLocation(position, isFresh ? null : createdAtMs, options);
+  const time = formatLocalTime(createdAtMs, facts.utcOffsetMinutes);
   const tag = facts.test ? 'TEST' : templates.emergencyTag;
   return `[${tag}] ${templates.formatAlert(facts.username, location, time)}`;
+}
+
+export function createOverdueText(
+  facts: CheckInFacts & { position: AlertPosition | null; nowMs: number },
+  options: TextOptions,
+): string {
+  const templates = ALERT_TEMPLATES[options.language];
+  const location = formatLocation(facts.position, facts.nowMs, options);
+  const time = formatLocalTime(facts.arriveByMs, facts.utcOffsetMinutes);
+  return `[${templates.emergencyTag}] ${templates.formatOverdue(facts.username, location, time)}`;
+}
+
+/** For the composer, when the server has not confirmed the end of a check-in. */
+export function createCheckInEndText(username: string, language: Language): string {
+  return `[Kelok] ${ALERT_TEMPLATES[language].formatCheckInEnd(username)}`;
+}
+
+/** For the composer, when the server has not confirmed a later arrival time. */
+export function createExtensionText(facts: CheckInFacts, language: Language): string {
+  const time = formatLocalTime(facts.arriveByMs, facts.utcOffsetMinutes);
+  return `[Kelok] ${ALERT_TEMPLATES[language].formatExtension(facts.username, time)}`;
 }
 
 export function createResolutionText(username: string, language: Language): string {

@@ -12,6 +12,8 @@ import { buildExportJob, purgeExportsJob } from './dataExport/dataExportJobs';
 import { dataExportRoutes } from './dataExport/dataExportRoutes';
 import { deletionRoutes } from './deletion/deletionRoutes';
 import { purgeAccountsJob } from './deletion/purgeAccountsJob';
+import { checkInRoutes } from './checkIn/checkInRoutes';
+import { purgeTrackingJob } from './checkIn/purgeTrackingJob';
 import { feedRoutes } from './feed/feedRoutes';
 import { garageRoutes } from './garage/garageRoutes';
 import { chatEventHandlers, chatRoutes } from './chat/chatRoutes';
@@ -39,6 +41,7 @@ export const routes: readonly Route[] = [
   ...dataExportRoutes,
   ...deletionRoutes,
   ...eventRoutes,
+  ...checkInRoutes,
   ...feedRoutes,
   ...garageRoutes,
   ...chatRoutes,
@@ -71,4 +74,5 @@ export const jobDefinitions: readonly JobDefinition[] = [
   revokeAppleTokenJob,
   sendSupportMailJob,
   purgeMediaJob,
+  purgeTrackingJob,
 ];

@@ -1,4 +1,4 @@
-import { calculateMetersPerPoint, simplifyLine, type LatLng } from '@kelok/core';
+import { getScreenPoint, calculateMetersPerPoint, simplifyLine, type LatLng } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 
@@ -11,7 +11,6 @@ import {
 import { useTheme } from '@/theme/useTheme';
 
 import { createRoutePath } from './createSvgPath';
-import { getScreenPoint } from './gridGeometry';
 
 function createSimplifiedPath(segments: MapLine['segments'], origin: LatLng, zoom: number): string {
   const toleranceM = calculateMetersPerPoint({ center: origin, zoom }) / 3;

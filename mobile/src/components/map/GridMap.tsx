@@ -1,4 +1,10 @@
-import { calculateMetersPerPoint, type ScreenPoint } from '@kelok/core';
+import {
+  createGridPath,
+  getScreenPoint,
+  moveCamera,
+  calculateMetersPerPoint,
+  type ScreenPoint,
+} from '@kelok/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,7 +14,6 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import type { MapRendererProps } from '@/device/MapRenderer';
 import { useTheme } from '@/theme/useTheme';
 
-import { createGridPath, getScreenPoint, moveCamera } from './gridGeometry';
 import { GridLine } from './GridLine';
 import { MarkerLayer } from './MarkerLayer';
 import { ScaleBar } from './ScaleBar';

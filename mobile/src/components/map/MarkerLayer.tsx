@@ -1,10 +1,8 @@
-import type { ScreenPoint } from '@kelok/core';
+import { getScreenPoint, type ScreenPoint } from '@kelok/core';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapRendererProps } from '@/device/MapRenderer';
-
-import { getScreenPoint } from './gridGeometry';
 
 const MARKER_BOX_SIZE = 160;
 

@@ -1,4 +1,5 @@
 import {
+  moveCamera,
   fitCamera,
   type LatLng,
   type MapCamera,
@@ -15,7 +16,6 @@ import { SPACE, type TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { BaseMap } from './BaseMap';
-import { moveCamera } from './gridGeometry';
 
 const SOUTHEAST_ASIA_CAMERA: MapCamera = { center: { lat: 6, lng: 110 }, zoom: 4 };
 const FIT_PADDING = 36;

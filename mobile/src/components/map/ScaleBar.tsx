@@ -1,4 +1,4 @@
-import type { MapCamera } from '@kelok/core';
+import { getScaleBar, type MapCamera } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +7,6 @@ import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
-
-import { getScaleBar } from './gridGeometry';
 
 export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,17 @@
-import { decodeRideTrack, fitCamera, limitVertexCount, type RideView } from '@kelok/core';
+import {
+  createGridPath,
+  getScreenPoint,
+  decodeRideTrack,
+  fitCamera,
+  limitVertexCount,
+  type RideView,
+} from '@kelok/core';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { createRoutePath } from '@/components/map/createSvgPath';
-import { createGridPath, getScreenPoint } from '@/components/map/gridGeometry';
 import { Figure } from '@/components/ui/Figure';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';

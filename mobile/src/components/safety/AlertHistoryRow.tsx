@@ -12,7 +12,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-const KIND_ICONS: Record<SafetyAlert['kind'], IconName> = { crash: 'activity', sos: 'radio' };
+const KIND_ICONS: Record<SafetyAlert['kind'], IconName> = {
+  crash: 'activity',
+  sos: 'radio',
+  overdue: 'clock',
+};
 const STATE_TONES: Record<SafetyAlert['state'] | 'test', Tone> = {
   test: 'info',
   counting: 'warning',

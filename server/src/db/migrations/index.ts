@@ -17,4 +17,5 @@ export * as m100_chat from './100_chat';
 export * as m110_moderation from './110_moderation';
 export * as m120_groups from './120_groups';
 export * as m130_events from './130_events';
+export * as m140_check_in from './140_check_in';
 export * as m150_account_data from './150_account_data';

@@ -10,7 +10,7 @@ const VIEWER_COLUMNS = ['id', 'username', 'language', 'role', 'status', 'suspend
 export type Viewer = Pick<UserRow, (typeof VIEWER_COLUMNS)[number]> & { sessionId: string };
 
 /** A token has 256 random bits, so a fast unsalted hash is sufficient. */
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 

@@ -1,4 +1,4 @@
-import type { AlertPosition, Page, PageQuery, SafetyAlert } from '@kelok/core';
+import type { AlertPosition, AlertRequest, Page, PageQuery, SafetyAlert } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { insertOnce } from '../../db/insertOnce';
@@ -20,14 +20,17 @@ export interface NewAlert
   dueAt: Date;
 }
 
-export interface AlertRow extends NewAlert {
+export interface SafetyAlertRow extends NewAlert {
   failureReason: SafetyAlert['failureReason'];
   /** When the first texts were created. */
   dispatchedAt: Date | null;
   resolvedAt: Date | null;
 }
 
-const NEWEST_FIRST: SortOrder<AlertRow> = {
+/** An alert that a phone raised. */
+export type AlertRow = SafetyAlertRow & Pick<AlertRequest, 'kind'>;
+
+const NEWEST_FIRST: SortOrder<SafetyAlertRow> = {
   columns: ['createdAt', 'id'],
   direction: 'desc',
   valueType: 'timestamp',
@@ -39,19 +42,27 @@ export function getAlertPosition({ lat, lng, locatedAt }: PositionColumns): Aler
   return { lat, lng, locatedAtMs: locatedAt.getTime() };
 }
 
+export function createPositionColumns(position: AlertPosition | null): PositionColumns {
+  if (!position) return { lat: null, lng: null, locatedAt: null };
+  return { lat: position.lat, lng: position.lng, locatedAt: new Date(position.locatedAtMs) };
+}
+
 /** A `counting` row is all that it takes to raise an alert: the dispatcher sends it at `dueAt`. */
 export async function insertAlert(db: Knex, alert: NewAlert): Promise<void> {
   await insertOnce(db, 'safety_alerts', alert, 'userId');
 }
 
-export async function getAlert(db: Knex, alertId: string): Promise<AlertRow> {
-  const alert = await db<AlertRow>('safety_alerts').where({ id: alertId }).first();
+export async function getAlert(db: Knex, alertId: string): Promise<SafetyAlertRow> {
+  const alert = await db<SafetyAlertRow>('safety_alerts').where({ id: alertId }).first();
   if (!alert) throw new ApiError('not_found', `alert ${alertId} does not exist`);
   return alert;
 }
 
 /** Every change to an alert, or to the result of one of its messages, holds this lock. */
-export async function lockAlert(transaction: Knex.Transaction, alertId: string): Promise<AlertRow> {
+export async function lockAlert(
+  transaction: Knex.Transaction,
+  alertId: string,
+): Promise<SafetyAlertRow> {
   await transaction('safety_alerts').where({ id: alertId }).forNoKeyUpdate().select('id');
   return getAlert(transaction, alertId);
 }
@@ -59,9 +70,25 @@ export async function lockAlert(transaction: Knex.Transaction, alertId: string):
 export async function updateAlert(
   db: Knex,
   alertId: string,
-  changes: Partial<AlertRow>,
+  changes: Partial<SafetyAlertRow>,
 ): Promise<void> {
   await db('safety_alerts').where({ id: alertId }).update(changes);
+}
+
+export async function deleteAlert(db: Knex, alertId: string): Promise<void> {
+  await db('safety_alerts').where({ id: alertId }).delete();
+}
+
+/** Lists the alerts that are past their countdown and that the rider has not called off. */
+export async function listOpenAlerts(
+  db: Knex,
+  userId: string,
+  since: Date,
+): Promise<SafetyAlertRow[]> {
+  return db<SafetyAlertRow>('safety_alerts')
+    .where({ userId, resolvedAt: null })
+    .whereNotIn('state', ['counting', 'cancelled'])
+    .where('createdAt', '>', since);
 }
 
 export async function listDueAlertIds(db: Knex, now: Date): Promise<string[]> {
@@ -70,9 +97,9 @@ export async function listDueAlertIds(db: Knex, now: Date): Promise<string[]> {
 
 export async function listDispatchedStates(
   db: Knex,
-  { userId, kind }: Pick<AlertRow, 'userId' | 'kind'>,
+  { userId, kind }: Pick<SafetyAlertRow, 'userId' | 'kind'>,
   since: Date,
-): Promise<AlertRow['state'][]> {
+): Promise<SafetyAlertRow['state'][]> {
   return db('safety_alerts')
     .where({ userId, kind })
     .where('dispatchedAt', '>', since)
@@ -83,6 +110,10 @@ export function fetchAlertPage(
   db: Knex,
   userId: string,
   pageQuery: PageQuery,
-): Promise<Page<AlertRow>> {
-  return fetchPage(db('safety_alerts').where({ userId }), NEWEST_FIRST, pageQuery);
+): Promise<Page<SafetyAlertRow>> {
+  // An overdue alert that is still counting is a check-in that is on time.
+  const alerts = db('safety_alerts')
+    .where({ userId })
+    .whereNot((alert) => alert.where({ kind: 'overdue', state: 'counting' }));
+  return fetchPage(alerts, NEWEST_FIRST, pageQuery);
 }

@@ -1,23 +1,25 @@
 import {
   COUNTDOWN_DURATION_MS,
   type AlertDelivery,
+  type AlertPosition,
   type AlertRequest,
   type Page,
   type PageQuery,
   type SafetyAlert,
 } from '@kelok/core';
 import { addMilliseconds, subMilliseconds } from 'date-fns';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { listAlertMessages, type AlertMessageRow } from './alertMessageQueries';
 import {
+  createPositionColumns,
   fetchAlertPage,
   getAlert,
   insertAlert,
   lockAlert,
-  type AlertRow,
+  type SafetyAlertRow,
   type NewAlert,
-  type PositionColumns,
 } from './alertQueries';
 import {
   cancelAlert,
@@ -29,7 +31,7 @@ import {
 /** Lets a cancel from the countdown's last second arrive over a slow link. */
 const GRACE_PERIOD_MS = 10_000;
 
-function serializeAlert(alert: AlertRow, messages: readonly AlertMessageRow[]): SafetyAlert {
+function serializeAlert(alert: SafetyAlertRow, messages: readonly AlertMessageRow[]): SafetyAlert {
   const { id, kind, test, lat, lng, failureReason } = alert;
   const listDeliveries = (purpose: AlertMessageRow['purpose']): AlertDelivery[] =>
     messages
@@ -52,12 +54,18 @@ function serializeAlert(alert: AlertRow, messages: readonly AlertMessageRow[]): 
   };
 }
 
-function createPositionColumns({ position }: AlertRequest, now: Date): PositionColumns {
+export async function getSafetyAlert(db: Knex, alertId: string): Promise<SafetyAlert> {
+  return serializeAlert(await getAlert(db, alertId), await listAlertMessages(db, [alertId]));
+}
+
+export function resolveReportedPosition(
+  position: AlertRequest['position'],
+  receivedAt: Date,
+): AlertPosition | null {
   // A receiver with no fix can report 0,0.
-  if (!position || (position.lat === 0 && position.lng === 0)) {
-    return { lat: null, lng: null, locatedAt: null };
-  }
-  return { lat: position.lat, lng: position.lng, locatedAt: subMilliseconds(now, position.ageMs) };
+  if (!position || (position.lat === 0 && position.lng === 0)) return null;
+  const { lat, lng, ageMs } = position;
+  return { lat, lng, locatedAtMs: receivedAt.getTime() - ageMs };
 }
 
 function createAlertRow(userId: string, request: AlertRequest, now: Date): NewAlert {
@@ -68,7 +76,7 @@ function createAlertRow(userId: string, request: AlertRequest, now: Date): NewAl
     userId,
     kind,
     test,
-    ...createPositionColumns(request, now),
+    ...createPositionColumns(resolveReportedPosition(request.position, now)),
     utcOffsetMinutes,
     state: test ? 'cancelled' : 'counting',
     createdAt,
@@ -78,13 +86,14 @@ function createAlertRow(userId: string, request: AlertRequest, now: Date): NewAl
 
 async function applyRequest(
   context: LockedAlertContext,
-  alert: AlertRow,
+  alert: SafetyAlertRow,
   request: AlertRequest,
   receivedAt: Date,
 ): Promise<void> {
   if (alert.state === 'cancelled' || alert.resolvedAt) return;
   if (request.state === 'cancelled') return cancelAlert(context, alert.id);
-  await updateAlertPosition(context, alert, createPositionColumns(request, receivedAt));
+  const position = resolveReportedPosition(request.position, receivedAt);
+  await updateAlertPosition(context, alert, createPositionColumns(position));
   if (request.state === 'sending') await dispatchAlert(context, alert);
 }
 
@@ -98,10 +107,7 @@ export function submitAlert(
   return context.db.transaction(async (db) => {
     await insertAlert(db, createAlertRow(userId, request, now));
     await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);
-    return serializeAlert(
-      await getAlert(db, request.id),
-      await listAlertMessages(db, [request.id]),
-    );
+    return getSafetyAlert(db, request.id);
   });
 }
 

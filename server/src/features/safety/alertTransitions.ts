@@ -16,7 +16,7 @@ import {
   getAlertPosition,
   listDispatchedStates,
   updateAlert,
-  type AlertRow,
+  type SafetyAlertRow,
   type PositionColumns,
 } from './alertQueries';
 import { listContacts } from './contactQueries';
@@ -43,7 +43,7 @@ function mayHaveReachedContact({ purpose, attemptCount }: AlertMessageRow): bool
 
 function hasReachedDailyLimit(
   { db, clock }: LockedAlertContext,
-  alert: AlertRow,
+  alert: SafetyAlertRow,
 ): Promise<boolean> {
   // The lock lasts until the outer transaction ends, so concurrent alerts count each other.
   return runWithAdvisoryLock(db, `alert-limit:${alert.userId}`, async (transaction) => {
@@ -53,7 +53,7 @@ function hasReachedDailyLimit(
   });
 }
 
-function deriveAlertState(firstMessages: readonly AlertMessageRow[]): AlertRow['state'] {
+function deriveAlertState(firstMessages: readonly AlertMessageRow[]): SafetyAlertRow['state'] {
   if (firstMessages.some(({ state }) => isSmsSent(state))) return 'sent';
   return firstMessages.every(({ state }) => state === 'failed') ? 'failed' : 'sending';
 }
@@ -70,7 +70,10 @@ export async function refreshAlertState(db: Knex.Transaction, alertId: string): 
  * Creates the texts of an alert of any kind. A repeated call adds only contacts that were saved
  * since, such as one that was still in the phone's outbox.
  */
-export async function dispatchAlert(context: LockedAlertContext, alert: AlertRow): Promise<void> {
+export async function dispatchAlert(
+  context: LockedAlertContext,
+  alert: SafetyAlertRow,
+): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
   if (alert.state === 'counting') {
@@ -124,7 +127,7 @@ export async function cancelAlert(context: LockedAlertContext, alertId: string):
 /** Stores a newer position. Contacts who got an old one, or none, get the first fresh one. */
 export async function updateAlertPosition(
   context: LockedAlertContext,
-  alert: AlertRow,
+  alert: SafetyAlertRow,
   position: PositionColumns,
 ): Promise<void> {
   const { db, clock } = context;

@@ -1,4 +1,10 @@
-import { canReceiveLinks, createAlertText, createResolutionText } from '@kelok/core';
+import {
+  canReceiveLinks,
+  createAlertText,
+  createOverdueText,
+  createResolutionText,
+  OVERDUE_DELAY_MS,
+} from '@kelok/core';
 
 import type { ServerContext } from '../../context';
 import { getUser } from '../account/userQueries';
@@ -9,22 +15,20 @@ import { createReportUrl } from './deliveryReports';
 
 /** Runs for each attempt, so that a retry carries the newest position. */
 async function createMessageText(
-  { db }: ServerContext,
+  { db, clock }: ServerContext,
   { alertId, purpose, language, phoneE164 }: AlertMessageRow,
 ): Promise<string> {
   const alert = await getAlert(db, alertId);
   const username = (await getUser(db, alert.userId)).username ?? '';
   if (purpose === 'resolution') return createResolutionText(username, language);
-  return createAlertText(
-    {
-      username,
-      test: alert.test,
-      createdAtMs: alert.createdAt.getTime(),
-      utcOffsetMinutes: alert.utcOffsetMinutes,
-      position: getAlertPosition(alert),
-    },
-    { language, hasLink: purpose === 'link' || canReceiveLinks(phoneE164) },
-  );
+
+  const { test, utcOffsetMinutes } = alert;
+  const createdAtMs = alert.createdAt.getTime();
+  const facts = { username, utcOffsetMinutes, position: getAlertPosition(alert) };
+  const options = { language, hasLink: purpose === 'link' || canReceiveLinks(phoneE164) };
+  if (alert.kind !== 'overdue') return createAlertText({ ...facts, test, createdAtMs }, options);
+  const arriveByMs = createdAtMs - OVERDUE_DELAY_MS;
+  return createOverdueText({ ...facts, arriveByMs, nowMs: clock.now().getTime() }, options);
 }
 
 /** Makes the attempt that `claimDueMessages` started. */

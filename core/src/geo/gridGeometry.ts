@@ -1,12 +1,12 @@
+import type { LatLng } from './distance';
 import {
   calculateMetersPerPoint,
   projectPosition,
   unprojectPoint,
-  type LatLng,
   type MapCamera,
   type ScreenPoint,
   type ScreenSize,
-} from '@kelok/core';
+} from './mapCamera';
 
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 19;

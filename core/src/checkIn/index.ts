@@ -1,0 +1,4 @@
+export * from './arrivalTime';
+export * from './checkInContract';
+export * from './trackingContract';
+export * from './trail';

@@ -1,0 +1,25 @@
+// These avoid Intl, whose output can hold a Buddhist year or a space outside the GSM alphabet.
+
+function createLocalTimestamp(timeMs: number, utcOffsetMinutes: number): string {
+  return new Date(timeMs + utcOffsetMinutes * 60_000).toISOString();
+}
+
+/** For example `18:00`. */
+export function formatClockTime(timeMs: number, utcOffsetMinutes: number): string {
+  return createLocalTimestamp(timeMs, utcOffsetMinutes).slice(11, 16);
+}
+
+/** For example `UTC+6:30`. */
+export function formatUtcOffset(utcOffsetMinutes: number): string {
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const hours = Math.floor(Math.abs(utcOffsetMinutes) / 60);
+  const minutes = Math.abs(utcOffsetMinutes) % 60;
+  return `UTC${sign}${minutes === 0 ? hours : `${hours}:${String(minutes).padStart(2, '0')}`}`;
+}
+
+/** For example `2026-03-02 18:00 (UTC+7)`. */
+export function formatLocalTime(timeMs: number, utcOffsetMinutes: number): string {
+  const date = createLocalTimestamp(timeMs, utcOffsetMinutes).slice(0, 10);
+  const time = formatClockTime(timeMs, utcOffsetMinutes);
+  return `${date} ${time} (${formatUtcOffset(utcOffsetMinutes)})`;
+}

@@ -1,0 +1,44 @@
+import { extendTrail, type TrackingReport } from '@kelok/core';
+import { subMinutes } from 'date-fns';
+
+import type { ServerContext } from '../../context';
+import { lockUser } from '../account/userQueries';
+import { resolveReportedPosition } from '../safety/alertService';
+import { findArmedCheckIn } from './checkInQueries';
+import { updateOverduePosition } from './overdueAlerts';
+import { findTrackedRide, upsertTrackedRide } from './trackedRideQueries';
+import { findLiveLink, updateLink, type TrackingLinkRow } from './trackingLinkQueries';
+
+/** Movement this soon after an arrival is parking. */
+const PARKING_DURATION_MINUTES = 5;
+
+function hasLeftAgain({ arrivedAt }: TrackingLinkRow, report: TrackingReport, now: Date): boolean {
+  if (!arrivedAt || report.rideState !== 'riding') return false;
+  return arrivedAt < subMinutes(now, PARKING_DURATION_MINUTES);
+}
+
+export function recordTrackingReport(
+  context: ServerContext,
+  userId: string,
+  report: TrackingReport,
+): Promise<void> {
+  return context.db.transaction(async (db) => {
+    await lockUser(db, userId);
+    const now = context.clock.now();
+    const checkIn = await findArmedCheckIn(db, userId);
+    const link = await findLiveLink(db, userId, now);
+    if (!checkIn && !link) return;
+
+    const { rideState, batteryPercent, country } = report;
+    const position = resolveReportedPosition(report.position, now);
+    const trail = extendTrail((await findTrackedRide(db, userId))?.trail ?? [], position);
+    await upsertTrackedRide(db, { userId, rideState, batteryPercent, trail, reportedAt: now });
+    if (checkIn?.alertId && position) {
+      await updateOverduePosition({ ...context, db }, checkIn.alertId, position);
+    }
+    if (link) {
+      const arrivedAt = hasLeftAgain(link, report, now) ? null : link.arrivedAt;
+      await updateLink(db, link.id, { country, arrivedAt });
+    }
+  });
+}
