@@ -8,8 +8,8 @@ import { useAccountRuntime } from '@/hooks/useAccount';
 import { findVisibleAlert, getDeadlineMs } from '@/lib/safety/localAlert';
 
 import { AlertStatusPage } from './AlertStatusPage';
-import { COMPOSER_MUTATION_KEY } from './ComposerButton';
 import { CountdownPage } from './CountdownPage';
+import { COMPOSER_MUTATION_KEY } from './TextContactButton';
 
 /** Shows the countdown, and then the alert's results, over every screen, sheet and dialog. */
 export function AlertOverlay(): ReactNode {

@@ -6,13 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useNotificationAccess } from '@/hooks/useNotificationAccess';
 
 /** Renders nothing while notifications are allowed. */
-export function LockScreenNotice(): ReactNode {
+export function LockScreenNotice({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   const { access, requestAccess } = useNotificationAccess();
   const isDenied = access === 'denied';
   if (!isDenied && access !== 'undetermined') return null;
   return (
-    <Notice tone="warning" icon="bell-off" message={t('safety.notificationsOff')}>
+    <Notice tone="warning" icon="bell-off" message={message}>
       <ActionButton
         label={t(isDenied ? 'common.openSettings' : 'safety.allowNotifications')}
         appearance="link"

@@ -26,7 +26,7 @@ function getRequestKey({ id, state }: LocalAlert): string {
 
 /** Ends countdowns, and repeats each alert's request until its results are known. */
 export class AlertSynchronizer {
-  private readonly pendingKeys = new Set<string>();
+  private readonly pendingRequests = new Map<string, Promise<void>>();
   private readonly lastReplyTimesMs = new Map<string, number>();
   private cancelTimer: (() => void) | null = null;
   private isRunning = false;
@@ -55,6 +55,12 @@ export class AlertSynchronizer {
     this.checkDeadlines();
   }
 
+  /** Resolves once every open alert has had an attempt. */
+  async flushRequests(): Promise<void> {
+    this.retryNow();
+    await Promise.all(this.pendingRequests.values());
+  }
+
   /** Call it on every native event too, because a locked Android phone holds the timer. */
   checkDeadlines(): void {
     const alerts = this.alerts.listAlerts();
@@ -66,7 +72,9 @@ export class AlertSynchronizer {
     if (countdown && remainingMs <= 0) return this.alerts.sendAlert(countdown.id);
 
     for (const alert of alerts) {
-      if (this.getRequestDelayMs(alert, nowMs) <= 0) void this.submitAlert(alert);
+      if (this.getRequestDelayMs(alert, nowMs) <= 0) {
+ this.pendingRequests.set(getRequestKey(alert), this.submitAlert(alert));
+}
     }
     const delayMs = Math.min(
       remainingMs,
@@ -79,7 +87,7 @@ export class AlertSynchronizer {
 
   private getRequestDelayMs(alert: LocalAlert, nowMs: number): number {
     const key = getRequestKey(alert);
-    if (this.pendingKeys.has(key)) return Infinity;
+    if (this.pendingRequests.has(key)) return Infinity;
     const lastReplyAtMs = this.lastReplyTimesMs.get(key);
     // A reply from the future means that the clock was set back.
     if (lastReplyAtMs === undefined || lastReplyAtMs > nowMs) return 0;
@@ -92,12 +100,11 @@ export class AlertSynchronizer {
     const key = getRequestKey(alert);
     const body = createAlertRequest(alert, this.clock.now());
     const timeout = alert.hasRequestFailed ? RETRY_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
-    this.pendingKeys.add(key);
     // Every failure has the same remedy: tell the rider, offer the composer and try again.
     const report = await this.api
       .call(alertEndpoints.submit, { body }, { timeout })
       .catch(() => null);
-    this.pendingKeys.delete(key);
+    this.pendingRequests.delete(key);
     if (!this.isRunning || !this.alerts.findAlert(alert.id)) return;
 
     this.lastReplyTimesMs.set(key, this.clock.now());

@@ -10,7 +10,7 @@ import { AlertSignals } from './AlertSignals';
 import { AlertSynchronizer } from './AlertSynchronizer';
 import { CrashMonitor } from './CrashMonitor';
 
-interface SafetyContext {
+export interface SafetyContext {
   services: DeviceServices;
   api: ApiClient;
   queryClient: QueryClient;
@@ -68,6 +68,10 @@ export class SafetyRuntime {
   /** Call it once the session's status is known: an earlier request would go without the token. */
   startRequests(): void {
     this.synchronizer.start();
+  }
+
+  flushRequests(): Promise<void> {
+    return this.synchronizer.flushRequests();
   }
 
   /** No alert waits for this. It can fail for want of access or sky, and the text then says so. */

@@ -71,26 +71,29 @@ export function needsPosition({ state, report, position, createdAtMs }: LocalAle
   return report?.state !== 'sent' || !isFreshPosition(position, createdAtMs);
 }
 
-function getUtcOffsetMinutes(timeMs: number): number {
+export function getUtcOffsetMinutes(timeMs: number): number {
   return -new Date(timeMs).getTimezoneOffset();
+}
+
+/** Clamped, because a wrong clock must not make the server refuse an alert. */
+function getAgeMs(timeMs: number, nowMs: number): number {
+  return Math.min(MAX_ALERT_AGE_MS, Math.max(0, nowMs - timeMs));
+}
+
+export function createReportedPosition(position: AlertPosition | null, nowMs: number): AlertRequest['position'] {
+  if (!position) return null;
+  return { lat: position.lat, lng: position.lng, ageMs: getAgeMs(position.locatedAtMs, nowMs) };
 }
 
 export function createAlertRequest(alert: LocalAlert, nowMs: number): AlertRequest {
   const { id, kind, state, createdAtMs, position } = alert;
-  // Clamped, because a wrong clock must not make the server refuse an alert.
-  const getAgeMs = (timeMs: number): number =>
-    Math.min(MAX_ALERT_AGE_MS, Math.max(0, nowMs - timeMs));
   return {
     id,
     kind,
     test: false,
     state,
-    ageMs: getAgeMs(createdAtMs),
-    position: position && {
-      lat: position.lat,
-      lng: position.lng,
-      ageMs: getAgeMs(position.locatedAtMs),
-    },
+    ageMs: getAgeMs(createdAtMs, nowMs),
+    position: createReportedPosition(position, nowMs),
     utcOffsetMinutes: getUtcOffsetMinutes(createdAtMs),
   };
 }

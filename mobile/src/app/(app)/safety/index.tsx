@@ -22,7 +22,7 @@ export default function SafetyScreen(): ReactNode {
       <ScrollView contentContainerStyle={styles.content}>
         <EmergencyContactsSection />
         <Section title={t('safety.alerts')}>
-          <LockScreenNotice />
+          <LockScreenNotice message={t('safety.notificationsOff')} />
           <ListRow
             icon="volume-2"
             label={t('safety.rehearsal.start')}

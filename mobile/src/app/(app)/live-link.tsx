@@ -1,0 +1,1 @@
+export { LiveLinkPage as default } from '@/components/checkIn/LiveLinkPage';

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { SosButton } from '@/components/safety/SosButton';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+interface TrackingPageProps {
+  title: string;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function TrackingPage({ title, footer, children }: TrackingPageProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Page>
+      <PageHeader eyebrow={t('safety.title')} title={title} actions={<SosButton />} />
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </Page>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1, gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
+  footer: {
+    gap: SPACE.x3,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x3,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { StatusIcon, type StatusAppearance } from '@/components/safety/StatusCard';
+import { TONES } from '@/components/ui/Notice';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useCheckIn, useTrackingLink } from '@/hooks/queries/useCheckIn';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getLinkStatus } from '@/lib/checkIn/TrackingLinkManager';
+import { GUTTER, NARROW_SCREEN_WIDTH, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
+
+import { CHECK_IN_APPEARANCES, LINK_APPEARANCES } from './statusAppearances';
+
+interface TileProps extends StatusAppearance {
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+function Tile({ icon, tone, label, value, onPress }: TileProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const { surface, content } = TONES[tone];
+  const tint = tone !== 'neutral' && { backgroundColor: colors[surface] };
+  return (
+    <Touchable label={`${label}: ${value}`} onPress={onPress} style={[styles.tile, isNarrow && styles.narrow, tint]}>
+      <Typography variant="label" color="textSubtle">
+        {label}
+      </Typography>
+      <View style={styles.valueRow}>
+        <StatusIcon icon={icon} tone={tone} size={17} />
+        <Typography variant="subheading" color={content} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+          {value}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+function CheckInTile(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const checkIn = useCheckIn();
+  const tileProps = { label: t('checkIn.title'), onPress: () => router.push('/check-in') };
+  if (!checkIn) return <Tile {...tileProps} icon="clock" tone="neutral" value={t('checkIn.off')} />;
+  const time = formatter.formatDate(checkIn.arriveByMs, 'time');
+  const value = t(`checkIn.status.${checkIn.status}.summary`, { time });
+  return <Tile {...tileProps} {...CHECK_IN_APPEARANCES[checkIn.status]} value={value} />;
+}
+
+function LinkTile(): ReactNode {
+  const { t } = useTranslation();
+  const status = getLinkStatus(useTrackingLink());
+  return <Tile {...LINK_APPEARANCES[status]} label={t('checkIn.link.title')} value={t(`checkIn.link.${status}.summary`)} onPress={() => router.push('/live-link')} />;
+}
+
+/** The recorder's two tiles, which fill the row or the column that holds them. */
+export function TrackingTiles(): ReactNode {
+  return (
+    <>
+      <CheckInTile />
+      <LinkTile />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TARGET_SIZE.glove,
+    paddingLeft: GUTTER,
+    paddingRight: SPACE.x1,
+    borderLeftWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  narrow: { paddingLeft: SPACE.x3 },
+  valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { flexShrink: 1 },
+}));

@@ -1,0 +1,19 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AccountProvider } from '@/components/shell/AccountProvider';
+import { RenderErrorPage } from '@/components/shell/RenderErrorPage';
+import { useSessionState } from '@/hooks/useAppRuntime';
+
+import { AlertOverlay } from './AlertOverlay';
+
+/** It replaces the root layout while detection goes on, so it shows the countdown too. */
+export function RootErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+  const { accountRuntime } = useSessionState();
+  return (
+    <AccountProvider>
+      <RenderErrorPage {...props} />
+      {accountRuntime && <AlertOverlay />}
+    </AccountProvider>
+  );
+}
