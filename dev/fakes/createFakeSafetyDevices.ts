@@ -32,6 +32,7 @@ export function createFakeSafetyDevices(state: PhoneStateStore): FakeSafetyDevic
   }));
   return {
     safetyOutputs: outputs,
+    battery: { getPercent: async () => state.getState().batteryPercent },
     motion: new FakeMotionSensor(state),
     alarm: {
       startAlarm: async () => outputs.setState({ isAlarmOn: true }),

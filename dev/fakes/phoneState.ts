@@ -9,6 +9,7 @@ import { INITIAL_PHOTO_STATE, type FakePhotoState } from './photoState';
 /** The conditions of the fake phone, which the panel and tests set and the fakes obey. */
 export interface PhoneState extends DeviceStatus, FakePhotoState {
   accelerometerRangeG: number;
+  batteryPercent: number;
   clockOffsetMs: number;
   hasGpsSignal: boolean;
   isAddressBookDenied: boolean;
@@ -32,6 +33,7 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   isOnline: true,
   isForeground: true,
   accelerometerRangeG: 16,
+  batteryPercent: 80,
   clockOffsetMs: 0,
   hasGpsSignal: true,
   isAddressBookDenied: false,

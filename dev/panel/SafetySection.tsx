@@ -8,7 +8,7 @@ const SLIDE_DURATION_MS = 12_000;
 
 export function SafetySection({ phone }: { phone: PreviewPhone }): ReactNode {
   const { status, motion, clock, safetyOutputs } = phone.services;
-  const { isMotionSensorSilent, isAddressBookDenied } = useStore(status);
+  const { isMotionSensorSilent, isAddressBookDenied, batteryPercent } = useStore(status);
   const { isAlarmOn, composedSms, dialedNumber, shortcutTitle } = useStore(safetyOutputs);
 
   function simulateCrash(): void {
@@ -34,6 +34,11 @@ export function SafetySection({ phone }: { phone: PreviewPhone }): ReactNode {
         label="Contacts permission denied"
         isOn={isAddressBookDenied}
         onChange={(isOn) => status.setState({ isAddressBookDenied: isOn })}
+      />
+      <PanelToggle
+        label="Battery low"
+        isOn={batteryPercent < 20}
+        onChange={(isOn) => status.setState({ batteryPercent: isOn ? 9 : 80 })}
       />
       {isAlarmOn && <p role="alert">The alarm is sounding and vibrating.</p>}
       {dialedNumber && <p>Dialled {dialedNumber}</p>}

@@ -71,11 +71,17 @@ test('tracking page', async ({ server, page }, { project }) => {
   const callApi = async (endpoint, body, params) =>
     (await server.callApi(user, endpoint, { body, params })).body;
   const sendReport = ({ lat, lng }, fields) =>
-    callApi(trackingEndpoints.report, createTrackingReport({ position: { lat, lng, ageMs: 0 }, ...fields }));
+    callApi(
+      trackingEndpoints.report,
+      createTrackingReport({ position: { lat, lng, ageMs: 0 }, ...fields }),
+    );
   const link = await callApi(trackingEndpoints.createLink, { country: 'VN' });
   async function captureState(name) {
     await page.goto(link.url);
-    await page.screenshot({ path: `screenshots/${project.name}/tracking-${name}.png`, fullPage: true });
+    await page.screenshot({
+      path: `screenshots/${project.name}/tracking-${name}.png`,
+      fullPage: true,
+    });
   }
   const fixes = TRACK.filter((_fix, index) => index % 60 === 0);
   const lastFix = fixes.at(-1);
@@ -91,7 +97,9 @@ test('tracking page', async ({ server, page }, { project }) => {
   server.fakes.clock.advanceTime(20 * MINUTE_MS);
   await captureState('silent');
   server.fakes.clock.advanceTime(60 * MINUTE_MS);
-  await test.expect.poll(async () => (await callApi(trackingEndpoints.getCurrent)).checkIn.alert).not.toBeNull();
+  await test.expect
+    .poll(async () => (await callApi(trackingEndpoints.getCurrent)).checkIn.alert)
+    .not.toBeNull();
   await captureState('overdue');
   await callApi(alertEndpoints.submit, alert);
   await captureState('alert');

@@ -16,7 +16,7 @@ import { Toast } from '@/components/ui/Toast';
 import { useAppRuntime, useSessionState } from '@/hooks/useAppRuntime';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
-export { RenderErrorPage as ErrorBoundary } from '@/components/shell/RenderErrorPage';
+export { RootErrorBoundary as ErrorBoundary } from '@/components/safety/RootErrorBoundary';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -15,8 +15,11 @@ export interface LocalNotification {
   title: string;
   body: string;
   data?: Record<string, string>;
-  /** Buttons that act without unlocking the phone or opening the app. */
-  actions?: readonly { id: string; label: string }[];
+  /**
+   * Buttons that act without unlocking the phone or opening the app. iOS may not deliver such a
+   * tap to an app that is not running; `opensAppOnIos` makes sure of it.
+   */
+  actions?: readonly { id: string; label: string; opensAppOnIos?: boolean }[];
   /** Absent means now. Android 12 and later can show it minutes late. */
   showAtMs?: number;
 }

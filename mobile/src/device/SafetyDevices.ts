@@ -39,7 +39,13 @@ export interface SosShortcut {
   addListener(listener: () => void): () => void;
 }
 
+export interface Battery {
+  /** Returns null when the phone does not report its level. */
+  getPercent(): Promise<number | null>;
+}
+
 export interface SafetyDevices {
+  battery: Battery;
   motion: MotionSensor;
   alarm: Alarm;
   telephony: Telephony;

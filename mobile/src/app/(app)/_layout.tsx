@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { CheckInHandler } from '@/components/checkIn/CheckInHandler';
 import { PendingInviteHandler } from '@/components/groups/PendingInviteHandler';
 import { AccountStatusHandler } from '@/components/moderation/AccountStatusHandler';
 import { PushHandler } from '@/components/notifications/PushHandler';
@@ -22,6 +23,7 @@ export default function SignedInLayout(): ReactNode {
         <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <PushHandler />
+      <CheckInHandler />
       <PendingInviteHandler />
       <AccountStatusHandler />
     </>

@@ -34,5 +34,5 @@ export function ArrivalPrompt(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACE.x3 },
+  prompt: { gap: SPACE.x3, marginBottom: SPACE.x3 },
 });

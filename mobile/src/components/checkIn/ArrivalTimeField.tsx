@@ -21,7 +21,11 @@ interface ArrivalTimeFieldProps {
   onChange: (arriveByMs: number) => void;
 }
 
-export function ArrivalTimeField({ arriveByMs, nowMs, onChange }: ArrivalTimeFieldProps): ReactNode {
+export function ArrivalTimeField({
+  arriveByMs,
+  nowMs,
+  onChange,
+}: ArrivalTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
@@ -46,7 +50,13 @@ export function ArrivalTimeField({ arriveByMs, nowMs, onChange }: ArrivalTimeFie
           <Typography variant="label" color="onInkSubtle">
             {label}
           </Typography>
-          <Typography variant="hero" color="onInk" numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
+          <Typography
+            variant="hero"
+            color="onInk"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.time}
+          >
             {time}
           </Typography>
           <Typography variant="captionStrong" color="highlight">

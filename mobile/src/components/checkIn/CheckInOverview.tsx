@@ -21,7 +21,9 @@ import { TrackingPage } from './TrackingPage';
 function AlertResults({ alert: { failureReason, deliveries } }: { alert: SafetyAlert }): ReactNode {
   const { t } = useTranslation();
   if (failureReason) {
-    return <Notice tone="error" icon="user-x" message={t(`safety.status.${failureReason}.title`)} />;
+    return (
+      <Notice tone="error" icon="user-x" message={t(`safety.status.${failureReason}.title`)} />
+    );
   }
   return (
     <View>
@@ -53,7 +55,12 @@ export function CheckInOverview({ checkIn }: { checkIn: CurrentCheckIn }): React
   }
 
   const doneButton = status === 'resolved' && (
-    <ActionButton label={t('common.done')} appearance="outlined" size="glove" onPress={dismissResult} />
+    <ActionButton
+      label={t('common.done')}
+      appearance="outlined"
+      size="glove"
+      onPress={dismissResult}
+    />
   );
   return (
     <TrackingPage
@@ -66,8 +73,14 @@ export function CheckInOverview({ checkIn }: { checkIn: CurrentCheckIn }): React
       {status === 'overdue' && confirmed?.alert && <AlertResults alert={confirmed.alert} />}
       {state === 'armed' && status !== 'overdue' && (
         <>
-          {status !== 'notArmed' && status !== 'unconfirmed' && <CheckInSchedule arriveByMs={arriveByMs} />}
-          <ActionButton label={t('checkIn.cancel')} appearance="destructiveLink" onPress={confirmCancel} />
+          {status !== 'notArmed' && status !== 'unconfirmed' && (
+            <CheckInSchedule arriveByMs={arriveByMs} />
+          )}
+          <ActionButton
+            label={t('checkIn.cancel')}
+            appearance="destructiveLink"
+            onPress={confirmCancel}
+          />
         </>
       )}
     </TrackingPage>

@@ -35,7 +35,9 @@ export function CheckInSchedule({ arriveByMs }: { arriveByMs: number }): ReactNo
         <ScheduleRow timeMs={arriveByMs} text={t('checkIn.schedule.due')} />
         <ScheduleRow
           timeMs={arriveByMs + OVERDUE_DELAY_MS}
-          text={names ? t('checkIn.schedule.overdue', { names }) : t('safety.status.no_contacts.title')}
+          text={
+            names ? t('checkIn.schedule.overdue', { names }) : t('safety.status.no_contacts.title')
+          }
         />
       </View>
       <Typography variant="caption" color="textSubtle">

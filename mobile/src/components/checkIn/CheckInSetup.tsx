@@ -7,7 +7,10 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useEmergencyContacts, useEmergencyContactSync } from '@/hooks/queries/useEmergencyContacts';
+import {
+  useEmergencyContacts,
+  useEmergencyContactSync,
+} from '@/hooks/queries/useEmergencyContacts';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useNotificationAccess } from '@/hooks/useNotificationAccess';
 import { useNow } from '@/hooks/useNow';
@@ -62,7 +65,10 @@ export function CheckInSetup(): ReactNode {
           icon="users"
           title={t('safety.contacts.emptyTitle')}
           message={t('checkIn.needsContact')}
-          action={{ label: t('safety.contacts.add'), onPress: () => router.push('/safety/contact') }}
+          action={{
+            label: t('safety.contacts.add'),
+            onPress: () => router.push('/safety/contact'),
+          }}
         />
       ) : (
         <QueryFallback query={query} skeleton={<SkeletonRows pictureSize={44} />} />

@@ -26,7 +26,9 @@ export function CheckInStatusCard({ checkIn }: { checkIn: CurrentCheckIn }): Rea
   function openComposer({ phoneE164, language }: EmergencyContact): Promise<void> {
     const facts = { username, arriveByMs, utcOffsetMinutes: getUtcOffsetMinutes(arriveByMs) };
     const text =
-      state === 'armed' ? createExtensionText(facts, language) : createCheckInEndText(username, language);
+      state === 'armed'
+        ? createExtensionText(facts, language)
+        : createCheckInEndText(username, language);
     return telephony.openSmsComposer(phoneE164, text);
   }
 
@@ -39,7 +41,11 @@ export function CheckInStatusCard({ checkIn }: { checkIn: CurrentCheckIn }): Rea
       />
       {status === 'unconfirmed' &&
         contacts.map((contact) => (
-          <TextContactButton key={contact.id} name={contact.name} openComposer={() => openComposer(contact)} />
+          <TextContactButton
+            key={contact.id}
+            name={contact.name}
+            openComposer={() => openComposer(contact)}
+          />
         ))}
     </>
   );

@@ -34,7 +34,9 @@ export function LiveLinkPage(): ReactNode {
 
   const footer = status !== 'ending' && (
     <>
-      {sharing.error && <Notice tone="error" icon="alert-circle" message={getErrorText(sharing.error)} />}
+      {sharing.error && (
+        <Notice tone="error" icon="alert-circle" message={getErrorText(sharing.error)} />
+      )}
       <View style={styles.buttons}>
         <ActionButton
           label={t('checkIn.link.share')}

@@ -28,13 +28,23 @@ function Tile({ icon, tone, label, value, onPress }: TileProps): ReactNode {
   const { surface, content } = TONES[tone];
   const tint = tone !== 'neutral' && { backgroundColor: colors[surface] };
   return (
-    <Touchable label={`${label}: ${value}`} onPress={onPress} style={[styles.tile, isNarrow && styles.narrow, tint]}>
+    <Touchable
+      label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.tile, isNarrow && styles.narrow, tint]}
+    >
       <Typography variant="label" color="textSubtle">
         {label}
       </Typography>
       <View style={styles.valueRow}>
         <StatusIcon icon={icon} tone={tone} size={17} />
-        <Typography variant="subheading" color={content} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+        <Typography
+          variant="subheading"
+          color={content}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.value}
+        >
           {value}
         </Typography>
       </View>
@@ -56,7 +66,14 @@ function CheckInTile(): ReactNode {
 function LinkTile(): ReactNode {
   const { t } = useTranslation();
   const status = getLinkStatus(useTrackingLink());
-  return <Tile {...LINK_APPEARANCES[status]} label={t('checkIn.link.title')} value={t(`checkIn.link.${status}.summary`)} onPress={() => router.push('/live-link')} />;
+  return (
+    <Tile
+      {...LINK_APPEARANCES[status]}
+      label={t('checkIn.link.title')}
+      value={t(`checkIn.link.${status}.summary`)}
+      onPress={() => router.push('/live-link')}
+    />
+  );
 }
 
 /** The recorder's two tiles, which fill the row or the column that holds them. */

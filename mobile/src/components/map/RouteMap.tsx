@@ -33,7 +33,7 @@ interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circle
   region?: MapRegion;
   /** Called for the rider's gestures and for Recentre, not for a change of `focus`. */
   onCameraChange?: (camera: MapCamera, size: ScreenSize) => void;
-  /** Controls stacked in the bottom right corner, beneath the Recentre button. */
+  /** Controls in the bottom right corner, after the Recentre button. */
   controls?: ReactNode;
   controlSize?: keyof typeof TARGET_SIZE;
   style: StyleProp<ViewStyle>;
@@ -89,7 +89,7 @@ export function RouteMap({
           onCameraChange={changeCamera}
         />
       )}
-      <View style={styles.controls}>
+      <View style={[styles.controls, controlSize === 'glove' && styles.gloveControls]}>
         {movedCamera && (
           <IconButton
             icon="crosshair"
@@ -107,6 +107,8 @@ export function RouteMap({
 
 const useStyles = createThemedStyles((colors) => ({
   map: { overflow: 'hidden', backgroundColor: colors.mapGround },
+  // Two of them stacked would reach the top of a small phone's map.
+  gloveControls: { flexDirection: 'row' },
   controls: {
     position: 'absolute',
     right: SPACE.x4,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TrackingTiles } from '@/components/checkIn/TrackingTiles';
 import { Figure } from '@/components/ui/Figure';
 import { FigureColumns } from '@/components/ui/FigureColumns';
 import { Typography } from '@/components/ui/Typography';
@@ -29,19 +30,24 @@ export function LiveFigures({ ride, showsSpeed }: LiveFiguresProps): ReactNode {
 
   return (
     <View>
-      {showsSpeed && (
-        <View
-          accessible
-          role="group"
-          aria-label={`${t('recorder.speed')}: ${speedText} ${t('common.units.kmh')}`}
-          style={styles.speed}
-        >
-          <Typography variant="label" color="textSubtle" style={styles.speedLabel}>
-            {t('recorder.speed')}
-          </Typography>
-          <Figure variant="hero" value={speedText} unit={t('common.units.kmh')} />
+      <View style={styles.row}>
+        {showsSpeed && (
+          <View
+            accessible
+            role="group"
+            aria-label={`${t('recorder.speed')}: ${speedText} ${t('common.units.kmh')}`}
+            style={styles.speed}
+          >
+            <Typography variant="label" color="textSubtle" style={styles.speedLabel}>
+              {t('recorder.speed')}
+            </Typography>
+            <Figure variant="hero" value={speedText} unit={t('common.units.kmh')} />
+          </View>
+        )}
+        <View style={showsSpeed ? styles.tileColumn : styles.tileRow}>
+          <TrackingTiles />
         </View>
-      )}
+      </View>
       <FigureColumns
         columns={[
           {
@@ -67,7 +73,12 @@ export function LiveFigures({ ride, showsSpeed }: LiveFiguresProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  tileColumn: { flex: 1 },
+  // The margin hides the first tile's left rule.
+  tileRow: { flex: 1, flexDirection: 'row', marginLeft: -1 },
   speed: {
+    flex: 2,
     alignItems: 'center',
     paddingTop: SPACE.x3,
     borderBottomWidth: 1,

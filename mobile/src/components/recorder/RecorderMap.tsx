@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RouteMap } from '@/components/map/RouteMap';
 import { createRouteMarkers } from '@/components/map/routeMarkers';
+import { SosButton } from '@/components/safety/SosButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFollowedRoute } from '@/hooks/queries/useSavedRoutes';
 import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
@@ -47,6 +48,7 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
           { id: 'live', segments, color: colors.accent },
         ]}
         markers={createRouteMarkers({ start: segments[0]?.[0], rider: position })}
+        controls={<SosButton size="glove" />}
         controlSize="glove"
       />
       <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
@@ -69,7 +71,7 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, minHeight: 200 },
+  container: { flex: 1, minHeight: 240 },
   topBar: {
     position: 'absolute',
     left: SPACE.x4,

@@ -21,5 +21,11 @@ const APPEARANCES: Record<AlertStatus, StatusAppearance> = {
 
 export function AlertStatusHeader({ status }: { status: AlertStatus }): ReactNode {
   const { t } = useTranslation();
-  return <StatusCard {...APPEARANCES[status]} title={t(`safety.status.${status}.title`)} message={t(`safety.status.${status}.message`)} />;
+  return (
+    <StatusCard
+      {...APPEARANCES[status]}
+      title={t(`safety.status.${status}.title`)}
+      message={t(`safety.status.${status}.message`)}
+    />
+  );
 }

@@ -1,23 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useAccountRuntime } from '@/hooks/useAccount';
 import { useRecorderStatus } from '@/hooks/useActiveRide';
 import { useAppRuntime, useIsOnline } from '@/hooks/useAppRuntime';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { endSafetyActivity, hasSafetyActivity } from '@/lib/safety/safetyActivity';
 import { requestConfirmation } from '@/store/confirmationStore';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const { session } = useAppRuntime();
   const isOnline = useIsOnline();
+  const accountRuntime = useAccountRuntime();
   const showError = useErrorToast();
   const hasUnsavedRide = useRecorderStatus() !== 'idle';
   const unsentCount = useOutboxEntries().length;
+  // A signed-out phone could no longer stop the server from alarming the contacts.
+  const safetyEnd = useMutation({ mutationFn: () => endSafetyActivity(accountRuntime) });
+
+  function getDescription(): string | undefined {
+    if (safetyEnd.isPending) return t('safety.signOut.ending');
+    return safetyEnd.data === false ? t('safety.signOut.unconfirmed') : undefined;
+  }
 
   async function confirmSignOut(): Promise<void> {
     const warnings = [
+      ...(hasSafetyActivity(accountRuntime) ? [t('safety.signOut.warning')] : []),
       ...(hasUnsavedRide ? [t('settings.signOutUnsavedRide')] : []),
       ...(unsentCount > 0 ? [t('settings.signOutUnsent', { count: unsentCount })] : []),
       ...(isOnline ? [] : [t('settings.signOutOffline')]),
@@ -28,13 +40,16 @@ export function SignOutRow(): ReactNode {
       confirmLabel: t('settings.signOut'),
       isDestructive: warnings.length > 0,
     });
-    if (isConfirmed) await session.signOut().catch(showError);
+    if (!isConfirmed) return;
+    const canSignOut = !hasSafetyActivity(accountRuntime) || (await safetyEnd.mutateAsync());
+    if (canSignOut) await session.signOut().catch(showError);
   }
 
   return (
     <ListRow
       icon="log-out"
       label={t('settings.signOut')}
+      description={getDescription()}
       trailingIcon={null}
       onPress={confirmSignOut}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CheckInBanner } from '@/components/checkIn/CheckInBanner';
 import { RecordingBanner } from '@/components/recorder/RecordingBanner';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
@@ -26,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const unreadThreadCount = useUnreadThreadCount();
   return (
     <View>
+      <CheckInBanner />
       <RecordingBanner />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ routeName, icon, labelKey }) => {

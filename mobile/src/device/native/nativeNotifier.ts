@@ -40,10 +40,10 @@ async function createCategory(actions: NonNullable<LocalNotification['actions']>
   const categoryId = actions.map(({ id }) => id.replace(/\W/g, '_')).join('_');
   await Notifications.setNotificationCategoryAsync(
     categoryId,
-    actions.map(({ id, label }) => ({
+    actions.map(({ id, label, opensAppOnIos = false }) => ({
       identifier: id,
       buttonTitle: label,
-      options: { opensAppToForeground: false },
+      options: { opensAppToForeground: opensAppOnIos && Platform.OS === 'ios' },
     })),
   );
   return categoryId;

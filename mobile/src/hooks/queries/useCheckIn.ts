@@ -4,7 +4,11 @@ import { useStore } from 'zustand';
 
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
-import { getCheckInStatus, type CheckInStatus, type LocalCheckIn } from '@/lib/checkIn/localCheckIn';
+import {
+  getCheckInStatus,
+  type CheckInStatus,
+  type LocalCheckIn,
+} from '@/lib/checkIn/localCheckIn';
 import type { LocalLink } from '@/lib/checkIn/TrackingLinkManager';
 
 const STATUS_INTERVAL_MS = 10_000;

@@ -1,6 +1,7 @@
 export { achievements } from './achievements';
 export { auth } from './auth';
 export { chat } from './chat';
+export { checkIn } from './checkIn';
 export { common } from './common';
 export { events } from './events';
 export { feed } from './feed';

@@ -46,7 +46,11 @@ export class CheckInReminders {
 
   private listNotifications(): LocalNotification[] {
     const { ride } = this.context.recorder.store.getState();
-    return listCheckInNotifications(this.checkIn.getValue(), isTracking(ride));
+    const { isForeground } = this.context.services.status.getState();
+    // With the app on screen, an immediate notification would repeat what the screen says.
+    return listCheckInNotifications(this.checkIn.getValue(), isTracking(ride)).filter(
+      ({ showAtMs }) => showAtMs !== undefined || !isForeground,
+    );
   }
 
   private handleResponse({ actionId, data }: NotificationResponse): boolean {

@@ -32,7 +32,10 @@ export class PositionReporter {
     const watcherIds = this.listWatcherIds();
     if (!ride || ride.status === 'interrupted' || watcherIds.length === 0) return null;
     const hasFix = ride.recording.lastFix !== null;
-    return { key: [...watcherIds, ride.status, hasFix].join(':'), send: () => this.sendReport(ride) };
+    return {
+      key: [...watcherIds, ride.status, hasFix].join(':'),
+      send: () => this.sendReport(ride),
+    };
   }
 
   private listWatcherIds(): string[] {

@@ -82,7 +82,10 @@ export class TrackingLinkManager extends FileBackedStore<LocalLink> {
   }
 
   private async submitEnd(linkId: string, reason: LinkEndReason): Promise<void> {
-    await this.context.api.call(trackingEndpoints.endLink, { params: { linkId }, body: { reason } });
+    await this.context.api.call(trackingEndpoints.endLink, {
+      params: { linkId },
+      body: { reason },
+    });
     if (this.getValue()?.id === linkId) this.setValue(null);
   }
 }

@@ -29,7 +29,10 @@ export function listCheckInNotifications(
 ): LocalNotification[] {
   if (!checkIn || !isUnfinishedCheckIn(checkIn)) return [];
   const { id, state, revision, arriveByMs, confirmed, hasRequestFailed } = checkIn;
-  const times = { time: formatTime(arriveByMs), deadline: formatTime(arriveByMs + OVERDUE_DELAY_MS) };
+  const times = {
+    time: formatTime(arriveByMs),
+    deadline: formatTime(arriveByMs + OVERDUE_DELAY_MS),
+  };
   const actions = [
     { id: ARRIVE_ACTION_ID, label: i18n.t('checkIn.arrive'), opensAppOnIos: !isTracking },
     { id: EXTEND_ACTION_ID, label: i18n.t('checkIn.extend'), opensAppOnIos: !isTracking },

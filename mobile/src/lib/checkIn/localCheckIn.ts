@@ -20,14 +20,7 @@ export const localCheckInSchema = checkInSchema
 export type LocalCheckIn = z.infer<typeof localCheckInSchema>;
 
 export type CheckInStatus =
-  | 'arming'
-  | 'notArmed'
-  | 'armed'
-  | 'due'
-  | 'overdue'
-  | 'confirming'
-  | 'unconfirmed'
-  | 'resolved';
+  'arming' | 'notArmed' | 'armed' | 'due' | 'overdue' | 'confirming' | 'unconfirmed' | 'resolved';
 
 export function isConfirmed({ confirmed, revision }: LocalCheckIn): boolean {
   return confirmed?.revision === revision;
@@ -51,7 +44,14 @@ export function isUnfinishedCheckIn(checkIn: LocalCheckIn | null): boolean {
 export function convertToLocalCheckIn(confirmed: CheckIn | null): LocalCheckIn | null {
   if (!confirmed || (confirmed.state !== 'armed' && !confirmed.alert?.resolvedAt)) return null;
   const { id, state, revision, arriveBy } = confirmed;
-  return { id, state, revision, arriveByMs: Date.parse(arriveBy), confirmed, hasRequestFailed: false };
+  return {
+    id,
+    state,
+    revision,
+    arriveByMs: Date.parse(arriveBy),
+    confirmed,
+    hasRequestFailed: false,
+  };
 }
 
 export function createCheckInRequest(

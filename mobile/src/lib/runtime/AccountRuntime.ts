@@ -1,4 +1,5 @@
 import type { LocationFix } from '@kelok/core';
+import { TrackingRuntime } from '@/lib/checkIn/TrackingRuntime';
 import { PositionSharing } from '@/lib/events/PositionSharing';
 import { syncEventQueries } from '@/lib/events/syncEventQueries';
 import type { QueryClient } from '@tanstack/react-query';
@@ -39,6 +40,7 @@ export class AccountRuntime {
   readonly routes: RouteStorage;
   readonly emergencyContacts: EmergencyContactCache;
   readonly safety: SafetyRuntime;
+  readonly tracking: TrackingRuntime;
   private readonly subscriptions: (() => void)[] = [];
 
   constructor(
@@ -59,13 +61,14 @@ export class AccountRuntime {
     this.recorder = new RideRecorder(services, this.files);
     this.emergencyContacts = new EmergencyContactCache(this.files);
     this.safety = new SafetyRuntime(this);
+    this.tracking = new TrackingRuntime(this);
     this.positionSharing = new PositionSharing(this);
   }
 
   async open(): Promise<void> {
     await this.recorder.restore();
     await this.emergencyContacts.restore();
-    this.subscriptions.push(await this.safety.start());
+    this.subscriptions.push(await this.safety.start(), await this.tracking.start());
     await this.outbox.restore();
     this.subscriptions.push(...(await this.positionSharing.restore()), ...syncEventQueries(this));
     await this.drafts.restore();

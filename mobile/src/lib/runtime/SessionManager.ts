@@ -123,6 +123,7 @@ export class SessionManager {
     }
     this.store.setState({ status, account, accountRuntime });
     accountRuntime.safety.startRequests();
+    accountRuntime.tracking.startRequests();
     if (status === 'signedIn') accountRuntime.handleSessionStart();
   }
 

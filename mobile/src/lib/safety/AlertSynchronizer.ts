@@ -73,8 +73,8 @@ export class AlertSynchronizer {
 
     for (const alert of alerts) {
       if (this.getRequestDelayMs(alert, nowMs) <= 0) {
- this.pendingRequests.set(getRequestKey(alert), this.submitAlert(alert));
-}
+        this.pendingRequests.set(getRequestKey(alert), this.submitAlert(alert));
+      }
     }
     const delayMs = Math.min(
       remainingMs,

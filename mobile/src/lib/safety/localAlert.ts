@@ -80,7 +80,10 @@ function getAgeMs(timeMs: number, nowMs: number): number {
   return Math.min(MAX_ALERT_AGE_MS, Math.max(0, nowMs - timeMs));
 }
 
-export function createReportedPosition(position: AlertPosition | null, nowMs: number): AlertRequest['position'] {
+export function createReportedPosition(
+  position: AlertPosition | null,
+  nowMs: number,
+): AlertRequest['position'] {
   if (!position) return null;
   return { lat: position.lat, lng: position.lng, ageMs: getAgeMs(position.locatedAtMs, nowMs) };
 }

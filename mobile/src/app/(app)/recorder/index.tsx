@@ -8,12 +8,11 @@ import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { LiveFigures } from '@/components/recorder/LiveFigures';
 import { RecorderControls } from '@/components/recorder/RecorderControls';
 import { RecorderMap } from '@/components/recorder/RecorderMap';
-import { SosButton } from '@/components/safety/SosButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useActiveRide } from '@/hooks/useActiveRide';
 import { useLocationAccess } from '@/hooks/useLocation';
-import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 export default function RecorderScreen(): ReactNode {
@@ -56,9 +55,6 @@ export default function RecorderScreen(): ReactNode {
           )}
           <LiveFigures ride={ride} showsSpeed={!hasNotice} />
         </ScrollView>
-        <View style={styles.sos}>
-          <SosButton size="glove" />
-        </View>
       </View>
       <RecorderControls />
     </Page>
@@ -67,11 +63,9 @@ export default function RecorderScreen(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flexShrink: 1 },
-  sos: { position: 'absolute', right: SPACE.x4, top: SPACE.x4 },
   notices: {
     gap: SPACE.x2,
-    paddingLeft: GUTTER,
-    paddingRight: TARGET_SIZE.glove + SPACE.x6,
+    paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x4,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

@@ -5,6 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ArrivalPrompt } from '@/components/checkIn/ArrivalPrompt';
 import { MotorcyclePicker } from '@/components/garage/MotorcyclePicker';
 import { useMotorcycleChoice } from '@/components/garage/useMotorcycleChoice';
 import { RideFormFields } from '@/components/rides/RideFormFields';
@@ -68,6 +69,7 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
 
   return (
     <FormPage eyebrow={t('recorder.status.stopped')} title={t('recorder.saveRide')}>
+      <ArrivalPrompt />
       <View style={styles.stats}>
         <RideStatsGrid
           stats={stats}
