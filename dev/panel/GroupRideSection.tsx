@@ -7,6 +7,7 @@ import type { PreviewPhone } from '../preview/startPreviewPhone';
 import type { SimulatedRide } from '../server/simulatedRide';
 import { createRoadFixes } from '../tracks/createRoadFixes';
 import { ROADS } from '../tracks/roads';
+import { SimulatedRider } from './SimulatedRider';
 
 /** The ride starts this far along the road, which leaves room to fall behind. */
 const START_TIME_S = 480;
@@ -32,10 +33,16 @@ export function GroupRideSection({ phone }: { phone: PreviewPhone }): ReactNode 
 
   async function startRide(): Promise<void> {
     setError(undefined);
-    const { data } = await axios.post<SimulatedRide>(`${apiUrl}/dev/group-rides`, { userId: account?.id });
+    const { data } = await axios.post<SimulatedRide>(`${apiUrl}/dev/group-rides`, {
+      userId: account?.id,
+    });
     const track = createRoadFixes(ROADS.haiVan);
     setSimulation({ ...data, track, startedAtMs: Date.now() });
-    if (!phone.trackPlayer.isPlaying) await phone.trackPlayer.playTrack(track.filter(({ t }) => t >= START_TIME_S * 1000), 1);
+    if (!phone.trackPlayer.isPlaying)
+      await phone.trackPlayer.playTrack(
+        track.filter(({ t }) => t >= START_TIME_S * 1000),
+        1,
+      );
   }
 
   function stopRide(): void {
@@ -46,7 +53,9 @@ export function GroupRideSection({ phone }: { phone: PreviewPhone }): ReactNode 
   return (
     <section>
       <h2>Group ride</h2>
-      <p>Rides the Hai Van Pass with four simulated riders. Open the live ride from the Groups tab.</p>
+      <p>
+        Rides the Hai Van Pass with four simulated riders. Open the live ride from the Groups tab.
+      </p>
       {simulation?.riders.map((rider, index) => (
         <SimulatedRider
           key={rider.username}
@@ -59,7 +68,9 @@ export function GroupRideSection({ phone }: { phone: PreviewPhone }): ReactNode 
       {simulation ? (
         <button onClick={stopRide}>Stop simulation</button>
       ) : (
-        <button disabled={!account} onClick={() => startRide().catch(setError)}>Start group ride</button>
+        <button disabled={!account} onClick={() => startRide().catch(setError)}>
+          Start group ride
+        </button>
       )}
       {error && <p role="alert">{error.message}</p>}
     </section>

@@ -1,4 +1,15 @@
-import { alertEndpoints, buildEndpointPath, eventEndpoints, POSITION_INTERVAL_MS, RIDE_SIGNALS, SOCKET_PATH, type AlertRequest, type ClientEvent, type Endpoint, type LatLng } from '@kelok/core';
+import {
+  alertEndpoints,
+  buildEndpointPath,
+  eventEndpoints,
+  POSITION_INTERVAL_MS,
+  RIDE_SIGNALS,
+  SOCKET_PATH,
+  type AlertRequest,
+  type ClientEvent,
+  type Endpoint,
+  type LatLng,
+} from '@kelok/core';
 import axios from 'axios';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
@@ -15,12 +26,23 @@ interface SimulatedRiderProps {
 }
 
 /** One participant with a real session and socket, who rides for as long as this is mounted. */
-export function SimulatedRider({ apiUrl, eventId, username, token, getPosition }: SimulatedRiderProps): ReactNode {
+export function SimulatedRider({
+  apiUrl,
+  eventId,
+  username,
+  token,
+  getPosition,
+}: SimulatedRiderProps): ReactNode {
   const [isOnline, setIsOnline] = useState(true);
   const [delayS, setDelayS] = useState(0);
   const [alertId, setAlertId] = useState<string | null>(null);
   const [error, setError] = useState<Error>();
-  const createPositionEvent = useEffectEvent((): ClientEvent => ({ type: 'position', eventId, ...getPosition(delayS), ageMs: 0 }));
+  const createPositionEvent = useEffectEvent((): ClientEvent => ({
+    type: 'position',
+    eventId,
+    ...getPosition(delayS),
+    ageMs: 0,
+  }));
 
   useEffect(() => {
     if (!isOnline) return;
@@ -39,7 +61,12 @@ export function SimulatedRider({ apiUrl, eventId, username, token, getPosition }
 
   function sendRequest(endpoint: Endpoint, data: object): void {
     const url = apiUrl + buildEndpointPath(endpoint, { eventId });
-    axios({ url, method: endpoint.method, data, headers: { Authorization: `Bearer ${token}` } }).then(() => setError(undefined), setError);
+    axios({
+      url,
+      method: endpoint.method,
+      data,
+      headers: { Authorization: `Bearer ${token}` },
+    }).then(() => setError(undefined), setError);
   }
 
   function toggleCrash(): void {
@@ -62,13 +89,23 @@ export function SimulatedRider({ apiUrl, eventId, username, token, getPosition }
     <div role="group" aria-label={username}>
       <label>
         {username}
-        <select onChange={(event) => sendRequest(eventEndpoints.setSignal, { signal: event.target.value || null })}>
+        <select
+          onChange={(event) =>
+            sendRequest(eventEndpoints.setSignal, { signal: event.target.value || null })
+          }
+        >
           <option value="">riding</option>
-          {RIDE_SIGNALS.map((signal) => <option key={signal}>{signal}</option>)}
+          {RIDE_SIGNALS.map((signal) => (
+            <option key={signal}>{signal}</option>
+          ))}
         </select>
       </label>
-      <button onClick={() => setDelayS(delayS === 0 ? FALL_BEHIND_S : 0)}>{delayS === 0 ? 'Fall behind' : 'Catch up'}</button>{' '}
-      <button onClick={() => setIsOnline(!isOnline)}>{isOnline ? 'Go offline' : 'Go online'}</button>{' '}
+      <button onClick={() => setDelayS(delayS === 0 ? FALL_BEHIND_S : 0)}>
+        {delayS === 0 ? 'Fall behind' : 'Catch up'}
+      </button>{' '}
+      <button onClick={() => setIsOnline(!isOnline)}>
+        {isOnline ? 'Go offline' : 'Go online'}
+      </button>{' '}
       <button onClick={toggleCrash}>{alertId ? 'I’m OK' : 'Crash'}</button>
       {error && <p role="alert">{error.message}</p>}
     </div>

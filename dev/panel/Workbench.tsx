@@ -4,6 +4,7 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import type { PreviewPhone } from '../preview/startPreviewPhone';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { GroupRideSection } from './GroupRideSection';
 import { LocalNotificationsSection } from './LocalNotificationsSection';
 import { PhoneSection } from './PhoneSection';
 import { PhotoSection } from './PhotoSection';
@@ -47,6 +48,7 @@ export function Workbench(): ReactNode {
               onKill={() => frameRef.current?.contentWindow?.location.replace('/')}
             />
             <SafetySection phone={phone} />
+            <GroupRideSection phone={phone} />
             <LocalNotificationsSection notifier={phone.services.notifier} />
             <SmsSection apiUrl={phone.services.http.baseURL} />
             <PhotoSection state={phone.services.status} />

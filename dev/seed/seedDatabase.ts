@@ -1,6 +1,7 @@
 import type { ServerContext } from '@kelok/server/context';
 
 import { seedChats } from './seedChats';
+import { seedEvents } from './seedEvents';
 import { seedFollows } from './seedFollows';
 import { seedGarages } from './seedGarages';
 import { seedGroups } from './seedGroups';
@@ -28,6 +29,7 @@ export async function seedDatabase(serverContext: ServerContext): Promise<void> 
     await seedPosts(context, riders);
     await seedReports(context, riders);
     await seedGroups(context, riders);
+    await seedEvents(context, riders);
     await seedSafety(context, riders);
     await seedNotifications(context, riders);
   });

@@ -14,9 +14,24 @@ const RIDER_NAMES = ['bao', 'mai', 'khoa', 'thu'];
 export function createGroupRideRouter(context: ServerContext): Router {
   return Router().post('/dev/group-rides', json(), async (request, response) => {
     const admin = { id: (request.body as { userId: string }).userId };
-    const riders = await Promise.all(RIDER_NAMES.map((name) => createUser(context, { username: `${name}_${randomInt(1000, 10_000)}` })));
-    const group = await createGroup(context, admin, { name: 'Simulated riders', locationText: 'Da Nang', visibility: 'private', members: riders });
-    const { id } = await createLiveRide(context, admin, { groupId: group.id, participants: riders });
-    response.json({ eventId: id, riders: riders.map(({ username, token }) => ({ username: username ?? '', token })) } satisfies SimulatedRide);
+    const riders = await Promise.all(
+      RIDER_NAMES.map((name) =>
+        createUser(context, { username: `${name}_${randomInt(1000, 10_000)}` }),
+      ),
+    );
+    const group = await createGroup(context, admin, {
+      name: 'Simulated riders',
+      locationText: 'Da Nang',
+      visibility: 'private',
+      members: riders,
+    });
+    const { id } = await createLiveRide(context, admin, {
+      groupId: group.id,
+      participants: riders,
+    });
+    response.json({
+      eventId: id,
+      riders: riders.map(({ username, token }) => ({ username: username ?? '', token })),
+    } satisfies SimulatedRide);
   });
 }

@@ -6,6 +6,7 @@ import { createServer, type KelokServer } from '@kelok/server/createServer';
 import { createLogger } from '@kelok/server/logger';
 
 import { createDevRouter } from './createDevRouter';
+import { createGroupRideRouter } from './createGroupRideRouter';
 import { createServerFakes, type ServerFakes } from './createServerFakes';
 import { getMediaDirectory } from './dataDirectories';
 import { FAKE_IDENTITY_ENVIRONMENT } from './FakeIdentityProvider';
@@ -34,11 +35,12 @@ export async function startServerWithFakes(
     ...environment,
     PORT: port,
   });
+  const devRouter = createDevRouter(fakes);
   const server = await createServer({
     config,
     logger: createLogger(config.LOG_LEVEL),
     clock: fakes.clock,
-    middleware: createDevRouter(fakes),
+    middleware: devRouter,
     mediaStorage: createMediaStorage({ MEDIA_DIRECTORY: getMediaDirectory(config.DATABASE_URL) }),
     smsSender: fakes.sms,
     mailSender: new SmtpMailSender({
@@ -49,6 +51,7 @@ export async function startServerWithFakes(
     pushGateway: fakes.push,
     ...overrides,
   });
+  devRouter.use(createGroupRideRouter(server.context));
   return {
     ...server,
     url,

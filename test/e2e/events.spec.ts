@@ -40,7 +40,10 @@ test("a participant sees an admin's edit at once", async ({ openPhone, server })
   await expect(riderPhone.getText('Lang Co market')).toBeVisible();
 });
 
-test('a join made offline shows why it failed when the event was cancelled', async ({ openPhone, server }) => {
+test('a join made offline shows why it failed when the event was cancelled', async ({
+  openPhone,
+  server,
+}) => {
   const [admin, rider] = [await createUser(server.context), await createUser(server.context)];
   const group = await createGroup(server.context, admin, { members: [rider] });
   const event = await createPlannedEvent(server.context, admin, { groupId: group.id });
@@ -56,5 +59,7 @@ test('a join made offline shows why it failed when the event was cancelled', asy
 
   await riderPhone.setState({ isOnline: true });
 
-  await expect(riderPhone.getText('This event has already started, ended or been cancelled.')).toBeVisible();
+  await expect(
+    riderPhone.getText('This event has already started, ended or been cancelled.'),
+  ).toBeVisible();
 });

@@ -6,7 +6,10 @@ import { findSeparatedRiders, isStalePosition } from '../liveRide';
 const NOW_MS = 1_000_000;
 
 function createRider(northM, ageMs = 0) {
-  const position = { ...offsetPosition({ lat: 16, lng: 108 }, 0, northM), seenAtMs: NOW_MS - ageMs };
+  const position = {
+    ...offsetPosition({ lat: 16, lng: 108 }, 0, northM),
+    seenAtMs: NOW_MS - ageMs,
+  };
   return { northM, position };
 }
 
@@ -24,13 +27,19 @@ test.each([
   ['no one when the group has split into pairs', [0, 100, 5000, 5100], []],
   ['no one when a rider is the only one', [0], []],
 ])('finds %s', (_title, offsetsM, expected) => {
-  const separations = findSeparatedRiders(offsetsM.map((northM) => createRider(northM)), NOW_MS);
+  const separations = findSeparatedRiders(
+    offsetsM.map((northM) => createRider(northM)),
+    NOW_MS,
+  );
 
   expect(separations.map(({ rider }) => rider.northM)).toEqual(expected);
 });
 
 test('measures a separation to the nearest rider', () => {
-  const [separation] = findSeparatedRiders([createRider(0), createRider(3100), createRider(3000)], NOW_MS);
+  const [separation] = findSeparatedRiders(
+    [createRider(0), createRider(3100), createRider(3000)],
+    NOW_MS,
+  );
 
   expect(separation.distanceM).toBeCloseTo(3000);
 });

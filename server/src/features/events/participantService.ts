@@ -5,7 +5,10 @@ import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertActiveMember, type GroupMemberKey } from '../groups/groupAccess';
-import { withdrawNotifications } from '../notifications/notificationService';
+import {
+  withdrawNotifications,
+  withdrawNotificationsWhere,
+} from '../notifications/notificationService';
 import { hasOpenState, lockReadableEvent } from './eventQueries';
 import {
   listParticipantIds,
@@ -79,10 +82,7 @@ export async function leaveGroupEvents(
   for (const eventId of joinedEventIds)
     await removeParticipant(context, transaction, { eventId, userId });
 
-  const announcedEventIds = await transaction('events')
-    .where({ groupId })
-    .whereIn('id', transaction('notifications').where({ userId, withdrawn: false }).select('refId'))
-    .pluck<string[]>('id');
-  for (const refId of announcedEventIds)
-    await withdrawNotifications(context, transaction, { refId, userId });
+  await withdrawNotificationsWhere(context, transaction, (query) =>
+    query.where({ userId }).whereIn('refId', transaction('events').where({ groupId }).select('id')),
+  );
 }

@@ -19,12 +19,16 @@ const renderMarker = jest.spyOn(RiderMarker, 'type');
 
 function MapOfRide() {
   const { data = [] } = useTrackedRidersQuery(EVENT_ID);
-  return <LiveRideMap otherRiders={data} ownPosition={null} meetingPoint={FIX_ORIGIN} target={TARGET} />;
+  return (
+    <LiveRideMap otherRiders={data} ownPosition={null} meetingPoint={FIX_ORIGIN} target={TARGET} />
+  );
 }
 
 async function renderRide(riderCount) {
   const phone = await createSignedInPhone();
-  const riders = Array.from({ length: riderCount }, (_, index) => createLiveRider(`rider_${index}`, index * 50));
+  const riders = Array.from({ length: riderCount }, (_, index) =>
+    createLiveRider(`rider_${index}`, index * 50),
+  );
   phone.api.setResponse(eventEndpoints.listLiveRiders, { items: riders });
   await flushPromises();
   renderOnPhone(phone, <MapOfRide />);
@@ -37,7 +41,12 @@ test("renders one marker of 30 for one rider's move", async () => {
   const { phone, riders } = await renderRide(30);
   renderMarker.mockClear();
 
-  phone.socketServer.replayEvents({ type: 'position', eventId: EVENT_ID, userId: riders[7].id, ...riders[8].position });
+  phone.socketServer.replayEvents({
+    type: 'position',
+    eventId: EVENT_ID,
+    userId: riders[7].id,
+    ...riders[8].position,
+  });
 
   await waitFor(() => expect(renderMarker).toHaveBeenCalled());
   expect(renderMarker.mock.calls.map(([{ rider }]) => rider.username)).toEqual(['rider_7']);

@@ -25,7 +25,9 @@ async function createSharingPhone() {
 async function countSentPositions(phone, durationS, fixFields = {}) {
   phone.socketServer.receivedEvents.length = 0;
   for (let elapsedS = 0; elapsedS < durationS; elapsedS += 5) {
-    await phone.services.location.emitFixes([createFix({ t: phone.services.clock.now(), ...fixFields })]);
+    await phone.services.location.emitFixes([
+      createFix({ t: phone.services.clock.now(), ...fixFields }),
+    ]);
     await flushPromises();
     await phone.advanceTime(5000);
   }
@@ -134,7 +136,11 @@ test('the upload has the groupRideId, also after a restart', async () => {
 
 test('notifies once, on the lock screen, of a rider who is left behind', async () => {
   const phone = await createSharingPhone();
-  const items = [createLiveRider('sari', 0, phone.accountRuntime.accountId), createLiveRider('linh', 100), createLiveRider('minh', -2500)];
+  const items = [
+    createLiveRider('sari', 0, phone.accountRuntime.accountId),
+    createLiveRider('linh', 100),
+    createLiveRider('minh', -2500),
+  ];
   phone.api.setResponse(eventEndpoints.listLiveRiders, { items });
   const showNotification = jest.spyOn(phone.services.notifier, 'showNotification');
   await phone.setState({ isForeground: false });

@@ -23,7 +23,8 @@ async function createScenario() {
   return {
     ...scenario,
     admin,
-    callEvent: (user, name, body) => callApi(user, eventEndpoints[name], { params: { eventId: ride.id }, body }),
+    callEvent: (user, name, body) =>
+      callApi(user, eventEndpoints[name], { params: { eventId: ride.id }, body }),
     listPushes: () => fakes.push.listMessages(admin.id),
     listNotifications: async () => (await callApi(admin, notificationEndpoints.list)).body.items,
     async submitAndRelay(fields) {
@@ -38,7 +39,15 @@ test('pushes an SOS with its position on the emergency channel', async () => {
 
   await submitAlert();
 
-  await expect.poll(listPushes).toMatchObject([{ title: `${user.username} may need help`, body: '16.18750, 108.13110', channel: 'emergency' }]);
+  await expect
+    .poll(listPushes)
+    .toMatchObject([
+      {
+        title: `${user.username} may need help`,
+        body: '16.18750, 108.13110',
+        channel: 'emergency',
+      },
+    ]);
 });
 
 test('pushes a crash whose countdown ran out on the server', async () => {
@@ -64,7 +73,10 @@ test('lists the alert with the live riders', async () => {
   await submitAlert();
 
   const { body } = await callEvent(admin, 'listLiveRiders');
-  expect(body.items.map(({ alert }) => alert)).toMatchObject([null, { kind: 'sos', position: { lat: 16.1875, lng: 108.1311 } }]);
+  expect(body.items.map(({ alert }) => alert)).toMatchObject([
+    null,
+    { kind: 'sos', position: { lat: 16.1875, lng: 108.1311 } },
+  ]);
 });
 
 test('notifies once of an alert that is repeated', async () => {
@@ -89,7 +101,11 @@ test.each([
 });
 
 test.each([
-  ['who turned emergency off', ({ admin }) => callApi(admin, notificationEndpoints.updatePreferences, { body: { emergency: false } })],
+  [
+    'who turned emergency off',
+    ({ admin }) =>
+      callApi(admin, notificationEndpoints.updatePreferences, { body: { emergency: false } }),
+  ],
   ['whom the rider blocked', ({ admin, user }) => createBlock(context, user, admin)],
   ['of a ride that the rider left', ({ user, callEvent }) => callEvent(user, 'leave')],
 ])('does not notify a participant %s', async (_title, applyChange) => {
@@ -116,7 +132,9 @@ test("erases the alert's position from notifications when the ride ends", async 
 
   await callEvent(admin, 'setState', { state: 'ended' });
 
-  expect(await context.db('notifications').where({ userId: admin.id }).pluck('detail')).toEqual(['']);
+  expect(await context.db('notifications').where({ userId: admin.id }).pluck('detail')).toEqual([
+    '',
+  ]);
 });
 
 test('texts the contact while the event tables are locked', async () => {
@@ -132,10 +150,15 @@ test('texts the contact while the event tables are locked', async () => {
 
 test('pushes an alert while the queue of ordinary pushes is stalled', async () => {
   const { user, submitAlert, callEvent, listPushes } = await createScenario();
-  const deliverPushes = vi.spyOn(fakes.push, 'deliverPushes');
-  deliverPushes.mockReturnValueOnce(new Promise((resolve) => onTestFinished(() => resolve({ deadTokens: [], retryableTokens: [] }))));
+  const deliverPushes = fakes.push.deliverPushes.bind(fakes.push);
+  const testEnd = new Promise((resolve) => onTestFinished(() => resolve()));
+  const waitForTestEnd = vi.fn(() => testEnd);
+  vi.spyOn(fakes.push, 'deliverPushes').mockImplementation(async (messages) => {
+    if (messages.some(({ channel }) => channel !== 'emergency')) await waitForTestEnd();
+    return deliverPushes(messages);
+  });
   await callEvent(user, 'setSignal', { signal: 'fuel' });
-  await expect.poll(() => deliverPushes.mock.calls).toHaveLength(1);
+  await expect.poll(() => waitForTestEnd).toHaveBeenCalled();
 
   await submitAlert();
 

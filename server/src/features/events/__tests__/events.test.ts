@@ -4,7 +4,11 @@ import { eventEndpoints, MAX_PARTICIPANT_COUNT, notificationEndpoints } from '@k
 import { addDays, hoursToMilliseconds, subDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 
-import { createEventFields, createLiveRide, createPlannedEvent } from '../../../../../dev/seed/factories/events';
+import {
+  createEventFields,
+  createLiveRide,
+  createPlannedEvent,
+} from '../../../../../dev/seed/factories/events';
 import { addGroupMember, createGroup } from '../../../../../dev/seed/factories/groups';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createUser } from '../../../../../dev/seed/factories/users';
@@ -16,9 +20,15 @@ const { context, callApi, fakes } = await startTestServer();
 
 /** `participant` has joined the event; `member` has joined only its group. */
 async function createScenario({ visibility = 'public', ...fields } = {}) {
-  const [admin, participant, member, stranger] = await Promise.all(Array.from({ length: 4 }, () => createUser(context)));
+  const [admin, participant, member, stranger] = await Promise.all(
+    Array.from({ length: 4 }, () => createUser(context)),
+  );
   const group = await createGroup(context, admin, { visibility, members: [participant, member] });
-  const event = await createPlannedEvent(context, admin, { groupId: group.id, participants: [participant], ...fields });
+  const event = await createPlannedEvent(context, admin, {
+    groupId: group.id,
+    participants: [participant],
+    ...fields,
+  });
   const params = { eventId: event.id, groupId: group.id };
   const callEvent = (user, name, body) => callApi(user, eventEndpoints[name], { params, body });
   return { admin, participant, member, stranger, group, event, callEvent };
@@ -41,7 +51,11 @@ describe('planning', () => {
   test.each(['create', 'update', 'setState'])('refuses %s to a member', async (name) => {
     const { participant, event, callEvent } = await createScenario();
 
-    const { body } = await callEvent(participant, name, { ...event, id: randomUUID(), state: 'live' });
+    const { body } = await callEvent(participant, name, {
+      ...event,
+      id: randomUUID(),
+      state: 'live',
+    });
 
     expect(body.code).toBe('not_group_admin');
   });
@@ -118,7 +132,11 @@ describe('deadlines', () => {
 
   test('postponing an event postpones its reminder', async () => {
     const { admin, callEvent } = await createScenario();
-    await callEvent(admin, 'update', createEventFields(context, { startsAt: addDays(context.clock.now(), 2).toISOString() }));
+    await callEvent(
+      admin,
+      'update',
+      createEventFields(context, { startsAt: addDays(context.clock.now(), 2).toISOString() }),
+    );
 
     await runJobAfter(sendEventRemindersJob, 24);
 
@@ -144,7 +162,9 @@ describe('participation', () => {
 
     const { body } = await callEvent(member, 'get');
 
-    expect(body.participants).toEqual([admin, participant].map(({ id, username }) => ({ id, username, avatarUrl: null })));
+    expect(body.participants).toEqual(
+      [admin, participant].map(({ id, username }) => ({ id, username, avatarUrl: null })),
+    );
   });
 
   test('a blocked participant is neither listed nor counted', async () => {
@@ -156,11 +176,14 @@ describe('participation', () => {
     expect(body).toMatchObject({ participantCount: 1, participants: [{ id: admin.id }] });
   });
 
-  test.each(['get', 'listByGroup', 'join'])('%s returns 404 outside a private group', async (name) => {
-    const { stranger, callEvent } = await createScenario({ visibility: 'private' });
+  test.each(['get', 'listByGroup', 'join'])(
+    '%s returns 404 outside a private group',
+    async (name) => {
+      const { stranger, callEvent } = await createScenario({ visibility: 'private' });
 
-    expect((await callEvent(stranger, name)).status).toBe(404);
-  });
+      expect((await callEvent(stranger, name)).status).toBe(404);
+    },
+  );
 
   test("joining a public group's event requires membership", async () => {
     const { stranger, callEvent } = await createScenario();
@@ -178,8 +201,12 @@ describe('participation', () => {
   test('admits one of two riders who take the last slot at once', async () => {
     const { member, stranger, group, event, callEvent } = await createScenario();
     await addGroupMember(context, group, stranger);
-    const others = await Promise.all(Array.from({ length: MAX_PARTICIPANT_COUNT - 3 }, () => createUser(context)));
-    await context.db('participants').insert(others.map(({ id }) => ({ eventId: event.id, userId: id, joinedAt: new Date() })));
+    const others = await Promise.all(
+      Array.from({ length: MAX_PARTICIPANT_COUNT - 3 }, () => createUser(context)),
+    );
+    await context
+      .db('participants')
+      .insert(others.map(({ id }) => ({ eventId: event.id, userId: id, joinedAt: new Date() })));
 
     const responses = await Promise.all([callEvent(member, 'join'), callEvent(stranger, 'join')]);
 
@@ -215,7 +242,10 @@ describe('lists', () => {
     await createPlannedEvent(context, admin, { groupId: group.id });
     await callEvent(admin, 'setState', { state: 'cancelled' });
 
-    const { body } = await callApi(admin, eventEndpoints.listByGroup, { params: { groupId: group.id }, query: { period } });
+    const { body } = await callApi(admin, eventEndpoints.listByGroup, {
+      params: { groupId: group.id },
+      query: { period },
+    });
 
     expect(body.items.map(({ state }) => state)).toEqual(expected);
   });

@@ -20,7 +20,8 @@ async function createScenario() {
   const [viewer, sender] = [await createUser(context), await createUser(context)];
   const ride = await createLiveRide(context, viewer, { participants: [sender] });
   const position = { type: 'position', eventId: ride.id, lat: 16.15, lng: 108.13, ageMs: 0 };
-  const callEvent = (user, name, body) => callApi(user, eventEndpoints[name], { params: { eventId: ride.id }, body });
+  const callEvent = (user, name, body) =>
+    callApi(user, eventEndpoints[name], { params: { eventId: ride.id }, body });
   return {
     viewer,
     sender,
@@ -28,7 +29,8 @@ async function createScenario() {
     position,
     callEvent,
     relayPosition: () => relayPositions(context, [{ ...position, userId: sender.id }]),
-    getSender: async () => (await callEvent(viewer, 'listLiveRiders')).body.items.find(({ id }) => id === sender.id),
+    getSender: async () =>
+      (await callEvent(viewer, 'listLiveRiders')).body.items.find(({ id }) => id === sender.id),
   };
 }
 
@@ -40,7 +42,10 @@ const SHARING_ENDINGS = [
   ['the sender stops sharing', ({ sender, callEvent }) => callEvent(sender, 'stopSharing')],
   ['the sender leaves', ({ sender, callEvent }) => callEvent(sender, 'leave')],
   ['the sender is removed from the group', ({ sender, ride }) => removeMember(ride, sender)],
-  ['the ride is ended', ({ viewer, callEvent }) => callEvent(viewer, 'setState', { state: 'ended' })],
+  [
+    'the ride is ended',
+    ({ viewer, callEvent }) => callEvent(viewer, 'setState', { state: 'ended' }),
+  ],
 ];
 
 describe('positions', () => {
@@ -50,7 +55,9 @@ describe('positions', () => {
 
     (await openTestSocket(url, sender)).sendEvent(position);
 
-    expect(await viewerSocket.waitForEvents('position')).toEqual([{ ...position, userId: sender.id }]);
+    expect(await viewerSocket.waitForEvents('position')).toEqual([
+      { ...position, userId: sender.id },
+    ]);
   });
 
   test.each([
@@ -79,7 +86,9 @@ describe('positions', () => {
 
     await applyChange(scenario);
 
-    expect(await context.db('participants').where({ eventId: scenario.ride.id }).whereNotNull('lastLat')).toEqual([]);
+    expect(
+      await context.db('participants').where({ eventId: scenario.ride.id }).whereNotNull('lastLat'),
+    ).toEqual([]);
   });
 
   test('tells a rider who is not sharing to check the event', async () => {
@@ -88,7 +97,9 @@ describe('positions', () => {
 
     socket.sendEvent(position);
 
-    expect(await socket.waitForEvents('event_changed')).toEqual([{ type: 'event_changed', eventId: ride.id }]);
+    expect(await socket.waitForEvents('event_changed')).toEqual([
+      { type: 'event_changed', eventId: ride.id },
+    ]);
   });
 
   test('refuses a position outside the range of latitudes', async () => {
@@ -106,7 +117,11 @@ describe('positions', () => {
 
     fakes.clock.advanceTime(600_000);
 
-    expect((await getSender()).position).toEqual({ lat: 16.15, lng: 108.13, ageMs: expect.closeTo(600_000, -5) });
+    expect((await getSender()).position).toEqual({
+      lat: 16.15,
+      lng: 108.13,
+      ageMs: expect.closeTo(600_000, -5),
+    });
   });
 
   test('does not list a blocked rider', async () => {
@@ -117,13 +132,16 @@ describe('positions', () => {
     expect(await getSender()).toBeUndefined();
   });
 
-  test.each(['listLiveRiders', 'startSharing'])('%s returns 404 to a member who has not joined', async (name) => {
-    const { ride, callEvent } = await createScenario();
-    const member = await createUser(context);
-    await addGroupMember(context, { id: ride.groupId }, member);
+  test.each(['listLiveRiders', 'startSharing'])(
+    '%s returns 404 to a member who has not joined',
+    async (name) => {
+      const { ride, callEvent } = await createScenario();
+      const member = await createUser(context);
+      await addGroupMember(context, { id: ride.groupId }, member);
 
-    expect((await callEvent(member, name)).status).toBe(404);
-  });
+      expect((await callEvent(member, name)).status).toBe(404);
+    },
+  );
 });
 
 describe('signals', () => {
@@ -133,7 +151,9 @@ describe('signals', () => {
 
     await callEvent(sender, 'setSignal', { signal: 'fuel' });
 
-    await expect.poll(() => fakes.push.listMessages(viewer.id)).toMatchObject([{ title: `${sender.username} needs fuel` }]);
+    await expect
+      .poll(() => fakes.push.listMessages(viewer.id))
+      .toMatchObject([{ title: `${sender.username} needs fuel` }]);
   });
 
   test.each([
@@ -152,7 +172,11 @@ describe('signals', () => {
 
 describe('groupRideId', () => {
   async function uploadRide(user, groupRideId) {
-    return (await callApi(user, rideEndpoints.create, { body: createRideUpload({ groupRideId, visibility: 'public' }) })).body;
+    return (
+      await callApi(user, rideEndpoints.create, {
+        body: createRideUpload({ groupRideId, visibility: 'public' }),
+      })
+    ).body;
   }
 
   test('a first group ride earns an achievement', async () => {
@@ -160,7 +184,9 @@ describe('groupRideId', () => {
 
     await uploadRide(sender, ride.id);
 
-    expect(await listAwards(context.db, sender.id)).toContainEqual(expect.objectContaining({ code: 'first_group_ride' }));
+    expect(await listAwards(context.db, sender.id)).toContainEqual(
+      expect.objectContaining({ code: 'first_group_ride' }),
+    );
   });
 
   test("stores a ride that names another group's event without it", async () => {
@@ -173,7 +199,9 @@ describe('groupRideId', () => {
     const { sender, ride } = await createScenario();
     const ownRide = await uploadRide(sender, ride.id);
 
-    const { body } = await callApi(await createUser(context), rideEndpoints.get, { params: { rideId: ownRide.id } });
+    const { body } = await callApi(await createUser(context), rideEndpoints.get, {
+      params: { rideId: ownRide.id },
+    });
 
     expect([ownRide.groupRideId, body.groupRideId]).toEqual([ride.id, null]);
   });
