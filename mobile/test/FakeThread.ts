@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { chatEndpoints } from '@kelok/core';
 
-/** The server's side of one direct thread, behind a test phone's fake API. Each change returns its event. */
+/** The server's side of one thread, behind a test phone's fake API. Each change returns its event. */
 export class FakeThread {
   id = randomUUID();
   peer = { id: randomUUID(), username: 'minh', avatarUrl: null };
   revision = 0;
   messages = [];
   readReceipts = [];
+  sendRestriction = null;
+  listing = null;
 
   constructor(phone) {
     this.self = { id: phone.accountRuntime.accountId, username: 'sari', avatarUrl: null };
@@ -18,13 +20,13 @@ export class FakeThread {
 
   getSummary() {
     const lastMessage = this.messages[0] ?? null;
-    const { id, peer } = this;
+    const { id, peer, listing } = this;
     const lastMessageAt = lastMessage?.sentAt ?? null;
     return {
       id,
-      kind: 'direct',
+      kind: listing ? 'listing' : 'direct',
       peer,
-      listing: null,
+      listing,
       lastMessage,
       lastMessageAt,
       unreadCount: 0,
@@ -37,7 +39,7 @@ export class FakeThread {
     const data = {
       thread: this.getSummary(),
       revision: this.revision,
-      sendRestriction: null,
+      sendRestriction: this.sendRestriction,
       readReceipts: this.readReceipts,
       scope: afterRevision === undefined ? 'latest' : 'changes',
       messages: changed.filter(({ hidden }) => !hidden),

@@ -1,3 +1,6 @@
+import { releaseReservation } from '@kelok/server/features/chat/offerService';
+import { setListingState } from '@kelok/server/features/market/listingService';
+
 import { createListing } from '../../dev/seed/factories/listings';
 import { createSeedPhoto } from '../../dev/seed/factories/photos';
 import { setPrivacy } from '../../dev/seed/factories/relationships';
@@ -74,6 +77,14 @@ test('long offer', async ({ openPhone, server: { context }, captureScreen, trans
   const phone = await openPhone(seller, `/messages/${threadId}`);
   await phone.tapButton(translate('chat.offer.accept'));
   await captureScreen(phone, 'chat-offer-accepted');
+
+  await releaseReservation(context, seller.id, listing.id);
+  await createMessage(context, buyer, threadId, {
+    offer: { amountMinor: 99_000_000_000, currency: 'IDR' },
+  });
+  await setListingState(context, seller, listing.id, 'sold');
+  await phone.getText(translate('chat.offer.notes.closed')).waitFor();
+  await captureScreen(phone, 'chat-offer-ended');
 });
 
 test('group and thread states', async ({

@@ -1,5 +1,5 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { chatEndpoints } from '@kelok/core';
+import { chatEndpoints, offerEndpoints } from '@kelok/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
 
@@ -16,6 +16,8 @@ jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 const renderRow = jest.spyOn(MessageRow, 'type');
 beforeEach(() => void useIsFocused.mockReturnValue(true));
 
+const LISTING = { title: 'Top box', priceMinor: 900_000, currency: 'VND', state: 'active' };
+
 /** Also waits for React Query, which notifies its observers through a timer. */
 function runAction(action) {
   return act(async () => {
@@ -25,9 +27,10 @@ function runAction(action) {
   });
 }
 
-async function openThread() {
+async function openThread(listing = null) {
   const phone = await createSignedInPhone();
   const thread = new FakeThread(phone);
+  thread.listing = listing;
   for (const body of ['one', 'two', 'three']) thread.addMessage(body, { sender: thread.self });
   await flushPromises();
   renderOnPhone(phone, <ThreadPage threadId={thread.id} />);
@@ -145,4 +148,34 @@ test('restores the draft when the thread opens again', async () => {
   await runAction(flushPromises);
 
   expect(screen.getByDisplayValue('Sunday?')).toBeOnTheScreen();
+});
+
+test('removes the composer as soon as a block is reported', async () => {
+  const { thread, replayEvent } = await openThread();
+  thread.sendRestriction = 'unavailable';
+
+  await replayEvent({ type: 'visibility_changed' });
+
+  expect(screen.getByText('You can’t send messages to minh.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('shows the state of the listing as soon as its change is reported', async () => {
+  const { thread, replayEvent } = await openThread(LISTING);
+  thread.listing = { ...LISTING, state: 'sold' };
+
+  await replayEvent({ type: 'thread_changed', threadId: thread.id });
+
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
+});
+
+test('keeps an offer pending while the answer has no reply', async () => {
+  const { phone, thread, replayEvent } = await openThread(LISTING);
+  phone.api.setHandler(offerEndpoints.answer, () => new Promise(() => undefined));
+  await replayEvent(thread.addOffer());
+
+  await runAction(() => fireEvent.press(screen.getByRole('button', { name: 'Accept' })));
+
+  expect(screen.getByText('Sending your answer…')).toBeOnTheScreen();
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
 });

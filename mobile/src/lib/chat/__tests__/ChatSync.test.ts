@@ -1,4 +1,4 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { chatEndpoints } from '@kelok/core';
 import { QueryObserver } from '@tanstack/react-query';
 
@@ -18,6 +18,12 @@ async function openThread() {
   closeThread = new QueryObserver(queryClient, options).subscribe(() => undefined);
   await flushPromises();
   return { phone, thread, chat };
+}
+
+function observeFeed({ accountRuntime }, queryFn) {
+  const observer = new QueryObserver(accountRuntime.queryClient, { queryKey: ['feed'], queryFn });
+  observer.subscribe(() => undefined);
+  return observer;
 }
 
 async function replayEvents(phone, ...events) {
@@ -131,4 +137,31 @@ test('still asks only for the changes after a failed sync', async () => {
   await flushPromises();
 
   expect(listSyncRevisions(phone)).toEqual([undefined, 0, 0]);
+});
+
+test.each([
+  ['has loaded', () => Promise.resolve(['post of the blocker'])],
+  ['is still loading', () => new Promise(() => undefined)],
+])('visibility_changed reloads a query that %s', async (_name, fetchFirstReply) => {
+  const { phone } = await openThread();
+  const feed = observeFeed(phone, jest.fn(async () => []).mockImplementationOnce(fetchFirstReply));
+  await flushPromises();
+
+  await replayEvents(phone, { type: 'visibility_changed' });
+
+  expect(feed.getCurrentResult().data).toEqual([]);
+});
+
+test('reloads other queries when a sync shows a block whose event was missed', async () => {
+  const { phone, thread, chat } = await openThread();
+  const feed = observeFeed(phone, async () =>
+    thread.sendRestriction ? [] : ['post of the blocker'],
+  );
+  await flushPromises();
+  thread.sendRestriction = 'unavailable';
+
+  chat.catchUp();
+  await flushPromises();
+
+  expect(feed.getCurrentResult().data).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { rideEndpoints } from '@kelok/core';
 
 import { createRideOperation, deleteRideOperation } from '@/lib/rides/rideOperations';
@@ -111,6 +111,31 @@ test('a refused entry holds up its own resource only', async () => {
   await enqueueDeletion(phone, 'ride-2');
 
   expect(phone.api.listRequests(rideEndpoints.delete)).toMatchObject([{ path: '/rides/ride-2' }]);
+});
+
+test('Discard sends the entries that the refused one held up', async () => {
+  const phone = await createSignedInPhone();
+  phone.api.setHandler(rideEndpoints.create, () => createErrorReply('invalid_request'));
+  await phone.accountRuntime.outbox.enqueue(createRideOperation, 'ride-1', createRideUpload());
+  await enqueueDeletion(phone, 'ride-1');
+
+  await phone.accountRuntime.outbox.discardEntry(listEntries(phone)[0]);
+  await flushPromises();
+
+  expect(phone.api.listRequests(rideEndpoints.delete)).toHaveLength(1);
+});
+
+test('keeps the order of overlapping enqueue calls when the first write is slower', async () => {
+  const phone = await createSignedInPhone();
+  const { files } = phone.accountRuntime;
+  jest.spyOn(files, 'writeText').mockImplementationOnce(async (path, text) => {
+    await flushPromises();
+    await files.writeText(path, text);
+  });
+
+  await Promise.all([enqueueDeletion(phone, 'ride-1'), enqueueDeletion(phone, 'ride-2')]);
+
+  expect(listEntries(phone).map(({ resourceId }) => resourceId)).toEqual(['ride-1', 'ride-2']);
 });
 
 test('enqueue rejects when the storage is full', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { chatEndpoints } from '@kelok/core';
+import { chatEndpoints, relationshipEndpoints } from '@kelok/core';
 import { addDays } from 'date-fns';
 import { expect, test } from 'vitest';
 
@@ -117,6 +117,23 @@ test("opens a blocked thread with sending disabled and without the other rider's
     messages: [],
   });
   expect((await syncThread(blocker, threadId)).sendRestriction).toBe('blocked_by_viewer');
+});
+
+test.each([
+  [['block'], 1],
+  [['block', 'block'], 1],
+  [['block', 'unblock'], 2],
+  [['unblock'], 0],
+])("after %j, the other rider's socket has %i visibility_changed", async (names, expectedCount) => {
+  const { sender, recipient } = await createPair();
+  const socket = await openTestSocket(url, recipient);
+
+  for (const name of names) {
+    await callApi(sender, relationshipEndpoints[name], { params: { userId: recipient.id } });
+  }
+
+  await waitForEarlierEvents(socket, recipient);
+  expect(socket.listEvents('visibility_changed')).toHaveLength(expectedCount);
 });
 
 test('returns 404 for a new thread across a block', async () => {

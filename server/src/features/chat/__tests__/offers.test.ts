@@ -2,42 +2,17 @@ import { chatEndpoints, notificationEndpoints, offerEndpoints } from '@kelok/cor
 import { expect, test } from 'vitest';
 
 import { createListing } from '../../../../../dev/seed/factories/listings';
-import { createListingThread, createMessage } from '../../../../../dev/seed/factories/threads';
+import { createMessage } from '../../../../../dev/seed/factories/threads';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
-import { startChatServer } from './startChatServer';
+import { offer, startOfferServer } from './startOfferServer';
 
-const { url, callApi, context, createPair, sendMessage, syncThread } = await startChatServer();
-
-const offer = { amountMinor: 2_500_000_000, currency: 'VND' };
-
-async function createBid(listing) {
-  const buyer = await createUser(context);
-  const threadId = await createListingThread(context, buyer, listing);
-  return { buyer, threadId, message: await createMessage(context, buyer, threadId, { offer }) };
-}
-
-async function createListingWithBid() {
-  const seller = await createUser(context);
-  const listing = await createListing(context, seller);
-  return { seller, listing, ...(await createBid(listing)) };
-}
-
-function answerOffer(user, { id: messageId }, state) {
-  return callApi(user, offerEndpoints.answer, { params: { messageId }, body: { state } });
-}
-
-function releaseReservation(user, { id: listingId }) {
-  return callApi(user, offerEndpoints.releaseReservation, { params: { listingId } });
-}
+const server = await startOfferServer();
+const { url, callApi, context, createPair, sendMessage, syncThread } = server;
+const { createBid, createListingWithBid, answerOffer, getStates } = server;
 
 function updateListing({ id }, changes) {
   return context.db('listings').where({ id }).update(changes);
-}
-
-async function getStates({ buyer, threadId }) {
-  const { thread, messages } = await syncThread(buyer, threadId);
-  return { offer: messages[0].offer.state, listing: thread.listing.state };
 }
 
 test("delivers an offer to the seller's socket", async () => {
@@ -141,31 +116,6 @@ test('accepts one of two offers that are accepted at once, and declines the riva
   const states = await Promise.all(bids.map(getStates));
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
   expect(states.map((state) => state.offer).sort()).toEqual(['accepted', 'declined', 'declined']);
-});
-
-test('makes the listing active and declines the offer when the seller releases it', async () => {
-  const bid = await createListingWithBid();
-  await answerOffer(bid.seller, bid.message, 'accepted');
-
-  await releaseReservation(bid.seller, bid.listing);
-
-  expect(await getStates(bid)).toEqual({ offer: 'declined', listing: 'active' });
-});
-
-test('returns 403 when the buyer releases a reservation', async () => {
-  const { seller, buyer, listing, message } = await createListingWithBid();
-  await answerOffer(seller, message, 'accepted');
-
-  expect((await releaseReservation(buyer, listing)).status).toBe(403);
-});
-
-test('leaves a sold listing sold on a release', async () => {
-  const bid = await createListingWithBid();
-  await updateListing(bid.listing, { state: 'sold' });
-
-  await releaseReservation(bid.seller, bid.listing);
-
-  expect((await getStates(bid)).listing).toBe('sold');
 });
 
 test('keeps the thread of a removed listing, without the listing', async () => {

@@ -106,6 +106,25 @@ test("sends a read receipt to the sender's socket", async () => {
   ]);
 });
 
+test('lists the reader in readBy of each message up to the read position', async () => {
+  const { sender, recipient, threadId } = await createPair();
+  const { sequence } = await createMessage(context, sender, threadId);
+  await createMessage(context, sender, threadId);
+
+  await markRead(recipient, threadId, sequence);
+
+  const expectedMessages = [{ readBy: [] }, { readBy: [recipient.id] }];
+  const history = await callApi(sender, chatEndpoints.listMessages, { params: { threadId } });
+  expect(history.body.items).toMatchObject(expectedMessages);
+  expect((await syncThread(sender, threadId)).messages).toMatchObject(expectedMessages);
+});
+
+test('names both riders in memberIds of a direct thread', async () => {
+  const { sender, recipient, threadId } = await createPair();
+
+  expect((await syncThread(sender, threadId)).thread.memberIds).toEqual([sender.id, recipient.id]);
+});
+
 test('keeps a read position for each member of a group, and never moves it back', async () => {
   const [sari, minh, ploy] = await Promise.all([1, 2, 3].map(() => createUser(context)));
   const threadId = await createGroupThread(context, [sari, minh, ploy]);
