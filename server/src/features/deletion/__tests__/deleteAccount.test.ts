@@ -12,6 +12,7 @@ import {
 import { addDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 
+import { createLiveRide } from '../../../../../dev/seed/factories/events';
 import { createGroup } from '../../../../../dev/seed/factories/groups';
 import { createListing } from '../../../../../dev/seed/factories/listings';
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
@@ -25,6 +26,7 @@ import {
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
 import { createAlertScenario, waitForDispatcher } from '../../../../test/alertScenario';
+import { createCheckInScenario } from '../../../../test/checkInScenario';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { answerOffer } from '../../chat/offerService';
@@ -153,6 +155,36 @@ describe('safety', () => {
     fakes.clock.advanceTime(180_000);
     await waitForDispatcher(server);
     expect(listAttempts()).toEqual([]);
+  });
+
+  test('an armed check-in never becomes overdue', async () => {
+    const { user, submitCheckIn, listAttempts } = await createCheckInScenario(server);
+    await submitCheckIn();
+
+    await deleteAccount(user);
+
+    fakes.clock.advanceTime(2 * 3_600_000);
+    await waitForDispatcher(server);
+    expect(listAttempts()).toEqual([]);
+  });
+
+  test('a tracking link gives the page of an unknown link', async () => {
+    const { user, createLink, sendReport } = await createCheckInScenario(server);
+    const link = await createLink();
+    await sendReport();
+
+    await deleteAccount(user);
+
+    expect(await (await fetch(link.url)).text()).toBe(await (await fetch(`${url}/t/unknown`)).text());
+  });
+
+  test('the rider leaves a live group ride', async () => {
+    const [admin, user] = await createUsers(2);
+    await createLiveRide(context, admin, { participants: [user] });
+
+    await deleteAccount(user);
+
+    expect(await db('participants').where({ userId: user.id })).toEqual([]);
   });
 });
 
