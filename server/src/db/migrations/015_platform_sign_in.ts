@@ -15,10 +15,10 @@ export async function up(db: Knex): Promise<void> {
     table.primary(['userId', 'clientId']);
   });
 
-  await db.raw(`create index users_banned_email_index on users (email) where status = 'banned'`);
+  await db.raw('create index users_email_index on users (email)');
 }
 
 export async function down(db: Knex): Promise<void> {
-  await db.raw('drop index users_banned_email_index');
+  await db.raw('drop index users_email_index');
   await db.raw('drop table apple_tokens, apple_nonces');
 }

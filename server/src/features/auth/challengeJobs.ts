@@ -3,9 +3,10 @@ import { randomInt } from 'node:crypto';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_TTL_MINUTES } from '@kelok/core';
 import { addMinutes, subDays } from 'date-fns';
 
+import type { ServerContext } from '../../context';
 import type { JobDefinition } from '../../jobs/JobQueue';
-import { createEmailAuthId, findUserByAuthId } from '../account/userQueries';
-import { createAccountExistsMail, createCodeMail } from './authMail';
+import { createEmailAuthId, findUserByAuthId, type UserRow } from '../account/userQueries';
+import { createAccountExistsMail, createCodeMail, createNoPasswordMail } from './authMail';
 import {
   deleteChallengesExpiredBefore,
   findChallenge,
@@ -13,10 +14,17 @@ import {
   replaceChallengeCode,
 } from './challengeQueries';
 
+/** A rider who signed up with Apple or Google would otherwise wait for a code that never comes. */
+async function sendNoPasswordMail({ db, mailSender }: ServerContext, email: string): Promise<void> {
+  const user = await db<UserRow>('users').where({ email, deletedAt: null }).first();
+  if (user) await mailSender.sendMail({ to: email, ...createNoPasswordMail(user.language) });
+}
+
 /** The code is generated here and not by the request, so that no job row holds it in clear text. */
 export const sendCodeJob: JobDefinition<{ challengeId: string }> = {
   name: 'send-email-code',
-  async handleJob({ db, clock, config, mailSender }, { challengeId }) {
+  async handleJob(context, { challengeId }) {
+    const { db, clock, config, mailSender } = context;
     const challenge = await findChallenge(db, challengeId);
     if (!challenge) return;
     const { purpose, email, signUp } = challenge;
@@ -26,7 +34,7 @@ export const sendCodeJob: JobDefinition<{ challengeId: string }> = {
       return;
     }
     const recipient = signUp ?? user;
-    if (!recipient) return;
+    if (!recipient) return sendNoPasswordMail(context, email);
 
     const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
     await replaceChallengeCode(db, challengeId, {

@@ -90,6 +90,14 @@ describe('password reset', () => {
     expect((await callApi(user, accountEndpoints.get)).status).toBe(401);
   });
 
+  test('mails a notice and no code to the address of a platform account', async () => {
+    const { email } = await createUser(context, { authId: 'google:1', passwordHash: null });
+
+    await callApi(null, authEndpoints.requestPasswordReset, { body: { email } });
+
+    expect(await waitForCode(fakes.smtp, email)).toBeUndefined();
+  });
+
   test('returns a challenge for an unknown address too', async () => {
     const { body } = await callApi(null, authEndpoints.requestPasswordReset, {
       body: { email: 'nobody@kelok.test' },
