@@ -1,12 +1,30 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { FileStore } from '@/device/FileStore';
+
 import type { FakeShareSheet, SharedItem } from '../fakes/FakeShareSheet';
 
 const MAX_ITEM_COUNT = 5;
 
-function SharedItemLink({ name, mimeType, content }: SharedItem): ReactNode {
-  if ('storedPath' in content) return `${name} (${content.storedPath})`;
+async function saveStoredFile(files: FileStore, path: string, name: string | null): Promise<void> {
+  Object.assign(document.createElement('a'), {
+    href: await files.getUri(path),
+    download: name,
+  }).click();
+}
+
+function SharedItemLink({
+  name,
+  mimeType,
+  content,
+  files,
+}: SharedItem & { files: FileStore }): ReactNode {
+  if ('storedPath' in content) {
+    return (
+      <button onClick={() => void saveStoredFile(files, content.storedPath, name)}>{name}</button>
+    );
+  }
   if ('text' in content && name === null) return content.text;
   const href =
     'text' in content ? `data:${mimeType},${encodeURIComponent(content.text)}` : content.imageUri;
@@ -17,7 +35,13 @@ function SharedItemLink({ name, mimeType, content }: SharedItem): ReactNode {
   );
 }
 
-export function SharedItemsSection({ shareSheet }: { shareSheet: FakeShareSheet }): ReactNode {
+export function SharedItemsSection({
+  shareSheet,
+  files,
+}: {
+  shareSheet: FakeShareSheet;
+  files: FileStore;
+}): ReactNode {
   const { items } = useStore(shareSheet.store);
   return (
     <section>
@@ -28,7 +52,7 @@ export function SharedItemsSection({ shareSheet }: { shareSheet: FakeShareSheet 
         .reverse()
         .map((item, index) => (
           <p key={index}>
-            <SharedItemLink {...item} />
+            <SharedItemLink {...item} files={files} />
           </p>
         ))}
     </section>

@@ -52,7 +52,10 @@ export function Workbench(): ReactNode {
             <LocalNotificationsSection notifier={phone.services.notifier} />
             <SmsSection apiUrl={phone.services.http.baseURL} />
             <PhotoSection state={phone.services.status} />
-            <SharedItemsSection shareSheet={phone.services.shareSheet} />
+            <SharedItemsSection
+              shareSheet={phone.services.shareSheet}
+              files={phone.services.files}
+            />
             <PlatformAccountSection state={phone.services.status} />
             <PushSection services={phone.services} />
             <SentMessagesSection

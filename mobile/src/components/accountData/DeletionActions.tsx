@@ -29,9 +29,6 @@ export function DeletionActions(): ReactNode {
 
   return (
     <View style={styles.actions}>
-      {deletion.error && (
-        <Notice tone="error" icon="alert-circle" message={getErrorText(deletion.error)} />
-      )}
       {username !== null && (
         <ActionButton
           label={t('settings.deletion.downloadFirst')}
@@ -40,6 +37,9 @@ export function DeletionActions(): ReactNode {
           isDisabled={deletion.isPending}
           onPress={() => router.push('/settings/export')}
         />
+      )}
+      {deletion.error && (
+        <Notice tone="error" icon="alert-circle" message={getErrorText(deletion.error)} />
       )}
       <ActionButton
         label={t('settings.deletion.submit')}

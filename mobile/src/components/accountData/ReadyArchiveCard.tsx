@@ -34,6 +34,7 @@ export function ReadyArchiveCard({ dataExport }: { dataExport: DataExport }): Re
             {`${formatByteCount(formatter, receivedByteCount)} / ${size}`}
           </Typography>
           <ProgressBar
+            isOnInk
             label={t('settings.export.download')}
             progress={receivedByteCount / dataExport.byteCount}
           />

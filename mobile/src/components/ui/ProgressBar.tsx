@@ -8,9 +8,10 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  isOnInk?: boolean;
 }
 
-export function ProgressBar({ label, progress }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, progress, isOnInk = false }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percent = Math.round(100 * progress);
   return (
@@ -21,7 +22,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, isOnInk && styles.trackOnInk]}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
@@ -30,5 +31,6 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   track: { overflow: 'hidden', borderRadius: CORNER.pill, backgroundColor: colors.control },
+  trackOnInk: { backgroundColor: `${colors.onInk}33` },
   fill: { height: 6, backgroundColor: colors.highlight },
 }));

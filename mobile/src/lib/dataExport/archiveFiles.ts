@@ -19,7 +19,9 @@ export async function shareArchive(
 ): Promise<void> {
   const { files, services } = runtime;
   const path = `${ARCHIVE_DIRECTORY}/${exportId}.zip`;
-  if ((await files.getByteCount(path)) === 0) await deleteArchiveFiles(files);
+  const storedByteCount = await files.getByteCount(path);
+  if (storedByteCount === 0) await deleteArchiveFiles(files);
+  options.onProgress(storedByteCount);
   await downloadFile(runtime, {
     ...options,
     endpoint: dataExportEndpoints.download,

@@ -4,7 +4,8 @@ import type { MailMessage } from '../../adapters/MailSender';
 import type { ChallengeRow } from './challengeQueries';
 
 type MailContent = Omit<MailMessage, 'to'>;
-type TextKey = ChallengeRow['purpose'] | 'codeNote' | 'existsSubject' | 'existsText' | 'noPasswordText';
+type TextKey =
+  ChallengeRow['purpose'] | 'codeNote' | 'existsSubject' | 'existsText' | 'noPasswordText';
 
 const TEXTS: Record<Language, Record<TextKey, string>> = {
   en: {
@@ -14,7 +15,8 @@ const TEXTS: Record<Language, Record<TextKey, string>> = {
     existsSubject: 'You already have a Kelok account',
     existsText:
       'Someone tried to sign up with this address. If it was you, sign in instead, or reset your password in the app.',
-    noPasswordText: 'Your account has no password to reset. In the app, continue with Apple or Google, as you did when you signed up.',
+    noPasswordText:
+      'Your account has no password to reset. In the app, continue with Apple or Google, as you did when you signed up.',
   },
   id: {
     sign_up: 'Kode pendaftaran Kelok kamu',
@@ -23,7 +25,8 @@ const TEXTS: Record<Language, Record<TextKey, string>> = {
     existsSubject: 'Kamu sudah punya akun Kelok',
     existsText:
       'Seseorang mencoba mendaftar dengan alamat ini. Jika itu kamu, silakan masuk atau atur ulang kata sandi di aplikasi.',
-    noPasswordText: 'Akunmu tidak punya kata sandi untuk diatur ulang. Di aplikasi, lanjutkan dengan Apple atau Google seperti saat mendaftar.',
+    noPasswordText:
+      'Akunmu tidak punya kata sandi untuk diatur ulang. Di aplikasi, lanjutkan dengan Apple atau Google seperti saat mendaftar.',
   },
   th: {
     sign_up: 'รหัสสมัครใช้งาน Kelok ของคุณ',
@@ -40,7 +43,8 @@ const TEXTS: Record<Language, Record<TextKey, string>> = {
     existsSubject: 'Bạn đã có tài khoản Kelok',
     existsText:
       'Có người vừa thử đăng ký bằng địa chỉ này. Nếu là bạn, hãy đăng nhập hoặc đặt lại mật khẩu trong ứng dụng.',
-    noPasswordText: 'Tài khoản của bạn không có mật khẩu để đặt lại. Trong ứng dụng, hãy tiếp tục với Apple hoặc Google như lúc đăng ký.',
+    noPasswordText:
+      'Tài khoản của bạn không có mật khẩu để đặt lại. Trong ứng dụng, hãy tiếp tục với Apple hoặc Google như lúc đăng ký.',
   },
   fil: {
     sign_up: 'Ang iyong Kelok sign-up code',
@@ -49,7 +53,8 @@ const TEXTS: Record<Language, Record<TextKey, string>> = {
     existsSubject: 'May Kelok account ka na',
     existsText:
       'May sumubok mag-sign up gamit ang address na ito. Kung ikaw iyon, mag-sign in na lang o i-reset ang password mo sa app.',
-    noPasswordText: 'Walang password na ire-reset ang account mo. Sa app, magpatuloy gamit ang Apple o Google, gaya noong nag-sign up ka.',
+    noPasswordText:
+      'Walang password na ire-reset ang account mo. Sa app, magpatuloy gamit ang Apple o Google, gaya noong nag-sign up ka.',
   },
   ms: {
     sign_up: 'Kod pendaftaran Kelok anda',
@@ -58,7 +63,8 @@ const TEXTS: Record<Language, Record<TextKey, string>> = {
     existsSubject: 'Anda sudah mempunyai akaun Kelok',
     existsText:
       'Seseorang cuba mendaftar dengan alamat ini. Jika itu anda, sila log masuk atau tetapkan semula kata laluan dalam aplikasi.',
-    noPasswordText: 'Akaun anda tiada kata laluan untuk ditetapkan semula. Dalam aplikasi, teruskan dengan Apple atau Google seperti semasa mendaftar.',
+    noPasswordText:
+      'Akaun anda tiada kata laluan untuk ditetapkan semula. Dalam aplikasi, teruskan dengan Apple atau Google seperti semasa mendaftar.',
   },
 };
 

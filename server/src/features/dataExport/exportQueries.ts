@@ -99,11 +99,14 @@ export const EXPORT_QUERIES: Record<string, ExportQuery> = {
     db('alert_messages')
       .whereIn('alertId', db('safety_alerts').where({ userId }).select('id'))
       .select('alertId', 'name', 'phoneE164', 'purpose', 'state'),
-  check_ins: (db, userId) => db('check_ins').where({ userId }).select('state', 'arriveBy', 'alertId'),
+  check_ins: (db, userId) =>
+    db('check_ins').where({ userId }).select('state', 'arriveBy', 'alertId'),
   tracking_links: (db, userId) =>
     db('tracking_links').where({ userId }).select('country', 'createdAt', 'expiresAt', 'arrivedAt'),
   tracked_rides: (db, userId) =>
-    db('tracked_rides').where({ userId }).select('rideState', 'batteryPercent', 'trail', 'reportedAt'),
+    db('tracked_rides')
+      .where({ userId })
+      .select('rideState', 'batteryPercent', 'trail', 'reportedAt'),
   posts: (db, authorId) =>
     db('posts')
       .where({ authorId })

@@ -6,7 +6,14 @@ import { leaveAllGroups } from '../groups/adminSuccession';
 import { withdrawNotificationsWhere } from '../notifications/notificationService';
 
 /** Their rows send texts, reveal a position or count on other riders' content. */
-const IMMEDIATELY_DELETED_TABLES = ['emergency_contacts', 'check_ins', 'safety_alerts', 'tracking_links', 'tracked_rides', 'likes'];
+const IMMEDIATELY_DELETED_TABLES = [
+  'emergency_contacts',
+  'check_ins',
+  'safety_alerts',
+  'tracking_links',
+  'tracked_rides',
+  'likes',
+];
 
 function selectThreadIds(db: Knex, userId: string): Knex.QueryBuilder {
   return db('thread_members').where({ userId }).select('threadId');

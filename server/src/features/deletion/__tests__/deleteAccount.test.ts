@@ -175,7 +175,9 @@ describe('safety', () => {
 
     await deleteAccount(user);
 
-    expect(await (await fetch(link.url)).text()).toBe(await (await fetch(`${url}/t/unknown`)).text());
+    expect(await (await fetch(link.url)).text()).toBe(
+      await (await fetch(`${url}/t/unknown`)).text(),
+    );
   });
 
   test('the rider leaves a live group ride', async () => {
