@@ -74,3 +74,8 @@
 .workbench [role='alert'] {
   color: #ce2b1f;
 }
+
+/* A phone sizes a multiline input to its text. */
+textarea {
+  field-sizing: content;
+}

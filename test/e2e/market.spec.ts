@@ -42,7 +42,7 @@ test('reopens a listing when its seller releases the reservation', async ({
   await expect(phone.getText(/^Reserved$/)).toBeHidden();
 });
 
-test('publishes a listing that was written offline once the signal returns', async ({
+test('turns a draft that was published offline into a listing once the signal returns', async ({
   server,
   openPhone,
 }) => {
@@ -63,6 +63,8 @@ test('publishes a listing that was written offline once the signal returns', asy
   await phone.setState({ isOnline: true });
 
   await expect(phone.getButton('Gold Wing Tour, 2,500,000,000 ₫, Used · 1 km')).toBeVisible();
+  await phone.tapButton('Sell');
+  await expect(phone.getField('Title')).toHaveValue('');
 });
 
 test('searches around a chosen town when location is denied', async ({ server, openPhone }) => {

@@ -36,25 +36,6 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
     if (group) router.push(`/group/${group.id}`);
   }
 
-  const identity = (
-    <>
-      <ThreadAvatar thread={thread} size={40} />
-      <View aria-live="polite" style={styles.titles}>
-        <Typography variant="bodyStrong" role="heading" numberOfLines={1}>
-          {title}
-        </Typography>
-        {(isTyping || isMuted) && (
-          <Typography
-            variant="caption"
-            color={isTyping ? 'accent' : 'textSubtle'}
-            numberOfLines={1}
-          >
-            {isTyping ? typingText : t('chat.muted')}
-          </Typography>
-        )}
-      </View>
-    </>
-  );
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
@@ -63,7 +44,21 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
         onPress={openSubject}
         style={styles.identity}
       >
-        {identity}
+        <ThreadAvatar thread={thread} size={40} />
+        <View aria-live="polite" style={styles.titles}>
+          <Typography variant="bodyStrong" role="heading" numberOfLines={1}>
+            {title}
+          </Typography>
+          {(isTyping || isMuted) && (
+            <Typography
+              variant="caption"
+              color={isTyping ? 'accent' : 'textSubtle'}
+              numberOfLines={1}
+            >
+              {isTyping ? typingText : t('chat.muted')}
+            </Typography>
+          )}
+        </View>
       </Touchable>
       <ThreadMenuButton
         thread={thread}

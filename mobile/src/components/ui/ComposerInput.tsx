@@ -16,8 +16,6 @@ export function ComposerInput({ isInvalid, style, ...inputProps }: ComposerInput
     <ThemedTextInput
       {...inputProps}
       multiline
-      // Only while empty: with text, a line count would keep the field from growing.
-      numberOfLines={inputProps.value === '' ? 1 : undefined}
       style={[styles.input, isInvalid && styles.invalidInput, style]}
     />
   );

@@ -39,6 +39,7 @@ const POSTS = [10, 20, 30].map((likeCount) =>
     hashtags: [],
     photoUrls: [],
     ride: null,
+    group: null,
     likeCount,
     isLiked: false,
     commentCount: 0,
