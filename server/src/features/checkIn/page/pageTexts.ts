@@ -1,11 +1,11 @@
 import type { Language } from '@kelok/core';
 
-import en from './texts/en.json';
-import fil from './texts/fil.json';
-import id from './texts/id.json';
-import ms from './texts/ms.json';
-import th from './texts/th.json';
-import vi from './texts/vi.json';
+import en from './texts/en.json' with { type: 'json' };
+import fil from './texts/fil.json' with { type: 'json' };
+import id from './texts/id.json' with { type: 'json' };
+import ms from './texts/ms.json' with { type: 'json' };
+import th from './texts/th.json' with { type: 'json' };
+import vi from './texts/vi.json' with { type: 'json' };
 
 export type PageTexts = typeof en;
 
