@@ -4,7 +4,7 @@ import { calculateDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE, type LatLng 
 import { runSteps, type Steps } from './steps';
 
 const INITIAL_TOLERANCE_M = 1;
-const TOLERANCE_GROWTH_FACTOR = 1.5;
+const MIN_TOLERANCE_GROWTH_FACTOR = 1.5;
 const VERTICES_PER_STEP = 1000;
 
 /** Douglas-Peucker simplification. Returns a subset of `line` that includes both ends. */
@@ -46,6 +46,11 @@ export function* selectVerticesInSteps<Vertex>(
   return selected;
 }
 
+interface Simplification<Vertex> {
+  segments: Vertex[][];
+  toleranceM: number;
+}
+
 /**
  * Raises the tolerance until `segments` has at most `maxVertexCount` vertices. Segments smaller
  * than the tolerance are dropped, so the bound holds for any number of segments.
@@ -53,25 +58,27 @@ export function* selectVerticesInSteps<Vertex>(
 export function* limitVertexCountInSteps<Vertex extends LatLng>(
   segments: Vertex[][],
   maxVertexCount: number,
-): Steps<Vertex[][]> {
-  let result = segments;
-  let toleranceM = INITIAL_TOLERANCE_M;
-  while (countVertices(result) > maxVertexCount) {
-    const longSegments = result.filter((segment) => isLongerThan(segment, toleranceM));
-    result = [];
-    for (const segment of longSegments) {
-      result.push(
-        yield* selectVerticesInSteps(segment, (batch) => simplifyLine(batch, toleranceM)),
-      );
-    }
-    toleranceM *= TOLERANCE_GROWTH_FACTOR;
+  toleranceM = INITIAL_TOLERANCE_M,
+): Steps<Simplification<Vertex>> {
+  if (countVertices(segments) <= maxVertexCount) return { segments, toleranceM };
+
+  const simplified: Vertex[][] = [];
+  for (const segment of segments.filter((line) => isLongerThan(line, toleranceM))) {
+    simplified.push(
+      yield* selectVerticesInSteps(segment, (batch) => simplifyLine(batch, toleranceM)),
+    );
   }
-  return result;
+  const excessRatio = countVertices(simplified) / maxVertexCount;
+  if (excessRatio <= 1) return { segments: simplified, toleranceM };
+
+  // Far above the limit, small increases would only repeat the pass over almost the same vertices.
+  const growthFactor = Math.max(MIN_TOLERANCE_GROWTH_FACTOR, Math.sqrt(excessRatio));
+  return yield* limitVertexCountInSteps(simplified, maxVertexCount, toleranceM * growthFactor);
 }
 
 export function limitVertexCount<Vertex extends LatLng>(
   segments: Vertex[][],
   maxVertexCount: number,
 ): Vertex[][] {
-  return runSteps(limitVertexCountInSteps(segments, maxVertexCount));
+  return runSteps(limitVertexCountInSteps(segments, maxVertexCount)).segments;
 }

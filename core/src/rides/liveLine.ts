@@ -1,5 +1,6 @@
 import type { LatLng } from '../geo/distance';
-import { countVertices, limitVertexCount, simplifyLine } from '../geo/simplifyLine';
+import { countVertices, limitVertexCountInSteps, simplifyLine } from '../geo/simplifyLine';
+import { runSteps } from '../geo/steps';
 import type { RidePoint } from './locationFix';
 
 export const MAX_LIVE_VERTEX_COUNT = 1000;
@@ -12,17 +13,21 @@ export interface LiveLine {
   history: LatLng[][];
   /** The latest vertices, unsimplified. */
   tail: LatLng[];
+  /** Where the next simplification of `history` starts, so that its passes do not grow in number. */
+  toleranceM: number;
 }
 
-export function createLiveLine(segments: LatLng[][]): LiveLine {
+export function createLiveLine(segments: LatLng[][], minToleranceM = TAIL_TOLERANCE_M): LiveLine {
   const isAtLimit = countVertices(segments) > MAX_LIVE_VERTEX_COUNT - MAX_TAIL_VERTEX_COUNT;
-  if (!isAtLimit) return { history: segments, tail: [] };
+  if (!isAtLimit) return { history: segments, tail: [], toleranceM: minToleranceM };
 
-  const history = limitVertexCount(segments, MAX_LIVE_VERTEX_COUNT / 2);
+  const { segments: history, toleranceM } = runSteps(
+    limitVertexCountInSteps(segments, MAX_LIVE_VERTEX_COUNT / 2, minToleranceM),
+  );
   // Simplification drops a short segment, but the current one must stay for the tail to continue.
   const lastVertex = segments.at(-1)?.at(-1);
   if (lastVertex && history.at(-1)?.at(-1) !== lastVertex) history.push([lastVertex]);
-  return { history, tail: [] };
+  return { history, tail: [], toleranceM };
 }
 
 export function getLiveSegments({ history, tail }: LiveLine): LatLng[][] {
@@ -32,10 +37,11 @@ export function getLiveSegments({ history, tail }: LiveLine): LatLng[][] {
 }
 
 export function extendLiveLine(line: LiveLine, { lat, lng, isSegmentStart }: RidePoint): LiveLine {
-  if (isSegmentStart) return createLiveLine([...getLiveSegments(line), [{ lat, lng }]]);
+  const { history, toleranceM } = line;
+  if (isSegmentStart) return createLiveLine([...getLiveSegments(line), [{ lat, lng }]], toleranceM);
 
-  const { history } = line;
   const tail = [...line.tail, { lat, lng }];
-  if (tail.length < MAX_TAIL_VERTEX_COUNT) return { history, tail };
-  return createLiveLine(getLiveSegments({ history, tail: simplifyLine(tail, TAIL_TOLERANCE_M) }));
+  if (tail.length < MAX_TAIL_VERTEX_COUNT) return { history, tail, toleranceM };
+  const segments = getLiveSegments({ ...line, tail: simplifyLine(tail, TAIL_TOLERANCE_M) });
+  return createLiveLine(segments, toleranceM);
 }

@@ -76,7 +76,8 @@ export function* createTrackInSteps(segments: readonly TrackVertex[][]): Steps<R
       yield* selectVerticesInSteps(segment, (batch) => selectTrackVertices(batch, sampleInterval)),
     );
   }
-  return encodeRideTrack(yield* limitVertexCountInSteps(simplified, MAX_TRACK_VERTEX_COUNT));
+  const limited = yield* limitVertexCountInSteps(simplified, MAX_TRACK_VERTEX_COUNT);
+  return encodeRideTrack(limited.segments);
 }
 
 /** Simplifies `points` for upload. */
