@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calculateLengthM, RADIANS_PER_DEGREE, type LatLng } from '../geo/distance';
+import { restoreCorners } from '../geo/restoreCorners';
 import { HEADING_STEP_M, sampleHeadings } from '../geo/sampleHeadings';
 
 const MAX_BEND_RADIUS_M = 350;
@@ -46,7 +47,7 @@ function sumValues(values: readonly number[]): number {
 }
 
 function findTurns(line: readonly LatLng[]): Turn[] {
-  const headings = sampleHeadings(line);
+  const headings = sampleHeadings(restoreCorners(line));
   const turns: Turn[] = [];
   headings.forEach((heading, index) => {
     const change = heading - (headings[index - 1] ?? heading);
@@ -75,20 +76,19 @@ function hasJunctionShape({ stepAngles }: Turn): boolean {
   );
 }
 
-function isLinkedToCurve(turn: Turn, neighbor: Turn | undefined): boolean {
-  if (!neighbor || hasJunctionShape(neighbor)) return false;
+function isLinked(turn: Turn, neighbor: Turn): boolean {
   const gap = Math.max(neighbor.startIndex - turn.endIndex, turn.startIndex - neighbor.endIndex);
   return gap <= MAX_CHORD_STEP_COUNT;
 }
 
-/** A sharp right angle is a junction, unless it runs straight into a curve, as on a pass. */
+/** A sharp right angle is a junction, unless it runs into a curve or links two turns, as on a pass. */
 function findBends(line: readonly LatLng[]): Turn[] {
-  return findTurns(line).filter(
-    (turn, index, turns) =>
-      !hasJunctionShape(turn) ||
-      isLinkedToCurve(turn, turns[index - 1]) ||
-      isLinkedToCurve(turn, turns[index + 1]),
-  );
+  return findTurns(line).filter((turn, index, turns) => {
+    const linkedTurns = [turns[index - 1], turns[index + 1]]
+      .filter((neighbor) => neighbor !== undefined)
+      .filter((neighbor) => isLinked(turn, neighbor));
+    return linkedTurns.length === 2 || ![turn, ...linkedTurns].every(hasJunctionShape);
+  });
 }
 
 export function calculateCurvature(segments: readonly (readonly LatLng[])[]): Curvature {

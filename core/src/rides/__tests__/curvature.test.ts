@@ -8,9 +8,9 @@ import { calculateCurvature, getTwistiness } from '../curvature';
 const JITTER_M = fc.sample(fc.noBias(fc.integer({ min: -4, max: 4 })), { seed: 1, numRuns: 4000 });
 
 /** Twenty turns, alternately right and left, each with a straight on either side. */
-function createRoad({ angle, radiusM, spacingM, hasJitter = false }) {
+function createRoad({ angle, radiusM, spacingM, straightM = 100, hasJitter = false }) {
   const arcLengthM = Math.round(angle * RADIANS_PER_DEGREE * radiusM);
-  const straight = Array(100).fill(0);
+  const straight = Array(straightM).fill(0);
   const headingChanges = Array.from({ length: 20 }, (_, index) => [
     ...straight,
     ...Array(arcLengthM).fill((index % 2 ? -1 : 1) / radiusM),
@@ -43,6 +43,18 @@ test.each([10, 20, 40])('city junctions sampled every %d m are not bends', (spac
   const road = createRoad({ angle: 90, radiusM: 8, spacingM, hasJitter: true });
 
   expect(calculateCurvature([road]).bendCount).toBe(0);
+});
+
+test.each([70, 100])('a city sampled every %d m stays straight', (spacingM) => {
+  const road = createRoad({ angle: 90, radiusM: 8, spacingM, straightM: 160, hasJitter: true });
+
+  expect(getTwistiness(calculateCurvature([road]).curvatureScore)).toBe('straight');
+});
+
+test('a pass of linked right-angled bends is very twisty', () => {
+  const road = createRoad({ angle: 90, radiusM: 50, spacingM: 10, straightM: 10 });
+
+  expect(getTwistiness(calculateCurvature([road]).curvatureScore)).toBe('veryTwisty');
 });
 
 test.each([
