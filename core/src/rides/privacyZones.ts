@@ -10,6 +10,8 @@ export const MIN_HIDDEN_RADIUS_M = ZONE_RADIUS_M - MAX_CENTER_OFFSET_M;
 export const MAX_HIDDEN_RADIUS_M = ZONE_RADIUS_M + MAX_CENTER_OFFSET_M;
 
 const MIN_STAY_DURATION_S = 3 * 3600;
+/** Indoors, a phone that is still recording drifts by tens of metres. */
+const STAY_RADIUS_M = 150;
 const MAX_STAY_COUNT = 20;
 
 /** `getRandom` returns a number from 0 to 1 that no other rider can predict. */
@@ -26,17 +28,39 @@ export function isProtected(position: LatLng, zoneCenters: readonly LatLng[]): b
   return zoneCenters.some((center) => calculateDistanceM(center, position) <= MAX_CENTER_OFFSET_M);
 }
 
+interface Edge {
+  from: TrackVertex;
+  to: TrackVertex;
+}
+
+/** The time spent within `STAY_RADIUS_M` of the start of `slowestEdge`. */
+interface Stay {
+  durationS: number;
+  slowestEdge: Edge;
+}
+
+function getDurationS({ from, to }: Edge): number {
+  return to.timeOffsetS - from.timeOffsetS;
+}
+
 /** Returns the vertices on both sides of the longest stops, such as a night at home mid-tour. */
 function listStayPositions(vertices: readonly TrackVertex[]): LatLng[] {
-  return vertices
-    .flatMap((departure, index) => {
-      const arrival = vertices[index - 1] ?? departure;
-      const durationS = departure.timeOffsetS - arrival.timeOffsetS;
-      return durationS >= MIN_STAY_DURATION_S ? [{ arrival, departure, durationS }] : [];
-    })
+  const stays: Stay[] = [];
+  for (const [index, from] of vertices.entries()) {
+    const edge = { from, to: vertices[index + 1] ?? from };
+    const stay = stays.at(-1);
+    if (!stay || calculateDistanceM(stay.slowestEdge.from, from) > STAY_RADIUS_M) {
+      stays.push({ durationS: getDurationS(edge), slowestEdge: edge });
+      continue;
+    }
+    stay.durationS += getDurationS(edge);
+    if (getDurationS(edge) > getDurationS(stay.slowestEdge)) stay.slowestEdge = edge;
+  }
+  return stays
+    .filter(({ durationS }) => durationS >= MIN_STAY_DURATION_S)
     .sort((a, b) => b.durationS - a.durationS)
     .slice(0, MAX_STAY_COUNT)
-    .flatMap(({ arrival, departure }) => [arrival, departure]);
+    .flatMap(({ slowestEdge }) => [slowestEdge.from, slowestEdge.to]);
 }
 
 function listEnds(segments: readonly (readonly LatLng[])[]): LatLng[] {

@@ -37,6 +37,15 @@ test.each([
   expect(listSensitivePositions(segments).includes(stop)).toBe(expected);
 });
 
+test('a night with the recorder running is sensitive, although the position drifts', () => {
+  const drift = Array.from({ length: 48 }, (_, index) =>
+    createVertex(5000 + 40 * (index % 2), 500 + 600 * index),
+  );
+  const segments = [[createVertex(0, 0), ...drift, createVertex(9000, 29_100)]];
+
+  expect(listSensitivePositions(segments)).toContain(drift[0]);
+});
+
 test('the start after a stray first segment is sensitive', () => {
   const start = createVertex(0, 10);
   const segments = [
