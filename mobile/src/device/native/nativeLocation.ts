@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { logError } from '@/lib/logError';
 
 import type { FixListener, LocationAccess, LocationProvider } from '../LocationProvider';
+import { FixTimeCorrector } from './FixTimeCorrector';
 
 const TASK_NAME = 'kelok-ride-location';
 
@@ -46,11 +47,13 @@ async function resolveAccess(
 
 /** Call it while the bundle loads: a task that fires before it is defined is unregistered. */
 export function defineLocationTask(): void {
+  const timeCorrector = new FixTimeCorrector();
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     TASK_NAME,
     async ({ data, error }) => {
       if (error) return logError('location task failed', error);
-      await fixListener?.(data.locations.map(convertLocation));
+      const fixes = data.locations.map(convertLocation);
+      await fixListener?.(timeCorrector.correctBatch(fixes, Date.now()));
     },
   );
 }

@@ -19,6 +19,7 @@ import { SerialQueue } from '@/lib/SerialQueue';
 import { StorageError } from '@/storage/AccountFileStore';
 import { RecordingJournal, type JournalEntry } from '@/storage/RecordingJournal';
 
+import { MonotonicClock } from './MonotonicClock';
 import { isRecordingEvent, replayJournal, type RecordedRide } from './replayJournal';
 
 /**
@@ -46,12 +47,14 @@ export class RideRecorder {
   readonly store = createStore<{ ride: ActiveRide | null }>(() => ({ ride: null }));
   private readonly queue = new SerialQueue();
   private readonly journal: RecordingJournal;
+  private readonly clock: MonotonicClock;
 
   constructor(
     private readonly services: Pick<DeviceServices, 'clock' | 'location'>,
     files: FileStore,
   ) {
     this.journal = new RecordingJournal(files);
+    this.clock = new MonotonicClock(services.clock);
   }
 
   async restore(): Promise<void> {
@@ -68,7 +71,8 @@ export class RideRecorder {
     return this.queue.runTask(async () => {
       if (this.store.getState().ride) return;
       const rideId = randomUUID();
-      const t = this.services.clock.now();
+      this.clock.resetShift();
+      const t = this.clock.now();
       try {
         const isWritten = await this.journal.appendEntries([
           { type: 'start', version: 1, rideId, t },
@@ -95,7 +99,7 @@ export class RideRecorder {
   pause(): Promise<void> {
     return this.runWithRide(async (ride) => {
       if (ride.status !== 'recording') return;
-      await this.commitEntries(ride, 'paused', [{ type: 'pause', t: this.services.clock.now() }]);
+      await this.commitEntries(ride, 'paused', [{ type: 'pause', t: this.clock.now() }]);
     });
   }
 
@@ -104,7 +108,7 @@ export class RideRecorder {
     return this.runWithRide(async (ride) => {
       if (ride.status === 'recording') return;
       await this.startUpdates();
-      const resume: JournalEntry = { type: 'resume', t: this.services.clock.now() };
+      const resume: JournalEntry = { type: 'resume', t: this.clock.now() };
       await this.commitEntries(ride, 'recording', [this.createPauseEntry(ride), resume]);
     });
   }
@@ -112,7 +116,7 @@ export class RideRecorder {
   setGroupRideId(groupRideId: string): Promise<void> {
     return this.runWithRide(async (ride) => {
       if (!isTracking(ride)) return;
-      const t = this.services.clock.now();
+      const t = this.clock.now();
       await this.commitEntries(ride, ride.status, [{ type: 'group_ride', groupRideId, t }]);
     });
   }
@@ -120,7 +124,7 @@ export class RideRecorder {
   stop(): Promise<void> {
     return this.runWithRide(async (ride) => {
       if (ride.status === 'stopped') return;
-      const stop: JournalEntry = { type: 'stop', t: this.services.clock.now() };
+      const stop: JournalEntry = { type: 'stop', t: this.clock.now() };
       await this.commitEntries(ride, 'stopped', [this.createPauseEntry(ride), stop]);
       await this.services.location.stopUpdates();
     });
@@ -157,7 +161,9 @@ export class RideRecorder {
       if (!ride || !(isTracking(ride) || this.canResumeAutomatically(ride))) {
         return this.services.location.stopUpdates();
       }
+      const shiftMs = this.clock.measureShiftMs();
       const entries = fixes
+        .map((fix) => ({ ...fix, t: fix.t + shiftMs }))
         .filter((fix) => isNewFix(ride.recording, fix))
         .sort((a, b) => a.t - b.t)
         .map((fix): JournalEntry => ({ type: 'fix', ...fix }));
@@ -167,13 +173,13 @@ export class RideRecorder {
   }
 
   private canResumeAutomatically({ status, recording }: ActiveRide): boolean {
-    const gapMs = this.services.clock.now() - recording.lastEventAtMs;
+    const gapMs = this.clock.now() - recording.lastEventAtMs;
     return status === 'interrupted' && gapMs <= MAX_AUTOMATIC_RESUME_GAP_MS;
   }
 
   /** The time for which the app was dead is not riding time. */
   private createPauseEntry({ status, recording }: ActiveRide): JournalEntry {
-    const t = status === 'interrupted' ? recording.lastEventAtMs : this.services.clock.now();
+    const t = status === 'interrupted' ? recording.lastEventAtMs : this.clock.now();
     return { type: 'pause', t };
   }
 

@@ -15,11 +15,13 @@ export function isRecordingEvent(entry: JournalEntry): entry is RecordingEvent {
 
 /** Returns null when `entries` holds no ride. */
 export function replayJournal(entries: readonly JournalEntry[]): RecordedRide | null {
-  const [start] = entries;
-  if (start?.type !== 'start') return null;
+  // A power cut can leave entries of an earlier ride whose start entry is unreadable.
+  const start = entries.find((entry) => entry.type === 'start');
+  if (!start) return null;
+  const rideEntries = entries.slice(entries.indexOf(start));
   return {
     rideId: start.rideId,
-    groupRideId: entries.findLast((entry) => entry.type === 'group_ride')?.groupRideId,
-    ...replayRecording(start.t, entries.filter(isRecordingEvent)),
+    groupRideId: rideEntries.findLast((entry) => entry.type === 'group_ride')?.groupRideId,
+    ...replayRecording(start.t, rideEntries.filter(isRecordingEvent)),
   };
 }

@@ -71,6 +71,27 @@ test('orders and deduplicates a batch', async () => {
   expect(getDistanceM(phone)).toBe(1000);
 });
 
+test('keeps recording when the phone’s clock is set back', async () => {
+  const { phone, remainingFixes } = await recordFirstHalf();
+  phone.services.clock.advanceTime(-3_600_000);
+
+  await phone.services.location.emitFixes(
+    remainingFixes.map((fix) => ({ ...fix, t: fix.t - 3_600_000 })),
+  );
+
+  expect(getDistanceM(phone)).toBe(1000);
+});
+
+test('a ride recorded after a journal lost its start entry survives a kill', async () => {
+  const phone = await createSignedInPhone();
+  await phone.accountRuntime.files.appendText('recording.jsonl', '\0\0\n{"type":"pause","t":1}');
+  await phone.accountRuntime.recorder.start();
+
+  await phone.restartApp();
+
+  expect(getRide(phone).status).toBe('interrupted');
+});
+
 test('drops fixes from before Start', async () => {
   const phone = await createSignedInPhone();
   await phone.accountRuntime.recorder.start();
