@@ -90,5 +90,5 @@ export function DiscoverResults({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  selected: { backgroundColor: colors.highlightSurface },
+  selected: { backgroundColor: colors.accentSurface },
 }));

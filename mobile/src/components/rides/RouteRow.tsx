@@ -24,7 +24,7 @@ export interface RouteCaption {
 
 interface RouteRowProps {
   route: Pick<RideSummary, 'title' | 'outline' | 'distanceM'>;
-  /** A line between the title and the caption. */
+  /** A line between the title and the caption. The distance then moves up, to give both room. */
   description?: string;
   caption: RouteCaption;
   onPress: () => void;
@@ -36,13 +36,17 @@ export function RouteRow({ route, description, caption, onPress }: RouteRowProps
   const distance = useFormatter().formatKilometers(route.distanceM);
   const { icon, text, color = 'textSubtle' } = caption;
   const labelParts = [route.title, `${distance} ${t('common.units.km')}`, description, text];
+  const figure = <Figure variant="smallFigure" value={distance} unit={t('common.units.km')} />;
   return (
     <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <RouteOutline outline={route.outline} size={RIDE_OUTLINE_SIZE} />
       <View style={styles.text}>
-        <Typography variant="subheading" numberOfLines={2}>
-          {route.title}
-        </Typography>
+        <View style={styles.heading}>
+          <Typography variant="subheading" numberOfLines={2} style={styles.text}>
+            {route.title}
+          </Typography>
+          {!!description && figure}
+        </View>
         {!!description && <Typography variant="caption">{description}</Typography>}
         <View style={styles.caption}>
           <Icon name={icon} size={13} color={color} />
@@ -56,7 +60,7 @@ export function RouteRow({ route, description, caption, onPress }: RouteRowProps
           </Typography>
         </View>
       </View>
-      <Figure variant="smallFigure" value={distance} unit={t('common.units.km')} />
+      {!description && figure}
     </Touchable>
   );
 }
@@ -72,5 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   text: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
 }));

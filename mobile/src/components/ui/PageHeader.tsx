@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigateBack';
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -8,6 +8,9 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
+
+/** Below this width, the large title would wrap beside a tab's three actions. */
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 export interface PageHeaderProps {
   eyebrow: string;
@@ -25,6 +28,7 @@ export function PageHeader({
 }: PageHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeTitle = useWindowDimensions().width >= MIN_LARGE_TITLE_WIDTH && isRoot;
   return (
     <View style={[styles.header, isRoot && styles.rootHeader]}>
       {!isRoot && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />}
@@ -32,7 +36,7 @@ export function PageHeader({
         <Typography variant="eyebrow" color="accent" numberOfLines={1}>
           {eyebrow}
         </Typography>
-        <Typography variant={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+        <Typography variant={hasLargeTitle ? 'title' : 'heading'} role="heading" numberOfLines={2}>
           {title}
         </Typography>
       </View>

@@ -8,10 +8,16 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  isStalled?: boolean;
   isOnInk?: boolean;
 }
 
-export function ProgressBar({ label, progress, isOnInk = false }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  label,
+  progress,
+  isStalled = false,
+  isOnInk = false,
+}: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percent = Math.round(100 * progress);
   return (
@@ -24,7 +30,7 @@ export function ProgressBar({ label, progress, isOnInk = false }: ProgressBarPro
       aria-valuenow={percent}
       style={[styles.track, isOnInk && styles.trackOnInk]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, isStalled && styles.stalled, { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -33,4 +39,5 @@ const useStyles = createThemedStyles((colors) => ({
   track: { overflow: 'hidden', borderRadius: CORNER.pill, backgroundColor: colors.control },
   trackOnInk: { backgroundColor: `${colors.onInk}33` },
   fill: { height: 6, backgroundColor: colors.highlight },
+  stalled: { backgroundColor: colors.controlBorder },
 }));
