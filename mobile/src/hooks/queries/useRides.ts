@@ -22,11 +22,8 @@ import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
 import { logError } from '@/lib/logError';
 import { createRideUpload } from '@/lib/rides/createRideUpload';
 import { applyPendingChanges, listPendingRides } from '@/lib/rides/pendingRides';
-import {
-  createRideOperation,
-  deleteRideOperation,
-  updateRideOperation,
-} from '@/lib/rides/rideOperations';
+import { enqueueRideUpdate } from '@/lib/rides/queuedUploads';
+import { createRideOperation, deleteRideOperation } from '@/lib/rides/rideOperations';
 import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
 import { useSettingsStore } from '@/store/settingsStore';
 
@@ -118,7 +115,7 @@ export function useSaveRecordingMutation(): UseMutationResult<void, Error, RideF
 export function useUpdateRideMutation(rideId: string): UseMutationResult<void, Error, RideFields> {
   const { outbox } = useAccountRuntime();
   return useMutation({
-    mutationFn: (fields) => outbox.enqueue(updateRideOperation, rideId, { rideId, fields }),
+    mutationFn: (fields) => enqueueRideUpdate(outbox, rideId, fields),
   });
 }
 

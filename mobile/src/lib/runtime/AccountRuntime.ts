@@ -17,6 +17,7 @@ import { Outbox } from '@/lib/outbox/Outbox';
 import { OUTBOX_OPERATIONS } from '@/lib/outbox/outboxOperations';
 import { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import { RideRecorder } from '@/lib/recorder/RideRecorder';
+import { finishInterruptedSave } from '@/lib/rides/queuedUploads';
 import { EmergencyContactCache } from '@/lib/safety/EmergencyContactCache';
 import { SafetyRuntime } from '@/lib/safety/SafetyRuntime';
 import { AccountFileStore } from '@/storage/AccountFileStore';
@@ -70,6 +71,9 @@ export class AccountRuntime {
     await this.emergencyContacts.restore();
     this.subscriptions.push(await this.safety.start(), await this.tracking.start());
     await this.outbox.restore();
+    await finishInterruptedSave(this.recorder, this.outbox).catch((error: unknown) =>
+      logError('cannot finish an interrupted save', error),
+    );
     this.subscriptions.push(...(await this.positionSharing.restore()), ...syncEventQueries(this));
     await this.drafts.restore();
     await this.offlineMaps.restore();
