@@ -19,6 +19,8 @@ export class QueryRecorder {
   };
 
   observeDatabase(db: Knex): void {
-    db.on('query', ({ sql, bindings }: Statement) => this.storage.getStore()?.push({ sql, bindings }));
+    db.on('query', ({ sql, bindings }: Statement) =>
+      this.storage.getStore()?.push({ sql, bindings }),
+    );
   }
 }

@@ -17,7 +17,7 @@ type EventOptions = Partial<NewEvent> & { participants?: readonly Rider[] };
 
 /** A group ride over the Hai Van Pass, a day from now. */
 export function createEventFields(
-  { clock }: ServerContext,
+  { clock }: Pick<ServerContext, 'clock'>,
   overrides: Partial<EventFields> = {},
 ): EventFields {
   return {

@@ -17,7 +17,7 @@ const passwordHash = hashPassword(TEST_PASSWORD);
 
 /** Inserts a verified, signed-in rider whose password is `TEST_PASSWORD`. */
 export async function createUser(
-  { db, clock }: ServerContext,
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
   overrides: Partial<UserRow> = {},
 ): Promise<TestUser> {
   const now = clock.now();

@@ -6,7 +6,11 @@ import { addGroupMember, createGroup } from '../../../dev/seed/factories/groups'
 import { createListing } from '../../../dev/seed/factories/listings';
 import { createMotorcycle, createServiceEntry } from '../../../dev/seed/factories/motorcycles';
 import { createComment, createPost } from '../../../dev/seed/factories/posts';
-import { createBlock, createFollow, createFollowRequest } from '../../../dev/seed/factories/relationships';
+import {
+  createBlock,
+  createFollow,
+  createFollowRequest,
+} from '../../../dev/seed/factories/relationships';
 import { createDecision, createReport } from '../../../dev/seed/factories/reports';
 import { createAlertRequest } from '../../../dev/seed/factories/safety';
 import { createPublicRide } from '../../../dev/seed/factories/storedRides';
@@ -43,7 +47,11 @@ async function addItemToEveryList() {
 
   for (const author of [viewer, friend]) {
     const ride = await createPublicRide(context, author);
-    await createPost(context, author, { text: `#sunrise @${viewer.username}`, rideId: ride.id, groupId: group.id });
+    await createPost(context, author, {
+      text: `#sunrise @${viewer.username}`,
+      rideId: ride.id,
+      groupId: group.id,
+    });
   }
   await createComment(context, friend, post);
 
@@ -54,7 +62,12 @@ async function addItemToEveryList() {
 
   await createReport(context, friend, { targetType: 'user', targetId: stranger.id });
   await createReport(context, stranger, { targetType: 'user', targetId: friend.id });
-  await createDecision(context, viewer, { targetType: 'user', targetId: friend.id }, { type: 'dismiss' });
+  await createDecision(
+    context,
+    viewer,
+    { targetType: 'user', targetId: friend.id },
+    { type: 'dismiss' },
+  );
 }
 
 async function countPageQueries(endpoint, limit) {
@@ -77,11 +90,16 @@ beforeAll(async () => {
   for (let count = 0; count < ITEM_COUNT; count++) await addItemToEveryList();
 });
 
-const pagedEndpoints = routes.map(({ endpoint }) => endpoint).filter(({ query }) => query?.shape.limit);
+const pagedEndpoints = routes
+  .map(({ endpoint }) => endpoint)
+  .filter(({ query }) => query?.shape.limit);
 
-test.each(pagedEndpoints)('runs the same number of queries for any page size of $path', async (endpoint) => {
-  const singleItemQueryCount = await countPageQueries(endpoint, 1);
+test.each(pagedEndpoints)(
+  'runs the same number of queries for any page size of $path',
+  async (endpoint) => {
+    const singleItemQueryCount = await countPageQueries(endpoint, 1);
 
-  expect(singleItemQueryCount).toBeGreaterThan(1);
-  expect(await countPageQueries(endpoint, ITEM_COUNT)).toBe(singleItemQueryCount);
-});
+    expect(singleItemQueryCount).toBeGreaterThan(1);
+    expect(await countPageQueries(endpoint, ITEM_COUNT)).toBe(singleItemQueryCount);
+  },
+);
