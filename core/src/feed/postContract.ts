@@ -91,6 +91,12 @@ export const postEndpoints = {
     summary: 'Delete an own post; succeeds when it is already gone',
     params: postParamsSchema,
   },
+  openPage: {
+    method: 'get',
+    path: '/post/:postId',
+    summary: 'An HTML page that opens a shared post in the app, without looking it up',
+    params: postParamsSchema,
+  },
   like: {
     method: 'put',
     path: '/posts/:postId/like',

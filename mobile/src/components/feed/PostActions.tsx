@@ -14,6 +14,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
+import { SharePostButton } from './SharePostButton';
+
 /** Drawn here, because the icon font has outlines only. */
 const HEART_PATH =
   'M12 21 3.4 12.2A5.3 5.3 0 0 1 10.9 4.7L12 5.8 13.1 4.7A5.3 5.3 0 0 1 20.6 12.2Z';
@@ -61,6 +63,9 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactNode {
         <Icon name="message-circle" />
         <Typography variant="bodyStrong">{formatter.formatNumber(post.commentCount)}</Typography>
       </Touchable>
+      <View style={styles.share}>
+        <SharePostButton post={post} />
+      </View>
     </View>
   );
 }
@@ -78,4 +83,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.finger,
     paddingHorizontal: SPACE.x3,
   },
+  share: { marginLeft: 'auto' },
 });

@@ -91,7 +91,7 @@ export async function updateComment(
     await assertNotRemovedFromPostGroup(transaction, authorId, comment.postId);
     const updatedCount = await transaction('comments')
       .where({ id: commentId })
-      .update({ text, isEdited: true });
+      .update({ text, isEdited: transaction.raw('"isEdited" or text <> ?', [text]) });
     if (updatedCount === 0) throw createCommentNotFoundError(commentId);
     await notifyAboutComment(context, transaction, { ...comment, text }, post.authorId);
   });

@@ -1,4 +1,4 @@
-import { commentEndpoints, postEndpoints, postListEndpoints } from '@kelok/core';
+import { commentEndpoints, postEndpoints, postListEndpoints, resolveLanguage } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
 import { listComments } from './commentQueries';
@@ -7,6 +7,7 @@ import { setPostLiked } from './likeService';
 import { listMentioningPosts } from './mentionList';
 import { listFeed, listRiderPosts, listTagPosts } from './postLists';
 import { deletePost, getPost, publishPost, updatePost } from './postService';
+import { renderPostPage } from './renderPostPage';
 import { searchTags } from './tagQueries';
 
 export const feedRoutes = [
@@ -22,6 +23,10 @@ export const feedRoutes = [
   defineRoute(postEndpoints.delete, 'signedIn', (context, { viewer, params }) =>
     deletePost(context, viewer.id, params.postId),
   ),
+  defineRoute(postEndpoints.openPage, 'public', async (_context, { params, request, response }) => {
+    const language = resolveLanguage(request.acceptsLanguages());
+    response.type('html').send(renderPostPage(params.postId, language));
+  }),
   defineRoute(postEndpoints.like, 'contributor', (context, { viewer, params }) =>
     setPostLiked(context, viewer.id, params.postId, true),
   ),

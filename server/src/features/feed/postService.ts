@@ -74,10 +74,14 @@ export async function updatePost(
   const photos = JSON.stringify(await claimPhotos(context, authorId, photoIds));
   await context.db.transaction(async (transaction) => {
     await assertNotRemovedFromPostGroup(transaction, authorId, postId);
+    const isEdited = transaction.raw(
+      `"isEdited" or (text, "rideId", photos) is distinct from (?, ?::uuid, ?::jsonb)`,
+      [fields.text, fields.rideId, photos],
+    );
     const [post] = await transaction('posts')
       .where({ id: postId, authorId })
       .where(isVisiblePost(authorId))
-      .update({ ...fields, photos, isEdited: true })
+      .update({ ...fields, photos, isEdited })
       .returning<StoredPost[]>('*');
     if (!post) throw createPostNotFoundError(postId);
     await indexPostText(context, transaction, post);

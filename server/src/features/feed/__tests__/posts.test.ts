@@ -11,7 +11,7 @@ import { createUser } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { createRide } from '../../rides/rideService';
 
-const { callApi, context } = await startTestServer();
+const { callApi, context, url } = await startTestServer();
 const author = await createUser(context);
 const stranger = await createUser(context);
 
@@ -97,6 +97,24 @@ test('an edit moves the post to its new tag', async () => {
   const listTag = (tag) => callApi(stranger, postListEndpoints.listByTag, { params: { tag } });
   expect((await listTag('before')).body.items).toEqual([]);
   expect((await listTag('after')).body.items).toMatchObject([{ id: post.id, isEdited: true }]);
+});
+
+test('an update that changes nothing does not mark the post as edited', async () => {
+  const fields = { text: 'Dry all day', photoIds: await createPhotoIds(author, 1) };
+  const post = await createPost(context, author, fields);
+
+  expect((await callOnPost(author, 'update', post, fields)).body.isEdited).toBe(false);
+});
+
+test('the page of a shared link opens the app and reveals nothing of the post', async () => {
+  const post = await createPost(context, author);
+  const unknownId = randomUUID();
+  const fetchPage = async (postId) => (await fetch(`${url}/post/${postId}`)).text();
+
+  const page = await fetchPage(post.id);
+
+  expect(page).toContain(`href="kelok://post/${post.id}"`);
+  expect(page.replace(post.id, unknownId)).toBe(await fetchPage(unknownId));
 });
 
 test.each(['update', 'delete'])("a stranger's %s changes nothing", async (name) => {
