@@ -12,7 +12,7 @@ import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
-  createOdometerChange,
+  createServiceReadingChange,
   formatMotorcycleName,
   type GarageChange,
 } from '@/lib/garage/garageChanges';
@@ -33,16 +33,14 @@ export function ServiceEntryForm(source: ServiceEntrySource): ReactNode {
     control,
     name: 'currency',
   }).field;
-  const { mutation, submitChanges, confirmDeletion } = useGarageForm(
-    motorcycle.id,
-    useFormState({ control }).isDirty,
-  );
+  const { isDirty, dirtyFields } = useFormState({ control });
+  const { mutation, submitChanges, confirmDeletion } = useGarageForm(motorcycle.id, isDirty);
 
   const submitForm = handleSubmit((fields) => {
     const changes: GarageChange[] = [{ type: 'saveEntry', entry: { ...fields, id } }];
-    // A higher reading shows that the motorcycle has also been ridden without recording.
-    if (fields.odometerKm > motorcycle.odometerKm) {
-      changes.push(createOdometerChange(fields.odometerKm, clock.now()));
+    // A new, higher reading shows that the motorcycle has also been ridden without recording.
+    if (dirtyFields.odometerKm && fields.odometerKm > motorcycle.odometerKm) {
+      changes.push(createServiceReadingChange(fields, clock.now()));
     }
     submitChanges(changes);
   });

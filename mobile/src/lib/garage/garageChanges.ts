@@ -5,7 +5,9 @@ import type {
   Reminder,
   ServiceEntry,
 } from '@kelok/core';
+import { endOfDay } from 'date-fns/endOfDay';
 
+import { createLocalDate } from '@/lib/calendarDates';
 import type { Photo } from '@/lib/media/photo';
 
 /** Its photo is on the phone until it has been sent. */
@@ -26,6 +28,15 @@ export function formatMotorcycleName({ make, model }: MotorcycleFields): string 
 
 export function createOdometerChange(odometerKm: number, nowMs: number): GarageChange {
   return { type: 'setOdometer', reading: { odometerKm, readAt: new Date(nowMs).toISOString() } };
+}
+
+/** The reading dates from the day of the service, so that the rides since then still add to it. */
+export function createServiceReadingChange(
+  { date, odometerKm }: Pick<ServiceEntry, 'date' | 'odometerKm'>,
+  nowMs: number,
+): GarageChange {
+  const dayEndMs = endOfDay(createLocalDate(date)).getTime();
+  return createOdometerChange(odometerKm, Math.min(nowMs, dayEndMs));
 }
 
 /** Replaces the item with `id`, appends `item` when there is none, and removes it for undefined. */

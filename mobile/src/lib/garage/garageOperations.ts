@@ -1,7 +1,7 @@
 import { garageEndpoints, type OwnMotorcycle, type ServiceEntry } from '@kelok/core';
 
 import { updateCachedPages } from '@/api/pagedQueries';
-import { discardPhotos, sendWithPhotos } from '@/lib/media/sendWithPhotos';
+import { sendWithPhotos } from '@/lib/media/sendWithPhotos';
 import type { OutboxContext, OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { applyChangeToEntries, replaceItem, type GarageChange } from './garageChanges';
@@ -50,6 +50,7 @@ async function sendChange(
   }
 }
 
+/** It has no `discard`, because two unsent edits of a motorcycle can share one photo. */
 export const changeGarageOperation: OutboxOperation<GaragePayload> = {
   type: 'garage.change',
   async send(payload, context) {
@@ -69,8 +70,6 @@ export const changeGarageOperation: OutboxOperation<GaragePayload> = {
     );
     void queryClient.invalidateQueries({ queryKey });
   },
-  discard: ({ change }, context) =>
-    discardPhotos(context, change.type === 'save' ? change.photos : []),
 };
 
 /** Its resource is the ride, so that it follows the ride's upload. */

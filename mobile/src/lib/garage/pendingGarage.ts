@@ -29,16 +29,25 @@ export function findPendingRideMotorcycle(
     .at(-1)?.payload;
 }
 
+function listPendingRides(entries: readonly OutboxEntry[], motorcycleId: string): RideUpload[] {
+  return selectEntries(entries, createRideOperation)
+    .map(({ payload }) => payload)
+    .filter((ride) => findPendingRideMotorcycle(entries, ride.id)?.motorcycleId === motorcycleId);
+}
+
 /** Like the server, it leaves out a ride that an odometer reading already includes. */
 function sumPendingDistanceKm(entries: readonly OutboxEntry[], motorcycleId: string): number {
   const changes = listPendingChanges(entries, motorcycleId);
   const isInReading = ({ endedAt }: RideUpload): boolean =>
     changes.some((change) => change.type === 'setOdometer' && change.reading.readAt >= endedAt);
-  return selectEntries(entries, createRideOperation)
-    .map(({ payload }) => payload)
-    .filter((ride) => findPendingRideMotorcycle(entries, ride.id)?.motorcycleId === motorcycleId)
+  return listPendingRides(entries, motorcycleId)
     .filter((ride) => !isInReading(ride))
     .reduce((totalKm, ride) => totalKm + ride.distanceM / 1000, 0);
+}
+
+/** Empty for a motorcycle with no unsent ride, which therefore sorts before every time. */
+function findLastPendingRideEnd(entries: readonly OutboxEntry[], motorcycleId: string): string {
+  return listPendingRides(entries, motorcycleId).at(-1)?.endedAt ?? '';
 }
 
 /** Returns the garage as it will be once the unsent changes and rides reach the server. */
@@ -56,5 +65,5 @@ export function applyPendingGarage(
   return motorcycles.map((motorcycle) => ({
     ...motorcycle,
     odometerKm: motorcycle.odometerKm + sumPendingDistanceKm(entries, motorcycle.id),
-  }));
+  })).sort((a, b) => findLastPendingRideEnd(entries, b.id).localeCompare(findLastPendingRideEnd(entries, a.id)));
 }

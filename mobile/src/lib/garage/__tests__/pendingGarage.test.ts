@@ -31,6 +31,15 @@ test('an unsent deletion removes the motorcycle', () => {
   expect(applyPendingGarage([MOTORCYCLE], [createChangeEntry({ type: 'delete' })])).toEqual([]);
 });
 
+test('the motorcycle of an unsent ride comes first, as the last one ridden', () => {
+  const garage = [MOTORCYCLE, { ...MOTORCYCLE, id: 'honda' }];
+
+  expect(applyPendingGarage(garage, createRideEntries('honda'))).toMatchObject([
+    { id: 'honda' },
+    { id: 'vespa' },
+  ]);
+});
+
 test.each([
   ['vespa', 1025],
   [null, 1000],
