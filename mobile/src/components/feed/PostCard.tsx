@@ -52,7 +52,7 @@ export const PostCard = memo(function PostCard({ post, onFocusComment }: PostCar
   const menuProps: ContentMenuProps = {
     type: 'post',
     content: post,
-    onEdit: entry?.failure ? undefined : () => router.push(`/post/${post.id}/edit`),
+    onEdit: () => router.push(`/post/${post.id}/edit`),
     deleteContent: deletion.mutateAsync,
     onRemoved: isInList ? undefined : navigateBack,
     onClose: () => setIsMenuOpen(false),

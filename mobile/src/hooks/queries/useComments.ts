@@ -84,7 +84,9 @@ export function useDeleteCommentMutation({
     async mutationFn() {
       const entries = selectCommentEntries(outbox.store.getState().entries, commentId);
       await Promise.all(entries.map((entry) => outbox.discardEntry(entry)));
-      await outbox.enqueue(deleteCommentOperation, getResourceId(postId), { postId, commentId });
+      // It must follow a write of this comment that is in flight, but not wait for other comments.
+      const resourceId = entries[0]?.resourceId ?? commentId;
+      await outbox.enqueue(deleteCommentOperation, resourceId, { postId, commentId });
     },
   });
 }

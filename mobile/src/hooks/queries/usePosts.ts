@@ -68,7 +68,17 @@ export function useCreatePostMutation(): UseMutationResult<void, Error, PostDraf
 export function useUpdatePostMutation(postId: string): UseMutationResult<void, Error, PostDraft> {
   const { outbox } = useAccountRuntime();
   return useMutation({
-    mutationFn: (draft) => outbox.enqueue(updatePostOperation, postId, { postId, draft }),
+    async mutationFn(draft) {
+      await outbox.enqueue(updatePostOperation, postId, { postId, draft });
+      // A refused write would hold up the edit, so it is sent again with the corrected content.
+      const { entries } = outbox.store.getState();
+      const refusedEntry = [
+        ...selectEntries(entries, createPostOperation),
+        ...selectEntries(entries, updatePostOperation),
+      ].find(({ resourceId, failure }) => resourceId === postId && failure);
+      if (!refusedEntry) return;
+      await outbox.retryEntry({ ...refusedEntry, payload: { ...refusedEntry.payload, draft } });
+    },
   });
 }
 

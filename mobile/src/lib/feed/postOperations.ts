@@ -26,6 +26,7 @@ export const createPostOperation: OutboxOperation<PostPayload & { createdAt: str
   discard: ({ draft }, context) => discardPhotos(context, draft.photos),
 };
 
+/** It has no `discard`, because an earlier write of the post can still need the same photos. */
 export const updatePostOperation: OutboxOperation<PostPayload> = {
   type: 'post.update',
   async send({ postId, draft: { photos, text, rideId } }, context) {
@@ -38,7 +39,6 @@ export const updatePostOperation: OutboxOperation<PostPayload> = {
     updateCachedPost(context.queryClient, postId, () => post);
     refreshFeedQueries(context.queryClient);
   },
-  discard: ({ draft }, context) => discardPhotos(context, draft.photos),
 };
 
 export const deletePostOperation: OutboxOperation<{ postId: string }> = {
