@@ -8,17 +8,12 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import {
-  useOwnRiderListQuery,
-  usePendingRelationships,
-  useRelationshipMutation,
-} from '@/hooks/queries/useRelationships';
+import { useFollowRequests, useRelationshipMutation } from '@/hooks/queries/useRelationships';
 import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
 
 export default function FollowRequestsScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useOwnRiderListQuery('requests');
-  const pendingAnswers = usePendingRelationships(setFollowerOperation);
+  const { riders, query } = useFollowRequests();
   const { mutate: answerRequest } = useRelationshipMutation(setFollowerOperation);
   return (
     <Page>
@@ -26,7 +21,7 @@ export default function FollowRequestsScreen(): ReactNode {
       <OfflineNotice />
       <RiderList
         query={query}
-        isRemoved={({ id }) => pendingAnswers.has(id)}
+        riders={riders}
         renderRider={(rider) => (
           <RiderRow rider={rider}>
             <IconButton

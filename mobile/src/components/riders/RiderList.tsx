@@ -1,4 +1,4 @@
-import type { ListedRider } from '@kelok/core';
+import type { RiderSummary } from '@kelok/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,23 +9,23 @@ import { SPACE } from '@/theme/metrics';
 
 import { RIDER_ROW_AVATAR_SIZE } from './RiderRow';
 
-interface RiderListProps {
+interface RiderListProps<Rider> {
+  /** The query's riders, with unsent changes applied. */
+  riders: readonly Rider[];
   query: RiderListQuery;
-  /** Hides a rider whom an unsent change takes off the list. */
-  isRemoved: (rider: ListedRider) => boolean;
-  renderRider: (rider: ListedRider) => ReactElement;
+  renderRider: (rider: Rider) => ReactElement;
   emptyState: ReactElement;
 }
 
-export function RiderList({
+export function RiderList<Rider extends RiderSummary>({
+  riders,
   query,
-  isRemoved,
   renderRider,
   emptyState,
-}: RiderListProps): ReactNode {
+}: RiderListProps<Rider>): ReactNode {
   return (
     <PagedList
-      items={(query.data ?? []).filter((rider) => !isRemoved(rider))}
+      items={riders}
       query={query}
       renderItem={({ item }) => renderRider(item)}
       skeleton={<SkeletonRows isRound pictureSize={RIDER_ROW_AVATAR_SIZE} />}

@@ -10,7 +10,7 @@ import { showToast } from '@/store/toastStore';
 
 /** Returns the Block item of a `MenuSheet`. It asks for confirmation, then calls `onBlocked`. */
 export function useBlockAction(
-  { id, username }: Pick<RiderSummary, 'id' | 'username'>,
+  { id, username, avatarUrl }: RiderSummary,
   onBlocked?: () => void,
 ): ListRowProps {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function useBlockAction(
     });
     if (!isConfirmed) return;
     // The callbacks of mutate() would not run, because the menu has been unmounted by now.
-    await mutation.mutateAsync({ userId: id, isBlocked: true });
+    await mutation.mutateAsync({ userId: id, isBlocked: true, rider: { id, username, avatarUrl } });
     showToast(t('riders.blockedToast', { username }));
     onBlocked?.();
   }

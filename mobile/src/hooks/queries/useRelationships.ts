@@ -1,4 +1,9 @@
-import { relationshipEndpoints, type FollowState, type ListedRider } from '@kelok/core';
+import {
+  relationshipEndpoints,
+  type FollowState,
+  type ListedRider,
+  type RiderSummary,
+} from '@kelok/core';
 import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
@@ -6,7 +11,7 @@ import { useAccountRuntime } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { selectEntries, type OutboxOperation } from '@/lib/outbox/outboxEntry';
-import { setFollowingOperation } from '@/lib/riders/relationshipOperations';
+import { setBlockedOperation, setFollowingOperation } from '@/lib/riders/relationshipOperations';
 import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
 
 import type { RiderListQuery } from './useRiders';
@@ -64,7 +69,7 @@ export function useFollowListQuery(
   });
 }
 
-export function useOwnRiderListQuery(list: 'requests' | 'blocked'): RiderListQuery {
+function useOwnRiderListQuery(list: 'requests' | 'blocked'): RiderListQuery {
   const { api } = useAccountRuntime();
   const { listRequests, listBlocked } = relationshipEndpoints;
   const endpoint = list === 'requests' ? listRequests : listBlocked;
@@ -75,4 +80,22 @@ export function useOwnRiderListQuery(list: 'requests' | 'blocked'): RiderListQue
     select: flattenPages<ListedRider>,
     staleTime: 0,
   });
+}
+
+/** It leaves out the requests whose answer is still in the outbox. */
+export function useFollowRequests(): { riders: RiderSummary[]; query: RiderListQuery } {
+  const query = useOwnRiderListQuery('requests');
+  const answers = usePendingRelationships(setFollowerOperation);
+  return { riders: (query.data ?? []).filter(({ id }) => !answers.has(id)), query };
+}
+
+/** It includes the changes that are still in the outbox. */
+export function useBlockedRiders(): { riders: RiderSummary[]; query: RiderListQuery } {
+  const query = useOwnRiderListQuery('blocked');
+  const changes = usePendingRelationships(setBlockedOperation);
+  const pendingRiders = [...changes.values()]
+    .flatMap((change) => (change.isBlocked ? change.rider : []))
+    .reverse();
+  const storedRiders = (query.data ?? []).filter(({ id }) => !changes.has(id));
+  return { riders: [...pendingRiders, ...storedRiders], query };
 }

@@ -7,6 +7,7 @@ export const feedQueryKeys = {
   byMention: (userId: string) => ['feed', 'list', 'mention', userId],
   byTag: (tag: string) => ['feed', 'list', 'tag', tag],
   post: (postId: string) => ['feed', 'post', postId],
+  commentLists: ['feed', 'comments'],
   comments: (postId: string) => ['feed', 'comments', postId],
   tagSearch: (text: string) => ['feed', 'tagSearch', text],
 };

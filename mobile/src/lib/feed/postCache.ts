@@ -1,4 +1,4 @@
-import type { Post } from '@kelok/core';
+import type { AuthoredText, Post } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { updateCachedPages } from '@/api/pagedQueries';
@@ -36,6 +36,14 @@ export function removeCachedPost(queryClient: QueryClient, postId: string): void
     posts.filter(({ id }) => id !== postId),
   );
   void queryClient.resetQueries({ queryKey: feedQueryKeys.post(postId) });
+}
+
+export function removeCachedAuthor(queryClient: QueryClient, userId: string): void {
+  for (const queryKey of [feedQueryKeys.lists, feedQueryKeys.commentLists]) {
+    updateCachedPages<AuthoredText>(queryClient, queryKey, (items) =>
+      items.filter(({ author }) => author.id !== userId),
+    );
+  }
 }
 
 export function refreshFeedQueries(queryClient: QueryClient): void {

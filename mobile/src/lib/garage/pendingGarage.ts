@@ -62,8 +62,12 @@ export function applyPendingGarage(
     const changed = applyChangeToMotorcycle(motorcycleId, motorcycle, change);
     motorcycles = replaceItem(motorcycles, motorcycleId, changed);
   }
-  return motorcycles.map((motorcycle) => ({
-    ...motorcycle,
-    odometerKm: motorcycle.odometerKm + sumPendingDistanceKm(entries, motorcycle.id),
-  })).sort((a, b) => findLastPendingRideEnd(entries, b.id).localeCompare(findLastPendingRideEnd(entries, a.id)));
+  return motorcycles
+    .map((motorcycle) => ({
+      ...motorcycle,
+      odometerKm: motorcycle.odometerKm + sumPendingDistanceKm(entries, motorcycle.id),
+    }))
+    .sort((a, b) =>
+      findLastPendingRideEnd(entries, b.id).localeCompare(findLastPendingRideEnd(entries, a.id)),
+    );
 }

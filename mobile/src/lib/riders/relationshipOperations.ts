@@ -3,10 +3,12 @@ import {
   type FollowState,
   type ListedRider,
   type Profile,
+  type RiderSummary,
 } from '@kelok/core';
 import { matchQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { updateCachedPages } from '@/api/pagedQueries';
+import { removeCachedAuthor } from '@/lib/feed/postCache';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { riderQueryKeys } from './riderQueryKeys';
@@ -71,12 +73,26 @@ export const setFollowerOperation: OutboxOperation<{ userId: string; isFollower:
   },
 };
 
-export const setBlockedOperation: OutboxOperation<{ userId: string; isBlocked: boolean }> = {
+/** Without this the rider would reappear from the time the entry leaves the outbox until a refetch. */
+function cacheBlock(queryClient: QueryClient, rider: RiderSummary): void {
+  updateCachedPages<RiderSummary>(queryClient, riderQueryKeys.blocked, (riders, pageIndex) =>
+    pageIndex === 0 ? [rider, ...riders] : riders,
+  );
+  removeCachedAuthor(queryClient, rider.id);
+  void queryClient.resetQueries({ queryKey: riderQueryKeys.profile(rider.id) });
+}
+
+type BlockChange =
+  { userId: string; isBlocked: true; rider: RiderSummary } | { userId: string; isBlocked: false };
+
+export const setBlockedOperation: OutboxOperation<BlockChange> = {
   type: 'rider.setBlocked',
-  async send({ userId, isBlocked }, { api, queryClient }) {
+  async send(change, { api, queryClient }) {
+    const { userId, isBlocked } = change;
     const { block, unblock } = relationshipEndpoints;
     await api.call(isBlocked ? block : unblock, { params: { userId } });
-    if (!isBlocked) removeCachedRider(queryClient, riderQueryKeys.blocked, userId);
+    removeCachedRider(queryClient, riderQueryKeys.lists, userId);
+    if (change.isBlocked) cacheBlock(queryClient, change.rider);
     void queryClient.invalidateQueries();
   },
 };

@@ -1,4 +1,4 @@
-import type { ListedRider } from '@kelok/core';
+import type { RiderSummary } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,21 +9,16 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import {
-  useOwnRiderListQuery,
-  usePendingRelationships,
-  useRelationshipMutation,
-} from '@/hooks/queries/useRelationships';
+import { useBlockedRiders, useRelationshipMutation } from '@/hooks/queries/useRelationships';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
 
 export default function BlockedRidersScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useOwnRiderListQuery('blocked');
-  const pendingBlocks = usePendingRelationships(setBlockedOperation);
+  const { riders, query } = useBlockedRiders();
   const { mutate: setBlocked } = useRelationshipMutation(setBlockedOperation);
 
-  async function confirmUnblock({ id, username }: ListedRider): Promise<void> {
+  async function confirmUnblock({ id, username }: RiderSummary): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('riders.unblockTitle', { username }),
       message: t('riders.unblockMessage'),
@@ -38,7 +33,7 @@ export default function BlockedRidersScreen(): ReactNode {
       <OfflineNotice />
       <RiderList
         query={query}
-        isRemoved={({ id }) => pendingBlocks.get(id)?.isBlocked === false}
+        riders={riders}
         renderRider={(rider) => (
           <RiderRow rider={rider} onPress={() => confirmUnblock(rider)}>
             <ActionButton

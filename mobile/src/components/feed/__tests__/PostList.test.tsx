@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, jest, test } from '@jest/globals';
-import { postEndpoints, postListEndpoints, postSchema } from '@kelok/core';
+import { postEndpoints, postListEndpoints, postSchema, relationshipEndpoints } from '@kelok/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useFeedPosts } from '@/hooks/queries/usePostLists';
@@ -68,6 +68,11 @@ async function pressButton(name) {
   await act(flushPromises);
 }
 
+async function blockRider({ accountRuntime: { outbox } }, rider) {
+  const change = { userId: rider.id, isBlocked: true, rider };
+  await act(() => outbox.enqueue(setBlockedOperation, rider.id, change).then(flushPromises));
+}
+
 test('a like renders one row', async () => {
   await renderFeed();
   jest.clearAllMocks();
@@ -117,11 +122,29 @@ test('a refused like rolls back', async () => {
 test("a block made offline hides the rider's posts", async () => {
   const phone = await renderFeed();
   await act(() => phone.setState({ isOnline: false }));
-  const userId = POSTS[0].author.id;
 
-  await act(() =>
-    phone.accountRuntime.outbox.enqueue(setBlockedOperation, userId, { userId, isBlocked: true }),
-  );
+  await blockRider(phone, POSTS[0].author);
 
   expect(screen.queryByText('rider_10')).toBeNull();
+});
+
+test("a sent block hides the rider's posts when the feed cannot be fetched again", async () => {
+  const phone = await renderFeed();
+  phone.api.setResponse(relationshipEndpoints.block);
+  phone.api.setHandler(postListEndpoints.listFeed, () => new Promise(() => undefined));
+
+  await blockRider(phone, POSTS[0].author);
+
+  expect(phone.accountRuntime.outbox.store.getState().entries).toEqual([]);
+  expect(screen.queryByText('rider_10')).toBeNull();
+});
+
+test('sharing a post hands over its link and none of its text', async () => {
+  const phone = await renderFeed();
+
+  fireEvent.press(screen.getAllByLabelText('Share post')[0]);
+
+  expect(phone.services.shareSheet.store.getState().items).toMatchObject([
+    { content: { text: `Post by rider_10 · Kelok\n/post/${POSTS[0].id}` } },
+  ]);
 });

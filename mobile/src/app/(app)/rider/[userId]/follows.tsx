@@ -26,6 +26,9 @@ export default function FollowsScreen(): ReactNode {
   const canRemove = useAccount().id === params.userId && list === 'followers';
   const query = useFollowListQuery(params.userId, list);
   const pendingFollowers = usePendingRelationships(setFollowerOperation);
+  const riders = (query.data ?? []).filter(
+    ({ id }) => !canRemove || pendingFollowers.get(id)?.isFollower !== false,
+  );
   return (
     <ProfileSubpage title={t(`riders.${list}.title`)}>
       {() => (
@@ -42,7 +45,7 @@ export default function FollowsScreen(): ReactNode {
           <RiderList
             key={list}
             query={query}
-            isRemoved={({ id }) => canRemove && pendingFollowers.get(id)?.isFollower === false}
+            riders={riders}
             renderRider={(rider) => (
               <RiderRow rider={rider}>
                 {canRemove ? (
