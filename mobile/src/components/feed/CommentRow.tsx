@@ -28,7 +28,7 @@ export function CommentRow({ comment, onEdit }: CommentRowProps): ReactNode {
   const { t } = useTranslation();
   const entry = useCommentOutboxEntry(comment.id);
   const caption = useContentCaption(comment, entry);
-  const deletion = useDeleteCommentMutation(comment);
+  const deletion = useDeleteCommentMutation();
   const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [comment.id]);
   const { author } = comment;
   const openMenu = (): void => setIsMenuOpen(true);
@@ -60,7 +60,7 @@ export function CommentRow({ comment, onEdit }: CommentRowProps): ReactNode {
           type="comment"
           content={comment}
           onEdit={entry?.failure ? undefined : () => onEdit(comment)}
-          deleteContent={deletion.mutateAsync}
+          deleteContent={() => deletion.mutateAsync(comment)}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

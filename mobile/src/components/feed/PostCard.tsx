@@ -42,7 +42,7 @@ export const PostCard = memo(function PostCard({ post, onFocusComment }: PostCar
   const { t } = useTranslation();
   const styles = useStyles();
   const entry = useFirstOutboxEntry(post.id);
-  const deletion = useDeletePostMutation(post.id);
+  const deletion = useDeletePostMutation();
   const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [post.id]);
   const content = getPostContent(post);
   const text = content.text.trim();
@@ -53,7 +53,7 @@ export const PostCard = memo(function PostCard({ post, onFocusComment }: PostCar
     type: 'post',
     content: post,
     onEdit: () => router.push(`/post/${post.id}/edit`),
-    deleteContent: deletion.mutateAsync,
+    deleteContent: () => deletion.mutateAsync(post.id),
     onRemoved: isInList ? undefined : navigateBack,
     onClose: () => setIsMenuOpen(false),
   };

@@ -75,13 +75,10 @@ export function useSaveCommentMutation(
   });
 }
 
-export function useDeleteCommentMutation({
-  id: commentId,
-  postId,
-}: PostComment): UseMutationResult<void, Error, void> {
+export function useDeleteCommentMutation(): UseMutationResult<void, Error, PostComment> {
   const { outbox } = useAccountRuntime();
   return useMutation({
-    async mutationFn() {
+    async mutationFn({ id: commentId, postId }) {
       const entries = selectCommentEntries(outbox.store.getState().entries, commentId);
       await Promise.all(entries.map((entry) => outbox.discardEntry(entry)));
       // It must follow a write of this comment that is in flight, but not wait for other comments.

@@ -82,10 +82,11 @@ export function useUpdatePostMutation(postId: string): UseMutationResult<void, E
   });
 }
 
-export function useDeletePostMutation(postId: string): UseMutationResult<void, Error, void> {
+/** The id is the variable, because a list can recycle the row while its confirmation is open. */
+export function useDeletePostMutation(): UseMutationResult<void, Error, string> {
   const { outbox } = useAccountRuntime();
   return useMutation({
-    async mutationFn() {
+    async mutationFn(postId) {
       await outbox.discardResource(postId);
       // Also for a post that was waiting to be sent: only the server's reply may have been lost.
       await outbox.enqueue(deletePostOperation, postId, { postId });

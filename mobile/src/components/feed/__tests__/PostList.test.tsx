@@ -5,7 +5,8 @@ import { postEndpoints, postListEndpoints, postSchema, relationshipEndpoints } f
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useFeedPosts } from '@/hooks/queries/usePostLists';
-import { useDeletePostMutation, useLike } from '@/hooks/queries/usePosts';
+import { useLike } from '@/hooks/queries/usePosts';
+import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 
 import { createErrorReply } from '../../../../test/FakeApi';
@@ -22,12 +23,13 @@ jest.mock('@shopify/flash-list', () => ({
     ),
 }));
 // A hook runs on every render, so these two count the renders of each card and of its like button.
+jest.mock('@/hooks/useOutboxEntries', () => {
+  const hooks = jest.requireActual('@/hooks/useOutboxEntries');
+  return { ...hooks, useFirstOutboxEntry: jest.fn(hooks.useFirstOutboxEntry) };
+});
 jest.mock('@/hooks/queries/usePosts', () => {
   const hooks = jest.requireActual('@/hooks/queries/usePosts');
-  return {
-    useDeletePostMutation: jest.fn(hooks.useDeletePostMutation),
-    useLike: jest.fn(hooks.useLike),
-  };
+  return { ...hooks, useLike: jest.fn(hooks.useLike) };
 });
 
 const POSTS = [10, 20, 30].map((likeCount) =>
@@ -81,7 +83,7 @@ test('a like renders one row', async () => {
   await screen.findByLabelText('Unlike, 25 likes');
 
   const renderedIds = new Set([
-    ...useDeletePostMutation.mock.calls.map(([postId]) => postId),
+    ...useFirstOutboxEntry.mock.calls.map(([postId]) => postId),
     ...useLike.mock.calls.map(([post]) => post.id),
   ]);
   expect([...renderedIds]).toEqual([POSTS[1].id]);

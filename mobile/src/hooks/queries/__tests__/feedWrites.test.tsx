@@ -58,7 +58,7 @@ test('a refused comment does not hold up the deletion of another', async () => {
   phone.api.setResponse(commentEndpoints.delete);
   await runMutation(phone, () => useSaveCommentMutation(sentComment.postId), 'Refused');
 
-  await runMutation(phone, () => useDeleteCommentMutation(sentComment));
+  await runMutation(phone, useDeleteCommentMutation, sentComment);
 
   expect(phone.api.listRequests(commentEndpoints.delete)).toHaveLength(1);
 });
