@@ -48,7 +48,7 @@ export function AttachedRideCard({ ride, onLongPress }: AttachedRideCardProps): 
       onLongPress={onLongPress}
       style={styles.card}
     >
-      <RouteOutline outline={ride.outline} size={isNarrow ? 60 : 88} />
+      <RouteOutline outline={ride.outline} size={isNarrow ? 48 : 88} />
       <View style={styles.text}>
         <Typography variant="subheading" color="onInk" numberOfLines={2}>
           {ride.title}
@@ -73,8 +73,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.x2,
-    paddingHorizontal: SPACE.x2,
-    paddingVertical: SPACE.x3,
+    padding: SPACE.x3,
+    paddingLeft: SPACE.x2,
     borderRadius: CORNER.card,
     backgroundColor: colors.ink,
   },

@@ -75,5 +75,6 @@ export function DecisionButtons({ reportCase }: { reportCase: ReportCase }): Rea
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
-  button: { flexGrow: 1, minWidth: 56, paddingHorizontal: SPACE.x2 },
+  // Two to a row in every language; a wrapped Ban would otherwise be the largest target.
+  button: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: SPACE.x2 },
 });
