@@ -77,7 +77,10 @@ for (const [path, fieldLabel, submitLabel] of [
   ['/garage/new', 'Make', 'Save'],
   ['/compose', 'Your post', 'Post'],
 ]) {
-  test(`${submitLabel} is disabled while a photo is being resized`, async ({ server, openPhone }) => {
+  test(`${submitLabel} is disabled while a photo is being resized`, async ({
+    server,
+    openPhone,
+  }) => {
     const phone = await openPhone(await createUser(server.context), path);
     await phone.getField(fieldLabel).fill('Vespa');
     await expect(phone.getButton(submitLabel)).toBeEnabled();

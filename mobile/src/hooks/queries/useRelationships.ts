@@ -11,7 +11,11 @@ import { useAccountRuntime } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { selectEntries, type OutboxOperation } from '@/lib/outbox/outboxEntry';
-import { setBlockedOperation, setFollowingOperation } from '@/lib/riders/relationshipOperations';
+import {
+  setBlockedOperation,
+  setFollowerOperation,
+  setFollowingOperation,
+} from '@/lib/riders/relationshipOperations';
 import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
 
 import type { RiderListQuery } from './useRiders';
