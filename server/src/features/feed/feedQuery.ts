@@ -13,7 +13,7 @@ function selectNewestPosts(db: Knex, cursor: string | undefined, count: number):
     .modify(filterAfterCursor, NEWEST_POST_FIRST, cursor)
     .orderByRaw('posts."createdAt" desc, posts.id desc')
     .limit(count)
-    .select('posts.id', 'posts.createdAt', 'posts.authorId');
+    .select('posts.id', 'posts.createdAt', 'posts.authorId', 'posts.groupId');
 }
 
 /**
@@ -42,7 +42,7 @@ export function buildFeedQuery(
     .from(selectNewestPosts(db, cursor, SCANNED_POST_COUNT).as('newest'))
     // `is true` makes this a hashed filter, which keeps the index order and stops at the limit.
     .whereRaw(
-      '("authorId" in (select id from authors) or "groupId" in (select id from own_groups)) is true',
+      '(newest."authorId" in (select id from authors) or newest."groupId" in (select id from own_groups)) is true',
     )
     .orderByRaw('"createdAt" desc, id desc')
     .limit(2 * rowCount)
