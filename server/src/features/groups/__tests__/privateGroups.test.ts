@@ -35,6 +35,7 @@ describe.each([null, 'invited', 'requested', 'removed'])('a follower in the stat
     if (state) await setMembershipState(context, context.db, { groupId, userId: rider.id }, state);
     await createFollow(context, rider, admin);
     const post = await createPost(context, admin, { groupId, text: `@${rider.username} #secret` });
+    await createComment(context, admin, post);
     params = {
       groupId,
       postId: post.id,
@@ -47,6 +48,7 @@ describe.each([null, 'invited', 'requested', 'removed'])('a follower in the stat
   test.each([
     ['the feed', postListEndpoints.listFeed],
     ['the posts of the author', postListEndpoints.listByRider],
+    ['the comments', commentEndpoints.list],
     ['the tag list', postListEndpoints.listByTag],
     ['the tag search', postListEndpoints.searchTags],
     ['the groups of the author', groupEndpoints.listByRider],
@@ -58,7 +60,6 @@ describe.each([null, 'invited', 'requested', 'removed'])('a follower in the stat
   test.each([
     ['the post', postEndpoints.get],
     ['a like', postEndpoints.like],
-    ['the comments', commentEndpoints.list],
     ['the posts of the group', groupEndpoints.listPosts],
     ['the members', membershipEndpoints.listMembers],
     ['the chat', chatEndpoints.syncThread],
