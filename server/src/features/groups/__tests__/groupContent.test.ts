@@ -49,6 +49,15 @@ test('the feed finds a group post behind thousands of newer posts', async () => 
   expect(await listIds(member, listFeed)).toEqual([post.id]);
 });
 
+test('a group post is on a page that the scan of the newest posts fills', async () => {
+  const { admin, member, outsider, params } = await createScenario();
+  for (let index = 0; index < 2; index++) await createPost(context, member);
+  const post = await createPost(context, admin, params);
+  for (let index = 0; index < 5; index++) await createPost(context, outsider);
+
+  expect(await listIds(member, listFeed, { query: { limit: 1 } })).toEqual([post.id]);
+});
+
 test('any rider can read the posts of a public group', async () => {
   const { admin, outsider, params } = await createScenario('public');
   const post = await createPost(context, admin, params);
