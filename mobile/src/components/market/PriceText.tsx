@@ -5,7 +5,7 @@ import type { ColorRole } from '@/theme/colors';
 import { getTextStyle } from '@/theme/textStyles';
 
 /** The longest price that fits a card at full size on a 320 pt phone. */
-const MAX_FULL_SIZE_LENGTH = 14;
+const MAX_FULL_SIZE_LENGTH = 13;
 
 interface PriceTextProps {
   price: string;

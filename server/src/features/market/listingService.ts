@@ -10,7 +10,6 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
-import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';

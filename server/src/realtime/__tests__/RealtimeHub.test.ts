@@ -77,7 +77,10 @@ test('closes the sockets of a rider whose password is reset', async () => {
   const { body: challenge } = await callApi(null, authEndpoints.requestPasswordReset, {
     body: { email: user.email },
   });
-  const code = await waitForCode(fakes.smtp, user.email);
+  // Either server can run the job that sends the mail.
+  const listMessages = (email) =>
+    [fakes, otherServer.fakes].flatMap(({ smtp }) => smtp.listMessages(email));
+  const code = await waitForCode({ listMessages }, user.email);
 
   await callApi(null, authEndpoints.confirmPasswordReset, {
     body: { ...challenge, code, password: 'another password' },

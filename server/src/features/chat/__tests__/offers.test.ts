@@ -1,4 +1,4 @@
-import { chatEndpoints, notificationEndpoints, offerEndpoints } from '@kelok/core';
+import { chatEndpoints, notificationEndpoints } from '@kelok/core';
 import { expect, test } from 'vitest';
 
 import { createListing } from '../../../../../dev/seed/factories/listings';
