@@ -13,17 +13,18 @@ import { addMinutes, milliseconds, subDays } from 'date-fns';
 import { createAlertRequest, createEmergencyContact } from './factories/safety';
 import type { SeededRiders } from './seedRiders';
 
-async function seedResolvedSos(
+async function seedResolvedAlert(
   { db, clock }: ServerContext,
   userId: string,
   contacts: readonly EmergencyContact[],
+  { kind, ageInDays }: { kind: 'sos' | 'overdue'; ageInDays: number },
 ): Promise<void> {
   const alertId = randomUUID();
-  const createdAt = subDays(clock.now(), 41);
+  const createdAt = subDays(clock.now(), ageInDays);
   await insertAlert(db, {
     id: alertId,
     userId,
-    kind: 'sos',
+    kind,
     test: false,
     lat: 16.1875,
     lng: 108.1311,
@@ -56,7 +57,8 @@ export async function seedSafety(context: ServerContext, riders: SeededRiders): 
       phoneE164: '+60123456789',
     }),
   ];
-  await seedResolvedSos(context, rider.id, contacts);
+  await seedResolvedAlert(context, rider.id, contacts, { kind: 'sos', ageInDays: 41 });
+  await seedResolvedAlert(context, rider.id, contacts, { kind: 'overdue', ageInDays: 20 });
   for (const request of [
     createAlertRequest({ test: true, ageMs: milliseconds({ days: 90, minutes: 200 }) }),
     createAlertRequest({

@@ -52,7 +52,7 @@ test('an arrival after Stop leads to no alert', async ({ server, rider }) => {
 
   await phone.tapButton('Stop');
   await phone.tapButton('I’ve arrived');
-  await expect(phone.getText('Check-in ended. No one was texted.')).toBeVisible();
+  await expect(phone.getText('Your check-in has ended.')).toBeVisible();
   server.fakes.clock.advanceTime(TWO_HOURS_MS);
 
   expect(await server.context.db('safety_alerts').where({ userId: user.id })).toEqual([]);

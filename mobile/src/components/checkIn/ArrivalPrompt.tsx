@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StatusCard } from '@/components/safety/StatusCard';
 import { useCheckIn } from '@/hooks/queries/useCheckIn';
 import { useFormatter } from '@/hooks/useFormatter';
-import { SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
 
 import { CheckInAnswers } from './CheckInAnswers';
 import { CheckInStatusCard } from './CheckInStatusCard';
@@ -15,6 +16,7 @@ import { CHECK_IN_APPEARANCES } from './statusAppearances';
 export function ArrivalPrompt(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const styles = useStyles();
   const checkIn = useCheckIn();
   if (!checkIn) return null;
   return (
@@ -28,11 +30,19 @@ export function ArrivalPrompt(): ReactNode {
       ) : (
         <CheckInStatusCard checkIn={checkIn} />
       )}
-      {checkIn.state === 'armed' && <CheckInAnswers checkIn={checkIn} />}
+      {checkIn.state === 'armed' && <CheckInAnswers />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  prompt: { gap: SPACE.x3, marginBottom: SPACE.x3 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  prompt: {
+    gap: SPACE.x3,
+    marginHorizontal: -GUTTER,
+    marginBottom: SPACE.x1,
+    paddingHorizontal: GUTTER,
+    paddingBottom: GUTTER,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));

@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import type { CurrentCheckIn } from '@/hooks/queries/useCheckIn';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { SPACE } from '@/theme/metrics';
 
-export function CheckInAnswers({ checkIn }: { checkIn: CurrentCheckIn }): ReactNode {
+export function CheckInAnswers(): ReactNode {
   const { t } = useTranslation();
   const { tracking } = useAccountRuntime();
-  // These replace the button that arms the check-in, which a glove often taps twice.
-  const isDisabled = checkIn.status === 'arming';
 
   function confirmArrival(): void {
     void impactAsync(ImpactFeedbackStyle.Heavy);
@@ -29,7 +26,6 @@ export function CheckInAnswers({ checkIn }: { checkIn: CurrentCheckIn }): ReactN
       <ActionButton
         label={t('checkIn.arrive')}
         size="glove"
-        isDisabled={isDisabled}
         onPress={confirmArrival}
         style={styles.button}
       />
@@ -37,7 +33,6 @@ export function CheckInAnswers({ checkIn }: { checkIn: CurrentCheckIn }): ReactN
         label={t('checkIn.extend')}
         appearance="outlined"
         size="glove"
-        isDisabled={isDisabled}
         onPress={extendCheckIn}
         style={styles.button}
       />

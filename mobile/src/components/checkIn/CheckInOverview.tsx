@@ -65,7 +65,7 @@ export function CheckInOverview({ checkIn }: { checkIn: CurrentCheckIn }): React
   return (
     <TrackingPage
       title={t('checkIn.title')}
-      footer={state === 'armed' ? <CheckInAnswers checkIn={checkIn} /> : doneButton}
+      footer={state === 'armed' ? <CheckInAnswers /> : doneButton}
     >
       {/* With no ride recording, retries stop when the screen goes off. */}
       {!isConfirmed(checkIn) && <KeepAwake />}

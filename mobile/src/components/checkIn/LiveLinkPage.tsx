@@ -59,7 +59,7 @@ export function LiveLinkPage(): ReactNode {
     </>
   );
   return (
-    <TrackingPage title={t('checkIn.link.title')} footer={footer}>
+    <TrackingPage key={status} title={t('checkIn.link.title')} footer={footer}>
       <StatusCard
         {...LINK_APPEARANCES[status]}
         title={t(`checkIn.link.${status}.title`)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -7,6 +7,9 @@ import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
+
+/** Opposite actions replace each other in the footer, and a glove often taps twice. */
+const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 interface TrackingPageProps {
   title: string;
@@ -18,17 +21,24 @@ interface TrackingPageProps {
 export function TrackingPage({ title, footer, children }: TrackingPageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <Page>
       <PageHeader eyebrow={t('safety.title')} title={title} actions={<SosButton />} />
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && <View style={[styles.footer, !acceptsTaps && styles.inert]}>{footer}</View>}
     </Page>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
+  inert: { pointerEvents: 'none' },
   footer: {
     gap: SPACE.x3,
     paddingHorizontal: GUTTER,

@@ -12,7 +12,7 @@ import { useFollowedRoute } from '@/hooks/queries/useSavedRoutes';
 import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
 import { navigateBack } from '@/lib/navigateBack';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
-import { SPACE } from '@/theme/metrics';
+import { SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { FollowedRouteButton } from './FollowedRouteButton';
@@ -51,33 +51,45 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
         controls={<SosButton size="glove" />}
         controlSize="glove"
       />
-      <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
-        <IconButton
-          icon="chevron-down"
-          label={t('recorder.minimize')}
-          appearance="floating"
-          size="glove"
-          onPress={navigateBack}
-        />
-        <View style={styles.statuses}>
-          {!problem && (
-            <RecorderStatusPill ride={ride} isLocating={access === 'granted' && !position} />
-          )}
-          {route && <FollowedRouteButton title={route.title} />}
+      <View style={[styles.overlay, { top: insets.top + SPACE.x3 }]}>
+        <View style={styles.topBar}>
+          <IconButton
+            icon="chevron-down"
+            label={t('recorder.minimize')}
+            appearance="floating"
+            size="glove"
+            onPress={navigateBack}
+          />
+          <View style={styles.statuses}>
+            {!problem && (
+              <RecorderStatusPill ride={ride} isLocating={access === 'granted' && !position} />
+            )}
+          </View>
         </View>
+        {route && (
+          <View style={styles.route}>
+            <FollowedRouteButton title={route.title} />
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, minHeight: 240 },
-  topBar: {
+  container: { flex: 1, minHeight: 216 },
+  overlay: {
     position: 'absolute',
     left: SPACE.x4,
     right: SPACE.x4,
-    flexDirection: 'row',
-    gap: SPACE.x3,
+    gap: SPACE.x2,
+    pointerEvents: 'box-none',
+  },
+  topBar: { flexDirection: 'row', gap: SPACE.x3, pointerEvents: 'box-none' },
+  // The margin keeps it off SOS, however short the map is.
+  route: {
+    alignItems: 'flex-start',
+    marginRight: TARGET_SIZE.glove + SPACE.x3,
     pointerEvents: 'box-none',
   },
   statuses: { flex: 1, alignItems: 'flex-end', gap: SPACE.x2, pointerEvents: 'box-none' },

@@ -100,6 +100,7 @@ describe('reports', () => {
   test('continue when the system restarts the app for a fix', async () => {
     const phone = await createArmedPhone({ isForeground: false });
     await phone.restartApp();
+    phone.services.location.isUpdating = true;
     await phone.advanceTime(MINUTE_MS);
 
     await emitFix(phone);

@@ -46,7 +46,7 @@ h2 { font: 600 1.1875rem/1.4 var(--condensed); }
 .emergency header p { color: inherit; }
 .emergency .badge { background: #FFF; color: var(--emergency); }
 
-dl { display: flex; padding: 0 8px; border-bottom: 1px solid var(--divider); }
+dl { display: flex; flex-wrap: wrap; padding: 0 8px; border-bottom: 1px solid var(--divider); }
 dl div { flex: auto; display: grid; align-content: space-between; padding: 12px; }
 dl div + div { border-left: 1px solid var(--divider); }
 dt { color: var(--subtle); font-size: 0.6875rem; letter-spacing: 0.08em; text-transform: uppercase; }
