@@ -1,13 +1,13 @@
 import type { LocationFix } from '@kelok/core';
-import { TrackingRuntime } from '@/lib/checkIn/TrackingRuntime';
-import { PositionSharing } from '@/lib/events/PositionSharing';
-import { syncEventQueries } from '@/lib/events/syncEventQueries';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiClient, type ApiCredentials } from '@/api/ApiClient';
 import { createQueryClient } from '@/api/createQueryClient';
 import type { DeviceServices, DeviceStatus } from '@/device/DeviceServices';
 import { ChatSync } from '@/lib/chat/ChatSync';
+import { TrackingRuntime } from '@/lib/checkIn/TrackingRuntime';
+import { PositionSharing } from '@/lib/events/PositionSharing';
+import { syncEventQueries } from '@/lib/events/syncEventQueries';
 import { subscribeToGroupEvents } from '@/lib/groups/groupCache';
 import { logError } from '@/lib/logError';
 import { OfflineMaps } from '@/lib/maps/OfflineMaps';
