@@ -40,13 +40,11 @@ export function sampleHeadings(line: readonly LatLng[]): number[] {
   return steps.map((_step, index) => {
     let eastM = 0;
     let northM = 0;
-    let stepIndex = index - halfWidth;
-    for (const weight of SMOOTHING_WEIGHTS) {
-      const step = steps[stepIndex++];
-      if (!step) continue;
-      eastM += weight * step.eastM;
-      northM += weight * step.northM;
-    }
+    SMOOTHING_WEIGHTS.forEach((weight, weightIndex) => {
+      const step = steps[index + weightIndex - halfWidth];
+      eastM += weight * (step?.eastM ?? 0);
+      northM += weight * (step?.northM ?? 0);
+    });
     return Math.atan2(eastM, northM);
   });
 }
