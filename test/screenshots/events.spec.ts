@@ -5,11 +5,14 @@ import { submitAlert } from '@kelok/server/features/safety/alertService';
 
 import { createLiveRide } from '../../dev/seed/factories/events';
 import { createAlertRequest } from '../../dev/seed/factories/safety';
+import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { createRoadFixes } from '../../dev/tracks/createRoadFixes';
 import { ROADS } from '../../dev/tracks/roads';
 import { test } from './fixtures';
 
 const TRACK = createRoadFixes(ROADS.haiVan);
+
+test.beforeAll(({ server }) => seedDatabase(server.context));
 
 function findRow({ context }, tableName, filter) {
   return context.db(tableName).where(filter).first();

@@ -17,9 +17,13 @@ import {
 
 const RECOVERY_WINDOW_MINUTES = 10;
 
-/** The countdown is over and the rider has not said that they are OK. A test is never open. */
+/**
+ * A crash or an SOS whose countdown is over, and whose rider has not said that they are OK. A test
+ * is never open, and a missed check-in concerns only the rider's own contacts.
+ */
 export const isOpenAlert: Condition = (query) =>
   query
+    .whereIn('safety_alerts.kind', ['crash', 'sos'])
     .whereNotIn('safety_alerts.state', ['counting', 'cancelled'])
     .whereNull('safety_alerts.resolvedAt');
 

@@ -117,6 +117,16 @@ test.each([
   expect(await scenario.listNotifications()).toEqual([]);
 });
 
+test('does not list a missed check-in', async () => {
+  const { admin, submitAlert, callEvent } = await createScenario();
+  const { id } = await submitAlert();
+  await context.db('safety_alerts').where({ id }).update({ kind: 'overdue' });
+
+  const { body } = await callEvent(admin, 'listLiveRiders');
+
+  expect(body.items.map(({ alert }) => alert)).toEqual([null, null]);
+});
+
 test('replaces the alert when the rider is OK', async () => {
   const { submitAndRelay, listNotifications } = await createScenario();
   await submitAndRelay();
