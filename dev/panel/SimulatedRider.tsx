@@ -14,7 +14,7 @@ import axios from 'axios';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 /** Enough for a gap of more than 2 km on a winding road. */
-const FALL_BEHIND_S = 400;
+const FALL_BEHIND_S = 300;
 
 interface SimulatedRiderProps {
   apiUrl: string;

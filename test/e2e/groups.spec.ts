@@ -1,10 +1,14 @@
 import { formatInviteCode, groupEndpoints } from '@kelok/core';
 
+import { createLiveRide, createPlannedEvent } from '../../dev/seed/factories/events';
 import { createGroup } from '../../dev/seed/factories/groups';
 import { createPost } from '../../dev/seed/factories/posts';
+import { createEmergencyContact } from '../../dev/seed/factories/safety';
 import { createUser } from '../../dev/seed/factories/users';
+import { createFix } from '../fakes/locationFixes';
 import { expect, test } from './support/fixtures';
 import { fillCredentials, fillWelcome } from './support/onboardingActions';
+import { holdButton } from './support/safetyActions';
 
 async function createPrivateGroup({ context }) {
   const [admin, member] = [await createUser(context), await createUser(context)];
@@ -153,4 +157,80 @@ test('a removed member loses the group chat that they have open', async ({ openP
   await adminPhone.tapDialogButton('Remove');
 
   await expect(phone.getText('Not available')).toBeVisible();
+});
+
+test('two riders see each other move from the start of a group ride to its end', async ({
+  openPhone,
+  server,
+}) => {
+  const [admin, rider] = [await createUser(server.context), await createUser(server.context)];
+  const group = await createGroup(server.context, admin, {
+    visibility: 'private',
+    members: [rider],
+  });
+  const event = await createPlannedEvent(server.context, admin, { groupId: group.id });
+  const adminPhone = await openPhone(admin, `/event/${event.id}`);
+  const riderPhone = await openPhone(rider, `/event/${event.id}`);
+
+  await test.step('the rider sees who is going, and joins', async () => {
+    await expect(riderPhone.getButton(admin.username)).toBeVisible();
+    await riderPhone.tapButton('Join');
+  });
+
+  await test.step('both share once the admin has started the ride', async () => {
+    await adminPhone.tapButton('Start ride');
+    await adminPhone.tapDialogButton('Start ride');
+    for (const phone of [adminPhone, riderPhone]) {
+      await phone.moveTo(createFix({ lat: 16.128, lng: 108.121 }));
+      await phone.tapButton('Open live map');
+      await phone.tapButton('Share my position');
+    }
+    await expect(adminPhone.getButton(rider.username)).toBeVisible();
+    await expect(riderPhone.getButton(admin.username)).toBeVisible();
+  });
+
+  await test.step('a signal reaches the other rider', async () => {
+    await riderPhone.getByRole('switch', 'Fuel').click();
+    await expect(adminPhone.getText(`${rider.username} needs fuel`)).toBeVisible();
+  });
+
+  await test.step('a locked phone goes on sharing', async () => {
+    await riderPhone.setState({ isForeground: false });
+    await riderPhone.moveTo(createFix({ lat: 16.155, lng: 108.121 }));
+    await riderPhone.advanceTime(10_000);
+    await expect(adminPhone.getText('3.0 km from the nearest rider')).toBeVisible();
+    await riderPhone.setState({ isForeground: true });
+  });
+
+  await test.step('the ride ends for both', async () => {
+    await adminPhone.tapButton('2 riders');
+    await adminPhone.tapButton('End ride');
+    await adminPhone.tapDialogButton('End ride');
+    await expect(riderPhone.getText('The group ride has ended')).toBeVisible();
+  });
+
+  await test.step('the saved ride has the groupRideId', async () => {
+    await riderPhone.tapButton(/^Back to/);
+    await riderPhone.tapButton('Stop');
+    await riderPhone.tapButton('Save ride');
+    await expect
+      .poll(() => server.context.db('rides').where({ userId: rider.id }).pluck('groupRideId'))
+      .toEqual([event.id]);
+  });
+});
+
+test("a participant's SOS shows on the live map with its position", async ({
+  openPhone,
+  server,
+}) => {
+  const [admin, rider] = [await createUser(server.context), await createUser(server.context)];
+  await createEmergencyContact(server.context, rider);
+  const ride = await createLiveRide(server.context, admin, { participants: [rider] });
+  const adminPhone = await openPhone(admin, `/event/${ride.id}/live`);
+  const riderPhone = await openPhone(rider, '/sos');
+  const alert = adminPhone.getButton(new RegExp(`^${rider.username} sent an SOS`));
+
+  await holdButton(riderPhone, 'Send SOS', alert);
+
+  await expect(alert).toContainText('16.06780, 108.22080');
 });

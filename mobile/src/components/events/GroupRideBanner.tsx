@@ -3,9 +3,11 @@ import { differenceInHours } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useOwnEvents } from '@/hooks/queries/useEvents';
@@ -18,25 +20,37 @@ import { useEventTimeLabel } from './useEventTimeLabel';
 
 /** A ride further ahead does not deserve room on the recorder. */
 const MAX_LEAD_HOURS = 24;
+/** On a shorter screen the banner would crop the figures, so a button on the map replaces it. */
+const MIN_BANNER_SCREEN_HEIGHT = 720;
 
 function RideLink({ ride, isSharing }: { ride: EventSummary; isSharing: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const timeLabel = useEventTimeLabel(ride.startsAt);
   const isLive = ride.state === 'live';
   const liveLabel = t(isSharing ? 'events.live.sharing' : 'events.status.live');
   const status = isLive ? liveLabel : timeLabel;
+  const label = `${status}: ${ride.title}`;
+  const icon = isLive ? 'radio' : 'calendar';
 
+  function openRide(): void {
+    // The recorder and the live map link to each other, so each replaces the other in the stack.
+    if (isLive) router.replace(`/event/${ride.id}/live`);
+    else router.push(`/event/${ride.id}`);
+  }
+
+  if (height < MIN_BANNER_SCREEN_HEIGHT) {
+    return (
+      <View style={[styles.mapButton, { marginTop: insets.top }]}>
+        <IconButton icon={icon} label={label} appearance="filled" size="glove" onPress={openRide} />
+      </View>
+    );
+  }
   return (
-    <Touchable
-      label={`${status}: ${ride.title}`}
-      // The recorder and the live map link to each other, so each replaces the other in the stack.
-      onPress={() =>
-        isLive ? router.replace(`/event/${ride.id}/live`) : router.push(`/event/${ride.id}`)
-      }
-      style={styles.banner}
-    >
-      <Icon name={isLive ? 'radio' : 'calendar'} size={22} color="highlight" />
+    <Touchable label={label} onPress={openRide} style={styles.banner}>
+      <Icon name={icon} size={22} color="highlight" />
       <View style={styles.text}>
         <Typography variant="eyebrow" color="highlight" numberOfLines={1}>
           {status}
@@ -72,4 +86,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.ink,
   },
   text: { flex: 1 },
+  // Beneath the button that minimizes the recorder.
+  mapButton: { position: 'absolute', left: SPACE.x4, top: TARGET_SIZE.glove + SPACE.x6 },
 }));

@@ -57,7 +57,6 @@ function RiderDistanceRow({
         .filter(Boolean)
         .join(', ')}
       aria-selected={isFollowed}
-      disabled={!position}
       onPress={onPress}
       style={styles.row}
     >

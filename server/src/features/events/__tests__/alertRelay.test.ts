@@ -39,15 +39,13 @@ test('pushes an SOS with its position on the emergency channel', async () => {
 
   await submitAlert();
 
-  await expect
-    .poll(listPushes)
-    .toMatchObject([
-      {
-        title: `${user.username} may need help`,
-        body: '16.18750, 108.13110',
-        channel: 'emergency',
-      },
-    ]);
+  await expect.poll(listPushes).toMatchObject([
+    {
+      title: `${user.username} may need help`,
+      body: '16.18750, 108.13110',
+      channel: 'emergency',
+    },
+  ]);
 });
 
 test('pushes a crash whose countdown ran out on the server', async () => {
