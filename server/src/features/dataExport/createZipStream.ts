@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 import { ZipFile } from 'yazl';
@@ -7,6 +7,13 @@ export interface ZipEntry {
   path: string;
   /** Text is compressed; a buffer is stored as it is. */
   content: Buffer | string | AsyncIterable<string>;
+}
+
+function createSourceStream(content: ZipEntry['content']): Readable {
+  // yazl retains every source until the archive ends, and `Readable.from` retains its argument.
+  if (typeof content === 'string' || Buffer.isBuffer(content))
+    return new PassThrough().end(content);
+  return Readable.from(content, { objectMode: false });
 }
 
 async function addEntries(
@@ -19,7 +26,7 @@ async function addEntries(
   output.once('close', () => source?.destroy());
   for await (const { path, content } of entries) {
     if (output.destroyed) return;
-    source = Readable.from(content, { objectMode: false });
+    source = createSourceStream(content);
     zipFile.addReadStream(source, path, { compress: !Buffer.isBuffer(content) });
     await finished(source);
   }
