@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { postListEndpoints } from '@kelok/core';
 import { expect, test } from 'vitest';
 
+import { createGroup } from '../../../../../dev/seed/factories/groups';
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createBlock, createFollow } from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
@@ -78,6 +79,17 @@ test('the feed pages past thousands of posts by other riders', async () => {
   const [newId] = await insertPosts(author, 1);
 
   expect(await listAllIds(viewer)).toEqual([newId, oldId]);
+});
+
+test("a full page of followed riders' posts includes a group post between them", async () => {
+  const { viewer, author } = await createViewerAndAuthor();
+  const stranger = await createUser(context);
+  const { id: groupId } = await createGroup(context, viewer);
+  await insertPosts(author, 4, { createdAt: '2025-06-01' });
+  const [groupPostId] = await insertPosts(stranger, 1, { createdAt: '2025-06-02', groupId });
+  await insertPosts(stranger, 10, { createdAt: '2025-06-03' });
+
+  expect((await listAllIds(viewer))[0]).toBe(groupPostId);
 });
 
 test('a feed page takes two queries, whatever its posts hold', async () => {
