@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -12,7 +12,7 @@ import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { GROUP_VISIBILITY_ICONS } from './groupIcons';
 import { GroupPicture } from './GroupPicture';
 
-const COVER_HEIGHT = 164;
+const COVER_ASPECT_RATIO = 2.6;
 
 interface GroupHeaderProps {
   group: GroupItem;
@@ -59,9 +59,10 @@ export function GroupHeader({ group, children }: GroupHeaderProps): ReactNode {
 }
 
 export function GroupHeaderSkeleton(): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <>
-      <Skeleton height={COVER_HEIGHT} borderRadius={0} />
+      <Skeleton height={width / COVER_ASPECT_RATIO} borderRadius={0} />
       <View style={styles.body}>
         <Skeleton width="25%" height={12} />
         <Skeleton width="70%" height={32} />
@@ -73,7 +74,7 @@ export function GroupHeaderSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: COVER_HEIGHT },
+  cover: { aspectRatio: COVER_ASPECT_RATIO },
   body: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingTop: SPACE.x4, paddingBottom: SPACE.x3 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginTop: SPACE.x1 },
 });
