@@ -9,16 +9,8 @@ import { expect, test } from 'vitest';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { startGroupServer } from './startGroupServer';
 
-const {
-  context,
-  url,
-  callApi,
-  createScenario,
-  getGroup,
-  changeMember,
-  listIds,
-  listNotifications,
-} = await startGroupServer();
+const { context, url, callApi, createScenario, changeMember, listIds, listNotifications } =
+  await startGroupServer();
 const { join, leave, withdraw, listMembers, searchInvitees } = membershipEndpoints;
 
 function joinByCode(rider, code) {
