@@ -17,6 +17,14 @@ async function downloadRegion(phone) {
   await expect(phone.getText('Ready · 2.0 MB')).toBeVisible();
 }
 
+/** The app stores them soon after launch, and logs an error if the storage is full by then. */
+async function waitForStoredContacts({ page }, user) {
+  const path = `accounts/${user.id}/emergency-contacts.json`;
+  await expect
+    .poll(() => page.evaluate((value) => window.kelokPhone.services.files.readText(value), path))
+    .not.toBeNull();
+}
+
 test('says so when the server offers no regions', async ({ server, openPhone }) => {
   const phone = await openPhone(await createUser(server.context), '/settings');
 
@@ -97,7 +105,9 @@ test('updates a region whose file the operator replaced', async ({
 
 test('says how much space a download lacks', async ({ server, openPhone, regionDirectory }) => {
   await writeSampleRegion(regionDirectory, 'Da Nang');
-  const phone = await openPhone(await createUser(server.context), SCREEN_PATH);
+  const user = await createUser(server.context);
+  const phone = await openPhone(user, SCREEN_PATH);
+  await waitForStoredContacts(phone, user);
   await phone.setState({ isStorageFull: true });
 
   await phone.tapButton('Download Da Nang');
