@@ -183,7 +183,7 @@ test('two riders see each other move from the start of a group ride to its end',
     for (const phone of [adminPhone, riderPhone]) {
       await phone.moveTo(createFix({ lat: 16.128, lng: 108.121 }));
       await phone.tapButton('Open live map');
-      await phone.tapButton('Share my position');
+      await phone.tapButton('Share my location');
     }
     await expect(adminPhone.getButton(rider.username)).toBeVisible();
     await expect(riderPhone.getButton(admin.username)).toBeVisible();

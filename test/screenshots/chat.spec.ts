@@ -53,7 +53,7 @@ test('sending', async ({ openPhone, server: { context }, captureScreen, translat
   await phone.getField(translate('chat.message')).fill(translate('chat.emptyThread.direct'));
   await captureScreen(phone, 'chat-draft');
   await phone.setState({ isOnline: false });
-  await phone.tapButton(translate('chat.send'));
+  await phone.tapButton(translate('common.send'));
   await captureScreen(phone, 'chat-waiting');
   await setPrivacy(context, peer, { messagesFrom: 'followers' });
   await phone.setState({ isOnline: true });
@@ -75,7 +75,7 @@ test('long offer', async ({ openPhone, server: { context }, captureScreen, trans
     offer: { amountMinor: 110_000_000_000, currency: 'IDR' },
   });
   const phone = await openPhone(seller, `/messages/${threadId}`);
-  await phone.tapButton(translate('chat.offer.accept'));
+  await phone.tapButton(translate('common.accept'));
   await captureScreen(phone, 'chat-offer-accepted');
 
   await releaseReservation(context, seller.id, listing.id);

@@ -44,7 +44,7 @@ test('saved routes', async ({ openSeededPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'routes-empty');
   await phone.tapButton(translate('rides.saved.findRoutes'));
   await phone.tapButton(/^Vòng Sơn Trà/);
-  await phone.tapButton(translate('rides.saved.save'));
+  await phone.tapButton(translate('common.save'));
   await captureScreen(phone, 'ride-of-another-rider');
   await phone.tapButton(translate('common.back'));
   await savedView.click();

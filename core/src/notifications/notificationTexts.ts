@@ -14,7 +14,7 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     th: '{actor} ถูกใจโพสต์ของคุณ',
     vi: '{actor} đã thích bài viết của bạn',
     fil: 'Ni-like ni {actor} ang post mo',
-    ms: '{actor} menyukai hantaran anda',
+    ms: '{actor} menyukai siaran anda',
   },
   comment: {
     en: '{actor} commented on your post',
@@ -22,7 +22,7 @@ export const NOTIFICATION_TEXTS: Record<NotificationType, Record<Language, strin
     th: '{actor} แสดงความคิดเห็นในโพสต์ของคุณ',
     vi: '{actor} đã bình luận về bài viết của bạn',
     fil: 'Nag-comment si {actor} sa post mo',
-    ms: '{actor} mengomen hantaran anda',
+    ms: '{actor} mengomen siaran anda',
   },
   mention: {
     en: '{actor} mentioned you',

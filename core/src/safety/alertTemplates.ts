@@ -40,7 +40,7 @@ export const ALERT_TEMPLATES: Record<Language, AlertTemplates> = {
     formatOverdue: (username, location, time) =>
       `${username} belum tiba dari perjalanannya dan belum check-in. Rencana tiba: ${time}. Lokasi: ${location}.`,
     formatCheckInEnd: (username) =>
-      `${username} baik-baik saja, hanya tak ada sinyal data. Abaikan peringatan terlambat untuk perjalanan ini.`,
+      `${username} baik-baik saja, hanya tidak ada sinyal data. Abaikan peringatan terlambat untuk perjalanan ini.`,
     formatExtension: (username, time) =>
       `${username} baik-baik saja tetapi terlambat. Perkiraan tiba sekarang: ${time}.`,
     formatPositionAge: (age) => `posisi terakhir, ${age} sebelumnya`,
@@ -102,9 +102,9 @@ export const ALERT_TEMPLATES: Record<Language, AlertTemplates> = {
     formatAlert: (username, location, time) =>
       `${username} mungkin perlukan bantuan. Lokasi: ${location}. Masa: ${time}.`,
     formatOverdue: (username, location, time) =>
-      `${username} lewat daripada tunggangannya dan belum daftar tiba. Jangka tiba: ${time}. Lokasi: ${location}.`,
+      `${username} lewat tiba dari perjalanannya dan belum memberi khabar. Jangka tiba: ${time}. Lokasi: ${location}.`,
     formatCheckInEnd: (username) =>
-      `${username} selamat tetapi tiada isyarat data. Abaikan amaran lewat untuk tunggangan ini.`,
+      `${username} selamat tetapi tiada isyarat data. Abaikan amaran lewat untuk perjalanan ini.`,
     formatExtension: (username, time) =>
       `${username} selamat tetapi lewat. Kini dijangka tiba sebelum ${time}.`,
     formatPositionAge: (age) => `lokasi terakhir, ${age} sebelumnya`,

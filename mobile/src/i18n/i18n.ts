@@ -14,6 +14,7 @@ import { initReactI18next } from 'react-i18next';
 import { useSettingsStore } from '@/store/settingsStore';
 
 import { createTranslation, type Translation } from './createTranslation';
+import { getFormatter } from './Formatter';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -33,6 +34,11 @@ void i18n.use(initReactI18next).init({
   // React renders values as text; HTML escaping would show entities to the rider.
   interpolation: { escapeValue: false },
 });
+
+// For `{{count, number}}`. The built-in format constructs an Intl.NumberFormat for each new value.
+i18n.services.formatter?.add('number', (value: number) =>
+  getFormatter(useSettingsStore.getState().language).formatNumber(value),
+);
 
 useSettingsStore.subscribe(({ language }) => {
   if (language !== i18n.language) void i18n.changeLanguage(language);

@@ -26,13 +26,13 @@ export default function FollowRequestsScreen(): ReactNode {
           <RiderRow rider={rider}>
             <IconButton
               icon="x"
-              label={`${t('riders.requests.decline')} ${rider.username}`}
+              label={`${t('common.decline')} ${rider.username}`}
               onPress={() => answerRequest({ userId: rider.id, isFollower: false })}
             />
             <IconButton
               icon="check"
               appearance="filled"
-              label={`${t('riders.requests.approve')} ${rider.username}`}
+              label={`${t('common.approve')} ${rider.username}`}
               onPress={() => answerRequest({ userId: rider.id, isFollower: true })}
             />
           </RiderRow>

@@ -97,7 +97,7 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
         <IconButton
           icon="arrow-up"
           appearance="filled"
-          label={t('chat.send')}
+          label={t('common.send')}
           isDisabled={isBusy || isTooLong || (characterCount === 0 && photos.length === 0)}
           onPress={sendMessage}
         />

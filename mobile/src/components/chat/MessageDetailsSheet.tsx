@@ -42,7 +42,7 @@ export function MessageDetailsSheet({
           isDestructive
           icon="flag"
           trailingIcon={null}
-          label={t('chat.reportMessage')}
+          label={t('reports.titles.message')}
           onPress={onReport}
         />
       )}

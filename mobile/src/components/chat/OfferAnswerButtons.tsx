@@ -36,13 +36,13 @@ export function OfferAnswerButtons({
   return (
     <View style={styles.buttons}>
       <ActionButton
-        label={t('chat.offer.decline')}
+        label={t('common.decline')}
         appearance="outlined"
         onPress={() => mutation.mutate('declined')}
         style={styles.button}
       />
       <ActionButton
-        label={t('chat.offer.accept')}
+        label={t('common.accept')}
         onPress={() => mutation.mutate('accepted')}
         style={styles.button}
       />

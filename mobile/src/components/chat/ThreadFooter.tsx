@@ -24,10 +24,10 @@ function RestrictionNotice({ restriction, peer }: RestrictionNoticeProps): React
   const blockMutation = useRelationshipMutation(setBlockedOperation);
   const action = {
     blocked_by_viewer: {
-      label: t('chat.unblock'),
+      label: t('riders.unblock'),
       onPress: () => blockMutation.mutate({ userId: peer.id, isBlocked: false }),
     },
-    followers_only: { label: t('chat.viewProfile'), onPress: () => openRiderProfile(peer.id) },
+    followers_only: { label: t('common.viewProfile'), onPress: () => openRiderProfile(peer.id) },
     unavailable: null,
   }[restriction];
 

@@ -25,7 +25,7 @@ function PeerMenu({ peer, isBlocked, muteItem, onReport, onClose }: PeerMenuProp
   const blockItem = useBlockAction(peer);
   const { id, username } = peer;
   const items: ListRowProps[] = [
-    { icon: 'user', label: t('chat.viewProfile'), onPress: () => openRiderProfile(id) },
+    { icon: 'user', label: t('common.viewProfile'), onPress: () => openRiderProfile(id) },
     muteItem,
     { icon: 'flag', label: t('chat.reportRider', { username }), onPress: onReport },
   ];

@@ -35,7 +35,7 @@ export function ArrivalTimeField({
   const time = formatter.formatDate(arriveByMs, 'time');
   const minuteCount = Math.ceil((arriveByMs - nowMs) / 60_000);
   const duration = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
-  const dayText = t(isSameDay(arriveByMs, nowMs) ? 'common.today' : 'checkIn.tomorrow');
+  const dayText = t(isSameDay(arriveByMs, nowMs) ? 'common.today' : 'common.tomorrow');
   const durationText = t(duration.hours > 0 ? 'checkIn.inHours' : 'checkIn.inMinutes', duration);
   const caption = minuteCount > 0 ? `${dayText} · ${durationText}` : t('checkIn.timePassed');
 

@@ -33,7 +33,7 @@ export function MeetingPinField({
         label={t('events.meetingPoint')}
         icon="map-pin"
         value={position && (findPlaceName(position, language) ?? formatCoordinates(position))}
-        placeholder={t('events.form.choosePin')}
+        placeholder={t('places.dropPin')}
         error={fieldState.error && t('events.form.pinRequired')}
         onPress={() => setIsPickerOpen(true)}
       />

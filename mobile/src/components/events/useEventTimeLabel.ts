@@ -12,6 +12,6 @@ export function useEventTimeLabel(startsAt: string): string {
   const dayCount = differenceInCalendarDays(startsAt, nowMs);
   const time = formatter.formatDate(startsAt, 'time');
   if (dayCount === 0) return `${t('common.today')} · ${time}`;
-  if (dayCount === 1) return `${t('events.tomorrow')} · ${time}`;
+  if (dayCount === 1) return `${t('common.tomorrow')} · ${time}`;
   return `${formatter.formatDate(startsAt, isSameYear(nowMs, startsAt) ? 'shortWeekday' : 'shortWithYear')} · ${time}`;
 }

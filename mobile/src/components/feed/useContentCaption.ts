@@ -10,6 +10,6 @@ export function useContentCaption(content: AuthoredText, entry: OutboxEntry | un
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const ageLabel = useAgeLabel(content.createdAt);
-  if (entry && !entry.failure) return t(isOnline ? 'feed.sending' : 'feed.waitingForSignal');
+  if (entry && !entry.failure) return t(isOnline ? 'feed.sending' : 'common.waitingForSignal');
   return content.isEdited ? `${ageLabel} · ${t('feed.edited')}` : ageLabel;
 }

@@ -68,7 +68,7 @@ export function ServiceEntryForm(source: ServiceEntrySource): ReactNode {
         )}
       />
       <ChipsField
-        label={t('garage.entry.currency')}
+        label={t('market.currency')}
         options={CURRENCIES}
         getOptionLabel={(option) => option}
         value={currency}

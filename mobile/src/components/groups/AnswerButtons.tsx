@@ -35,7 +35,7 @@ function AnswerButtons({ acceptLabel, entry, onAnswer }: AnswerButtonsProps): Re
       ) : (
         <View style={styles.buttons}>
           <ActionButton
-            label={t('groups.actions.decline')}
+            label={t('common.decline')}
             appearance="outlined"
             size="compact"
             onPress={() => sendAnswer(false)}
@@ -59,7 +59,7 @@ export function InvitationButtons({ groupId }: { groupId: string }): ReactNode {
   const { mutate } = useOutboxMutation(changeMembershipOperation, groupId);
   return (
     <AnswerButtons
-      acceptLabel={t('groups.accept')}
+      acceptLabel={t('common.accept')}
       entry={useFirstOutboxEntry(groupId)}
       onAnswer={(isAccepted) => mutate({ groupId, action: isAccepted ? 'join' : 'withdraw' })}
     />
@@ -78,7 +78,7 @@ export function JoinRequestButtons({
   const { entry, changeMember } = useMemberChange(groupId, userId);
   return (
     <AnswerButtons
-      acceptLabel={t('groups.actions.approve')}
+      acceptLabel={t('common.approve')}
       entry={entry}
       onAnswer={(isAccepted) => changeMember(isAccepted ? 'approve' : 'decline')}
     />

@@ -25,7 +25,8 @@ function useStatusBadge({ id, membership }: GroupItem): { label: string; tone: T
   const isOnline = useIsOnline();
   const entry = useFirstOutboxEntry(id);
   if (entry?.failure) return { label: t('common.notSent'), tone: 'error' };
-  if (entry) return { label: t(isOnline ? 'outbox.sending' : 'outbox.waiting'), tone: 'neutral' };
+  if (entry)
+    return { label: t(isOnline ? 'outbox.sending' : 'common.waitingForSignal'), tone: 'neutral' };
   if (membership?.role === 'admin') return { label: t('groups.admin'), tone: 'info' };
   if (!membership) return null;
   const { state } = membership;

@@ -35,7 +35,7 @@ function InviteeRow({ groupId, rider }: { groupId: string; rider: GroupRider }):
           </View>
         ) : (
           <ActionButton
-            label={t(state === 'requested' ? 'groups.actions.approve' : 'groups.actions.invite')}
+            label={t(state === 'requested' ? 'common.approve' : 'groups.actions.invite')}
             appearance="outlined"
             size="compact"
             onPress={() => changeMember('invite')}

@@ -23,7 +23,7 @@ export function MemberRow({ groupId, rider, renderControls }: MemberRowProps): R
   const isWaiting = entry && !entry.failure && !isOnline;
   return (
     <>
-      <RiderRow rider={rider} description={isWaiting ? t('outbox.waiting') : undefined}>
+      <RiderRow rider={rider} description={isWaiting ? t('common.waitingForSignal') : undefined}>
         {renderControls(changeMember)}
       </RiderRow>
       {entry && (

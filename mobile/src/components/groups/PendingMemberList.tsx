@@ -43,13 +43,13 @@ export function PendingMemberList({
       <>
         <IconButton
           icon="x"
-          label={`${t('groups.actions.decline')} ${rider.username}`}
+          label={`${t('common.decline')} ${rider.username}`}
           onPress={() => changeMember('decline')}
         />
         <IconButton
           icon="check"
           appearance="filled"
-          label={`${t('groups.actions.approve')} ${rider.username}`}
+          label={`${t('common.approve')} ${rider.username}`}
           onPress={() => changeMember('approve')}
         />
       </>

@@ -29,7 +29,7 @@ function ReportQueue(): ReactNode {
           icon="check-circle"
           title={t('moderation.queue.emptyTitle')}
           message={t('moderation.queue.emptyMessage')}
-          action={{ label: t('moderation.queue.refresh'), onPress: query.refetch }}
+          action={{ label: t('common.checkAgain'), onPress: query.refetch }}
         />
       }
     />

@@ -19,7 +19,7 @@ export function FollowRequestActions({
   return (
     <>
       <ActionButton
-        label={t('riders.requests.decline')}
+        label={t('common.decline')}
         appearance="outlined"
         size="compact"
         isDisabled={isAnswered}
@@ -27,7 +27,7 @@ export function FollowRequestActions({
         style={styles.button}
       />
       <ActionButton
-        label={t('riders.requests.approve')}
+        label={t('common.approve')}
         size="compact"
         isDisabled={isAnswered}
         onPress={() => answerRequest({ userId, isFollower: true })}

@@ -64,7 +64,7 @@ export function RegionList(): ReactNode {
         icon="map"
         title={t('maps.emptyTitle')}
         message={t('maps.emptyMessage')}
-        action={{ label: t('maps.checkAgain'), onPress: refetchRegions }}
+        action={{ label: t('common.checkAgain'), onPress: refetchRegions }}
       />
     );
   }

@@ -23,7 +23,8 @@ function WaitingBadge({ isBlocked }: { isBlocked: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (isBlocked) return <Badge tone="neutral" icon="pause" label={t('outbox.blocked')} />;
-  if (!isOnline) return <Badge tone="neutral" icon="wifi-off" label={t('outbox.waiting')} />;
+  if (!isOnline)
+    return <Badge tone="neutral" icon="wifi-off" label={t('common.waitingForSignal')} />;
   return <Badge icon="upload-cloud" label={t('outbox.sending')} />;
 }
 

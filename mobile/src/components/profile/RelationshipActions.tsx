@@ -24,7 +24,7 @@ export function RelationshipActions({ profile }: { profile: Profile }): ReactNod
 
   function openThread(): void {
     if (profile.canMessage) router.push(`/messages/with/${userId}`);
-    else showToast(t('profile.messagesRestricted', { username }));
+    else showToast(t('chat.restrictions.followers_only', { username }));
   }
 
   return (
@@ -32,13 +32,13 @@ export function RelationshipActions({ profile }: { profile: Profile }): ReactNod
       {profile.followerState === 'requested' && !isAnswered && (
         <Notice tone="info" icon="user-plus" message={t('riders.requests.received', { username })}>
           <ActionButton
-            label={t('riders.requests.approve')}
+            label={t('common.approve')}
             appearance="link"
             size="compact"
             onPress={() => answerRequest({ userId, isFollower: true })}
           />
           <ActionButton
-            label={t('riders.requests.decline')}
+            label={t('common.decline')}
             appearance="link"
             size="compact"
             onPress={() => answerRequest({ userId, isFollower: false })}

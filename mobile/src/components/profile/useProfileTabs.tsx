@@ -40,7 +40,7 @@ function usePostsTab({ profile: { id, username }, isOwn }: ProfileProps): ListTa
 function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): ListTab {
   const { t } = useTranslation();
   const query = useRiderRidesQuery(id);
-  const action = { label: t('profile.tabs.rides.action'), onPress: () => router.push('/recorder') };
+  const action = { label: t('recorder.startRide'), onPress: () => router.push('/recorder') };
   return {
     query,
     rows: (query.data ?? []).map((ride) => ({ id: ride.id, element: <RideRow ride={ride} /> })),
@@ -48,7 +48,7 @@ function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): ListTa
     emptyState: (
       <StatusMessage
         icon="navigation"
-        title={t('profile.tabs.rides.emptyTitle')}
+        title={t('rides.emptyTitle')}
         message={t(`profile.tabs.rides.${isOwn ? 'emptyOwn' : 'emptyOther'}`, { username })}
         action={isOwn ? action : undefined}
       />

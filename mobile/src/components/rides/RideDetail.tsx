@@ -27,7 +27,7 @@ export function RideDetail({ ride }: { ride: Ride }): ReactNode {
       <RideHeading ride={ride} isOwn={isOwn} />
       {!isOwn && (
         <View style={styles.rider}>
-          <RiderRow rider={ride.rider} description={t('rides.viewProfile')} />
+          <RiderRow rider={ride.rider} description={t('common.viewProfile')} />
         </View>
       )}
       <RideStatsGrid stats={ride} />

@@ -34,7 +34,7 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   return (
     <View style={styles.bar}>
       <ActionButton
-        label={t(isSaved ? 'rides.saved.saved' : 'rides.saved.save')}
+        label={t(isSaved ? 'rides.saved.saved' : 'common.save')}
         icon={isSaved ? 'check' : 'bookmark'}
         appearance="outlined"
         onPress={toggleSaved}

@@ -102,7 +102,7 @@ export function EmergencyContactForm({
           label={t('safety.form.country')}
           options={SUPPORTED_COUNTRIES}
           getOptionLabel={(option) =>
-            `${t(`safety.countries.${option}`)} (+${getCountryCallingCode(option)})`
+            `${t(`places.countries.${option}`)} (+${getCountryCallingCode(option)})`
           }
         />
       )}

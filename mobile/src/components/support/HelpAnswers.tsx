@@ -53,7 +53,10 @@ export function HelpAnswers(): ReactNode {
       <Section title={t('support.safety')}>
         <Answer name="crashDetection" icon="shield" />
         <Answer name="crashLimits" icon="alert-triangle" />
+        <Answer name="sos" icon="life-buoy" />
+        <Answer name="checkIn" icon="clock" />
         <Answer name="home" icon="home" />
+        <Answer name="report" icon="flag" />
       </Section>
     </>
   );

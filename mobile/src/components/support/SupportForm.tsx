@@ -50,7 +50,7 @@ export function SupportForm(): ReactNode {
         hint={t('support.messageHint', { email })}
         multiline
       />
-      <SubmitButton label={t('support.send')} mutation={request} onPress={submitForm} />
+      <SubmitButton label={t('common.send')} mutation={request} onPress={submitForm} />
     </>
   );
 }

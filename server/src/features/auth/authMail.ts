@@ -47,8 +47,8 @@ const TEXTS: Record<Language, Record<TextKey, string>> = {
       'Tài khoản của bạn không có mật khẩu để đặt lại. Trong ứng dụng, hãy tiếp tục với Apple hoặc Google như lúc đăng ký.',
   },
   fil: {
-    sign_up: 'Ang iyong Kelok sign-up code',
-    password_reset: 'Ang code para i-reset ang iyong Kelok password',
+    sign_up: 'Ang Kelok sign-up code mo',
+    password_reset: 'Ang code para i-reset ang Kelok password mo',
     codeNote: `Ilagay ito sa app sa loob ng ${TTL_MINUTES} minuto. Huwag itong ibahagi. Kung hindi mo ito hiningi, balewalain ang email na ito.`,
     existsSubject: 'May Kelok account ka na',
     existsText:

@@ -8,7 +8,7 @@ const TEXTS: Record<Language, [title: string, hint: string]> = {
   th: ['มีคนแชร์โพสต์ให้คุณ', 'ต้องใช้แอป Kelok เพื่อดูโพสต์นี้'],
   vi: ['Có người chia sẻ một bài viết', 'Bạn cần ứng dụng Kelok để xem.'],
   fil: ['May nag-share ng post', 'Kailangan mo ang Kelok app para makita ito.'],
-  ms: ['Seorang penunggang berkongsi hantaran', 'Anda perlukan aplikasi Kelok untuk melihatnya.'],
+  ms: ['Seorang penunggang berkongsi siaran', 'Anda perlukan aplikasi Kelok untuk melihatnya.'],
 };
 
 /** Posts are for members only, so the page shows nothing of one, not even whether it exists. */

@@ -77,7 +77,7 @@ function SaveRideForm({ ride: { rideId, recording } }: { ride: ActiveRide }): Re
         />
       </View>
       {stats.distanceM === 0 && (
-        <Notice tone="warning" icon="info" message={t('recorder.noMovement')} />
+        <Notice tone="warning" icon="info" message={t('rides.noRoute.notRecorded')} />
       )}
       <RideFormFields control={control} />
       <MotorcyclePicker choice={motorcycleChoice} />

@@ -57,7 +57,7 @@ export default function PrivacyScreen(): ReactNode {
           </FieldFrame>
           <ListRow
             icon="home"
-            label={t('profile.privacy.zones')}
+            label={t('rides.zones.title')}
             description={t('profile.privacy.zonesHint')}
             onPress={() => router.push('/settings/privacy-zones')}
           />

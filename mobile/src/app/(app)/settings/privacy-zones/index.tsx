@@ -14,7 +14,7 @@ export default function PrivacyZonesScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Page>
-      <PageHeader eyebrow={t('rides.zones.eyebrow')} title={t('rides.zones.title')} />
+      <PageHeader eyebrow={t('profile.privacy.title')} title={t('rides.zones.title')} />
       <OfflineNotice />
       <PrivacyZoneList />
       <ActionButton
