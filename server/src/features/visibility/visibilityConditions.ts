@@ -24,18 +24,13 @@ export function isActiveRider(riderColumn: string): Condition {
 
 /** The rider is active, and neither of the two has blocked the other. */
 export function isVisibleRider(viewerId: ViewerId, riderColumn: string): Condition {
-  const bindings = [viewerId, riderColumn];
+  // One hashed set of the viewer's blocks. As two joins, they take longer to plan than a page to read.
   return (query) =>
-    query
-      .where(isActiveRider(riderColumn))
-      .whereRaw(
-        'not exists (select from blocks outgoing where outgoing."blockerId" = ? and outgoing."blockedId" = ??)',
-        bindings,
-      )
-      .whereRaw(
-        'not exists (select from blocks incoming where incoming."blockedId" = ? and incoming."blockerId" = ??)',
-        bindings,
-      );
+    query.where(isActiveRider(riderColumn)).whereRaw(
+      `?? in (select outgoing."blockedId" from blocks outgoing where outgoing."blockerId" = ?
+        union all select incoming."blockerId" from blocks incoming where incoming."blockedId" = ?) is not true`,
+      [riderColumn, viewerId, viewerId],
+    );
 }
 
 /** The author is visible, and hidden content is visible to its author only. */
