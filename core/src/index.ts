@@ -1,6 +1,7 @@
 export * from './account';
 export * from './chat';
 export * from './checkIn';
+export * from './concurrency/SerialQueue';
 export * from './contract';
 export * from './events';
 export * from './feed';

@@ -35,6 +35,8 @@ export interface ServerDependencies {
 /** The first parameter of every service function and job handler. */
 export interface ServerContext extends ServerDependencies {
   db: Knex;
+  /** A pool for `POST /alerts` alone, so that an SOS never waits behind other requests. */
+  alertDb: Knex;
   jobs: JobQueue;
   rateLimiter: RateLimiter;
   realtime: RealtimeHub;

@@ -16,6 +16,7 @@ import { Batcher } from './realtime/Batcher';
 import { RealtimeHub } from './realtime/RealtimeHub';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const ALERT_POOL_SIZE = 2;
 
 export interface KelokServer {
   context: ServerContext;
@@ -43,6 +44,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
   const context: ServerContext = {
     ...dependencies,
     db,
+    alertDb: await connectDatabase(config.DATABASE_URL, ALERT_POOL_SIZE),
     jobs,
     realtime,
     rateLimiter: new RateLimiter(db),
@@ -68,6 +70,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
       await alertDispatcher.stop();
       await jobs.stop();
       await realtime.stop();
+      await context.alertDb.destroy();
       await db.destroy();
     },
   };

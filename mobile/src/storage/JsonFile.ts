@@ -1,7 +1,7 @@
+import { SerialQueue } from '@kelok/core';
 import type { z } from 'zod';
 
 import type { FileStore } from '@/device/FileStore';
-import { SerialQueue } from '@/lib/SerialQueue';
 
 /** Returns undefined for text that a kill or a full disk has cut short. */
 export function parseCompleteJson(text: string | null): unknown {

@@ -1,6 +1,7 @@
+import { SerialQueue } from '@kelok/core';
+
 import type { FileStore } from '@/device/FileStore';
 import { outboxEntrySchema, type OutboxEntry } from '@/lib/outbox/outboxEntry';
-import { SerialQueue } from '@/lib/SerialQueue';
 
 import { JsonFile } from './JsonFile';
 

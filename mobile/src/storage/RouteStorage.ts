@@ -1,4 +1,4 @@
-import { idSchema } from '@kelok/core';
+import { idSchema, SerialQueue } from '@kelok/core';
 import { z } from 'zod';
 
 import type { FileStore } from '@/device/FileStore';
@@ -8,7 +8,6 @@ import {
   type SavedRoute,
   type SavedRouteSummary,
 } from '@/lib/rides/savedRoute';
-import { SerialQueue } from '@/lib/SerialQueue';
 
 import { JsonFile } from './JsonFile';
 

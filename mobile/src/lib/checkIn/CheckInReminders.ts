@@ -1,8 +1,9 @@
+import { SerialQueue } from '@kelok/core';
+
 import type { LocalNotification, NotificationResponse } from '@/device/LocalNotifier';
 import { logError } from '@/lib/logError';
 import { isTracking } from '@/lib/recorder/RideRecorder';
 import type { SafetyContext } from '@/lib/safety/SafetyRuntime';
-import { SerialQueue } from '@/lib/SerialQueue';
 
 import type { CheckInManager } from './CheckInManager';
 import {

@@ -3,6 +3,7 @@ import {
   idSchema,
   isStalePosition,
   POSITION_INTERVAL_MS,
+  SerialQueue,
   type TimedPosition,
 } from '@kelok/core';
 import { z } from 'zod';
@@ -15,7 +16,6 @@ import type { Outbox } from '@/lib/outbox/Outbox';
 import { selectEntries, type OutboxContext } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import { isTracking, type RideRecorder } from '@/lib/recorder/RideRecorder';
-import { SerialQueue } from '@/lib/SerialQueue';
 import { JsonFile } from '@/storage/JsonFile';
 
 import { getSharingResourceId, setSharingOperation } from './eventOperations';

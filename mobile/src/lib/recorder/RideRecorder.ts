@@ -5,6 +5,7 @@ import {
   extendLiveLine,
   groupPointsBySegment,
   isNewFix,
+  SerialQueue,
   type LiveLine,
   type LocationFix,
   type Recording,
@@ -15,7 +16,6 @@ import { createStore } from 'zustand';
 import type { DeviceServices } from '@/device/DeviceServices';
 import type { FileStore } from '@/device/FileStore';
 import { i18n } from '@/i18n/i18n';
-import { SerialQueue } from '@/lib/SerialQueue';
 import { StorageError } from '@/storage/AccountFileStore';
 import { RecordingJournal, type JournalEntry } from '@/storage/RecordingJournal';
 

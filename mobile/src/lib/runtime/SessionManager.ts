@@ -2,6 +2,7 @@ import {
   accountEndpoints,
   accountSchema,
   authEndpoints,
+  SerialQueue,
   type Account,
   type Session,
 } from '@kelok/core';
@@ -12,7 +13,6 @@ import { ApiClient } from '@/api/ApiClient';
 import { hasErrorCode, RequestError } from '@/api/RequestError';
 import type { DeviceServices } from '@/device/DeviceServices';
 import { logError } from '@/lib/logError';
-import { SerialQueue } from '@/lib/SerialQueue';
 import { JsonFile } from '@/storage/JsonFile';
 import { requestStatusScreen } from '@/store/accountStatusStore';
 import { useSignUpStore } from '@/store/signUpStore';

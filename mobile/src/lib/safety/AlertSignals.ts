@@ -1,8 +1,9 @@
+import { SerialQueue } from '@kelok/core';
+
 import type { DeviceServices } from '@/device/DeviceServices';
 import type { LocalNotification, NotificationResponse } from '@/device/LocalNotifier';
 import { i18n } from '@/i18n/i18n';
 import { logError } from '@/lib/logError';
-import { SerialQueue } from '@/lib/SerialQueue';
 
 import type { AlertManager } from './AlertManager';
 import { getAlertStatus } from './alertStatus';

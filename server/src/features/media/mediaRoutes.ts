@@ -6,7 +6,7 @@ import { defineRoute } from '../../http/defineRoute';
 import type { RateLimit } from '../../http/RateLimiter';
 import { readPhoto, storePhoto } from './mediaService';
 import { assertValidSignature, signPhotoUrl } from './photoUrls';
-import { processImage } from './processImage';
+import { processUpload } from './processImage';
 import { readUploadedFile } from './readUploadedFile';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'photo-upload', maxCount: 200, windowS: 3600 };
@@ -18,7 +18,7 @@ export const mediaRoutes = [
     'signedIn',
     async (context, { viewer, query: { id = randomUUID() }, request, response }) => {
       await context.rateLimiter.consume(UPLOAD_LIMIT, viewer.id);
-      const image = await processImage(await readUploadedFile(request, response));
+      const image = await processUpload(await readUploadedFile(request, response));
       const photo = await storePhoto(context, { id, userId: viewer.id }, image);
       return { id, url: signPhotoUrl(context, photo) };
     },

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_SIDE_PX, type PhotoSize, type StoredPhoto } from '@kelok/core';
+import { MAX_PHOTO_SIDE_PX, SerialQueue, type PhotoSize, type StoredPhoto } from '@kelok/core';
 import { encode as encodeBlurhash } from 'blurhash';
 import sharp, { type Sharp } from 'sharp';
 
@@ -87,4 +87,14 @@ export async function processImage(input: Buffer): Promise<ProcessedImage> {
     blurhash: await createBlurhash(list),
     contents: { list, full: full.data },
   };
+}
+
+const uploadQueue = new SerialQueue();
+
+/**
+ * One image at a time, on two of Node's four pool threads. The others stay free for response
+ * compression and for the DNS lookup that precedes an emergency text.
+ */
+export function processUpload(input: Buffer): Promise<ProcessedImage> {
+  return uploadQueue.runTask(() => processImage(input));
 }
