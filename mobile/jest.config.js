@@ -1,6 +1,9 @@
+const { availableParallelism } = require('node:os');
+
 // Ahead of UTC, so that code that confuses the local day with the UTC day fails.
 process.env.TZ = 'Asia/Jakarta';
 
+const MAX_WORKER_COUNT = 4;
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -10,11 +13,11 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+function createProject(platform, directories) {
   const caller = { name: 'metro', bundler: 'metro', platform };
   return {
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/__tests__/*.test.ts?(x)`),
     setupFilesAfterEnv: ['<rootDir>/test/setupTests.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -27,4 +30,13 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [
+    createProject('android', ['src']),
+    // Only these directories hold code that differs by platform.
+    createProject('ios', ['src/components', 'src/device', 'src/hooks']),
+  ],
+  // Jest's default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
+  testTimeout: 60_000,
+};
