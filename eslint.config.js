@@ -66,6 +66,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['{core,mobile}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>; Metro bundles the whole index.' },
+      ],
+    },
+  },
+  {
     files: ['mobile/src/**/*.tsx'],
     ignores: TEST_FILES,
     rules: {

@@ -1,4 +1,6 @@
-import { addDays, roundToNearestMinutes, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { set } from 'date-fns/set';
 
 const MINUTE_MS = 60_000;
 const EXTENSION_MS = 30 * MINUTE_MS;

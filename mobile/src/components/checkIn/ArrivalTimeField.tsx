@@ -1,5 +1,5 @@
 import { MAX_CHECK_IN_DURATION_MS, resolveArrivalTime } from '@kelok/core';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
-import { addHours, roundToNearestMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import type { EventFields } from '@kelok/core';
-import { addYears } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

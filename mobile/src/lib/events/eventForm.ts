@@ -1,5 +1,8 @@
 import { eventFieldsSchema, type EventFields, type LatLng } from '@kelok/core';
-import { addDays, format, isSameMinute, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameMinute } from 'date-fns/isSameMinute';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { Clock } from '@/device/Clock';
