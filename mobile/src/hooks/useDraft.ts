@@ -12,3 +12,7 @@ export function useDraft<Draft>(
   const storedDraft = useStore(drafts.store, (draftByName) => draftByName[name]);
   return [schema.safeParse(storedDraft).data, (draft) => drafts.setDraft(name, draft)];
 }
+
+export function useAreDraftsSaved(): boolean {
+  return useStore(useAccountRuntime().drafts.writeStatus, ({ isSaved }) => isSaved);
+}

@@ -1,11 +1,19 @@
+import { createStore } from 'zustand';
+
 import { createPersistedStore } from '@/store/createPersistedStore';
 
 /** One account's unsent input, by name. It survives a restart, and is erased with the account. */
 export class DraftStore {
   readonly store;
+  /** While `isSaved` is false, the newest drafts are only in memory. */
+  readonly writeStatus = createStore(() => ({ isSaved: true }));
 
   constructor(accountId: string) {
-    this.store = createPersistedStore<Record<string, unknown>>(`drafts/${accountId}`, {});
+    this.store = createPersistedStore<Record<string, unknown>>(
+      `drafts/${accountId}`,
+      {},
+      (isSaved) => this.writeStatus.setState({ isSaved }),
+    );
   }
 
   async restore(): Promise<void> {

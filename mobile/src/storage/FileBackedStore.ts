@@ -21,7 +21,7 @@ export class FileBackedStore<Value> {
   }
 
   async restore(): Promise<void> {
-    this.store.setState({ value: (await this.file.read())?.value ?? null });
+    this.store.setState({ value: (await this.file.tryRead())?.value ?? null });
   }
 
   getValue(): Value | null {

@@ -2,6 +2,7 @@ import { SerialQueue } from '@kelok/core';
 import type { z } from 'zod';
 
 import type { FileStore } from '@/device/FileStore';
+import { logError } from '@/lib/logError';
 
 /** Returns undefined for text that a kill or a full disk has cut short. */
 export function parseCompleteJson(text: string | null): unknown {
@@ -34,6 +35,14 @@ export class JsonFile<Value> {
       const value =
         parseCompleteJson(await this.files.readText(this.path)) ?? (await this.recoverValue());
       return value === undefined ? null : this.schema.parse(value);
+    });
+  }
+
+  /** For a file that must not stop the launch: a damaged or unreadable one is logged and gives null. */
+  tryRead(): Promise<Value | null> {
+    return this.read().catch((error: unknown) => {
+      logError(`cannot read ${this.path}`, error);
+      return null;
     });
   }
 

@@ -13,11 +13,19 @@ export class OutboxStorage {
 
   constructor(private readonly files: FileStore) {}
 
-  async readEntries(): Promise<OutboxEntry[]> {
+  /** `lastSequence` also counts unreadable entries, so that no new entry overwrites one. */
+  async readEntries(): Promise<{ entries: OutboxEntry[]; lastSequence: number }> {
     const fileNames = await this.files.listFileNames(OUTBOX_DIRECTORY);
-    const sequences = [...new Set(fileNames.map((name) => Number.parseInt(name, 10)))];
-    const entries = await Promise.all(sequences.map((sequence) => this.getFile(sequence).read()));
-    return entries.filter((entry) => entry !== null).sort((a, b) => a.sequence - b.sequence);
+    const sequences = [...new Set(fileNames.map((name) => Number.parseInt(name, 10)))]
+      .filter(Number.isInteger)
+      .sort((a, b) => a - b);
+    const entries = await Promise.all(
+      sequences.map((sequence) => this.getFile(sequence).tryRead()),
+    );
+    return {
+      entries: entries.filter((entry) => entry !== null),
+      lastSequence: sequences.at(-1) ?? 0,
+    };
   }
 
   writeEntry(entry: OutboxEntry): Promise<void> {

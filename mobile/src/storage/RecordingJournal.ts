@@ -50,6 +50,12 @@ export class RecordingJournal {
     );
   }
 
+  /** Moves away a journal that could not be read at launch, so that a new ride does not extend it. */
+  async archiveUnreadable(nowMs: number): Promise<void> {
+    if ((await this.files.getByteCount(JOURNAL_PATH)) === 0) return;
+    await this.files.moveFile(JOURNAL_PATH, getRidePointsPath(`unreadable-${nowMs}`));
+  }
+
   async archive(rideId: string): Promise<void> {
     await this.appendEntries([]);
     await this.files.moveFile(JOURNAL_PATH, getRidePointsPath(rideId));

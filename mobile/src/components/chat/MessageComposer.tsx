@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PhotoSourceSheet } from '@/components/media/PhotoSourceSheet';
 import { ComposerInput } from '@/components/ui/ComposerInput';
+import { DraftStatus } from '@/components/ui/DraftStatus';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import type { PhotoSource } from '@/device/PhotoService';
@@ -35,6 +36,7 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'photo' | 'offer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const characterCount = countCharacters(body.trim());
+  const isEmpty = characterCount === 0 && photos.length === 0;
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
 
   async function addPhotos(source: PhotoSource): Promise<void> {
@@ -65,6 +67,7 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
           })
         }
       />
+      {!isEmpty && <DraftStatus style={styles.draftStatus} />}
       {isTooLong && (
         <Typography role="alert" variant="caption" color="statusError" style={styles.error}>
           {t('common.validation.tooLong', { maximum: MAX_MESSAGE_LENGTH })}
@@ -98,7 +101,7 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
           icon="arrow-up"
           appearance="filled"
           label={t('common.send')}
-          isDisabled={isBusy || isTooLong || (characterCount === 0 && photos.length === 0)}
+          isDisabled={isBusy || isTooLong || isEmpty}
           onPress={sendMessage}
         />
       </View>
@@ -122,6 +125,7 @@ export function MessageComposer({ thread }: { thread: Thread }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   composer: { borderTopWidth: 1, borderTopColor: colors.divider },
+  draftStatus: { borderRadius: 0, paddingHorizontal: GUTTER },
   error: { paddingHorizontal: GUTTER, paddingTop: SPACE.x2 },
   controls: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupField } from '@/components/groups/GroupField';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DraftStatus } from '@/components/ui/DraftStatus';
 import { Notice } from '@/components/ui/Notice';
 import { useCreatePostMutation } from '@/hooks/queries/usePosts';
 import { useAccountRuntime } from '@/hooks/useAccount';
@@ -70,14 +71,16 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
       }
     >
       {isWorthKeeping && (
-        <Notice tone="neutral" icon="save" message={t('feed.composer.draftKept')}>
-          <ActionButton
-            label={t('feed.composer.discardDraft')}
-            appearance="link"
-            size="compact"
-            onPress={() => confirmDiscard().catch(showError)}
-          />
-        </Notice>
+        <DraftStatus>
+          <Notice tone="neutral" icon="save" message={t('feed.composer.draftKept')}>
+            <ActionButton
+              label={t('feed.composer.discardDraft')}
+              appearance="link"
+              size="compact"
+              onPress={() => confirmDiscard().catch(showError)}
+            />
+          </Notice>
+        </DraftStatus>
       )}
     </PostForm>
   );

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftStatus } from '@/components/ui/DraftStatus';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Typography } from '@/components/ui/Typography';
 import { useListingMutation } from '@/hooks/queries/useListings';
@@ -77,9 +78,11 @@ export function NewListingForm({ initialValues, onDraftChange }: NewListingFormP
         mutation={creation}
         onPress={handleSubmit(publishListing)}
       />
-      <Typography variant="caption" color="textSubtle" align="center">
-        {t('market.draft.autosave')}
-      </Typography>
+      <DraftStatus>
+        <Typography variant="caption" color="textSubtle" align="center">
+          {t('market.draft.autosave')}
+        </Typography>
+      </DraftStatus>
     </>
   );
 }

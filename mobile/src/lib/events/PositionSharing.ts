@@ -53,7 +53,7 @@ export class PositionSharing {
   /** Call after the recorder and the outbox are restored. Returns the functions that unsubscribe. */
   async restore(): Promise<(() => void)[]> {
     const { realtime, recorder } = this.context;
-    this.setEventId((await this.file.read())?.eventId ?? null);
+    this.setEventId((await this.file.tryRead())?.eventId ?? null);
     this.stopIfRecordingEnded();
     return [
       recorder.store.subscribe(() => this.stopIfRecordingEnded()),

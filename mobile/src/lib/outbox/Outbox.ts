@@ -31,8 +31,8 @@ export class Outbox {
   }
 
   async restore(): Promise<void> {
-    const entries = await this.storage.readEntries();
-    this.lastSequence = entries.at(-1)?.sequence ?? 0;
+    const { entries, lastSequence } = await this.storage.readEntries();
+    this.lastSequence = lastSequence;
     this.store.setState({ entries });
   }
 

@@ -73,6 +73,7 @@ export class RideRecorder {
       const rideId = randomUUID();
       this.clock.resetShift();
       const t = this.clock.now();
+      await this.journal.archiveUnreadable(t);
       try {
         const isWritten = await this.journal.appendEntries([
           { type: 'start', version: 1, rideId, t },

@@ -25,6 +25,10 @@ import { DraftStore } from '@/storage/DraftStore';
 import { persistQueryCache } from '@/storage/persistQueryCache';
 import { RouteStorage } from '@/storage/RouteStorage';
 
+function runStartupStep(description: string, step: () => Promise<void>): Promise<void> {
+  return step().catch((error: unknown) => logError(`cannot ${description}`, error));
+}
+
 /** All that belongs to one account on this phone. It runs outside React and outlives a 401. */
 export class AccountRuntime {
   readonly api: ApiClient;
@@ -49,39 +53,37 @@ export class AccountRuntime {
     readonly accountId: string,
     credentials: ApiCredentials,
   ) {
+    // Each part receives this runtime, and may use in its constructor only the parts above it.
     this.api = new ApiClient(services.http, credentials);
-    this.files = new AccountFileStore(services.files, accountId);
     this.realtime = new RealtimeClient(services, credentials);
-    this.notifications = new NotificationClient(this);
-    this.chat = new ChatSync(this);
-    subscribeToGroupEvents(this.realtime, this.queryClient);
+    this.files = new AccountFileStore(services.files, accountId);
     this.drafts = new DraftStore(accountId);
-    this.offlineMaps = new OfflineMaps(this);
     this.outbox = new Outbox(this, OUTBOX_OPERATIONS);
-    this.routes = new RouteStorage(this.files);
+
     this.recorder = new RideRecorder(services, this.files);
     this.emergencyContacts = new EmergencyContactCache(this.files);
     this.safety = new SafetyRuntime(this);
     this.tracking = new TrackingRuntime(this);
     this.positionSharing = new PositionSharing(this);
+
+    this.chat = new ChatSync(this);
+    this.notifications = new NotificationClient(this);
+    this.offlineMaps = new OfflineMaps(this);
+    this.routes = new RouteStorage(this.files);
   }
 
+  /** The recorder and safety start first, and no part's files can stop another part. */
   async open(): Promise<void> {
-    await this.recorder.restore();
+    await runStartupStep('restore the recording', () => this.recorder.restore());
     await this.emergencyContacts.restore();
     this.subscriptions.push(await this.safety.start(), await this.tracking.start());
-    await this.outbox.restore();
-    await finishInterruptedSave(this.recorder, this.outbox).catch((error: unknown) =>
-      logError('cannot finish an interrupted save', error),
-    );
-    this.subscriptions.push(...(await this.positionSharing.restore()), ...syncEventQueries(this));
-    await this.drafts.restore();
-    await this.offlineMaps.restore();
-    const unsentWork = [this.outbox.store.getState(), this.drafts.store.getState()];
-    deleteAbandonedPhotos(this, unsentWork).catch((error: unknown) =>
-      logError('cannot delete abandoned photos', error),
-    );
+
+    await runStartupStep('restore the unsent work', () => this.restoreUnsentWork());
+    await runStartupStep('restore the offline maps', () => this.offlineMaps.restore());
+    subscribeToGroupEvents(this.realtime, this.queryClient);
     this.subscriptions.push(
+      ...(await this.positionSharing.restore()),
+      ...syncEventQueries(this),
       await persistQueryCache(this.queryClient, this.files),
       this.services.status.subscribe((status, previous) =>
         this.handleStatusChange(status, previous),
@@ -116,6 +118,14 @@ export class AccountRuntime {
     this.handleSessionEnd();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     await this.services.location.stopUpdates();
+  }
+
+  private async restoreUnsentWork(): Promise<void> {
+    await this.drafts.restore();
+    await this.outbox.restore();
+    await finishInterruptedSave(this.recorder, this.outbox);
+    const unsentWork = [this.outbox.store.getState(), this.drafts.store.getState()];
+    void runStartupStep('delete abandoned photos', () => deleteAbandonedPhotos(this, unsentWork));
   }
 
   private handleStatusChange(status: DeviceStatus, previous: DeviceStatus): void {

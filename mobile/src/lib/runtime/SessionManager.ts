@@ -51,7 +51,7 @@ export class SessionManager {
   }
 
   async restore(): Promise<void> {
-    const stored = await this.file.read();
+    const stored = await this.file.tryRead();
     if (stored) await this.activateAccount(stored.account, stored.status);
     else this.store.setState(SIGNED_OUT);
   }

@@ -38,7 +38,7 @@ export class AlertManager {
 
   async restore(): Promise<void> {
     const nowMs = this.clock.now();
-    const alerts = ((await this.file.read())?.alerts ?? []).filter(
+    const alerts = ((await this.file.tryRead())?.alerts ?? []).filter(
       ({ confirmedAtMs }) => nowMs - (confirmedAtMs ?? nowMs) < RETENTION_MS,
     );
     this.store.setState({ alerts });

@@ -19,7 +19,7 @@ export class EmergencyContactCache {
   }
 
   async restore(): Promise<void> {
-    this.store.setState({ contacts: (await this.file.read())?.contacts ?? null });
+    this.store.setState({ contacts: (await this.file.tryRead())?.contacts ?? null });
   }
 
   async updateContacts(
