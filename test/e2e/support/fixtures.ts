@@ -8,6 +8,7 @@ import express from 'express';
 import { callEndpoint } from '../../../dev/server/callEndpoint';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/server/databases';
 import { startServerWithFakes } from '../../../dev/server/startServerWithFakes';
+import { createSignedInStorage } from './createSignedInStorage';
 import { Phone } from './Phone';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../../dev/dist', import.meta.url));
@@ -56,22 +57,18 @@ export const test = base.extend({
     const contexts = [];
     const consoleErrors = [];
     await provide(async (user = null, path = '/') => {
+      const account = user && (await getAccount(server.context, user.id));
       const context = await browser.newContext({
         baseURL: previewUrl,
         permissions: ['screen-wake-lock'],
+        storageState: user
+          ? createSignedInStorage(previewUrl, { token: user.token, account })
+          : undefined,
       });
       contexts.push(context);
       await context.addInitScript((url) => (window.kelokApiUrl = url), server.url);
       const phone = new Phone(await context.newPage());
       collectConsoleErrors(phone.page, consoleErrors);
-      if (user) {
-        const session = { token: user.token, account: await getAccount(server.context, user.id) };
-        await phone.restartApp();
-        await phone.page.evaluate(
-          (value) => window.kelokPhone.runtime.session.signIn(value),
-          session,
-        );
-      }
       await phone.restartApp(path);
       return phone;
     });
