@@ -10,7 +10,6 @@ import { createGroupRideRouter } from './createGroupRideRouter';
 import { createServerFakes, type ServerFakes } from './createServerFakes';
 import { getMediaDirectory } from './dataDirectories';
 import { FAKE_IDENTITY_ENVIRONMENT } from './FakeIdentityProvider';
-import { findFreePort } from './findFreePort';
 
 export interface ServerWithFakes extends KelokServer {
   url: string;
@@ -23,17 +22,15 @@ export async function startServerWithFakes(
   overrides: Partial<ServerDependencies> = {},
 ): Promise<ServerWithFakes> {
   const fakes = createServerFakes();
-  const port = environment.PORT ?? String(await findFreePort());
-  const url = `http://127.0.0.1:${port}`;
   const config = parseConfig({
     HOST: '127.0.0.1',
-    PUBLIC_URL: url,
+    PORT: '0',
+    PUBLIC_URL: 'http://127.0.0.1',
     SECRET_KEY: 'development-only-secret-key-0000',
     SUPPORT_EMAIL: 'support@kelok.test',
     LOG_LEVEL: 'warn',
     ...FAKE_IDENTITY_ENVIRONMENT,
     ...environment,
-    PORT: port,
   });
   const devRouter = createDevRouter(fakes);
   const server = await createServer({
@@ -51,6 +48,9 @@ export async function startServerWithFakes(
     pushGateway: fakes.push,
     ...overrides,
   });
+  // The system chooses the port, so the URL is known only once the server listens.
+  const url = `http://127.0.0.1:${server.port}`;
+  if (!environment.PUBLIC_URL) config.PUBLIC_URL = url;
   devRouter.use(createGroupRideRouter(server.context));
   return {
     ...server,
