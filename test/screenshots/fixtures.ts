@@ -4,9 +4,7 @@ import { insertSession } from '@kelok/server/features/auth/sessionQueries';
 
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { test as base } from '../e2e/support/fixtures';
-
-/** Lets requests, images and sheet animations finish. */
-const SETTLE_TIME_MS = 700;
+import { ActivityMonitor } from './ActivityMonitor';
 
 export const test = base.extend({
   /** Returns the text of a translation key in the project's language. */
@@ -20,9 +18,14 @@ export const test = base.extend({
     });
   },
 
-  captureScreen: async ({}, provide, { project }) => {
+  activityMonitor: [
+    ({ server }, provide) => provide(new ActivityMonitor(server.httpServer)),
+    { scope: 'worker' },
+  ],
+
+  captureScreen: async ({ activityMonitor }, provide, { project }) => {
     await provide(async ({ page }, name) => {
-      await page.waitForTimeout(SETTLE_TIME_MS);
+      await activityMonitor.waitUntilIdle(page);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
     });
   },
