@@ -1,4 +1,4 @@
-import type { ServerEvent } from '@kelok/core';
+import type { PositionReport } from '@kelok/core';
 import type { RequestHandler } from 'express';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
@@ -40,5 +40,5 @@ export interface ServerContext extends ServerDependencies {
   jobs: JobQueue;
   rateLimiter: RateLimiter;
   realtime: RealtimeHub;
-  positionBatcher: Batcher<ServerEvent<'position'>>;
+  positionBatcher: Batcher<PositionReport>;
 }

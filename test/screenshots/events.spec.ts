@@ -94,6 +94,13 @@ test('live ride', async ({ openSeededPhone, server, captureScreen, translate }) 
 
   await phone.setState({ locationAccess: 'granted' });
   await phone.tapButton(translate('events.live.share'));
+  const hiddenNotice = phone.getText(translate('events.zones.hidden.title'));
+  await hiddenNotice.waitFor();
+  await captureScreen(phone, 'live-ride-hidden');
+  await hiddenNotice.click();
+  await captureScreen(phone, 'live-ride-reveal');
+  await phone.tapDialogButton(translate('events.zones.reveal'));
+  await hiddenNotice.waitFor({ state: 'hidden' });
   await captureScreen(phone, 'live-ride');
   await phone.getByRole('switch', translate('events.signals.break')).click();
   await setSignal(context, { eventId, userId: linh.id }, 'fuel');

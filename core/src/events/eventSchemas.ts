@@ -65,8 +65,13 @@ export const agedPositionSchema = z.object({
 });
 export type AgedPosition = z.infer<typeof agedPositionSchema>;
 
+/** Inside a privacy zone a rider is hidden, or shown at the meeting point if the zone contains it. */
+const positionPrecisionSchema = z.enum(['exact', 'meeting_point', 'hidden']);
+export type PositionPrecision = z.infer<typeof positionPrecisionSchema>;
+
 export const liveRiderSchema = riderSummarySchema.extend({
   isSharing: z.boolean(),
+  precision: positionPrecisionSchema,
   position: agedPositionSchema.nullable(),
   signal: z.enum(RIDE_SIGNALS).nullable(),
   alert: z

@@ -9,12 +9,20 @@ const positionEventSchema = agedPositionSchema.extend({
   ageMs: z.number().min(0).max(MAX_EVENT_DURATION_MS),
 });
 
-export const groupRideClientEventSchemas = [positionEventSchema] as const;
+const positionReportSchema = positionEventSchema.extend({
+  /** Where the recording began, sent while the rider is near it. It gets a privacy zone. */
+  rideStart: agedPositionSchema.omit({ ageMs: true }).optional(),
+  /** The rider has chosen to be shown at this place. */
+  ignoresZones: z.boolean().optional(),
+});
+export type PositionReport = z.infer<typeof positionReportSchema> & { userId: string };
+
+export const groupRideClientEventSchemas = [positionReportSchema] as const;
 
 export const groupRideServerEventSchemas = [
   positionEventSchema.extend({ userId: idSchema }),
   // The event's fields, state or participants changed. It also answers a refused `position`.
   z.object({ type: z.literal('event_changed'), eventId: idSchema }),
-  // A rider of the live ride stopped sharing, or their signal or alert changed.
+  // A rider of the live ride stopped sharing, or their precision, signal or alert changed.
   z.object({ type: z.literal('riders_changed'), eventId: idSchema }),
 ] as const;

@@ -1,4 +1,6 @@
+import { isInsidePrivacyZone } from '../checkIn/trail';
 import { calculateDistanceM, type LatLng } from '../geo/distance';
+import type { PositionPrecision } from './eventSchemas';
 
 export const POSITION_INTERVAL_MS = 10_000;
 const STALE_POSITION_AGE_MS = 60_000;
@@ -10,6 +12,23 @@ export interface TimedPosition extends LatLng {
 
 export function isStalePosition({ seenAtMs }: TimedPosition, nowMs: number): boolean {
   return nowMs - seenAtMs >= STALE_POSITION_AGE_MS;
+}
+
+/**
+ * Returns what the other participants get of `position`. The result is the same everywhere inside a
+ * zone, so no choice of `meetingPoint` tells an admin where in it the home is.
+ */
+export function concealPosition(
+  { lat, lng }: LatLng,
+  zoneCenters: readonly LatLng[],
+  meetingPoint: LatLng,
+): { precision: PositionPrecision; position: LatLng | null } {
+  const position = { lat, lng };
+  const enclosingCenters = zoneCenters.filter((center) => isInsidePrivacyZone(position, [center]));
+  if (enclosingCenters.length === 0) return { precision: 'exact', position };
+  return isInsidePrivacyZone(meetingPoint, enclosingCenters)
+    ? { precision: 'meeting_point', position: meetingPoint }
+    : { precision: 'hidden', position: null };
 }
 
 export interface Separation<Rider> {

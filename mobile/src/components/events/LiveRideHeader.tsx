@@ -13,21 +13,21 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 const STATUS_COLORS = {
   sharing: 'statusOk',
+  hidden: 'accent',
   notSharing: 'accent',
   reconnecting: 'textSubtle',
 } as const;
 
 export function LiveRideHeader({
   title,
-  isSharing,
+  connectedStatus,
 }: {
   title: string;
-  isSharing: boolean;
+  connectedStatus: 'sharing' | 'hidden' | 'notSharing';
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isConnected } = useStore(useAccountRuntime().realtime.store);
-  const connectedStatus = isSharing ? 'sharing' : 'notSharing';
   const status = isConnected ? connectedStatus : 'reconnecting';
 
   return (

@@ -45,8 +45,11 @@ export function LiveRideMap({
   const positions = [ownPosition, ...otherRiders.map(({ position }) => position)].filter(
     (position) => position !== null,
   );
-  // Later markers are drawn on top.
-  const orderedRiders = [...otherRiders].sort((a, b) => getUrgency(a) - getUrgency(b));
+  const isFollowed = ({ id }: TrackedRider): boolean => id === target.riderId;
+  // Later markers are drawn on top, and keep their labels.
+  const orderedRiders = [...otherRiders].sort(
+    (a, b) => getUrgency(a) - getUrgency(b) || Number(isFollowed(a)) - Number(isFollowed(b)),
+  );
 
   return (
     <RouteMap
@@ -56,9 +59,9 @@ export function LiveRideMap({
           : { positions, sideInset: LABEL_INSET, bottomInset: SPACE.x6 }
       }
       focusKey={target}
-      markers={[
+      markers={(zoom) => [
         createMeetingMarker(meetingPoint),
-        ...listMarkers(orderedRiders, nowMs),
+        ...listMarkers(orderedRiders, nowMs, zoom),
         ...createRouteMarkers({ rider: ownPosition }),
       ]}
       controlSize="glove"

@@ -25,6 +25,7 @@ import { SPACE } from '@/theme/metrics';
 import { LiveRideControls } from './LiveRideControls';
 import { LiveRideHeader } from './LiveRideHeader';
 import { LiveRideMap, type MapTarget } from './LiveRideMap';
+import { PrivacyZoneNotice } from './PrivacyZoneNotice';
 import { RiderNotices } from './RiderNotices';
 import { RidersSheet } from './RidersSheet';
 
@@ -44,6 +45,8 @@ export function LiveRidePage({ event }: { event: GroupEvent }): ReactNode {
 
   const ownFix = (isTracking(ride) ? ride?.recording.lastFix : null) ?? currentFix;
   const otherRiders = riders.filter(({ id }) => id !== account.id);
+  const precision = riders.find(({ id }) => id === account.id)?.precision ?? 'exact';
+  const sharingStatus = precision === 'hidden' ? 'hidden' : 'sharing';
   // A participant who only watches, perhaps from home, is not away from the group.
   const sharedPosition = isSharing && ownFix ? { ...ownFix, seenAtMs: ownFix.t } : null;
   const separations = listSeparations(riders, { id: account.id, position: sharedPosition }, nowMs);
@@ -56,7 +59,10 @@ export function LiveRidePage({ event }: { event: GroupEvent }): ReactNode {
   return (
     <Page>
       {isSharing && <KeepAwake />}
-      <LiveRideHeader title={event.title} isSharing={isSharing} />
+      <LiveRideHeader
+        title={event.title}
+        connectedStatus={isSharing ? sharingStatus : 'notSharing'}
+      />
       <LiveRideMap
         otherRiders={otherRiders}
         ownPosition={ownFix}
@@ -71,6 +77,7 @@ export function LiveRidePage({ event }: { event: GroupEvent }): ReactNode {
           ownPosition={ownFix}
           onFollow={followRider}
         />
+        {isSharing && precision !== 'exact' && <PrivacyZoneNotice precision={precision} />}
         {(!!problem || !!error || !!entry?.failure) && (
           <View style={styles.problems}>
             {problem && (

@@ -25,6 +25,7 @@ interface RiderMarkerProps {
   rider: TrackedRider;
   ageS: number;
   isStale: boolean;
+  hasLabel: boolean;
 }
 
 function selectAppearance({ rider, isStale }: RiderMarkerProps): keyof typeof APPEARANCES {
@@ -34,7 +35,7 @@ function selectAppearance({ rider, isStale }: RiderMarkerProps): keyof typeof AP
 }
 
 export const RiderMarker = memo(function RiderMarker(props: RiderMarkerProps): ReactNode {
-  const { rider, ageS, isStale } = props;
+  const { rider, ageS, isStale, hasLabel } = props;
   const { colors } = useTheme();
   const { formatAge } = useRiderLabels();
   const appearance = selectAppearance(props);
@@ -43,36 +44,38 @@ export const RiderMarker = memo(function RiderMarker(props: RiderMarkerProps): R
   const icon = rider.alertKind ? 'alert-triangle' : rider.signal && SIGNAL_ICONS[rider.signal];
 
   return (
-    <View testID={`rider-marker-${appearance}`} style={styles.marker}>
+    <View testID={`rider-marker-${appearance}`} style={hasLabel && styles.labelledMarker}>
       <View style={[styles.ring, { backgroundColor }]}>
         <View style={isStale && styles.stalePhoto}>
           <RiderAvatar rider={rider} size={30} />
         </View>
       </View>
-      <View style={[styles.label, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={11} color={content} />}
-        <Typography
-          variant="tab"
-          color={content}
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {rider.username}
-        </Typography>
-        <Typography
-          variant="tab"
-          color={content}
-          allowFontScaling={false}
-        >{`· ${formatAge(ageS)}`}</Typography>
-      </View>
+      {hasLabel && (
+        <View style={[styles.label, { backgroundColor }]}>
+          {icon && <Icon name={icon} size={11} color={content} />}
+          <Typography
+            variant="tab"
+            color={content}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {rider.username}
+          </Typography>
+          <Typography
+            variant="tab"
+            color={content}
+            allowFontScaling={false}
+          >{`· ${formatAge(ageS)}`}</Typography>
+        </View>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   // The padding balances the label, so that the photo is centred on the position.
-  marker: { alignItems: 'center', paddingTop: LABEL_HEIGHT },
+  labelledMarker: { alignItems: 'center', paddingTop: LABEL_HEIGHT },
   ring: { padding: 3, borderRadius: CORNER.pill },
   stalePhoto: { opacity: 0.3 },
   label: {

@@ -15,7 +15,7 @@ import { useOpenInMaps } from './useOpenInMaps';
 const APPEARANCES = {
   alert: { surface: 'emergency', content: 'onEmergency' },
   signal: { surface: 'highlightSurface', content: 'text' },
-  separation: { surface: 'accentSurface', content: 'text' },
+  info: { surface: 'accentSurface', content: 'text' },
 } satisfies Record<string, { surface: ColorRole; content: ColorRole }>;
 
 interface RiderNoticeProps {

@@ -27,7 +27,8 @@ export function RiderNotices({
   const account = useAccount();
   const { formatDistance } = useRiderLabels();
 
-  function describeDistance({ position }: TrackedRider): string | null {
+  function describeDistance({ position, precision, alertKind }: TrackedRider): string | null {
+    if (precision !== 'exact' && !alertKind) return t(`events.zones.${precision}.status`);
     if (!position) return t('events.live.positionUnknown');
     return (
       ownPosition &&
@@ -72,7 +73,7 @@ export function RiderNotices({
       {separations.map(({ rider: { id, username }, distanceM }) => (
         <RiderNotice
           key={id}
-          kind="separation"
+          kind="info"
           icon="user-x"
           title={
             id === account.id

@@ -38,15 +38,16 @@ function RiderDistanceRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatAge, formatDistance, getDistanceFigure } = useRiderLabels();
-  const { username, position, signal, alertKind } = rider;
+  const { username, position, precision, signal, alertKind } = rider;
   const hasDistance = Number.isFinite(distanceM);
   const age = position && formatAge(calculateDisplayedAgeS(position, nowMs));
   const description = [
     alertKind && t('events.alerts.needsHelp'),
     signal && t(`events.signals.${signal}`),
-    position && isStalePosition(position, nowMs)
-      ? t('events.age.stale', { age })
-      : (age ?? t('events.live.notSharing')),
+    precision === 'exact'
+      ? !position && t('events.live.notSharing')
+      : !alertKind && t(`events.zones.${precision}.status`),
+    position && isStalePosition(position, nowMs) ? t('events.age.stale', { age }) : age,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import type { MapRendererProps } from '@/device/MapRenderer';
+import type { MapMarker, MapRendererProps } from '@/device/MapRenderer';
 import { SPACE, type TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -25,7 +25,8 @@ type MapFocus =
   | MapCamera
   | { positions: readonly LatLng[]; topInset?: number; bottomInset?: number; sideInset?: number };
 
-interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circles' | 'markers'>> {
+interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circles'>> {
+  markers?: readonly MapMarker[] | ((zoom: number) => readonly MapMarker[]);
   focus: MapFocus;
   /** A new value returns the map to `focus`, as Recentre does. */
   focusKey?: unknown;
@@ -70,6 +71,7 @@ export function RouteMap({
   const [move, setMove] = useState({ focusKey, camera: null as MapCamera | null });
   const movedCamera = move.focusKey === focusKey ? move.camera : null;
   const focusCamera = resolveFocus(focus, size);
+  const currentCamera = movedCamera ?? focusCamera;
 
   function changeCamera(camera: MapCamera | null): void {
     setMove({ focusKey, camera });
@@ -82,10 +84,10 @@ export function RouteMap({
         <BaseMap
           region={region}
           size={size}
-          camera={movedCamera ?? focusCamera}
+          camera={currentCamera}
           lines={lines}
           circles={circles}
-          markers={markers}
+          markers={typeof markers === 'function' ? markers(currentCamera.zoom) : markers}
           onCameraChange={changeCamera}
         />
       )}

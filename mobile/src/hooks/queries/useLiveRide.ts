@@ -11,7 +11,7 @@ import { createRidersQueryOptions, type TrackedRider } from '@/lib/events/tracke
 import { selectEntries } from '@/lib/outbox/outboxEntry';
 import { isTracking } from '@/lib/recorder/RideRecorder';
 
-/** No socket event announces a block or the expiry of a signal. */
+/** No socket event announces the expiry of a signal. */
 const REFETCH_INTERVAL_MS = 60_000;
 
 export function useTrackedRidersQuery(eventId: string): UseQueryResult<TrackedRider[]> {

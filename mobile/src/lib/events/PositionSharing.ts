@@ -21,6 +21,7 @@ import { JsonFile } from '@/storage/JsonFile';
 import { getSharingResourceId, setSharingOperation } from './eventOperations';
 import { SeparationNotifier } from './SeparationNotifier';
 import { showRideNotification } from './showRideNotification';
+import { ZoneFieldTracker } from './ZoneFieldTracker';
 
 /** A fix from a cell tower can be kilometres off, which would look like a lost rider. */
 const MAX_SHARED_ACCURACY_M = 200;
@@ -42,6 +43,7 @@ export class PositionSharing {
   private readonly queue = new SerialQueue();
   private readonly file: JsonFile<z.infer<typeof storedSharingSchema>>;
   private readonly separations: SeparationNotifier;
+  private zoneFields = new ZoneFieldTracker();
   private startedAtMs = 0;
   private lastSentIntervalIndex: number | null = null;
 
@@ -84,8 +86,15 @@ export class PositionSharing {
     return this.queue.runTask(() => this.clearSharing());
   }
 
+  /** Shows the rider inside a privacy zone, until they leave this place. */
+  revealPosition(): void {
+    this.zoneFields.setRevealedPosition(this.findPosition());
+    this.lastSentIntervalIndex = null;
+    this.sendDuePosition();
+  }
+
   sendDuePosition(): void {
-    const { realtime, services } = this.context;
+    const { realtime, recorder, services } = this.context;
     const { eventId } = this.store.getState();
     const nowMs = services.clock.now();
     // Counted from the start, so that a late batch of fixes does not delay the following positions.
@@ -96,10 +105,10 @@ export class PositionSharing {
     const position = this.findPosition();
     if (!position || isStalePosition(position, nowMs)) return;
     const { lat, lng, seenAtMs } = position;
-    if (
-      !realtime.send({ type: 'position', eventId, lat, lng, ageMs: Math.max(0, nowMs - seenAtMs) })
-    )
-      return;
+    const ageMs = Math.max(0, nowMs - seenAtMs);
+    const firstPoint = recorder.store.getState().ride?.liveLine.history[0]?.[0];
+    const zoneFields = this.zoneFields.createFields({ lat, lng }, firstPoint);
+    if (!realtime.send({ type: 'position', eventId, lat, lng, ageMs, ...zoneFields })) return;
     this.lastSentIntervalIndex = intervalIndex;
     this.separations.checkRiders(eventId, position);
   }
@@ -114,6 +123,7 @@ export class PositionSharing {
   private setEventId(eventId: string | null): void {
     this.startedAtMs = this.context.services.clock.now();
     this.lastSentIntervalIndex = null;
+    this.zoneFields = new ZoneFieldTracker();
     this.store.setState({ eventId });
     this.context.realtime.setNeededInBackground(eventId !== null);
   }

@@ -14,5 +14,6 @@ export const eventQueryKeys = {
     period,
   ],
   detail: (eventId: string): QueryKey => ['events', 'detail', eventId],
+  allRiders: ['events', 'riders'],
   riders: (eventId: string): QueryKey => ['events', 'riders', eventId],
 };

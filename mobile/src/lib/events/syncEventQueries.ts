@@ -1,3 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
 import { refetchActiveQueries } from '@/lib/chat/refetchActiveQueries';
 import type { OutboxContext } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
@@ -11,8 +13,7 @@ export function syncEventQueries({
   queryClient,
   services,
 }: OutboxContext & { realtime: RealtimeClient }): (() => void)[] {
-  function refreshRiders(eventId: string): void {
-    const queryKey = eventQueryKeys.riders(eventId);
+  function refreshRiders(queryKey: QueryKey): void {
     queryClient.removeQueries({ queryKey, type: 'inactive' });
     refetchActiveQueries(queryClient, queryKey);
   }
@@ -22,9 +23,12 @@ export function syncEventQueries({
     realtime.subscribe('event_changed', ({ eventId }) => {
       refetchActiveQueries(queryClient, eventQueryKeys.lists);
       refetchActiveQueries(queryClient, eventQueryKeys.detail(eventId));
-      refreshRiders(eventId);
+      refreshRiders(eventQueryKeys.riders(eventId));
     }),
-    realtime.subscribe('riders_changed', ({ eventId }) => refreshRiders(eventId)),
+    realtime.subscribe('riders_changed', ({ eventId }) =>
+      refreshRiders(eventQueryKeys.riders(eventId)),
+    ),
+    realtime.subscribe('visibility_changed', () => refreshRiders(eventQueryKeys.allRiders)),
     realtime.subscribe('position', (event) =>
       updateTrackedRider(queryClient, event, {
         position: convertToTimedPosition(event, services.clock.now()),

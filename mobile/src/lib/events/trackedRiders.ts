@@ -31,11 +31,15 @@ function createTrackedRider(
   cachedRider: TrackedRider | undefined,
   nowMs: number,
 ): TrackedRider {
-  const positions = [position, alert?.position].flatMap((aged) =>
+  const isExact = rider.precision === 'exact';
+  // The meeting point must not stand in for the place where a rider needs help.
+  const sharedPosition = isExact || !alert?.position ? position : null;
+  const positions = [sharedPosition, alert?.position].flatMap((aged) =>
     aged ? convertToTimedPosition(aged, nowMs) : [],
   );
   // A `position` event can overtake the response.
-  if (rider.isSharing && cachedRider?.position) positions.push(cachedRider.position);
+  if (rider.isSharing && isExact && cachedRider?.precision === 'exact' && cachedRider.position)
+    positions.push(cachedRider.position);
   const [newestPosition = null] = positions.sort((a, b) => b.seenAtMs - a.seenAtMs);
   return { ...rider, position: newestPosition, alertKind: alert?.kind ?? null };
 }

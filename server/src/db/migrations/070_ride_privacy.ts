@@ -22,13 +22,14 @@ const BOUNDS_COLUMNS = ['south', 'west', 'north', 'east'];
 export async function up(db: Knex): Promise<void> {
   await db.schema.createTable('privacy_zones', (table) => {
     table.uuid('id').primary().defaultTo(db.fn.uuid());
-    addOwnerReference(table, 'userId', 'users').index();
+    addOwnerReference(table, 'userId', 'users');
     table.text('name');
     table.double('lat').notNullable();
     table.double('lng').notNullable();
     table.double('centerLat').notNullable();
     table.double('centerLng').notNullable();
     addTimestamp(table, 'createdAt').notNullable();
+    table.index(['userId', 'centerLat']);
   });
 
   // The shared columns sit beside `visibility`, so that Discover's index can leave out the rest.

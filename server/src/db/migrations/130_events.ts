@@ -28,6 +28,7 @@ export async function up(db: Knex): Promise<void> {
     addOwnerReference(table, 'userId', 'users').index();
     addTimestamp(table, 'joinedAt').notNullable();
     table.boolean('isSharing').notNullable().defaultTo(false);
+    table.enum('precision', ['exact', 'meeting_point', 'hidden']).notNullable().defaultTo('exact');
     table.double('lastLat');
     table.double('lastLng');
     addTimestamp(table, 'lastSeenAt');

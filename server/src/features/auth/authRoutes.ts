@@ -1,6 +1,7 @@
 import { authEndpoints } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
+import { stopAllSharing } from '../events/liveRideService';
 import { ADDRESS_LIMIT } from './authLimits';
 import { resetPassword, signIn, signUp, verifyEmail } from './authService';
 import { resendCode, startChallenge } from './challengeService';
@@ -23,7 +24,9 @@ export const authRoutes = [
     await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
     return signIn(context, body, ipAddress);
   }),
-  defineRoute(authEndpoints.signOut, 'signedIn', async ({ db, realtime }, { viewer }) => {
+  defineRoute(authEndpoints.signOut, 'signedIn', async (context, { viewer }) => {
+    const { db, realtime } = context;
+    await stopAllSharing(context, viewer.id);
     await deleteSession(db, viewer.sessionId);
     realtime.disconnectSession(db, viewer.id, viewer.sessionId);
   }),

@@ -7,6 +7,7 @@ import { createEvent, setEventState, updateEvent } from './eventService';
 import { listLiveRiders, setSignal, startSharing, stopSharing } from './liveRideService';
 import type { ParticipantKey } from './participantQueries';
 import { joinEvent, leaveEvent } from './participantService';
+import { protectRideStart } from './positionPrivacy';
 
 function getKey(input: { viewer: { id: string }; params: { eventId: string } }): ParticipantKey {
   return { eventId: input.params.eventId, userId: input.viewer.id };
@@ -46,6 +47,8 @@ export const eventRoutes = [
 export const positionEventHandler = defineEventHandler(
   'position',
   'signedIn',
-  async ({ positionBatcher }, viewer, position) =>
-    positionBatcher.addItem(viewer.id, { ...position, userId: viewer.id }),
+  async (context, { id: userId }, report) => {
+    if (report.rideStart) await protectRideStart(context, userId, report.rideStart);
+    context.positionBatcher.addItem(userId, { ...report, userId });
+  },
 );

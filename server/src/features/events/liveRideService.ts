@@ -85,6 +85,7 @@ export async function listLiveRiders(
     return {
       ...serializeRiderSummary(context, rider),
       isSharing,
+      precision: participant.precision,
       position: serializePosition({ lat, lng, locatedAt }, now),
       signal: getCurrentSignal(participant, now),
       alert: alert ? { kind: alert.kind, position: serializePosition(alert, now) } : null,
@@ -106,6 +107,14 @@ export async function stopSharing(context: ServerContext, key: ParticipantKey): 
     .where({ ...key, isSharing: true })
     .update(NOT_SHARING);
   if (updatedCount > 0) await publishToParticipants(context, db, 'riders_changed', key.eventId);
+}
+
+export async function stopAllSharing(context: ServerContext, userId: string): Promise<void> {
+  const keys = await context
+    .db('participants')
+    .where({ userId, isSharing: true })
+    .select<ParticipantKey[]>('eventId', 'userId');
+  for (const key of keys) await stopSharing(context, key);
 }
 
 /** A signal is also pushed, because most riders have the phone locked. */

@@ -1,4 +1,4 @@
-import type { RideSignal } from '@kelok/core';
+import type { PositionPrecision, RideSignal } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
@@ -12,6 +12,7 @@ export interface ParticipantKey {
 
 interface SharingColumns {
   isSharing: boolean;
+  precision: PositionPrecision;
   lastLat: number | null;
   lastLng: number | null;
   lastSeenAt: Date | null;
@@ -25,6 +26,7 @@ export interface ParticipantRow extends SharingColumns {
 
 export const NOT_SHARING: SharingColumns = {
   isSharing: false,
+  precision: 'exact',
   lastLat: null,
   lastLng: null,
   lastSeenAt: null,

@@ -12,7 +12,6 @@ import {
   MAX_NAMED_ZONE_COUNT,
   type LatLng,
   type NewPrivacyZone,
-  type RideTrack,
 } from '@kelok/core';
 import type { Knex } from 'knex';
 
@@ -60,15 +59,15 @@ async function trimPastRides(
   }
 }
 
-/** Creates the zones that `track` needs, and returns all the rider's centres. Needs the lock. */
+/** Creates the zones that `positions` need, and returns all the rider's centres. Needs the lock. */
 export async function ensureAutomaticZones(
   transaction: Knex.Transaction,
   userId: string,
-  track: RideTrack,
+  positions: readonly LatLng[],
   createdAt: Date,
 ): Promise<LatLng[]> {
   const centers: LatLng[] = await listZoneCenters(transaction, userId);
-  for (const { lat, lng } of listSensitivePositions(decodeRideTrack(track))) {
+  for (const { lat, lng } of positions) {
     if (isProtected({ lat, lng }, centers)) continue;
     const center = createZoneCenter({ lat, lng }, getSecureRandom);
     const zone = { id: randomUUID(), userId, name: null, lat, lng, createdAt };

@@ -1,6 +1,8 @@
 import {
   createFullView,
   createSharedView,
+  decodeRideTrack,
+  listSensitivePositions,
   type Page,
   type PageQuery,
   type Ride,
@@ -52,7 +54,8 @@ export async function createRide(
   const ride = { ...createFullView(upload), userId: viewer.id, visibility, groupRideId };
 
   await runWithZoneLock(context.db, viewer.id, async (transaction) => {
-    const zoneCenters = await ensureAutomaticZones(transaction, viewer.id, upload, now);
+    const positions = listSensitivePositions(decodeRideTrack(upload));
+    const zoneCenters = await ensureAutomaticZones(transaction, viewer.id, positions, now);
     const isNew = await insertRide(transaction, ride, createSharedView(upload, zoneCenters));
     if (!isNew) return;
     await assignDefaultMotorcycle(transaction, ride);

@@ -5,6 +5,7 @@ import { eventEndpoints } from '@kelok/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useTrackedRidersQuery } from '@/hooks/queries/useLiveRide';
+import { createRidersQueryOptions } from '@/lib/events/trackedRiders';
 
 import { FIX_ORIGIN } from '../../../../../test/fakes/locationFixes';
 import { createLiveRider } from '../../../../test/liveRide';
@@ -27,13 +28,13 @@ function MapOfRide() {
 async function renderRide(riderCount) {
   const phone = await createSignedInPhone();
   const riders = Array.from({ length: riderCount }, (_, index) =>
-    createLiveRider(`rider_${index}`, index * 50),
+    createLiveRider(`rider_${index}`, index * 200),
   );
   phone.api.setResponse(eventEndpoints.listLiveRiders, { items: riders });
   await flushPromises();
   renderOnPhone(phone, <MapOfRide />);
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
-  await screen.findByText('rider_0');
+  await screen.findByText(riders.at(-1).username);
   return { phone, riders };
 }
 
@@ -50,6 +51,47 @@ test("renders one marker of 30 for one rider's move", async () => {
 
   await waitFor(() => expect(renderMarker).toHaveBeenCalled());
   expect(renderMarker.mock.calls.map(([{ rider }]) => rider.username)).toEqual(['rider_7']);
+});
+
+test('labels only the top one of two overlapping markers', async () => {
+  const { phone, riders } = await renderRide(2);
+
+  phone.socketServer.replayEvents({
+    type: 'position',
+    eventId: EVENT_ID,
+    userId: riders[0].id,
+    ...riders[1].position,
+  });
+
+  await waitFor(() => expect(screen.queryByText('rider_0')).toBeNull());
+  expect(screen.getByText('rider_1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a block', { type: 'visibility_changed' }, () => []],
+  [
+    'its rider enters a privacy zone',
+    { type: 'riders_changed', eventId: EVENT_ID },
+    (rider) => [{ ...rider, precision: 'hidden', position: null }],
+  ],
+])('removes a marker after %s', async (_title, event, listRiders) => {
+  const { phone, riders } = await renderRide(1);
+  phone.api.setResponse(eventEndpoints.listLiveRiders, { items: listRiders(riders[0]) });
+
+  phone.socketServer.replayEvents(event);
+
+  await waitFor(() => expect(screen.queryByText('rider_0')).toBeNull());
+});
+
+test('keeps a rider in a privacy zone at the position of their alert', async () => {
+  const phone = await createSignedInPhone();
+  const alert = { kind: 'crash', position: { lat: 16.2, lng: 108.1, ageMs: 30_000 } };
+  const rider = { ...createLiveRider('minh', 0), precision: 'meeting_point', alert };
+  phone.api.setResponse(eventEndpoints.listLiveRiders, { items: [rider] });
+
+  const [{ position }] = await createRidersQueryOptions(phone.accountRuntime, EVENT_ID).queryFn();
+
+  expect(position).toMatchObject({ lat: 16.2, lng: 108.1 });
 });
 
 test.each([

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, jest, test } from '@jest/globals';
-import { eventEndpoints } from '@kelok/core';
+import { eventEndpoints, offsetPosition } from '@kelok/core';
 
 import { createRideUpload } from '@/lib/rides/createRideUpload';
 
-import { createFix } from '../../../../../test/fakes/locationFixes';
+import { createFix, FIX_ORIGIN } from '../../../../../test/fakes/locationFixes';
 import { createErrorReply } from '../../../../test/FakeApi';
 import { createLiveRider } from '../../../../test/liveRide';
 import { createSignedInPhone, flushPromises } from '../../../../test/TestPhone';
@@ -32,6 +32,12 @@ async function countSentPositions(phone, durationS, fixFields = {}) {
     await phone.advanceTime(5000);
   }
   return phone.socketServer.receivedEvents.filter(({ type }) => type === 'position').length;
+}
+
+/** Returns the last `position` event after 10 s at `northM` metres north of `FIX_ORIGIN`. */
+async function sendPositionAt(phone, northM) {
+  await countSentPositions(phone, 10, offsetPosition(FIX_ORIGIN, 0, northM));
+  return phone.socketServer.receivedEvents.findLast(({ type }) => type === 'position');
 }
 
 async function announceChange(phone, createReply) {
@@ -93,6 +99,32 @@ test.each([
 
   expect(await countSentPositions(phone, 20)).toBe(expectedCount);
 });
+
+test.each([
+  [700, { lat: FIX_ORIGIN.lat, lng: FIX_ORIGIN.lng }],
+  [900, undefined],
+])('%i m from the start of the recording, rideStart is %j', async (northM, expected) => {
+  const phone = await createSharingPhone();
+  await sendPositionAt(phone, 0);
+
+  expect((await sendPositionAt(phone, northM)).rideStart).toEqual(expected);
+});
+
+test.each([
+  ['stays there', true, [50]],
+  ['leaves and returns', false, [150, 0]],
+])(
+  'after a rider reveals a place and %s, ignoresZones is %s',
+  async (_title, expected, offsetsM) => {
+    const phone = await createSharingPhone();
+    let event = await sendPositionAt(phone, 0);
+
+    phone.accountRuntime.positionSharing.revealPosition();
+    for (const northM of offsetsM) event = await sendPositionAt(phone, northM);
+
+    expect(event.ignoresZones).toBe(expected);
+  },
+);
 
 test('keeps recording after sharing stops', async () => {
   const { accountRuntime } = await createSharingPhone();

@@ -1,4 +1,4 @@
-import { eventEndpoints, MAX_EVENT_DURATION_MS, rideEndpoints } from '@kelok/core';
+import { authEndpoints, eventEndpoints, MAX_EVENT_DURATION_MS, rideEndpoints } from '@kelok/core';
 import { describe, expect, test } from 'vitest';
 
 import { createLiveRide } from '../../../../../dev/seed/factories/events';
@@ -40,6 +40,7 @@ function removeMember(ride, user) {
 
 const SHARING_ENDINGS = [
   ['the sender stops sharing', ({ sender, callEvent }) => callEvent(sender, 'stopSharing')],
+  ['the sender signs out', ({ sender }) => callApi(sender, authEndpoints.signOut)],
   ['the sender leaves', ({ sender, callEvent }) => callEvent(sender, 'leave')],
   ['the sender is removed from the group', ({ sender, ride }) => removeMember(ride, sender)],
   [
