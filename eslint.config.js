@@ -17,6 +17,26 @@ const FORBIDDEN_IMPORTS = [
   { target: './dev', from: ['./test/e2e', './bench'] },
 ];
 
+const WORD = '/\\p{L}{2}/u';
+const TEXT_NAME =
+  '/(^|-)(label|title|eyebrow|message|hint|placeholder|description|caption|accessibilityHint)$|(Label|Title|Message)$/';
+const TEXT_POSITIONS = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${TEXT_NAME}]`,
+  `JSXAttribute[name.name=${TEXT_NAME}] > JSXExpressionContainer`,
+  // A lower-case value is an identifier, such as an icon name.
+  `Property[key.name=${TEXT_NAME}]:not([value.value=/^[a-z-]+$/])`,
+  'CallExpression[callee.name="showToast"]',
+];
+const WORD_LITERAL = `:matches(Literal[value=${WORD}], TemplateLiteral:has(> TemplateElement[value.cooked=${WORD}]))`;
+const LITERAL_TEXT_SELECTORS = [
+  `JSXText[value=${WORD}]`,
+  ...TEXT_POSITIONS.flatMap((position) => [
+    `${position} > ${WORD_LITERAL}`,
+    `${position} > :matches(ConditionalExpression, LogicalExpression) > ${WORD_LITERAL}`,
+  ]),
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -76,16 +96,15 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/src/**/*.tsx'],
+    files: ['mobile/src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-syntax': [
         'error',
-        ...[
-          'JSXText[value=/[A-Za-z]/]',
-          'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
-          'JSXAttribute[name.name=/^(aria-label|label|title|eyebrow|message|hint|placeholder|description)$/] > Literal',
-        ].map((selector) => ({ selector, message: 'Text that a rider sees comes from t().' })),
+        ...LITERAL_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Text that a rider sees comes from t().',
+        })),
       ],
     },
   },

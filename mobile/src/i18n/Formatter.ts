@@ -28,6 +28,9 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
+/** These locales write `5:30 AM`, where the others write `05:30`. */
+const TWELVE_HOUR_LOCALES = [LOCALES.fil, LOCALES.ms];
+
 const UNKNOWN_VALUE = '–';
 
 /** Formats for one language. Intl objects are cached, because Hermes constructs them slowly. */
@@ -82,7 +85,10 @@ export class Formatter {
   }
 
   formatDate(time: Date | string | number, style: DateStyle): string {
-    this.dateFormats[style] ??= new Intl.DateTimeFormat(this.locale, DATE_STYLES[style]);
+    this.dateFormats[style] ??= new Intl.DateTimeFormat(this.locale, {
+      ...DATE_STYLES[style],
+      ...(style === 'time' && TWELVE_HOUR_LOCALES.includes(this.locale) && { hour: 'numeric' }),
+    });
     return this.dateFormats[style].format(new Date(time));
   }
 }

@@ -11,6 +11,16 @@ test.each([
 });
 
 test.each([
+  ['en', /^05:30$/],
+  ['id', /^05\.30$/],
+  ['fil', /^5:30\sAM$/],
+])('formatDate in %s formats a time as %s', (language, expectedPattern) => {
+  expect(getFormatter(language).formatDate(new Date(2026, 2, 1, 5, 30), 'time')).toMatch(
+    expectedPattern,
+  );
+});
+
+test.each([
   [59.9, '0:59'],
   [2282, '38:02'],
   [36_005, '10:00:05'],
