@@ -49,6 +49,19 @@ test('group administration', async ({ openSeededPhone, server, captureScreen, tr
   }
 });
 
+test('reported group', async ({ openSeededPhone, server, captureScreen, translate }) => {
+  const { id } = await findGroup(server, 'Sunday Coffee Crew');
+  const setHidden = (hidden) => server.context.db('groups').where({ id }).update({ hidden });
+  const phone = await openSeededPhone(`/group/${id}`, 'jun_rizal');
+  await phone.tapButton(translate('common.moreActions'));
+  await phone.tapButton(translate('reports.action'));
+  await phone.getText(translate('reports.titles.group')).waitFor();
+  await captureScreen(phone, 'group-report');
+  await setHidden(true);
+  await captureScreen(await openSeededPhone(`/group/${id}`), 'group-hidden');
+  await setHidden(false);
+});
+
 test('joining a group', async ({ openSeededPhone, server, captureScreen, translate }) => {
   const group = await findGroup(server, 'Sunday Coffee Crew');
   const phone = await openSeededPhone(`/group/${group.id}`, 'jun_rizal');

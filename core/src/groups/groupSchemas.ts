@@ -69,6 +69,8 @@ export const groupSchema = listedGroupSchema.extend({
   /** 0 unless the viewer is an admin. */
   requestCount: z.int(),
   isLastAdmin: z.boolean(),
+  /** After reports: the group is unlisted, and only its members get the description and cover. */
+  hidden: z.boolean(),
 });
 export type Group = z.infer<typeof groupSchema>;
 

@@ -20,7 +20,7 @@ export const reportReasonSchema = z.enum(REPORT_REASONS);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportTargetSchema = z.object({
-  targetType: z.enum(['post', 'comment', 'user', 'listing', 'message']),
+  targetType: z.enum(['post', 'comment', 'user', 'listing', 'message', 'group']),
   targetId: idSchema,
 });
 export type ReportTarget = z.infer<typeof reportTargetSchema>;

@@ -19,6 +19,9 @@ function MemberActions({ group }: { group: GroupDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      {group.hidden && group.membership?.role === 'admin' && (
+        <Notice tone="warning" icon="eye-off" message={t('groups.hiddenNotice')} />
+      )}
       <View style={styles.buttons}>
         <ActionButton
           label={t('feed.composer.title')}

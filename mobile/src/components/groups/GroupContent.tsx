@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { GroupEventList } from '@/components/events/GroupEventList';
+import { useGroupEventsTab } from '@/components/events/useGroupEventsTab';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -23,34 +24,46 @@ interface GroupTabsProps {
 function GroupTabs({ group, onRefresh }: GroupTabsProps): ReactNode {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('posts');
-  const tabs = useGroupTabs(group);
-  const header = (
-    <GroupHeader group={group}>
-      <GroupActions group={group} />
-      <SegmentedControl
-        label={t('groups.group')}
-        options={TAB_NAMES}
-        getOptionLabel={(option) => t(`groups.tabs.${option}`)}
-        value={tabName}
-        onChange={setTabName}
-      />
-    </GroupHeader>
-  );
-  if (tabName === 'events') {
-    const isAdmin = group.membership?.role === 'admin';
-    return <GroupEventList group={group} isAdmin={isAdmin} header={header} onRefresh={onRefresh} />;
-  }
-
+  const isAdmin = group.membership?.role === 'admin';
+  const { periodFilter, ...events } = useGroupEventsTab(group.id, isAdmin);
+  const tabs = { ...useGroupTabs(group), events };
   const { rows, ...listProps } = tabs[tabName];
+  const canPlan = isAdmin && tabName === 'events';
+  const eventParams = { groupId: group.id, groupName: group.name };
+
   return (
-    <PagedList
-      {...listProps}
-      items={rows}
-      renderItem={({ item }) => item.element}
-      getItemType={() => tabName}
-      onRefresh={onRefresh}
-      ListHeaderComponent={header}
-    />
+    <>
+      <PagedList
+        {...listProps}
+        items={rows}
+        renderItem={({ item }) => item.element}
+        getItemType={() => tabName}
+        onRefresh={onRefresh}
+        contentContainerStyle={{ paddingBottom: canPlan ? FLOATING_BUTTON_CLEARANCE : 0 }}
+        ListHeaderComponent={
+          <>
+            <GroupHeader group={group}>
+              <GroupActions group={group} />
+              <SegmentedControl
+                label={t('groups.group')}
+                options={TAB_NAMES}
+                getOptionLabel={(option) => t(`groups.tabs.${option}`)}
+                value={tabName}
+                onChange={setTabName}
+              />
+            </GroupHeader>
+            {tabName === 'events' && periodFilter}
+          </>
+        }
+      />
+      {canPlan && (
+        <FloatingButton
+          icon="plus"
+          label={t('events.plan')}
+          onPress={() => router.push({ pathname: '/event/new', params: eventParams })}
+        />
+      )}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportSheet } from '@/components/reports/ReportSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { MenuSheet } from '@/components/ui/MenuSheet';
@@ -15,7 +16,8 @@ import { showToast } from '@/store/toastStore';
 export function GroupMenuButton({ group }: { group: GroupDetail }): ReactNode {
   const { id: groupId, name, visibility, membership, isLastAdmin } = group;
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const { mutate: changeMembership } = useOutboxMutation(changeMembershipOperation, groupId);
   const { mutate: deleteGroup } = useOutboxMutation(deleteGroupOperation, groupId);
 
@@ -48,6 +50,12 @@ export function GroupMenuButton({ group }: { group: GroupDetail }): ReactNode {
     description: isLastAdmin ? t('groups.leave.lastAdmin') : undefined,
     onPress: confirmLeaving,
   };
+  const reportItem: ListRowProps = {
+    icon: 'flag',
+    label: t('reports.action'),
+    onPress: () => setOpenSheet('report'),
+  };
+  const riderItems = membership?.state === 'active' ? [reportItem, leaveItem] : [reportItem];
   const adminItems: ListRowProps[] = [
     {
       icon: 'edit-2',
@@ -73,14 +81,17 @@ export function GroupMenuButton({ group }: { group: GroupDetail }): ReactNode {
       <IconButton
         icon="more-horizontal"
         label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet('menu')}
       />
-      {isOpen && (
+      {openSheet === 'menu' && (
         <MenuSheet
           title={name}
-          items={membership?.role === 'admin' ? adminItems : [leaveItem]}
-          onClose={() => setIsOpen(false)}
+          items={membership?.role === 'admin' ? adminItems : riderItems}
+          onClose={closeSheet}
         />
+      )}
+      {openSheet === 'report' && (
+        <ReportSheet targetType="group" targetId={groupId} onClose={closeSheet} />
       )}
     </>
   );

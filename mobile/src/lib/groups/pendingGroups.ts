@@ -35,6 +35,7 @@ export function listUnsentGroups(entries: readonly OutboxEntry[]): GroupDetail[]
       invite: null,
       requestCount: 0,
       isLastAdmin: true,
+      hidden: false,
     }))
     .reverse();
 }

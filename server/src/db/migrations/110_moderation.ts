@@ -8,7 +8,9 @@ export async function up(db: Knex): Promise<void> {
   // accounts, so content cannot remain hidden with nothing left to review.
   await db.schema.createTable('report_cases', (table) => {
     table.uuid('id').primary().defaultTo(db.fn.uuid());
-    table.enum('targetType', ['post', 'comment', 'user', 'listing', 'message']).notNullable();
+    table
+      .enum('targetType', ['post', 'comment', 'user', 'listing', 'message', 'group'])
+      .notNullable();
     table.uuid('targetId').notNullable().index();
     addOwnerReference(table, 'authorId', 'users').index();
     table.enum('state', ['open', 'actioned', 'dismissed']).notNullable().defaultTo('open');

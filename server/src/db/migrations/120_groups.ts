@@ -8,6 +8,9 @@ export async function up(db: Knex): Promise<void> {
     table.uuid('id').primary();
     // The founder. A group outlives that account, so this reference does not cascade.
     table.uuid('ownerId').index().references('id').inTable('users').onDelete('set null');
+    // The admin who last changed the text or the cover, and who answers for a report of them.
+    table.uuid('editorId').index().references('id').inTable('users').onDelete('set null');
+    table.boolean('hidden').notNullable().defaultTo(false);
     table.text('name').notNullable();
     table.text('description').notNullable();
     table.text('locationText').notNullable();

@@ -65,6 +65,7 @@ export async function leaveAllGroups(
       else await eraseGroup(context, transaction, groupId);
     });
   }
+  await db('groups').where({ editorId: userId }).update({ editorId: null });
   // The rider's uploads are deleted with the account, also those that are a group's cover.
   await db('groups')
     .whereRaw(`(cover ->> 'id')::uuid in ?`, [db('media').where({ userId }).select('id')])

@@ -29,7 +29,9 @@ async function fetchGroupPage(
 }
 
 export function buildGroupSearchQuery(db: Knex, viewerId: string, text: string): Knex.QueryBuilder {
-  return buildListedGroupsQuery(db, viewerId).modify(filterBySearchText, 'searchText', text);
+  return buildListedGroupsQuery(db, viewerId)
+    .where('groups.hidden', false)
+    .modify(filterBySearchText, 'searchText', text);
 }
 
 export function searchGroups(
@@ -49,7 +51,7 @@ export async function listRiderGroups(
   await assertRiderVisible(context.db, viewerId, riderId);
   const query = buildListedGroupsQuery(context.db, viewerId);
   query.where(isActiveMember(riderId, 'groups.id'));
-  if (viewerId !== riderId) query.where('groups.visibility', 'public');
+  if (viewerId !== riderId) query.where({ 'groups.visibility': 'public', 'groups.hidden': false });
   return fetchGroupPage(context, query, pageQuery);
 }
 

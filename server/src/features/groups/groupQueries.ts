@@ -13,6 +13,7 @@ interface GroupRow extends ListedGroupRow {
   threadId: string;
   requestCount: number;
   hasOtherAdmin: boolean;
+  hidden: boolean;
 }
 
 /** A select-list item named `membership` that gives a `GroupMembership` or null. */
@@ -58,6 +59,7 @@ export async function getGroup(context: ServerContext, viewer: GroupMemberKey): 
     .where('groups.id', groupId)
     .first<GroupRow | undefined>(
       'inviteCode',
+      'groups.hidden',
       'threads.id as threadId',
       db.raw('?::int as "requestCount"', [requestCount]),
       db.raw('exists ? as "hasOtherAdmin"', [buildOtherAdminsQuery(db, viewer)]),
@@ -72,6 +74,7 @@ export async function getGroup(context: ServerContext, viewer: GroupMemberKey): 
   const url = config.PUBLIC_URL + buildEndpointPath(inviteCodeEndpoints.openPage, { code });
   return {
     ...group,
+    ...(group.hidden && !isMember && { description: '', coverUrl: null }),
     threadId: isMember ? group.threadId : null,
     invite: canInvite ? { code, url } : null,
     requestCount: isAdmin ? group.requestCount : 0,

@@ -7,15 +7,29 @@ import { ApiError } from '../../http/ApiError';
 import { hasOpenState } from '../events/eventQueries';
 import { publishToParticipants } from '../events/participantQueries';
 import { claimPhoto } from '../media/claimPhotos';
+import { findOpenCase } from '../moderation/reportQueries';
 import { generateInviteCode } from './generateInviteCode';
 import { assertGroupAdmin, type GroupMemberKey } from './groupAccess';
 import {
   withdrawAllGroupNotifications,
   withdrawUnreadableNotifications,
 } from './groupNotifications';
-import type { GroupSummaryRow } from './groupSummaries';
+import type { ListedGroupRow } from './groupQueries';
 import { startMembership } from './membershipChanges';
 import { runWithGroupLock } from './runWithGroupLock';
+
+const TEXT_FIELDS = ['name', 'description', 'locationText'] as const;
+
+/** New content ends a moderator's removal of the old, but not a review that is still open. */
+async function recordContentChange(
+  transaction: Knex,
+  { groupId, userId }: GroupMemberKey,
+): Promise<void> {
+  const openCase = await findOpenCase(transaction, { targetType: 'group', targetId: groupId });
+  await transaction('groups')
+    .where({ id: groupId })
+    .update({ editorId: userId, ...(!openCase && { hidden: false }) });
+}
 
 async function publishDeletion(
   context: ServerContext,
@@ -46,6 +60,7 @@ export async function insertGroup(
   const group = {
     ...fields,
     ownerId,
+    editorId: ownerId,
     cover: await claimPhoto(context, ownerId, coverId),
     inviteCode: await generateInviteCode(context.db),
     createdAt: context.clock.now(),
@@ -65,7 +80,9 @@ export function updateGroup(
   const { groupId, userId } = admin;
   return runWithGroupLock(context.db, groupId, async (transaction) => {
     await assertGroupAdmin(transaction, admin);
-    const group = await transaction('groups').where({ id: groupId }).first<GroupSummaryRow>();
+    const group = await transaction('groups')
+      .where({ id: groupId })
+      .first<Omit<ListedGroupRow, 'membership'>>();
     // Members wrote its posts for one another only.
     if (group.visibility === 'private' && fields.visibility === 'public') {
       throw new ApiError('group_stays_private', 'visibility cannot change from private to public');
@@ -78,6 +95,9 @@ export function updateGroup(
     await transaction('groups')
       .where({ id: groupId })
       .update({ ...fields, cover });
+    if (cover?.id !== group.cover?.id || TEXT_FIELDS.some((name) => fields[name] !== group[name])) {
+      await recordContentChange(transaction, admin);
+    }
     if (fields.visibility !== group.visibility) {
       await withdrawUnreadableNotifications(context, transaction, { groupId });
     }

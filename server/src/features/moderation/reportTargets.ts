@@ -81,6 +81,27 @@ const TARGET_DEFINITIONS: Record<ReportTargetType, TargetDefinition> = {
         .select('senderId as authorId', 'body as text', 'messages.photo as photos'),
     setHidden: setMessageHidden,
   },
+  group: {
+    buildQuery(db, _viewerId, id) {
+      // Answers for the group once its last editor's account is deleted.
+      const firstAdminId = db('group_members')
+        .where({ groupId: id, role: 'admin' })
+        .orderBy('stateChangedAt')
+        .limit(1)
+        .select('userId');
+      return db('groups')
+        .where({ id })
+        .select(db.raw('coalesce("editorId", ?) as "authorId"', [firstAdminId]), 'cover as photos')
+        .select(
+          db.raw(
+            `concat_ws(E'\\n', name, nullif("locationText", ''), nullif(description, '')) as text`,
+          ),
+        );
+    },
+    async setHidden(_context, transaction, id, hidden) {
+      await transaction('groups').where({ id }).update({ hidden });
+    },
+  },
   // Any block is ignored, so that a rider cannot escape a report by blocking first.
   user: {
     buildQuery: (db, _viewerId, id) =>

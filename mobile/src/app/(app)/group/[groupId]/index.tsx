@@ -30,7 +30,7 @@ export default function GroupScreen(): ReactNode {
               onPress={() => router.push(`/group/${groupId}/invite`)}
             />
           )}
-          {group?.membership?.state === 'active' && !isUnsent && <GroupMenuButton group={group} />}
+          {group && !isUnsent && <GroupMenuButton group={group} />}
         </View>
       </View>
       {group ? (
