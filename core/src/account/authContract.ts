@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { idSchema } from '../contract/primitives';
+import { idSchema, isStorableText } from '../contract/primitives';
 import { accountSchema } from './accountContract';
 import { languageSchema } from './language';
 
@@ -13,7 +13,12 @@ const MAX_PASSWORD_LENGTH = 200;
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 // Keyboards differ in how they compose accented letters; NFKC makes the passwords equal.
-export const enteredPasswordSchema = z.string().normalize('NFKC').min(1).max(MAX_PASSWORD_LENGTH);
+export const enteredPasswordSchema = z
+  .string()
+  .normalize('NFKC')
+  .min(1)
+  .max(MAX_PASSWORD_LENGTH)
+  .refine(isStorableText, 'contains NUL or a lone surrogate');
 export const newPasswordSchema = enteredPasswordSchema.min(MIN_PASSWORD_LENGTH);
 
 const emailCodeSchema = z

@@ -32,6 +32,7 @@ export const dataExportEndpoints = {
     method: 'get',
     path: '/me/export/:exportId',
     summary: 'Get the ZIP file of a ready archive, or a byte range of it',
+    rawResponse: { statuses: [200, 206], contentType: ZIP_MIME_TYPE },
     params: z.object({ exportId: idSchema }),
   },
 } satisfies Record<string, Endpoint>;

@@ -1,20 +1,21 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
+import { createTokenSchema } from '../contract/primitives';
 import { consentSchema, sessionSchema } from './authContract';
 
 /** Apple's web flow ends at `kelok://<this host>?identityToken=…&authorizationCode=…`. */
 export const APPLE_RETURN_HOST = 'apple-sign-in';
 
-const identityTokenSchema = z.string().min(1).max(8000);
-const authorizationCodeSchema = z.string().min(1).max(500);
+const identityTokenSchema = createTokenSchema(8000);
+const authorizationCodeSchema = createTokenSchema(500);
 
 const platformCredentialSchema = z.discriminatedUnion('provider', [
   z.object({
     provider: z.literal('apple'),
     identityToken: identityTokenSchema,
     authorizationCode: authorizationCodeSchema,
-    nonce: z.string().max(100),
+    nonce: createTokenSchema(100),
   }),
   // Google's library cannot put a nonce in its token.
   z.object({ provider: z.literal('google'), identityToken: identityTokenSchema }),
@@ -49,6 +50,8 @@ export const platformAuthEndpoints = {
     method: 'post',
     path: '/auth/platform/apple/callback',
     summary: "Receive the form of Apple's web flow and redirect to the Android app",
+    form: { contentType: 'application/x-www-form-urlencoded', schema: appleCallbackFormSchema },
+    rawResponse: { statuses: [303] },
   },
   signIn: {
     method: 'post',

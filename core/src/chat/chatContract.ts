@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createPageSchema, idSchema, pageQuerySchema, type Endpoint } from '../contract';
+import { createUrlNumberSchema } from '../contract/primitives';
 import { listingParamsSchema } from '../market';
 import { riderParamsSchema } from '../riders';
 import {
@@ -49,7 +50,7 @@ export const chatEndpoints = {
     path: '/threads/:threadId',
     summary: 'Get a thread with the changes after a revision, or else with its newest messages',
     params: threadParamsSchema,
-    query: z.object({ afterRevision: z.coerce.number<number>().pipe(revisionSchema).optional() }),
+    query: z.object({ afterRevision: createUrlNumberSchema(revisionSchema).optional() }),
     response: threadSyncSchema,
   },
   listMessages: {

@@ -9,8 +9,12 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Absent when the operation returns 204. */
+  /** A body other than JSON, which the handler reads itself. */
+  form?: { contentType: string; schema: z.ZodObject };
+  /** With neither this nor `rawResponse`, the operation returns 204. */
   response?: z.ZodType;
+  /** A response other than JSON, which the handler sends itself. */
+  rawResponse?: { statuses: readonly number[]; contentType?: string };
 }
 
 type RequestPart = 'params' | 'query' | 'body';

@@ -95,6 +95,7 @@ export const postEndpoints = {
     method: 'get',
     path: '/post/:postId',
     summary: 'An HTML page that opens a shared post in the app, without looking it up',
+    rawResponse: { statuses: [200], contentType: 'text/html' },
     params: postParamsSchema,
   },
   like: {

@@ -89,6 +89,7 @@ export const inviteCodeEndpoints = {
     method: 'get',
     path: '/invite/:code',
     summary: 'An HTML page that hands an invitation code to the app, without looking it up',
+    rawResponse: { statuses: [200], contentType: 'text/html' },
     params: inviteCodeFieldsSchema,
   },
 } satisfies Record<string, Endpoint>;

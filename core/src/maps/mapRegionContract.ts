@@ -35,6 +35,7 @@ export const mapRegionEndpoints = {
     method: 'get',
     path: '/map-regions/:id/:checksum',
     summary: 'Get a byte range of a PMTiles file; 404 once a newer version has replaced it',
+    rawResponse: { statuses: [200, 206], contentType: 'application/vnd.pmtiles' },
     params: mapRegionSchema.pick({ id: true, checksum: true }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -4,6 +4,7 @@ import type { Endpoint } from '../contract/endpoint';
 import {
   createPageSchema,
   createTextSchema,
+  createUrlNumberSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -65,8 +66,7 @@ export const listingSchema = listingSummarySchema.extend({
 });
 export type Listing = z.infer<typeof listingSchema>;
 
-const queryNumberSchema = z.coerce.number<number>();
-const priceBoundSchema = queryNumberSchema.int().min(0).max(MAX_PRICE_MINOR).optional();
+const priceBoundSchema = createUrlNumberSchema(z.int().min(0).max(MAX_PRICE_MINOR)).optional();
 
 /** Prices in different currencies cannot be compared. */
 export function isCurrencyRequired(search: {
@@ -82,9 +82,9 @@ export function isCurrencyRequired(search: {
 
 const listingSearchSchema = pageQuerySchema
   .extend({
-    lat: queryNumberSchema.pipe(latitudeSchema),
-    lng: queryNumberSchema.pipe(longitudeSchema),
-    radiusKm: queryNumberSchema.min(1).max(MAX_LISTING_RADIUS_KM),
+    lat: createUrlNumberSchema(latitudeSchema),
+    lng: createUrlNumberSchema(longitudeSchema),
+    radiusKm: createUrlNumberSchema(z.number().min(1).max(MAX_LISTING_RADIUS_KM)),
     text: searchTextSchema.default(''),
     category: z.enum(LISTING_CATEGORIES).optional(),
     condition: z.enum(LISTING_CONDITIONS).optional(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { idSchema } from '../contract/primitives';
+import { createTokenSchema, createUrlNumberSchema, idSchema } from '../contract/primitives';
 
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PHOTO_BYTE_COUNT = 10 * 1024 * 1024;
@@ -27,16 +27,21 @@ export const mediaEndpoints = {
     summary: 'Upload a JPEG, PNG or WebP image as the multipart field "file"',
     /** Repeating an `id` returns the first upload. */
     query: z.object({ id: idSchema.optional() }),
+    form: {
+      contentType: 'multipart/form-data',
+      schema: z.object({ file: z.string().meta({ format: 'binary' }) }),
+    },
     response: z.object({ id: idSchema, url: photoUrlSchema }),
   },
   download: {
     method: 'get',
     path: '/media/:mediaId',
     summary: 'Get a photo as WebP through its signed URL',
+    rawResponse: { statuses: [200], contentType: 'image/webp' },
     params: z.object({ mediaId: idSchema }),
     query: z.object({
-      expires: z.coerce.number<number>().int(),
-      signature: z.string().max(100),
+      expires: createUrlNumberSchema(z.int()),
+      signature: createTokenSchema(100),
       size: z.enum(PHOTO_SIZES).default('full'),
     }),
   },

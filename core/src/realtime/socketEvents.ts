@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { chatClientEventSchemas, chatServerEventSchemas } from '../chat/chatEvents';
 import { errorResponseSchema, idSchema } from '../contract';
+import { createTokenSchema } from '../contract/primitives';
 import {
   groupRideClientEventSchemas,
   groupRideServerEventSchemas,
@@ -9,7 +10,7 @@ import {
 
 /** Each frame is one event as JSON text. The first frame of a client is `authenticate`. */
 export const clientEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
+  z.object({ type: z.literal('authenticate'), token: createTokenSchema(200) }),
   z.object({ type: z.literal('ping') }),
   ...chatClientEventSchemas,
   ...groupRideClientEventSchemas,

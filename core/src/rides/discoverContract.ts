@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Endpoint } from '../contract/endpoint';
 import {
   createPageSchema,
+  createUrlNumberSchema,
   latitudeSchema,
   longitudeSchema,
   pageQuerySchema,
@@ -33,9 +34,9 @@ const discoverFiltersSchema = z.object({
 export type DiscoverFilters = z.infer<typeof discoverFiltersSchema>;
 
 const discoverSearchSchema = discoverFiltersSchema.extend({
-  lat: z.coerce.number<number>().pipe(latitudeSchema),
-  lng: z.coerce.number<number>().pipe(longitudeSchema),
-  radiusKm: z.coerce.number<number>().min(1).max(MAX_DISCOVER_RADIUS_KM),
+  lat: createUrlNumberSchema(latitudeSchema),
+  lng: createUrlNumberSchema(longitudeSchema),
+  radiusKm: createUrlNumberSchema(z.number().min(1).max(MAX_DISCOVER_RADIUS_KM)),
 });
 export type DiscoverSearch = z.infer<typeof discoverSearchSchema>;
 

@@ -7,16 +7,26 @@ import { ApiError } from './ApiError';
 /** The fields that Express and its body parser set on the errors that they raise. */
 interface HttpError extends Error {
   status?: number;
+  /** Only the body parser sets it. */
+  type?: string;
   limit?: number;
+}
+
+function getInvalidRequestPart(error: HttpError): string {
+  if (error.type) return 'body';
+  return error instanceof URIError ? 'path' : 'headers';
 }
 
 function convertToApiError(error: HttpError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.status === 413) {
-    return new ApiError('payload_too_large', `body exceeds the maximum of ${error.limit} bytes`);
+    return new ApiError('payload_too_large', `body exceeds the maximum of ${error.limit} bytes`, {
+      fields: ['body'],
+    });
   }
   if (error.status !== undefined && error.status < 500) {
-    return new ApiError('invalid_request', `body or URL cannot be parsed: ${error.message}`);
+    const field = getInvalidRequestPart(error);
+    return new ApiError('invalid_request', `${field}: ${error.message}`, { fields: [field] });
   }
   return new ApiError('internal_error', 'the request failed unexpectedly');
 }

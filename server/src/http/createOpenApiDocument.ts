@@ -1,5 +1,12 @@
-import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
-import { errorResponseSchema } from '@kelok/core';
+import { STATUS_CODES } from 'node:http';
+
+import {
+  OpenApiGeneratorV31,
+  OpenAPIRegistry,
+  type RouteConfig,
+  type ZodRequestBody,
+} from '@asteasolutions/zod-to-openapi';
+import { errorResponseSchema, type Endpoint } from '@kelok/core';
 import type { z } from 'zod';
 
 import packageJson from '../../package.json' with { type: 'json' };
@@ -9,24 +16,36 @@ function createJsonContent(schema: z.ZodType): { 'application/json': { schema: z
   return { 'application/json': { schema } };
 }
 
+function createRequestBody({ body, form }: Endpoint): ZodRequestBody | undefined {
+  if (form) return { required: true, content: { [form.contentType]: { schema: form.schema } } };
+  return body && { required: true, content: createJsonContent(body) };
+}
+
+function createResponses({ response, rawResponse }: Endpoint): RouteConfig['responses'] {
+  if (response) return { 200: { description: 'OK', content: createJsonContent(response) } };
+  const { statuses = [204], contentType } = rawResponse ?? {};
+  const content = contentType ? { [contentType]: {} } : undefined;
+  return Object.fromEntries(
+    statuses.map((status) => [status, { description: STATUS_CODES[status] ?? '', content }]),
+  );
+}
+
 export function createOpenApiDocument(routes: readonly Route[], publicUrl: string): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
   const errorSchema = errorResponseSchema.meta({ id: 'Error' });
 
   for (const { endpoint, access } of routes) {
-    const { method, path, summary, params, query, body, response } = endpoint;
+    const { method, path, summary, params, query } = endpoint;
     registry.registerPath({
       method,
       path: path.replace(/:(\w+)/g, '{$1}'),
       summary,
       description: `Access: ${access}`,
       security: access === 'public' ? [] : [{ session: [] }],
-      request: { params, query, body: body && { content: createJsonContent(body) } },
+      request: { params, query, body: createRequestBody(endpoint) },
       responses: {
-        ...(response
-          ? { 200: { description: 'Success', content: createJsonContent(response) } }
-          : { '2XX': { description: 'Success' } }),
+        ...createResponses(endpoint),
         default: { description: 'Error', content: createJsonContent(errorSchema) },
       },
     });

@@ -5,10 +5,13 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { isUniqueViolation } from '../../db/isUniqueViolation';
 import { ApiError } from '../../http/ApiError';
+import type { RateLimit } from '../../http/RateLimiter';
 import { claimPhoto } from '../media/claimPhotos';
 import { signPhotoUrl } from '../media/photoUrls';
 import { assertNotSuspended, getSuspensionEnd } from './accountStatus';
 import { getUser, lockUser, updateUser, type UserRow } from './userQueries';
+
+const CHANGE_LIMIT: RateLimit = { name: 'account-change', maxCount: 120, windowS: 3600 };
 
 export async function getAccount(context: ServerContext, userId: string): Promise<Account> {
   const user = await getUser(context.db, userId);
@@ -72,6 +75,7 @@ export async function updateProfile(
   userId: string,
   changes: AccountChanges,
 ): Promise<Account> {
+  await context.rateLimiter.consume(CHANGE_LIMIT, userId);
   try {
     await context.db.transaction((transaction) =>
       applyAccountChanges(context, transaction, userId, changes),

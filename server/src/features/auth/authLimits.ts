@@ -11,6 +11,13 @@ export const ACCOUNT_PASSWORD_LIMIT: RateLimit = {
   windowS: 3600,
 };
 
+/** A correct password resets `PASSWORD_LIMIT`, and each change costs two Argon2 hashes. */
+export const PASSWORD_CHANGE_LIMIT: RateLimit = {
+  name: 'password-change',
+  maxCount: 30,
+  windowS: 3600,
+};
+
 export const HOURLY_CODE_LIMIT: RateLimit = { name: 'code-hourly', maxCount: 5, windowS: 3600 };
 export const DAILY_CODE_LIMIT: RateLimit = { name: 'code-daily', maxCount: 15, windowS: 86_400 };
 export const MAX_CODE_ATTEMPT_COUNT = 5;

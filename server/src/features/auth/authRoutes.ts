@@ -13,9 +13,10 @@ export const authRoutes = [
     await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
     return signUp(context, body);
   }),
-  defineRoute(authEndpoints.verifyEmail, 'public', (context, { body }) =>
-    verifyEmail(context, body),
-  ),
+  defineRoute(authEndpoints.verifyEmail, 'public', async (context, { body, ipAddress }) => {
+    await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
+    return verifyEmail(context, body);
+  }),
   defineRoute(authEndpoints.resendCode, 'public', async (context, { body, ipAddress }) => {
     await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
     await resendCode(context, body.challengeId);
@@ -42,8 +43,13 @@ export const authRoutes = [
       });
     },
   ),
-  defineRoute(authEndpoints.confirmPasswordReset, 'public', (context, { body }) =>
-    resetPassword(context, body),
+  defineRoute(
+    authEndpoints.confirmPasswordReset,
+    'public',
+    async (context, { body, ipAddress }) => {
+      await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
+      return resetPassword(context, body);
+    },
   ),
   defineRoute(authEndpoints.changePassword, 'signedIn', (context, { viewer, body }) =>
     changePassword(context, viewer, body),

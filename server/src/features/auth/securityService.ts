@@ -4,7 +4,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { getUser, updateUser } from '../account/userQueries';
-import { PASSWORD_LIMIT } from './authLimits';
+import { PASSWORD_CHANGE_LIMIT, PASSWORD_LIMIT } from './authLimits';
 import { deleteChallengesForEmail } from './challengeQueries';
 import { hashPassword, verifyPassword } from './passwords';
 import { buildOtherSessionsQuery, type Viewer } from './sessionQueries';
@@ -33,6 +33,7 @@ export async function changePassword(
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
   const { db, rateLimiter } = context;
+  await rateLimiter.consume(PASSWORD_CHANGE_LIMIT, viewer.id);
   await rateLimiter.consume(PASSWORD_LIMIT, viewer.sessionId);
   const user = await getUser(db, viewer.id);
   if (!(await verifyPassword(user.passwordHash, currentPassword))) {

@@ -3,7 +3,12 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
-import { assertListingActive, assertSameCurrency, lockListing } from '../market/lockedListing';
+import {
+  assertListingActive,
+  assertSameCurrency,
+  lockListing,
+  lockOwnListing,
+} from '../market/lockedListing';
 import { publishListingChange } from '../market/publishListingChange';
 import { assertCanSend, getMembership } from './memberQueries';
 import { findMessage, serializeMessage } from './messageQueries';
@@ -78,10 +83,7 @@ export function releaseReservation(
   listingId: string,
 ): Promise<void> {
   return context.db.transaction(async (transaction) => {
-    const listing = await lockListing(transaction, listingId);
-    if (listing.sellerId !== userId) {
-      throw new ApiError('forbidden', 'only the seller releases a reservation');
-    }
+    const listing = await lockOwnListing(transaction, userId, listingId);
     if (listing.state !== 'reserved') return;
 
     const change = { context, transaction, listing };

@@ -4,6 +4,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
+import type { RateLimit } from '../../http/RateLimiter';
 import { lockUser } from '../account/userQueries';
 import { getSafetyAlert } from '../safety/alertService';
 import type { LockedAlertContext } from '../safety/alertTransitions';
@@ -11,6 +12,9 @@ import { findArmedCheckIn, getCheckIn, updateCheckIn, type CheckInRow } from './
 import { scheduleOverdueAlert, withdrawOverdueAlert } from './overdueAlerts';
 import { deleteUnwatchedRides } from './trackedRideQueries';
 import { setLinkArrival } from './trackingLinkQueries';
+
+/** Counts only new check-ins: a refused extension or arrival would alarm the contacts. */
+const CREATION_LIMIT: RateLimit = { name: 'check-in', maxCount: 60, windowS: 3600 };
 
 async function serializeCheckIn(db: Knex, row: CheckInRow): Promise<CheckIn> {
   const alert = row.alertId ? await getSafetyAlert(db, row.alertId) : null;
@@ -79,11 +83,13 @@ async function applyRequest(
 }
 
 /** Any request creates the check-in, so an arrival that overtakes the first request still wins. */
-export function submitCheckIn(
+export async function submitCheckIn(
   context: ServerContext,
   userId: string,
   request: CheckInRequest,
 ): Promise<CheckIn> {
+  const stored: unknown = await context.db('check_ins').where({ id: request.id }).first('id');
+  if (!stored) await context.rateLimiter.consume(CREATION_LIMIT, userId);
   return context.db.transaction(async (db) => {
     await lockUser(db, userId);
     await applyRequest({ ...context, db }, userId, request);

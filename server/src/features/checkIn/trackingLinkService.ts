@@ -30,6 +30,7 @@ export const trackingPageEndpoint = {
   method: 'get',
   path: '/t/:token',
   summary: 'Get the HTML page of a tracking link',
+  rawResponse: { statuses: [200, 404], contentType: 'text/html' },
   params: z.object({ token: z.string() }),
   query: z.object({ lang: z.string().optional() }),
 } satisfies Endpoint;

@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { fetchPage, type SortOrder } from '../../db/pagination';
+import { assertRiderVisible } from '../visibility/riderVisibility';
 import { buildFeedQuery } from './feedQuery';
 import {
   buildVisiblePostsQuery,
@@ -36,12 +37,13 @@ export function listFeed(
   return fetchPostPage(context, viewerId, query, pageQuery);
 }
 
-export function listRiderPosts(
+export async function listRiderPosts(
   context: ServerContext,
   viewerId: string,
   authorId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Post>> {
+  await assertRiderVisible(context.db, viewerId, authorId);
   const query = buildVisiblePostsQuery(context.db, viewerId).where('posts.authorId', authorId);
   return fetchPostPage(context, viewerId, query, pageQuery);
 }

@@ -8,6 +8,7 @@ import { getGroup } from './groupQueries';
 import { deleteGroup, insertGroup, updateGroup } from './groupService';
 
 const CREATION_LIMIT: RateLimit = { name: 'group-creation', maxCount: 10, windowS: 3600 };
+const EDIT_LIMIT: RateLimit = { name: 'group-edit', maxCount: 60, windowS: 3600 };
 
 export const groupRoutes = [
   defineRoute(groupEndpoints.search, 'signedIn', (context, { viewer, query }) =>
@@ -29,6 +30,7 @@ export const groupRoutes = [
   ),
   defineRoute(groupEndpoints.update, 'contributor', async (context, { viewer, params, body }) => {
     const admin = { ...params, userId: viewer.id };
+    await context.rateLimiter.consume(EDIT_LIMIT, viewer.id);
     await updateGroup(context, admin, body);
     return getGroup(context, admin);
   }),

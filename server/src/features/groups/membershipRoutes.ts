@@ -10,6 +10,7 @@ import { renderInvitePage } from './renderInvitePage';
 
 const JOIN_LIMIT: RateLimit = { name: 'group-join', maxCount: 60, windowS: 3600 };
 const INVITATION_LIMIT: RateLimit = { name: 'group-invitation', maxCount: 100, windowS: 3600 };
+const ADMIN_ACTION_LIMIT: RateLimit = { name: 'group-admin-action', maxCount: 1000, windowS: 3600 };
 
 export const membershipRoutes = [
   defineRoute(membershipEndpoints.join, 'contributor', async (context, { viewer, params }) => {
@@ -36,7 +37,8 @@ export const membershipRoutes = [
   ),
   defineRoute(membershipEndpoints.changeMember, 'contributor', async (context, input) => {
     const { viewer, params, body } = input;
-    if (body.action === 'invite') await context.rateLimiter.consume(INVITATION_LIMIT, viewer.id);
+    const limit = body.action === 'invite' ? INVITATION_LIMIT : ADMIN_ACTION_LIMIT;
+    await context.rateLimiter.consume(limit, viewer.id);
     await changeMember(context, viewer.id, params, body.action);
   }),
 
@@ -55,6 +57,7 @@ export const membershipRoutes = [
   }),
   defineRoute(inviteCodeEndpoints.regenerate, 'signedIn', async (context, { viewer, params }) => {
     const admin = { ...params, userId: viewer.id };
+    await context.rateLimiter.consume(ADMIN_ACTION_LIMIT, viewer.id);
     await regenerateInviteCode(context, admin);
     return getGroup(context, admin);
   }),

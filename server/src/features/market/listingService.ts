@@ -16,23 +16,15 @@ import type { Viewer } from '../auth/sessionQueries';
 import { endOffers, transitionOffers } from '../chat/offerStates';
 import { claimPhotos } from '../media/claimPhotos';
 import { findVisibleListing } from './listingQueries';
-import { createListingNotFoundError, lockListing, type LockedListing } from './lockedListing';
+import { createListingNotFoundError, lockOwnListing } from './lockedListing';
 import { publishListingChange } from './publishListingChange';
 import { serializeListing } from './serializeListing';
 
 const CREATION_LIMIT: RateLimit = { name: 'listing-create', maxCount: 30, windowS: 3600 };
+const CHANGE_LIMIT: RateLimit = { name: 'listing-change', maxCount: 120, windowS: 3600 };
+const SAVE_LIMIT: RateLimit = { name: 'listing-save', maxCount: 600, windowS: 3600 };
 /** Relisting a younger listing keeps its date, so that it cannot be held at the top of "newest". */
 const MIN_RENEWAL_AGE_DAYS = 7;
-
-async function lockOwnListing(
-  transaction: Knex,
-  sellerId: string,
-  id: string,
-): Promise<LockedListing> {
-  const listing = await lockListing(transaction, id);
-  if (listing.sellerId !== sellerId) throw createListingNotFoundError(id);
-  return listing;
-}
 
 /** The exact position goes no further than this function. */
 async function convertToColumns(
@@ -72,6 +64,7 @@ export async function updateListing(
   id: string,
   input: ListingInput,
 ): Promise<Listing> {
+  await context.rateLimiter.consume(CHANGE_LIMIT, sellerId);
   await context.db.transaction(async (transaction) => {
     const listing = await lockOwnListing(transaction, sellerId, id);
     const columns = await convertToColumns({ ...context, db: transaction }, sellerId, input);
@@ -93,6 +86,7 @@ export async function setListingState(
   const now = context.clock.now();
   const isRelisting = state === 'active';
   if (isRelisting) assertNotSuspended(seller, now);
+  await context.rateLimiter.consume(CHANGE_LIMIT, seller.id);
 
   await context.db.transaction(async (transaction) => {
     const listing = await lockOwnListing(transaction, seller.id, id);
@@ -113,6 +107,7 @@ export async function saveListing(
   userId: string,
   listingId: string,
 ): Promise<void> {
+  await context.rateLimiter.consume(SAVE_LIMIT, userId);
   const listing = await findVisibleListing(context.db, userId, listingId);
   if (!listing) throw createListingNotFoundError(listingId);
   await context

@@ -52,3 +52,13 @@ export function assertSameCurrency({ currency }: LockedListing, offer: OfferTerm
     );
   }
 }
+
+export async function lockOwnListing(
+  transaction: Knex,
+  sellerId: string,
+  id: string,
+): Promise<LockedListing> {
+  const listing = await lockListing(transaction, id);
+  if (listing.sellerId !== sellerId) throw createListingNotFoundError(id);
+  return listing;
+}

@@ -48,16 +48,19 @@ export async function insertNotifications(
   return rows.map(({ userId }) => userId);
 }
 
+/** Returns those of `userIds` whose notification had been withdrawn. */
 export async function restoreNotifications(
   db: Knex,
   key: EventKey,
   detail: string,
   userIds: string[],
-): Promise<void> {
-  await db('notifications')
+): Promise<string[]> {
+  const rows = await db('notifications')
     .where({ ...key, withdrawn: true })
     .whereRaw('"userId" = any(?)', [userIds])
-    .update({ withdrawn: false, detail });
+    .update({ withdrawn: false, detail })
+    .returning<{ userId: string }[]>('userId');
+  return rows.map(({ userId }) => userId);
 }
 
 export function buildVisibleNotificationsQuery(db: Knex, userId: string): Knex.QueryBuilder {

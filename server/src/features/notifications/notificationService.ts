@@ -65,11 +65,14 @@ export async function notifyRiders(
   const detail = shortenDetail(text);
   const createdAt = context.clock.now();
   const newUserIds = await insertNotifications(transaction, { ...key, detail, createdAt }, userIds);
-  if (newUserIds.length < userIds.length) {
-    await restoreNotifications(transaction, key, detail, userIds);
-  }
+  const restoredUserIds =
+    newUserIds.length < userIds.length
+      ? await restoreNotifications(transaction, key, detail, userIds)
+      : [];
   await enqueuePushJob(context, transaction, { key, detail, isStored: true }, newUserIds);
-  context.realtime.publish(transaction, userIds, { type: 'notification' });
+  context.realtime.publish(transaction, [...newUserIds, ...restoredUserIds], {
+    type: 'notification',
+  });
 }
 
 /**

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../http/RateLimiter';
 import { changeRelationship, deleteFollowAndRequest } from './followService';
 
+const CHANGE_LIMIT: RateLimit = { name: 'block-change', maxCount: 300, windowS: 3600 };
 /** For each pair, because every change makes the other rider's phone reload its screens. */
 const UNBLOCK_LIMIT: RateLimit = { name: 'unblock', maxCount: 10, windowS: 3600 };
 
@@ -11,8 +12,9 @@ interface Block {
 }
 
 /** Succeeds whether or not the rider exists or is visible, so that a block can be returned. */
-export function blockRider(context: ServerContext, block: Block): Promise<void> {
+export async function blockRider(context: ServerContext, block: Block): Promise<void> {
   const { blockerId, blockedId } = block;
+  await context.rateLimiter.consume(CHANGE_LIMIT, blockerId);
   return changeRelationship(context.db, [blockerId, blockedId], async (transaction) => {
     if (!(await transaction('users').where({ id: blockedId }).first('id'))) return;
     const insertedRows = await transaction('blocks')
@@ -39,6 +41,7 @@ export async function unblockRider(
   block: Block,
 ): Promise<void> {
   const userIds = [block.blockerId, block.blockedId];
+  await rateLimiter.consume(CHANGE_LIMIT, block.blockerId);
   await rateLimiter.consume(UNBLOCK_LIMIT, userIds.join());
   const rowCount = await db('blocks').where(block).delete();
   if (rowCount > 0) realtime.publish(db, userIds, { type: 'visibility_changed' });

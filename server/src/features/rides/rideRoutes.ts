@@ -1,6 +1,7 @@
 import { discoverEndpoints, privacyZoneEndpoints, rideEndpoints } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
+import { assertRiderVisible } from '../visibility/riderVisibility';
 import { discoverRides } from './discoverService';
 import { listPrivacyZones } from './privacyZoneQueries';
 import { createPrivacyZone, deletePrivacyZone } from './privacyZoneService';
@@ -14,9 +15,10 @@ export const rideRoutes = [
   defineRoute(rideEndpoints.listOwn, 'signedIn', (context, { viewer, query }) =>
     listRiderRides(context, viewer, viewer.id, query),
   ),
-  defineRoute(rideEndpoints.listByRider, 'signedIn', (context, { viewer, params, query }) =>
-    listRiderRides(context, viewer, params.userId, query),
-  ),
+  defineRoute(rideEndpoints.listByRider, 'signedIn', async (context, { viewer, params, query }) => {
+    await assertRiderVisible(context.db, viewer.id, params.userId);
+    return listRiderRides(context, viewer, params.userId, query);
+  }),
   defineRoute(rideEndpoints.getOwnTotals, 'signedIn', ({ db }, { viewer, query }) =>
     sumOwnRides(db, viewer.id, query.since),
   ),

@@ -11,6 +11,7 @@ import { addMilliseconds, subMilliseconds } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import type { RateLimit } from '../../http/RateLimiter';
 import { listAlertMessages, type AlertMessageRow } from './alertMessageQueries';
 import {
   createPositionColumns,
@@ -30,6 +31,8 @@ import {
 
 /** Lets a cancel from the countdown's last second arrive over a slow link. */
 const GRACE_PERIOD_MS = 10_000;
+const TEST_LIMIT: RateLimit = { name: 'test-alert', maxCount: 60, windowS: 3600 };
+const CANCELLED_LIMIT: RateLimit = { name: 'cancelled-alert', maxCount: 60, windowS: 3600 };
 
 function serializeAlert(alert: SafetyAlertRow, messages: readonly AlertMessageRow[]): SafetyAlert {
   const { id, kind, test, lat, lng, failureReason } = alert;
@@ -97,13 +100,25 @@ async function applyRequest(
   if (request.state === 'sending') await dispatchAlert(context, alert);
 }
 
+/** Never limits a request that can call for help, or that calls off a stored alert. */
+async function consumeAlertLimit(
+  { db, rateLimiter }: ServerContext,
+  userId: string,
+  { id, test, state }: AlertRequest,
+): Promise<void> {
+  if (!test && state !== 'cancelled') return;
+  if (await db('safety_alerts').where({ id }).first('id')) return;
+  await rateLimiter.consume(test ? TEST_LIMIT : CANCELLED_LIMIT, userId);
+}
+
 /** Any request creates the alert, so a cancel that overtakes the first request still wins. */
-export function submitAlert(
+export async function submitAlert(
   context: ServerContext,
   userId: string,
   request: AlertRequest,
 ): Promise<SafetyAlert> {
   const now = context.clock.now();
+  await consumeAlertLimit(context, userId, request);
   return context.db.transaction(async (db) => {
     await insertAlert(db, createAlertRow(userId, request, now));
     await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);

@@ -1,6 +1,12 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-import { buildEndpointPath, idSchema, type Endpoint, type EndpointRequest } from '@kelok/core';
+import {
+  buildEndpointPath,
+  createUrlNumberSchema,
+  idSchema,
+  type Endpoint,
+  type EndpointRequest,
+} from '@kelok/core';
 import { z } from 'zod';
 
 import { KANNEL_REPORT_STATES } from '../../adapters/KannelSmsSender';
@@ -17,7 +23,7 @@ export const deliveryReportEndpoint = {
   params: z.object({
     alertId: idSchema,
     messageId: idSchema,
-    attemptNumber: z.coerce.number().int().min(1),
+    attemptNumber: createUrlNumberSchema(z.int().min(1)),
   }),
   query: z.object({ signature: z.hash('sha256'), status: z.enum(['1', '2', '8', '16']) }),
 } satisfies Endpoint;

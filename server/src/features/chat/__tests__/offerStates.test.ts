@@ -90,10 +90,10 @@ test("notifies the buyer of a release when the accepted offer was the seller's",
   expect(await listNotificationTypes(buyer)).toEqual(['offer', 'offer_released']);
 });
 
-test('returns 403 when the buyer releases a reservation', async () => {
+test('returns 404 when the buyer releases a reservation', async () => {
   const { buyer, listing } = await createAcceptedBid();
 
-  expect((await releaseReservation(buyer, listing)).status).toBe(403);
+  expect((await releaseReservation(buyer, listing)).status).toBe(404);
 });
 
 test('leaves a sold listing sold on a release', async () => {
