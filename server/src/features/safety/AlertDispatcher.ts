@@ -1,3 +1,5 @@
+import { MAX_EMERGENCY_CONTACT_COUNT } from '@kelok/core';
+
 import type { ServerContext } from '../../context';
 import { connectDatabase } from '../../db/connectDatabase';
 import { claimDueMessages } from './alertMessageQueries';
@@ -6,7 +8,8 @@ import { dispatchDueAlert } from './alertService';
 import { sendAlertMessage } from './sendAlertMessage';
 
 const POLLING_INTERVAL_MS = 500;
-const POOL_SIZE = 2;
+/** One connection stays free while the result for each contact of one alert waits for its lock. */
+const POOL_SIZE = MAX_EMERGENCY_CONTACT_COUNT + 1;
 
 /**
  * Sends due alerts from every server process. It polls the alert tables and is not a job, because

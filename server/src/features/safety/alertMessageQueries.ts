@@ -71,16 +71,20 @@ export async function updateAlertMessages(
   await db('alert_messages').where(key).update(changes);
 }
 
-/** Starts an attempt of each due message that no other process is sending. */
+/**
+ * Starts an attempt of each due message that no other process is sending. The join omits the
+ * messages of a locked alert, whose results would each hold a connection until the lock ends.
+ */
 export async function claimDueMessages(db: Knex, now: Date): Promise<AlertMessageRow[]> {
   const dueIds = db('alert_messages')
+    .join('safety_alerts', 'safety_alerts.id', 'alertId')
     .where('nextAttemptAt', '<=', now)
     .where((lease) => lease.whereNull('leasedUntil').orWhere('leasedUntil', '<=', now))
     .orderBy(['attemptCount', 'nextAttemptAt'])
     .limit(CLAIM_BATCH_SIZE)
-    .forUpdate()
+    .forNoKeyUpdate()
     .skipLocked()
-    .select('id');
+    .select('alert_messages.id');
   return db('alert_messages')
     .whereIn('id', dueIds)
     .update({

@@ -91,8 +91,14 @@ export async function listOpenAlerts(
     .where('createdAt', '>', since);
 }
 
+/** Omits a locked alert, for which each poll would hold one more of the dispatcher's connections. */
 export async function listDueAlertIds(db: Knex, now: Date): Promise<string[]> {
-  return db('safety_alerts').where({ state: 'counting' }).where('dueAt', '<=', now).pluck('id');
+  return db('safety_alerts')
+    .where({ state: 'counting' })
+    .where('dueAt', '<=', now)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .pluck('id');
 }
 
 export async function listDispatchedStates(

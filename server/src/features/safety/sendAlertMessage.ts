@@ -38,14 +38,12 @@ export async function sendAlertMessage(
 ): Promise<void> {
   const { alertId, id: messageId, attemptCount: attemptNumber } = message;
   const attempt = { alertId, messageId, attemptNumber };
-  const sms = {
-    to: message.phoneE164,
-    text: await createMessageText(context, message),
-    reportUrl: createReportUrl(context.config, attempt),
-  };
-  const state = await context.smsSender.sendSms(sms).catch((error: unknown) => {
-    context.logger.error({ err: error, ...attempt }, 'SMS attempt failed');
-    return 'failed' as const;
-  });
+  const reportUrl = createReportUrl(context.config, attempt);
+  const state = await createMessageText(context, message)
+    .then((text) => context.smsSender.sendSms({ to: message.phoneE164, text, reportUrl }))
+    .catch((error: unknown) => {
+      context.logger.error({ err: error, ...attempt }, 'SMS attempt failed');
+      return 'failed' as const;
+    });
   await recordAttemptResult(context, { ...attempt, state, source: 'reply' });
 }

@@ -4,6 +4,7 @@ import { createEmergencyContact } from '../../../../../dev/seed/factories/safety
 import { startServerWithFakes } from '../../../../../dev/server/startServerWithFakes';
 import { createAlertScenario, waitForDispatcher } from '../../../../test/alertScenario';
 import { startTestServer } from '../../../../test/startTestServer';
+import { lockAlert } from '../alertQueries';
 
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
 const { clock, sms } = server.fakes;
@@ -79,6 +80,48 @@ test('retries only the contact that was not reached', async () => {
   await expect
     .poll(() => [listAttempts().length, sms.listAttempts(phoneE164).length])
     .toEqual([1, 2]);
+});
+
+describe('other alerts are sent', () => {
+  async function holdAlertLocks(alerts) {
+    const transaction = await server.context.db.transaction();
+    onTestFinished(() => transaction.commit());
+    for (const { id } of alerts) await lockAlert(transaction, id);
+  }
+
+  async function createCountingAlert() {
+    return (await createAlertScenario(server)).submitAlert({ state: 'counting' });
+  }
+
+  async function createFailedAlert() {
+    return (await createAttemptedAlert('down')).getAlert();
+  }
+
+  test.each([
+    ['countdowns', createCountingAlert],
+    ['retries', createFailedAlert],
+  ])('while 8 due %s are locked', async (_name, createAlert) => {
+    await holdAlertLocks(await Promise.all(Array.from({ length: 8 }, createAlert)));
+    sms.mode = 'up';
+    const { submitAlert, getAlert } = await createAlertScenario(server);
+    await submitAlert({ state: 'counting' });
+
+    clock.advanceTime(130_000);
+
+    await expect.poll(getAlert).toMatchObject({ state: 'sent' });
+  });
+});
+
+test('a text that cannot be composed fails like any other', async () => {
+  const { submitAlert, getAlert } = await createAlertScenario(server);
+  const { id } = await submitAlert({ state: 'counting' });
+
+  await server.context
+    .db('safety_alerts')
+    .where({ id })
+    .update({ locatedAt: 'infinity', dueAt: clock.now() });
+
+  await expect.poll(getAlert).toMatchObject({ state: 'failed' });
 });
 
 describe('a queued text', () => {
