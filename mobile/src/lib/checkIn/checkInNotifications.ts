@@ -4,12 +4,14 @@ import type { LocalNotification } from '@/device/LocalNotifier';
 import { getFormatter } from '@/i18n/Formatter';
 import { i18n } from '@/i18n/i18n';
 
-import { isUnfinishedCheckIn, type LocalCheckIn } from './localCheckIn';
+import { isConfirmed, isUnfinishedCheckIn, type LocalCheckIn } from './localCheckIn';
 
 export const ARRIVE_ACTION_ID = 'confirmArrival';
 export const EXTEND_ACTION_ID = 'extendCheckIn';
 
-const NOTIFICATION_NAMES = ['early', 'due', 'overdue', 'unconfirmed'] as const;
+const FINAL_REMINDER_LEAD_MS = 5 * 60_000;
+
+const NOTIFICATION_NAMES = ['early', 'due', 'overdue', 'unconfirmed', 'stillUnconfirmed'] as const;
 type NotificationName = (typeof NOTIFICATION_NAMES)[number];
 
 function getNotificationId(name: NotificationName): string {
@@ -58,6 +60,12 @@ export function listCheckInNotifications(
   if (confirmed) {
     const deadlineMs = Date.parse(confirmed.arriveBy) + OVERDUE_DELAY_MS;
     notifications.push(createNotification('overdue', deadlineMs));
+    // With no ride recording, a locked phone retries only when the rider opens the app.
+    if (!isConfirmed(checkIn)) {
+      notifications.push(
+        createNotification('stillUnconfirmed', deadlineMs - FINAL_REMINDER_LEAD_MS),
+      );
+    }
     if (hasRequestFailed) notifications.push(createNotification('unconfirmed'));
   }
   return notifications;

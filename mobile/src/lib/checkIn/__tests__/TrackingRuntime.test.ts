@@ -176,6 +176,16 @@ describe('an arrival', () => {
     expect(listNotifications(phone).at(-1).title).toBe('Your answer isn’t confirmed');
   });
 
+  test('with no signal gets a reminder 5 minutes before the contacts are texted', async () => {
+    const phone = await createArmedPhone();
+    await phone.setState({ isOnline: false });
+
+    getTracking(phone).checkIn.endCheckIn('arrived');
+    await flushPromises();
+
+    expect(listReminderOffsets(phone, getCheckIn(phone).arriveByMs)).toContain(10);
+  });
+
   test('is not undone by an older reply with the server state', async () => {
     const phone = await createArmedPhone();
     const data = { checkIn: getCheckIn(phone).confirmed, link: null };
