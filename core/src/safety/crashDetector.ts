@@ -45,7 +45,8 @@ export function applyMotionSample(
 ): CrashDetectorState {
   const lastSampleTimeMs = sample.timeMs;
   const gapMs = sample.timeMs - (state.lastSampleTimeMs ?? sample.timeMs);
-  const intervalMs = Math.max(0, Math.min(MAX_SAMPLE_INTERVAL_MS, gapMs));
+  // A late timestamp is followed by a negative interval. Without it, jitter would speed up time.
+  const intervalMs = Math.max(-MAX_SAMPLE_INTERVAL_MS, Math.min(MAX_SAMPLE_INTERVAL_MS, gapMs));
   const gravityG = state.gravityG ?? sample.accelerationG;
   const window = extendMotionWindow(state.openWindow, sample, conditions, intervalMs, gravityG);
   if (window.endMs - window.startMs < WINDOW_DURATION_MS) {

@@ -20,6 +20,8 @@ const MIN_TILT_DEG = 45;
 const TUMBLE_DURATION_MS = 1000;
 /** More than steering to full lock in a U-turn produces in that time. */
 const MIN_TUMBLE_RAD = (120 * Math.PI) / 180;
+/** Per window. A walker's thigh swings about twice as fast. */
+const MIN_STRIDE_RAD = (10 * Math.PI) / 180;
 const ORIENTATION_DURATION_MS = 10_000;
 const VIBRATION_DURATION_MS = 60_000;
 /** One or two earlier peaks are potholes, and say nothing of the mount. */
@@ -48,6 +50,12 @@ function isStill(rest: Windows): boolean {
  */
 function isStillOnAverage(rest: Windows): boolean {
   return rest.every(({ meanG }) => Math.abs(calculateMagnitude(meanG) - 1) < MAX_MOVEMENT_G);
+}
+
+/** A window's mean cancels steps as it does an engine, but a fallen bike does not keep swinging. */
+function isWalking(rest: Windows): boolean {
+  const swings = rest.filter(({ rotationRad }) => calculateMagnitude(rotationRad) > MIN_STRIDE_RAD);
+  return swings.length > rest.length / 2 && !isStill(rest);
 }
 
 function isTilted(windows: Windows, ridingGravity: Vector): boolean {
@@ -93,7 +101,7 @@ function isCrashPeak(peak: MotionWindow, history: Windows, restStartMs: number):
 export function endsInCrash(history: Windows): boolean {
   const endMs = history.at(-1)?.endMs ?? 0;
   const rest = selectWindows(history, endMs - REST_DURATION_MS, endMs);
-  if (!isStopped(rest) || !isStillOnAverage(rest)) return false;
+  if (!isStopped(rest) || !isStillOnAverage(rest) || isWalking(rest)) return false;
 
   const restStartMs = rest[0]?.startMs ?? endMs;
   return selectWindows(history, restStartMs - MAX_SETTLING_MS, restStartMs)

@@ -9,6 +9,8 @@ import {
 
 /** A saturated axis reads slightly under the nominal range. */
 const CLIPPING_RATIO = 0.98;
+/** One reading of a vibrating gyroscope, held across a longer gap, would add up to a tumble. */
+const MAX_ROTATION_INTERVAL_MS = 100;
 
 export interface MotionSample {
   /** The sensor's own clock, which is unrelated to the time of day. A value can repeat. */
@@ -67,7 +69,8 @@ export function extendMotionWindow(
 ): MotionWindow {
   const sampleCount = window.sampleCount + 1;
   const sumG = addVectors(scaleVector(window.meanG, window.sampleCount), accelerationG);
-  const rotationRad = scaleVector(rotationRadS ?? ZERO_VECTOR, intervalMs / 1000);
+  const rotationIntervalS = Math.min(intervalMs, MAX_ROTATION_INTERVAL_MS) / 1000;
+  const rotationRad = scaleVector(rotationRadS ?? ZERO_VECTOR, rotationIntervalS);
   return {
     startMs: window.startMs,
     endMs: window.endMs + intervalMs,

@@ -27,6 +27,15 @@ test('triggers 10 s after the impact', () => {
   expect(Math.floor(triggerTimeMs / 1000)).toBe(10);
 });
 
+test('triggers 10 s after the impact with timestamps that are out of order', () => {
+  const samples = createMotionSamples(CRASH_PHASES).map((sample, index) => ({
+    ...sample,
+    timeMs: sample.timeMs + (index % 2) * 30,
+  }));
+
+  expect(Math.floor(findTriggerTimesMs(samples)[0] / 1000)).toBe(10);
+});
+
 test('triggers once for any isolated spike before stillness, at any rate and orientation', () => {
   const integer = (min, max) => fc.integer({ min, max });
   fc.assert(
@@ -130,6 +139,27 @@ describe('does not trigger', () => {
     expect(
       countTriggers(ROUGH_RIDE, { durationMs: 5000 }, { durationMs: 30_000, tiltDeg: 70 }),
     ).toBe(0);
+  });
+
+  test('for a rider who knocks a pocketed phone and walks away', () => {
+    const stride = [1.5, -1.5].map((rollRadS) => ({
+      durationMs: 550,
+      tiltDeg: 80,
+      vibrationG: 1,
+      rollRadS,
+      speedKmh: 4,
+    }));
+
+    expect(countTriggers({ durationMs: 15_000 }, IMPACT_PHASE, ...Array(30).fill(stride).flat())).toBe(0);
+  });
+
+  test('for a gap that ends on a vibrating gyroscope, on a ride with no GPS', () => {
+    const ride = { durationMs: 20_000, vibrationG: 6 };
+    const samples = createMotionSamples([ride, { durationMs: 10, rollRadS: 3 }, ride]).filter(
+      ({ timeMs }) => timeMs < 19_100 || timeMs >= 20_000,
+    );
+
+    expect(findTriggerTimesMs(samples)).toEqual([]);
   });
 
   test('for a gap in the samples after an impact', () => {
