@@ -3,10 +3,17 @@ import type { RecordedSample } from '../../test/fakes/motionSamples';
 const REQUIRED_COLUMNS = ['time_ms', 'ax_g', 'ay_g', 'az_g'];
 
 function splitCells(line: string): string[] {
-  return line.split(',').map((cell) => cell.replaceAll('"', '').trim());
+  return line.split(/[,;\t]/).map((cell) => cell.replaceAll('"', '').trim());
 }
 
 function parseRow(columns: string[], cells: string[], lineNumber: number): RecordedSample {
+  // A comma inside a number would otherwise shift every later cell by one column.
+  if (cells.length > columns.length) {
+    throw new Error(
+      `line ${lineNumber}: ${cells.length} cells for ${columns.length} columns; numbers must have no commas`,
+    );
+  }
+
   function readOptionalNumber(column: string): number | null {
     const cell = cells[columns.indexOf(column)];
     if (!cell) return null;
@@ -37,12 +44,14 @@ function parseRow(columns: string[], cells: string[], lineNumber: number): Recor
 /** The gyroscope and speed columns are optional, and an empty cell in them is unknown. */
 export function parseMotionCsv(csv: string): RecordedSample[] {
   const [header = '', ...lines] = csv.split(/\r\n?|\n/);
-  const columns = splitCells(header);
+  const columns = splitCells(header.toLowerCase());
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
-    throw new Error(`the comma-separated header lacks ${missingColumns.join(', ')}`);
+    throw new Error(`line 1: the header lacks ${missingColumns.join(', ')}`);
   }
-  return lines.flatMap((line, index) =>
-    line.trim() ? [parseRow(columns, splitCells(line), index + 2)] : [],
-  );
+  const samples = lines
+    .map(splitCells)
+    .flatMap((cells, index) => (cells.some(Boolean) ? [parseRow(columns, cells, index + 2)] : []));
+  if (samples.length === 0) throw new Error('the file has no samples');
+  return samples;
 }
