@@ -22,9 +22,15 @@ export function SignOutRow(): ReactNode {
   // A signed-out phone could no longer stop the server from alarming the contacts.
   const safetyEnd = useMutation({ mutationFn: () => endSafetyActivity(accountRuntime) });
 
-  function getDescription(): string | undefined {
-    if (safetyEnd.isPending) return t('safety.signOut.ending');
-    return safetyEnd.data === false ? t('safety.signOut.unconfirmed') : undefined;
+  async function confirmSafetyEnd(): Promise<boolean> {
+    if (!hasSafetyActivity(accountRuntime) || (await safetyEnd.mutateAsync())) return true;
+    // A server that stays unreachable must not keep a rider signed in on a borrowed phone.
+    return requestConfirmation({
+      title: t('safety.signOut.unconfirmedTitle'),
+      message: t('safety.signOut.unconfirmed'),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    });
   }
 
   async function confirmSignOut(): Promise<void> {
@@ -40,16 +46,14 @@ export function SignOutRow(): ReactNode {
       confirmLabel: t('settings.signOut'),
       isDestructive: warnings.length > 0,
     });
-    if (!isConfirmed) return;
-    const canSignOut = !hasSafetyActivity(accountRuntime) || (await safetyEnd.mutateAsync());
-    if (canSignOut) await session.signOut().catch(showError);
+    if (isConfirmed && (await confirmSafetyEnd())) await session.signOut().catch(showError);
   }
 
   return (
     <ListRow
       icon="log-out"
       label={t('settings.signOut')}
-      description={getDescription()}
+      description={safetyEnd.isPending ? t('safety.signOut.ending') : undefined}
       trailingIcon={null}
       onPress={confirmSignOut}
     />
