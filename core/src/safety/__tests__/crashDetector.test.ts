@@ -150,7 +150,9 @@ describe('does not trigger', () => {
       speedKmh: 4,
     }));
 
-    expect(countTriggers({ durationMs: 15_000 }, IMPACT_PHASE, ...Array(30).fill(stride).flat())).toBe(0);
+    expect(
+      countTriggers({ durationMs: 15_000 }, IMPACT_PHASE, ...Array(30).fill(stride).flat()),
+    ).toBe(0);
   });
 
   test('for a gap that ends on a vibrating gyroscope, on a ride with no GPS', () => {

@@ -36,6 +36,8 @@ interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circle
   onCameraChange?: (camera: MapCamera, size: ScreenSize) => void;
   /** Controls in the bottom right corner, after the Recentre button. */
   controls?: ReactNode;
+  /** Takes the width that glove-sized controls leave to their left. */
+  leadingControl?: ReactNode;
   controlSize?: keyof typeof TARGET_SIZE;
   style: StyleProp<ViewStyle>;
 }
@@ -62,6 +64,7 @@ export function RouteMap({
   markers = [],
   onCameraChange,
   controls,
+  leadingControl,
   controlSize,
   style,
 }: RouteMapProps): ReactNode {
@@ -92,6 +95,7 @@ export function RouteMap({
         />
       )}
       <View style={[styles.controls, controlSize === 'glove' && styles.gloveControls]}>
+        {leadingControl}
         {movedCamera && (
           <IconButton
             icon="crosshair"
@@ -110,7 +114,7 @@ export function RouteMap({
 const useStyles = createThemedStyles((colors) => ({
   map: { overflow: 'hidden', backgroundColor: colors.mapGround },
   // Two of them stacked would reach the top of a small phone's map.
-  gloveControls: { flexDirection: 'row' },
+  gloveControls: { flexDirection: 'row', justifyContent: 'flex-end', left: SPACE.x4 },
   controls: {
     position: 'absolute',
     right: SPACE.x4,

@@ -44,7 +44,14 @@ export function FollowedRouteButton({ title }: { title: string }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { maxWidth: '100%', minHeight: TARGET_SIZE.glove },
+  target: {
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    minHeight: TARGET_SIZE.glove,
+    marginRight: 'auto',
+    // Clear of the scale bar and of Google's logo.
+    paddingBottom: SPACE.x3,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,7 +19,11 @@ import { FollowedRouteButton } from './FollowedRouteButton';
 import { RecorderStatusPill } from './RecorderStatusPill';
 
 const FOLLOW_ZOOM = 14;
-const STATUS_PILLS_HEIGHT = 116;
+const STATUS_PILLS_HEIGHT = 72;
+const ROUTE_BUTTON_HEIGHT = 44;
+const MIN_HEIGHT = 216;
+/** Fits three controls down the left edge: minimize, the group ride and the followed route. */
+const MIN_HEIGHT_WITH_ROUTE = 242;
 
 export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const { t } = useTranslation();
@@ -35,42 +39,40 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const isCenteredOnRider = !!position && (ride !== null || route === null);
 
   return (
-    <View style={styles.container}>
+    <View style={{ flex: 1, minHeight: route ? insets.top + MIN_HEIGHT_WITH_ROUTE : MIN_HEIGHT }}>
       <RouteMap
         style={StyleSheet.absoluteFill}
         focus={
           isCenteredOnRider
             ? { center: position, zoom: FOLLOW_ZOOM }
-            : { positions: routeSegments.flat(), topInset: insets.top + STATUS_PILLS_HEIGHT }
+            : {
+                positions: routeSegments.flat(),
+                topInset: insets.top + STATUS_PILLS_HEIGHT,
+                bottomInset: ROUTE_BUTTON_HEIGHT,
+              }
         }
         lines={[
           { id: 'followed', segments: routeSegments, color: colors.highlight },
           { id: 'live', segments, color: colors.accent },
         ]}
         markers={createRouteMarkers({ start: segments[0]?.[0], rider: position })}
+        leadingControl={route && <FollowedRouteButton title={route.title} />}
         controls={<SosButton size="glove" />}
         controlSize="glove"
       />
-      <View style={[styles.overlay, { top: insets.top + SPACE.x3 }]}>
-        <View style={styles.topBar}>
-          <IconButton
-            icon="chevron-down"
-            label={t('recorder.minimize')}
-            appearance="floating"
-            size="glove"
-            onPress={navigateBack}
-          />
-          <View style={styles.statuses}>
-            {!problem && (
-              <RecorderStatusPill ride={ride} isLocating={access === 'granted' && !position} />
-            )}
-          </View>
+      <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
+        <IconButton
+          icon="chevron-down"
+          label={t('recorder.minimize')}
+          appearance="floating"
+          size="glove"
+          onPress={navigateBack}
+        />
+        <View style={styles.statuses}>
+          {!problem && (
+            <RecorderStatusPill ride={ride} isLocating={access === 'granted' && !position} />
+          )}
         </View>
-        {route && (
-          <View style={styles.route}>
-            <FollowedRouteButton title={route.title} />
-          </View>
-        )}
       </View>
     </View>
   );

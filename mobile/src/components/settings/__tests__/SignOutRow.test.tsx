@@ -17,15 +17,18 @@ function answerDialog(isConfirmed) {
 test.each([
   [true, 'signedOut'],
   [false, 'signedIn'],
-])('with a check-in that cannot be ended, a second answer of %s gives %s', async (answer, status) => {
-  const phone = await createSignedInPhone();
-  await phone.setState({ isOnline: false });
-  phone.accountRuntime.tracking.checkIn.armCheckIn(phone.services.clock.now() + 3_600_000);
-  renderOnPhone(phone, <SignOutRow />);
-  fireEvent.press(screen.getByText('Sign out'));
-  await answerDialog(true);
+])(
+  'with a check-in that cannot be ended, a second answer of %s gives %s',
+  async (answer, status) => {
+    const phone = await createSignedInPhone();
+    await phone.setState({ isOnline: false });
+    phone.accountRuntime.tracking.checkIn.armCheckIn(phone.services.clock.now() + 3_600_000);
+    renderOnPhone(phone, <SignOutRow />);
+    fireEvent.press(screen.getByText('Sign out'));
+    await answerDialog(true);
 
-  await answerDialog(answer);
+    await answerDialog(answer);
 
-  expect(phone.session.store.getState().status).toBe(status);
-});
+    expect(phone.session.store.getState().status).toBe(status);
+  },
+);
