@@ -6,6 +6,8 @@ import { z } from 'zod';
 export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  /** How long a connection of the request or job pool can be silent before it is dropped. */
+  DATABASE_TIMEOUT_S: z.coerce.number().int().min(10).max(3600).default(60),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** The address at which phones reach the server. */

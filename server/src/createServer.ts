@@ -7,7 +7,7 @@ import { connectDatabase } from './db/connectDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
 import { eventHandlers, jobDefinitions, routes } from './features';
 import { POSITION_BATCH_INTERVAL_MS, relayPositions } from './features/events/relayPositions';
-import { AlertDispatcher } from './features/safety/AlertDispatcher';
+import { ALERT_DATABASE_TIMEOUT_MS, AlertDispatcher } from './features/safety/AlertDispatcher';
 import { createApp } from './http/createApp';
 import { RateLimiter } from './http/RateLimiter';
 import { JobQueue } from './jobs/JobQueue';
@@ -32,19 +32,31 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
   clearTimeout(timeout);
 }
 
+/** Uses connections with no timeout, because a migration or the wait for one can take long. */
+async function prepareDatabase(databaseUrl: string, jobs: JobQueue): Promise<void> {
+  const db = await connectDatabase(databaseUrl, 2);
+  try {
+    await migrateDatabase(db);
+    await jobs.createQueues(jobDefinitions, db);
+  } finally {
+    await db.destroy();
+  }
+}
+
 /** Migrates the database, starts the job workers and listens on the configured port. */
 export async function createServer(dependencies: ServerDependencies): Promise<KelokServer> {
   const { config, logger } = dependencies;
-  const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
-  await migrateDatabase(db);
+  const timeoutMs = config.DATABASE_TIMEOUT_S * 1000;
+  const jobs = new JobQueue(config.DATABASE_URL, timeoutMs, logger);
+  await prepareDatabase(config.DATABASE_URL, jobs);
 
-  const jobs = new JobQueue(config.DATABASE_URL, logger);
+  const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, timeoutMs);
   const realtime = new RealtimeHub(config.DATABASE_URL, logger);
   await realtime.start();
   const context: ServerContext = {
     ...dependencies,
     db,
-    alertDb: await connectDatabase(config.DATABASE_URL, ALERT_POOL_SIZE),
+    alertDb: await connectDatabase(config.DATABASE_URL, ALERT_POOL_SIZE, ALERT_DATABASE_TIMEOUT_MS),
     jobs,
     realtime,
     rateLimiter: new RateLimiter(db),
@@ -52,7 +64,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
       relayPositions(context, positions),
     ),
   };
-  await jobs.start(jobDefinitions, context);
+  await jobs.startWorkers(jobDefinitions, context);
   const alertDispatcher = await AlertDispatcher.start(context);
 
   const httpServer = createHttpServer(createApp(context, routes));

@@ -11,6 +11,11 @@ import { createLogger } from './logger';
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  // pg-boss does not await the query that stores a job's result, so without this handler a database
+  // outage ends every process that is running a job. The job is repeated after it expires.
+  process.on('unhandledRejection', (error) =>
+    logger.error({ err: error }, 'promise rejection was not handled'),
+  );
   restrictImageDecoders();
   const server = await createServer({
     config,

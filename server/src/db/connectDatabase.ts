@@ -1,5 +1,7 @@
 import knex, { type Knex } from 'knex';
 
+import { createTimeoutOptions } from './createTimeoutOptions';
+
 /** Returns host, port and database name of `databaseUrl`, without its credentials. */
 export function formatDatabaseAddress(databaseUrl: string): string {
   const { hostname, port, pathname } = new URL(databaseUrl);
@@ -15,12 +17,18 @@ export function createConnectionError(databaseUrl: string, cause: unknown): Erro
   );
 }
 
-export async function connectDatabase(databaseUrl: string, poolSize: number): Promise<Knex> {
+/** Without `timeoutMs`, a statement or a transaction can take any time. */
+export async function connectDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  timeoutMs?: number,
+): Promise<Knex> {
   const db = knex({
     client: 'pg',
     connection: {
       connectionString: databaseUrl,
       connectionTimeoutMillis: 5000,
+      ...(timeoutMs && createTimeoutOptions(timeoutMs)),
       // JIT starts at an estimated cost, which includes branches that never run, as in the feed query.
       options: '-c jit=off',
     },

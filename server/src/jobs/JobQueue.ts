@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 import type { ServerContext } from '../context';
+import { createTimeoutOptions } from '../db/createTimeoutOptions';
 import { runAfterCommit } from '../db/runAfterCommit';
 import { runWithAdvisoryLock } from '../db/runWithAdvisoryLock';
 
@@ -46,18 +47,26 @@ export class JobQueue {
 
   constructor(
     databaseUrl: string,
+    databaseTimeoutMs: number,
     private readonly logger: Logger,
   ) {
-    this.boss = new PgBoss({ connectionString: databaseUrl, max: 4 });
+    this.boss = new PgBoss({
+      connectionString: databaseUrl,
+      max: 4,
+      ...createTimeoutOptions(databaseTimeoutMs),
+    });
     this.boss.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
   }
 
-  async start(definitions: readonly JobDefinition[], context: ServerContext): Promise<void> {
+  async createQueues(definitions: readonly JobDefinition[], db: Knex): Promise<void> {
     // Creating a queue creates a table partition, which deadlocks when two processes do it at once.
-    await runWithAdvisoryLock(context.db, 'job-queues', async () => {
+    await runWithAdvisoryLock(db, 'job-queues', async () => {
       await this.boss.start();
       for (const definition of definitions) await this.configureQueue(definition);
     });
+  }
+
+  async startWorkers(definitions: readonly JobDefinition[], context: ServerContext): Promise<void> {
     for (const definition of definitions) {
       const { name, batchSize = DEFAULT_BATCH_SIZE } = definition;
       const options = { batchSize, pollingIntervalSeconds: POLLING_INTERVAL_S };

@@ -57,14 +57,14 @@ export const buildExportJob: JobDefinition<{ exportId: string; userId: string }>
 };
 
 /** A storage failure keeps the row, so that a later run deletes the remaining parts. */
-export function deleteExport({ db, mediaStorage }: ServerContext, id: string): Promise<void> {
-  return db.transaction(async (transaction) => {
-    const [row] = await transaction('data_exports')
-      .where({ id })
-      .delete()
-      .returning<{ byteCount: string }[]>('byteCount');
-    if (row) await deleteParts(mediaStorage, id, Number(row.byteCount));
-  });
+export async function deleteExport({ db, mediaStorage }: ServerContext, id: string): Promise<void> {
+  // Expiring it stops a build in progress. A transaction around many parts would time out.
+  const [row] = await db('data_exports')
+    .where({ id })
+    .update({ expiresAt: new Date(0) })
+    .returning<{ byteCount: string }[]>('byteCount');
+  if (row) await deleteParts(mediaStorage, id, Number(row.byteCount));
+  await db('data_exports').where({ id }).delete();
 }
 
 export const purgeExportsJob: JobDefinition = {

@@ -7,6 +7,8 @@ import { listDueAlertIds } from './alertQueries';
 import { dispatchDueAlert } from './alertService';
 import { sendAlertMessage } from './sendAlertMessage';
 
+/** Shorter than for other work, because an alert's statements are quick and cannot wait. */
+export const ALERT_DATABASE_TIMEOUT_MS = 10_000;
 const POLLING_INTERVAL_MS = 500;
 /** One connection stays free while the result for each contact of one alert waits for its lock. */
 const POOL_SIZE = MAX_EMERGENCY_CONTACT_COUNT + 1;
@@ -27,7 +29,11 @@ export class AlertDispatcher {
 
   /** Takes a pool of its own, so that requests that fill the main one delay no alert. */
   static async start(context: ServerContext): Promise<AlertDispatcher> {
-    const db = await connectDatabase(context.config.DATABASE_URL, POOL_SIZE);
+    const db = await connectDatabase(
+      context.config.DATABASE_URL,
+      POOL_SIZE,
+      ALERT_DATABASE_TIMEOUT_MS,
+    );
     return new AlertDispatcher({ ...context, db });
   }
 
