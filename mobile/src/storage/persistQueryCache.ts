@@ -1,12 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
 
 import type { FileStore } from '@/device/FileStore';
 import { logError } from '@/lib/logError';
 
 import { version } from '../../package.json';
+import { JsonFile } from './JsonFile';
 
+const CACHE_PATH = 'query-cache.json';
 const MAX_AGE_MS = 30 * 24 * 60 * 60_000;
 const MAX_PAGE_COUNT = 2;
 const MAX_CHARACTER_COUNT = 1_500_000;
@@ -47,13 +50,14 @@ export async function persistQueryCache(
   queryClient: QueryClient,
   files: FileStore,
 ): Promise<() => void> {
+  const file = new JsonFile(files, CACHE_PATH, z.string());
   const persister = createAsyncStoragePersister({
-    key: 'query-cache.json',
+    key: CACHE_PATH,
     serialize: serializeRecentQueries,
     storage: {
-      getItem: (path) => files.readText(path),
-      setItem: (path, text) => files.writeText(path, text),
-      removeItem: (path) => files.deleteFile(path),
+      getItem: () => file.read(),
+      setItem: (_path, text) => file.write(text),
+      removeItem: () => file.delete(),
     },
   });
   const [unsubscribe, restoration] = persistQueryClient({

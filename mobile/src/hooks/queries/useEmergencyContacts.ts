@@ -42,8 +42,7 @@ export function useSaveContactMutation(): UseMutationResult<void, Error, Emergen
   return useMutation({
     async mutationFn(contact) {
       // A refused earlier version would hold up its own correction.
-      await outbox.discardResource(contact.id);
-      await outbox.enqueue(saveContactOperation, contact.id, contact);
+      await outbox.enqueueReplacement(saveContactOperation, contact.id, contact);
     },
   });
 }
@@ -52,8 +51,7 @@ export function useDeleteContactMutation(contactId: string): UseMutationResult<v
   const { outbox } = useAccountRuntime();
   return useMutation({
     async mutationFn() {
-      await outbox.discardResource(contactId);
-      await outbox.enqueue(deleteContactOperation, contactId, { contactId });
+      await outbox.enqueueReplacement(deleteContactOperation, contactId, { contactId });
     },
   });
 }

@@ -69,8 +69,10 @@ export function useGarageMutation(
   return useMutation({
     async mutationFn(changes) {
       for (const change of changes) {
-        if (change.type === 'delete') await outbox.discardResource(motorcycleId);
-        await outbox.enqueue(changeGarageOperation, motorcycleId, { motorcycleId, change });
+        const payload = { motorcycleId, change };
+        await (change.type === 'delete'
+          ? outbox.enqueueReplacement(changeGarageOperation, motorcycleId, payload)
+          : outbox.enqueue(changeGarageOperation, motorcycleId, payload));
       }
     },
   });

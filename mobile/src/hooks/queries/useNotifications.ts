@@ -60,10 +60,7 @@ function useMarkAsReadWhileVisible(until: string | undefined): void {
       if (!until || !isForeground) return;
       queryClient.setQueryData(notificationQueryKeys.unreadCount, { unreadCount: 0 });
       outbox
-        .discardResource(READ_STATE_RESOURCE_ID)
-        .then(() =>
-          outbox.enqueue(markNotificationsReadOperation, READ_STATE_RESOURCE_ID, { until }),
-        )
+        .enqueueReplacement(markNotificationsReadOperation, READ_STATE_RESOURCE_ID, { until })
         .catch((error: unknown) => logError('cannot store the read state', error));
     }, [outbox, queryClient, until, isForeground]),
   );

@@ -87,9 +87,8 @@ export function useDeletePostMutation(): UseMutationResult<void, Error, string> 
   const { outbox } = useAccountRuntime();
   return useMutation({
     async mutationFn(postId) {
-      await outbox.discardResource(postId);
       // Also for a post that was waiting to be sent: only the server's reply may have been lost.
-      await outbox.enqueue(deletePostOperation, postId, { postId });
+      await outbox.enqueueReplacement(deletePostOperation, postId, { postId });
     },
   });
 }

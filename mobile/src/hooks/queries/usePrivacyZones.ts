@@ -51,8 +51,7 @@ export function useDeleteZoneMutation(zoneId: string): UseMutationResult<void, E
   const { outbox } = useAccountRuntime();
   return useMutation({
     async mutationFn() {
-      await outbox.discardResource(zoneId);
-      await outbox.enqueue(deleteZoneOperation, zoneId, { zoneId });
+      await outbox.enqueueReplacement(deleteZoneOperation, zoneId, { zoneId });
     },
   });
 }

@@ -123,9 +123,8 @@ export function useDeleteRideMutation(rideId: string): UseMutationResult<void, E
   const { outbox } = useAccountRuntime();
   return useMutation({
     async mutationFn() {
-      await outbox.discardResource(rideId);
       // Also for a ride that was waiting to upload: only the server's reply may have been lost.
-      await outbox.enqueue(deleteRideOperation, rideId, { rideId });
+      await outbox.enqueueReplacement(deleteRideOperation, rideId, { rideId });
     },
   });
 }

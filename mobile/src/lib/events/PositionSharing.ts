@@ -143,8 +143,9 @@ export class PositionSharing {
     const isBlocked = outbox.store
       .getState()
       .entries.some((entry) => entry.resourceId === resourceId && entry.failure);
-    if (isBlocked) await outbox.discardResource(resourceId);
-    await outbox.enqueue(setSharingOperation, resourceId, { eventId, isSharing });
+    const payload = { eventId, isSharing };
+    if (isBlocked) await outbox.enqueueReplacement(setSharingOperation, resourceId, payload);
+    else await outbox.enqueue(setSharingOperation, resourceId, payload);
   }
 
   private hasUnsentChange(eventId: string): boolean {

@@ -34,6 +34,7 @@ export class Outbox {
     const { entries, lastSequence } = await this.storage.readEntries();
     this.lastSequence = lastSequence;
     this.store.setState({ entries });
+    for (const entry of entries) if (entry.isReplacement) await this.discardEarlierEntries(entry);
   }
 
   /** Entries are stored at any time, but sent only while enabled, that is, signed in. */
@@ -48,17 +49,19 @@ export class Outbox {
     resourceId: string,
     payload: Payload,
   ): Promise<void> {
-    const sequence = ++this.lastSequence;
-    const entry: OutboxEntry = {
-      version: 1,
-      sequence,
-      type: operation.type,
-      resourceId,
-      payload,
-      failure: null,
-    };
-    await this.storage.writeEntry(entry);
-    this.store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+    await this.addEntry({ type: operation.type, resourceId, payload });
+    this.sendDueEntries();
+  }
+
+  /** Discards the resource's earlier entries only once the new one is stored, so a kill loses neither. */
+  async enqueueReplacement<Payload>(
+    operation: OutboxOperation<Payload>,
+    resourceId: string,
+    payload: Payload,
+  ): Promise<void> {
+    await this.discardEarlierEntries(
+      await this.addEntry({ type: operation.type, resourceId, payload, isReplacement: true }),
+    );
     this.sendDueEntries();
   }
 
@@ -77,10 +80,6 @@ export class Outbox {
     await this.removeEntry(entry);
     await this.getOperation(entry).discard?.(entry.payload, this.context);
     this.sendDueEntries();
-  }
-
-  async discardResource(resourceId: string): Promise<void> {
-    await Promise.all(this.listEntries(resourceId).map((entry) => this.discardEntry(entry)));
   }
 
   /** Ends every backoff, for when the connection has returned. */
@@ -145,6 +144,27 @@ export class Outbox {
     const operation = this.operations.find((candidate) => candidate.type === type);
     if (!operation) throw new Error(`outbox operation ${type} is not registered`);
     return operation;
+  }
+
+  private async addEntry(
+    fields: Pick<OutboxEntry, 'type' | 'resourceId' | 'payload' | 'isReplacement'>,
+  ): Promise<OutboxEntry> {
+    const entry: OutboxEntry = {
+      version: 1,
+      sequence: ++this.lastSequence,
+      ...fields,
+      failure: null,
+    };
+    await this.storage.writeEntry(entry);
+    this.store.setState(({ entries }) => ({ entries: [...entries, entry] }));
+    return entry;
+  }
+
+  private async discardEarlierEntries({ resourceId, sequence }: OutboxEntry): Promise<void> {
+    const earlierEntries = this.listEntries(resourceId).filter(
+      (entry) => entry.sequence < sequence,
+    );
+    await Promise.all(earlierEntries.map((entry) => this.discardEntry(entry)));
   }
 
   /** Does nothing for an entry that was discarded while it was being sent. */

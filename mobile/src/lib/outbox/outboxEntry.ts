@@ -15,6 +15,8 @@ export const outboxEntrySchema = z.object({
   /** Entries with the same value are sent first in, first out. */
   resourceId: z.string(),
   payload: z.unknown(),
+  /** Makes the earlier entries of its resource obsolete. */
+  isReplacement: z.boolean().optional(),
   /** Set when the server refused the entry, which then waits for Retry or Discard. */
   failure: z.object({ code: z.string(), details: z.record(z.string(), z.unknown()) }).nullable(),
 });
