@@ -27,7 +27,7 @@ export class UnreliablePhone {
   faultCounts = { request: 0, reply: 0, socket: 0 };
   queryClient = createQueryClient();
 
-  constructor(user, serverUrls, seed) {
+  constructor(user, serverUrls, seed, operations = chatOperations) {
     const status = createStore(() => INITIAL_PHONE_STATE);
     const credentials = { getToken: async () => user.token };
     this.percents = fc.sample(fc.noBias(fc.nat(99)), { seed, numRuns: 20_000 });
@@ -49,7 +49,7 @@ export class UnreliablePhone {
     this.api = new ApiClient(this.services.http, credentials);
     this.realtime = new RealtimeClient(this.services, credentials);
     this.chat = new ChatSync(this);
-    this.outbox = new Outbox(this, chatOperations);
+    this.outbox = new Outbox(this, operations);
   }
 
   openThread(threadId) {

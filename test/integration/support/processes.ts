@@ -4,30 +4,38 @@ import { connect } from 'node:net';
 
 import { onTestFinished, vi } from 'vitest';
 
-/** Starts a process that is killed at the end of the test. */
-export async function startProcess(command, commandArguments, environment = {}) {
-  const child = spawn(command, commandArguments, { env: { ...process.env, ...environment } });
+export const WAIT_OPTIONS = { timeout: 90_000, interval: 200 };
+
+/**
+ * Starts a process that is killed at the end of the test, or by the hook `registerCleanup`.
+ * It inherits only `PATH`, so that a developer's settings cannot point it at a real service.
+ */
+export async function startProcess(
+  command,
+  commandArguments,
+  { environment = {}, registerCleanup = onTestFinished } = {},
+) {
+  const child = spawn(command, commandArguments, {
+    env: { PATH: process.env.PATH, ...environment },
+  });
   await once(child, 'spawn');
-  const exit = once(child, 'exit');
+  const exitCode = once(child, 'close').then(([code]) => code);
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => (output += chunk));
 
-  async function killProcess() {
-    child.kill('SIGKILL');
-    await exit;
+  function killProcess(signal = 'SIGKILL') {
+    child.kill(signal);
+    return exitCode;
   }
-  onTestFinished(killProcess);
-  return { killProcess, getOutput: () => output };
+  registerCleanup(() => killProcess());
+  return { killProcess, exitCode, getOutput: () => output };
 }
 
 export function waitForPort(port) {
-  return vi.waitFor(
-    async () => {
-      const socket = connect(port, '127.0.0.1');
-      await once(socket, 'connect');
-      socket.destroy();
-    },
-    { timeout: 60_000, interval: 200 },
-  );
+  return vi.waitFor(async () => {
+    const socket = connect(port, '127.0.0.1');
+    await once(socket, 'connect');
+    socket.destroy();
+  }, WAIT_OPTIONS);
 }
