@@ -68,6 +68,17 @@ export class Phone {
     );
   }
 
+  /** Waits for the socket and the first screen's data, so that no action races with the launch. */
+  async waitUntilSynchronized() {
+    await this.page.waitForFunction(() => {
+      const { status, account, accountRuntime } = window.kelokPhone.runtime.session.store.getState();
+      if (status !== 'signedIn' || !account.username) return true;
+      const { realtime, queryClient } = accountRuntime;
+      const hasMounted = queryClient.getQueriesData({ type: 'active' }).length > 0;
+      return hasMounted && realtime.store.getState().isConnected && !queryClient.isFetching();
+    });
+  }
+
   /** Kills the app and opens it at `path`; stored data survives. */
   async restartApp(path = '/') {
     await this.page.goto(path);

@@ -70,6 +70,7 @@ export const test = base.extend({
       const phone = new Phone(await context.newPage());
       collectConsoleErrors(phone.page, consoleErrors);
       await phone.restartApp(path);
+      await phone.waitUntilSynchronized();
       return phone;
     });
     await Promise.all(contexts.map((context) => context.close()));
