@@ -11,6 +11,7 @@ interface Timer {
 export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
   private nextCheck: ReturnType<typeof setTimeout> | undefined;
+  private hasEnded = false;
 
   constructor(private readonly state: PhoneStateStore) {
     state.subscribe(() => this.runDueTimers());
@@ -22,7 +23,7 @@ export class FakeClock implements Clock {
 
   startTimer(callback: () => void, delayMs: number): () => void {
     const timer = { dueAtMs: this.now() + delayMs, callback };
-    this.timers.add(timer);
+    if (!this.hasEnded) this.timers.add(timer);
     this.scheduleCheck();
     return () => {
       this.timers.delete(timer);
@@ -34,8 +35,9 @@ export class FakeClock implements Clock {
     this.state.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
   }
 
-  /** What the end of the process does. */
+  /** What the end of the process does. A timer that starts afterwards never fires. */
   cancelTimers(): void {
+    this.hasEnded = true;
     this.timers.clear();
     this.scheduleCheck();
   }

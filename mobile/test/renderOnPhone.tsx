@@ -1,7 +1,11 @@
-import { render, renderHook } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, render, renderHook } from '@testing-library/react-native';
 
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { AppRuntimeContext } from '@/hooks/useAppRuntime';
+
+// React Query notifies components through a timer, which can fire between a test's own act calls.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 function addProviders(phone, element) {
   return (

@@ -71,7 +71,8 @@ export class Phone {
   /** Waits for the socket and the first screen's data, so that no action races with the launch. */
   async waitUntilSynchronized() {
     await this.page.waitForFunction(() => {
-      const { status, account, accountRuntime } = window.kelokPhone.runtime.session.store.getState();
+      const { status, account, accountRuntime } =
+        window.kelokPhone.runtime.session.store.getState();
       if (status !== 'signedIn' || !account.username) return true;
       const { realtime, queryClient } = accountRuntime;
       const hasMounted = queryClient.getQueriesData({ type: 'active' }).length > 0;

@@ -51,6 +51,7 @@ test('an unreadable keychain does not sign out', async () => {
   jest
     .spyOn(phone.services.tokenStore, 'readToken')
     .mockRejectedValue(new Error('keychain is locked'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   await phone.setState({ isOnline: true });
 
   await expireSession(phone);
