@@ -95,9 +95,9 @@ export class OfflineMaps {
       this.updateDownload(region.id, changes),
     );
     this.setInstalled(region.id, region);
-    this.setDownload(region.id, null);
-    // The previous version is deleted only once the index no longer names it.
+    // The download ends, and the previous version is deleted, only once the index is stored.
     await this.writeIndex();
+    this.setDownload(region.id, null);
     await this.deleteUnlistedFiles();
   }
 
@@ -133,7 +133,9 @@ export class OfflineMaps {
 
   private writeIndex(): Promise<void> {
     const { installed, downloads } = this.store.getState();
-    const incomplete = downloads.map(({ region }) => region);
+    const incomplete = downloads
+      .map(({ region }) => region)
+      .filter((region) => !installed.includes(region));
     return this.indexFile.write({ version: 1, installed, incomplete });
   }
 

@@ -41,6 +41,18 @@ test('a downloaded region is still installed after a restart', async () => {
   expect(getState()).toEqual({ installed: [REGION], downloads: [] });
 });
 
+test('a kill at the moment a download ends keeps the region installed', async () => {
+  let restart;
+  getOfflineMaps().store.subscribe(({ downloads }) => {
+    if (downloads.length === 0) restart ??= phone.restartApp();
+  });
+
+  await installRegion(phone);
+  await restart;
+
+  expect(getState()).toEqual({ installed: [REGION], downloads: [] });
+});
+
 test('continues from the received bytes when the signal returns', async () => {
   await startInterruptedDownload();
   await phone.setState({ isOnline: false });
