@@ -12,7 +12,11 @@ test('discover', async ({ openSeededPhone, captureScreen, translate }) => {
   const phone = await openSeededPhone('/rides');
   await phone.getByRole('radio', translate('rides.views.discover')).click();
   await captureScreen(phone, 'discover');
-  await phone.page.getByTestId('discover-map').getByRole('img').last().click();
+  await phone.page
+    .getByTestId(/^map-marker-/)
+    .getByRole('button')
+    .last()
+    .click();
   await dragMapDown(phone, 'discover-map', 25);
   await captureScreen(phone, 'discover-selected');
   await phone.tapButton(translate('filters.title'));

@@ -29,3 +29,35 @@ export function updateCachedPages<Item>(
       },
   );
 }
+
+export function removeCachedItem(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  itemId: string,
+): void {
+  updateCachedPages<{ id: string }>(queryClient, queryKey, (items) =>
+    items.filter(({ id }) => id !== itemId),
+  );
+}
+
+export function replaceCachedItem(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  replacement: { id: string },
+): void {
+  updateCachedPages<{ id: string }>(queryClient, queryKey, (items) =>
+    items.map((item) => (item.id === replacement.id ? replacement : item)),
+  );
+}
+
+/** Moves the item if it is cached already, because an outbox write can be sent twice. */
+export function prependCachedItem(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  item: { id: string },
+): void {
+  updateCachedPages<{ id: string }>(queryClient, queryKey, (items, pageIndex) => {
+    const otherItems = items.filter(({ id }) => id !== item.id);
+    return pageIndex === 0 ? [item, ...otherItems] : otherItems;
+  });
+}

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { DEVICE_QUERY_OPTIONS } from '@/api/deviceQueryOptions';
 import type { NotificationAccess } from '@/device/LocalNotifier';
 
 import { useServices } from './useAppRuntime';
@@ -13,19 +14,18 @@ export function useNotificationAccess(): {
   const services = useServices();
   const showError = useErrorToast();
   const { data: access, refetch } = useQuery({
+    ...DEVICE_QUERY_OPTIONS,
     queryKey: ['notificationAccess'],
     queryFn: () => services.notifier.getAccess(),
     // Read again on each return to the app, because the rider can change it in Settings.
     staleTime: 0,
-    networkMode: 'always',
-    meta: { isTransient: true },
   });
   const request = useMutation({
     async mutationFn() {
       await (access === 'denied' ? services.openAppSettings() : services.notifier.requestAccess());
       await refetch();
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
   return { access, requestAccess: () => request.mutate() };
 }

@@ -12,8 +12,8 @@ export function useOutboxMutation<Payload>(
 ): UseMutationResult<void, Error, Payload> {
   const { outbox } = useAccountRuntime();
   const showError = useErrorToast();
-  return useMutation({
+  return useMutation<void, Error, Payload>({
     mutationFn: (payload) => outbox.enqueue(operation, resourceId, payload),
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }

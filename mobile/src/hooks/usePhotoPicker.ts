@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DEVICE_QUERY_OPTIONS } from '@/api/deviceQueryOptions';
 import type { ImageFile, PhotoSource } from '@/device/PhotoService';
 import { logError } from '@/lib/logError';
 import { storeLocalPhoto } from '@/lib/media/localPhotos';
@@ -22,14 +23,13 @@ const SQUARE_PHOTO_SIDE_PX = 512;
 export function useDeniedPhotoSources(): Record<PhotoSource, boolean> {
   const { photos } = useServices();
   const { data } = useQuery({
+    ...DEVICE_QUERY_OPTIONS,
     queryKey: DENIED_SOURCES_QUERY_KEY,
     queryFn: async () => ({
       camera: await photos.isSourceDenied('camera'),
       library: await photos.isSourceDenied('library'),
     }),
-    networkMode: 'always',
     staleTime: 0,
-    meta: { isTransient: true },
   });
   return data ?? { camera: false, library: false };
 }

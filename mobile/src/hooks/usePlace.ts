@@ -9,7 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { LocationProblem } from '@/device/LocationProvider';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 
 import { useAccount } from './useAccount';
 import { useServices } from './useAppRuntime';
@@ -44,7 +44,7 @@ export function useMapOrigin(): LatLng {
 /** Returns the name of the town at `place`, or else how the place was chosen. */
 export function usePlaceLabel(place: Place | null): string {
   const { t } = useTranslation();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   if (!place) return t('places.choose');
   return (
     findPlaceName(place, language) ?? t(place.source === 'device' ? 'places.nearYou' : 'places.pin')

@@ -7,6 +7,6 @@ export function createLocalDate(calendarDate: string): Date {
 }
 
 /** Returns `YYYY-MM-DD` in the phone's time zone. */
-export function formatCalendarDate(time: Date | number): string {
+export function formatCalendarDate(time: Date | number | string): string {
   return formatISO(time, { representation: 'date' });
 }

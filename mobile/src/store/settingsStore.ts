@@ -19,3 +19,7 @@ export const useSettingsStore = createPersistedStore<Settings>('settings', {
   hasOfferedPushes: false,
   lastRideVisibility: null,
 });
+
+export function useLanguage(): Language {
+  return useSettingsStore((settings) => settings.language);
+}

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CheckInHandler } from '@/components/checkIn/CheckInHandler';
 import { PendingInviteHandler } from '@/components/groups/PendingInviteHandler';
@@ -12,6 +13,7 @@ import { useEmergencyContactSync } from '@/hooks/queries/useEmergencyContacts';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactNode {
+  const isMotionReduced = useReducedMotion();
   useAccountSync();
   useEmergencyContactSync();
   // No screen uses a modal presentation, which on iOS would cover sheets and overlays.
@@ -20,7 +22,10 @@ export default function SignedInLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="photo-viewer" options={{ animation: 'fade' }} />
-        <Stack.Screen name="recorder/index" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen
+          name="recorder/index"
+          options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+        />
       </Stack>
       <PushHandler />
       <CheckInHandler />

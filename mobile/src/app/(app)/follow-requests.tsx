@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestButtons } from '@/components/riders/RequestButtons';
 import { RiderList } from '@/components/riders/RiderList';
 import { RiderRow } from '@/components/riders/RiderRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -24,16 +24,9 @@ export default function FollowRequestsScreen(): ReactNode {
         riders={riders}
         renderRider={(rider) => (
           <RiderRow rider={rider}>
-            <IconButton
-              icon="x"
-              label={`${t('common.decline')} ${rider.username}`}
-              onPress={() => answerRequest({ userId: rider.id, isFollower: false })}
-            />
-            <IconButton
-              icon="check"
-              appearance="filled"
-              label={`${t('common.approve')} ${rider.username}`}
-              onPress={() => answerRequest({ userId: rider.id, isFollower: true })}
+            <RequestButtons
+              username={rider.username}
+              onAnswer={(isFollower) => answerRequest({ userId: rider.id, isFollower })}
             />
           </RiderRow>
         )}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Typography } from '@/components/ui/Typography';
-import { useErrorText } from '@/hooks/useErrorText';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -24,7 +23,6 @@ export function ArchiveCard({
   children,
 }: ArchiveCardProps): ReactNode {
   const styles = useStyles();
-  const getErrorText = useErrorText();
   return (
     <View style={styles.container}>
       <View aria-live="polite" style={styles.card}>
@@ -39,7 +37,7 @@ export function ArchiveCard({
         </Typography>
         <View style={styles.action}>{children}</View>
       </View>
-      {error && <Notice tone="error" icon="alert-circle" message={getErrorText(error)} />}
+      {error && <ErrorNotice error={error} />}
     </View>
   );
 }

@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useDeleteAccountMutation } from '@/hooks/queries/useSecurity';
 import { useAccount } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { requestConfirmation } from '@/store/confirmationStore';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
 export function DeletionActions(): ReactNode {
   const { t } = useTranslation();
   const { username, email } = useAccount();
-  const getErrorText = useErrorText();
   const deletion = useDeleteAccountMutation();
 
   async function confirmDeletion(): Promise<void> {
@@ -38,9 +36,7 @@ export function DeletionActions(): ReactNode {
           onPress={() => router.push('/settings/export')}
         />
       )}
-      {deletion.error && (
-        <Notice tone="error" icon="alert-circle" message={getErrorText(deletion.error)} />
-      )}
+      {deletion.error && <ErrorNotice error={deletion.error} />}
       <ActionButton
         label={t('settings.deletion.submit')}
         icon="trash-2"

@@ -2,13 +2,13 @@ import type { DataExport } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatByteCount } from '@/components/offlineMaps/formatByteCount';
 import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { useArchiveDownload } from '@/hooks/queries/useDataExport';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatByteCount } from '@/i18n/formatByteCount';
 
 import { ArchiveCard } from './ArchiveCard';
 

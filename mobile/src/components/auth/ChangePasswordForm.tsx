@@ -1,5 +1,6 @@
 import { authEndpoints, MIN_PASSWORD_LENGTH } from '@kelok/core';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/RequestError';
@@ -16,11 +17,11 @@ import { CURRENT_PASSWORD_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './creden
 export function ChangePasswordForm(): ReactNode {
   const { t } = useTranslation();
   const change = useChangePasswordMutation();
-  const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(
+  const { control, handleSubmit, setError, setFocus } = useSchemaForm(
     authEndpoints.changePassword.body,
     { currentPassword: '', newPassword: '' },
   );
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
 
   const submitForm = handleSubmit((values) =>
     change.mutate(values, {

@@ -1,5 +1,4 @@
 import { isAdult } from '@kelok/core';
-import { formatISO } from 'date-fns/formatISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { LegalChecklist } from '@/components/legal/LegalChecklist';
 import { LEGAL_DOCUMENTS, type LegalDocument } from '@/components/legal/legalDocuments';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { useNow } from '@/hooks/useNow';
+import { formatCalendarDate } from '@/lib/calendarDates';
 import { useSignUpStore } from '@/store/signUpStore';
 
 import { BirthDateField } from './BirthDateField';
@@ -14,7 +14,7 @@ import { BirthDateField } from './BirthDateField';
 /** Collects the date of birth and the acceptance of the legal documents for the next sign-up. */
 export function ConsentForm({ onComplete }: { onComplete?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const currentDate = formatISO(useNow(60_000), { representation: 'date' });
+  const currentDate = formatCalendarDate(useNow(60_000));
   const [birthDate, setBirthDate] = useState<string | null>(null);
   const [acceptedDocuments, setAcceptedDocuments] = useState<LegalDocument[]>([]);
   const isUnderage = birthDate !== null && !isAdult(birthDate, currentDate);

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Typography } from '@/components/ui/Typography';
 import type { PlatformSignInFlow } from '@/hooks/queries/usePlatformSignIn';
-import { useErrorText } from '@/hooks/useErrorText';
 import { SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -18,10 +17,9 @@ const PROVIDERS: IdentityProvider[] = ['apple', 'google'];
 export function PlatformSignInButtons({ flow }: { flow: PlatformSignInFlow }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const getErrorText = useErrorText();
   return (
     <View style={styles.container}>
-      {flow.error && <Notice tone="error" icon="alert-circle" message={getErrorText(flow.error)} />}
+      {flow.error && <ErrorNotice error={flow.error} />}
       {PROVIDERS.map((provider) => (
         <ProviderButton
           key={provider}

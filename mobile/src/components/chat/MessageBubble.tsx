@@ -44,13 +44,11 @@ export function MessageBubble({
             <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
             {isSending && <PhotoUploadProgress photos={[photo]} />}
           </Touchable>
-          {!isOwn && (
-            <IconButton
-              icon="more-vertical"
-              label={t('chat.messageDetails')}
-              onPress={onOpenDetails}
-            />
-          )}
+          <IconButton
+            icon="more-vertical"
+            label={t('chat.messageDetails')}
+            onPress={onOpenDetails}
+          />
         </View>
       )}
       {body !== '' && (
@@ -69,7 +67,7 @@ export function MessageBubble({
 
 const useStyles = createThemedStyles((colors) => ({
   photoLine: { flexDirection: 'row', alignItems: 'center' },
-  ownPhotoLine: { justifyContent: 'flex-end' },
+  ownPhotoLine: { flexDirection: 'row-reverse' },
   photo: { width: '64%', overflow: 'hidden', borderRadius: CORNER.card },
   bubble: {
     maxWidth: '84%',

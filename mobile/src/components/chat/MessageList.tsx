@@ -2,6 +2,7 @@ import type { Conversation } from '@kelok/core';
 import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,13 +38,14 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   const olderMessages = useOlderMessagesMutation(thread.id);
   const listRef = useRef<FlatList<TimelineRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const animated = !useReducedMotion();
   const rows = buildTimeline(conversation, unsentEntries, accountId);
   const canAnswerOffers = thread.listing?.state === 'active' && !sendRestriction;
 
   const newestUnsentId = unsentEntries.at(-1)?.payload.id;
   useEffect(() => {
-    if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestUnsentId]);
+    if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0, animated });
+  }, [newestUnsentId, animated]);
 
   function loadOlderMessages(): void {
     if (nextCursor && !olderMessages.isPending) olderMessages.mutate();
@@ -103,7 +105,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
             icon="arrow-down"
             appearance="floating"
             label={t('chat.jumpToNewest')}
-            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated })}
           />
         </View>
       )}

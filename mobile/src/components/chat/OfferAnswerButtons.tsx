@@ -1,15 +1,13 @@
 import type { Message, Offer } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AnswerButtons } from '@/components/ui/AnswerButtons';
 import { Notice } from '@/components/ui/Notice';
-import { useAnswerOfferMutation } from '@/hooks/queries/useOffers';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
 import { answerOfferOperation } from '@/lib/chat/chatOperations';
-import { SPACE } from '@/theme/metrics';
 
 interface OfferAnswerButtonsProps {
   message: Message;
@@ -25,8 +23,9 @@ export function OfferAnswerButtons({
   canAnswer,
 }: OfferAnswerButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const mutation = useAnswerOfferMutation(message);
-  const entry = useFirstOutboxEntry(message.id);
+  const { id: messageId, threadId } = message;
+  const mutation = useOutboxMutation(answerOfferOperation, messageId);
+  const entry = useFirstOutboxEntry(messageId);
   const answerEntry = entry?.type === answerOfferOperation.type ? entry : undefined;
 
   if (answerEntry?.failure) return <OutboxFailureNotice entry={answerEntry} />;
@@ -34,23 +33,12 @@ export function OfferAnswerButtons({
   if (answerEntry || mutation.isPending)
     return <Notice tone="neutral" icon="clock" message={t('chat.offer.sendingAnswer')} />;
   return (
-    <View style={styles.buttons}>
-      <ActionButton
-        label={t('common.decline')}
-        appearance="outlined"
-        onPress={() => mutation.mutate('declined')}
-        style={styles.button}
-      />
-      <ActionButton
-        label={t('common.accept')}
-        onPress={() => mutation.mutate('accepted')}
-        style={styles.button}
-      />
-    </View>
+    <AnswerButtons
+      acceptLabel={t('common.accept')}
+      size="regular"
+      onAnswer={(isAccepted) =>
+        mutation.mutate({ threadId, messageId, state: isAccepted ? 'accepted' : 'declined' })
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.x2 },
-  button: { flex: 1, paddingHorizontal: SPACE.x1 },
-});

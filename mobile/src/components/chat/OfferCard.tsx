@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PriceText } from '@/components/market/PriceText';
 import { Badge } from '@/components/ui/Badge';
+import { PriceText } from '@/components/ui/PriceText';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { CORNER, SPACE } from '@/theme/metrics';

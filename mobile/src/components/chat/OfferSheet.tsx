@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PriceField } from '@/components/market/PriceField';
+import { PriceField } from '@/components/ui/PriceField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Typography } from '@/components/ui/Typography';

@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { BackButton } from '@/components/ui/BackButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsMuted } from '@/hooks/queries/useThreads';
 import { useTypingUsernames } from '@/hooks/useTyping';
-import { navigateBack } from '@/lib/navigateBack';
 import { openRiderProfile } from '@/lib/riders/openRiderProfile';
 import { SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -38,7 +37,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
 
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
+      <BackButton />
       <Touchable
         label={isTyping ? `${title}, ${typingText}` : title}
         onPress={openSubject}

@@ -4,37 +4,43 @@ import { useTranslation } from 'react-i18next';
 
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { useBlockAction } from '@/components/riders/useBlockAction';
-import { IconButton } from '@/components/ui/IconButton';
 import type { ListRowProps } from '@/components/ui/ListRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useIsMuted, useSetMutedMutation } from '@/hooks/queries/useThreads';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { useIsMuted } from '@/hooks/queries/useThreads';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
+import { setMutedOperation } from '@/lib/chat/chatOperations';
 import { openRiderProfile } from '@/lib/riders/openRiderProfile';
 
 import { useThreadTitle } from './useThreadTitle';
 
-interface PeerMenuProps {
+interface PeerMenuButtonProps {
   peer: RiderSummary;
   isBlocked: boolean;
   muteItem: ListRowProps;
-  onReport: () => void;
-  onClose: () => void;
 }
 
-function PeerMenu({ peer, isBlocked, muteItem, onReport, onClose }: PeerMenuProps): ReactNode {
+function PeerMenuButton({ peer, isBlocked, muteItem }: PeerMenuButtonProps): ReactNode {
   const { t } = useTranslation();
   const blockItem = useBlockAction(peer);
+  const [isReporting, setIsReporting] = useState(false);
   const { id, username } = peer;
   const items: ListRowProps[] = [
     { icon: 'user', label: t('common.viewProfile'), onPress: () => openRiderProfile(id) },
     muteItem,
-    { icon: 'flag', label: t('chat.reportRider', { username }), onPress: onReport },
+    {
+      icon: 'flag',
+      label: t('chat.reportRider', { username }),
+      onPress: () => setIsReporting(true),
+    },
   ];
+
   return (
-    <MenuSheet
-      title={username}
-      items={isBlocked ? items : [...items, blockItem]}
-      onClose={onClose}
-    />
+    <>
+      <MenuButton title={username} items={isBlocked ? items : [...items, blockItem]} />
+      {isReporting && (
+        <ReportSheet targetType="user" targetId={id} onClose={() => setIsReporting(false)} />
+      )}
+    </>
   );
 }
 
@@ -46,40 +52,20 @@ export function ThreadMenuButton({
   isPeerBlocked: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const { id: threadId, peer } = thread;
   const title = useThreadTitle(thread);
   const isMuted = useIsMuted(thread);
-  const muteMutation = useSetMutedMutation(thread.id);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
-  const { peer } = thread;
-  const closeSheet = (): void => setOpenSheet(null);
+  // A resource of its own, so that a refused message does not hold it up.
+  const { mutate: setMuted } = useOutboxMutation(setMutedOperation, `${threadId}/mute`);
   const muteItem: ListRowProps = {
     icon: isMuted ? 'bell' : 'bell-off',
     label: t(isMuted ? 'chat.unmute' : 'chat.mute'),
-    onPress: () => muteMutation.mutate(!isMuted),
+    onPress: () => setMuted({ threadId, isMuted: !isMuted }),
   };
 
-  return (
-    <>
-      <IconButton
-        icon="more-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && !peer && (
-        <MenuSheet title={title} items={[muteItem]} onClose={closeSheet} />
-      )}
-      {openSheet === 'menu' && peer && (
-        <PeerMenu
-          peer={peer}
-          isBlocked={isPeerBlocked}
-          muteItem={muteItem}
-          onReport={() => setOpenSheet('report')}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'report' && peer && (
-        <ReportSheet targetType="user" targetId={peer.id} onClose={closeSheet} />
-      )}
-    </>
+  return peer ? (
+    <PeerMenuButton peer={peer} isBlocked={isPeerBlocked} muteItem={muteItem} />
+  ) : (
+    <MenuButton title={title} items={[muteItem]} />
   );
 }

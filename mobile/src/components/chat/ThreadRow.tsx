@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/media/PhotoImage';
 import { CountBadge } from '@/components/ui/CountBadge';
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -14,7 +15,7 @@ import { useIsMuted } from '@/hooks/queries/useThreads';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
-import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { CORNER, GUTTER } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ThreadAvatar } from './ThreadAvatar';
@@ -107,15 +108,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), gap: 14, paddingHorizontal: GUTTER },
   flexible: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
   listingPhoto: {

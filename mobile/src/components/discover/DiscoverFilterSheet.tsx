@@ -11,36 +11,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipsField } from '@/components/ui/FilterChips';
 import { FilterSheet } from '@/components/ui/FilterSheet';
-import type { ChoiceProps } from '@/components/ui/SegmentedControl';
+import { OptionalChipsField } from '@/components/ui/OptionalChipsField';
 import {
   DEFAULT_DISCOVER_CRITERIA,
   DISCOVER_RADII_KM,
   type DiscoverCriteria,
 } from '@/lib/rides/discoverCriteria';
-
-interface OptionalChoiceProps<Option> extends Omit<ChoiceProps<Option>, 'value' | 'onChange'> {
-  value: Option | undefined;
-  onChange: (option: Option | undefined) => void;
-}
-
-function OptionalChipsField<Option extends string>({
-  label,
-  options,
-  getOptionLabel,
-  value,
-  onChange,
-}: OptionalChoiceProps<Option>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ChipsField
-      label={label}
-      options={[null, ...options]}
-      getOptionLabel={(option) => (option ? getOptionLabel(option) : t('filters.all'))}
-      value={value ?? null}
-      onChange={(option) => onChange(option ?? undefined)}
-    />
-  );
-}
 
 interface DiscoverFilterSheetProps {
   criteria: DiscoverCriteria;

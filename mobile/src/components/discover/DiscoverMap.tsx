@@ -30,15 +30,10 @@ export interface DiscoverMapProps {
   onAreaChange: (area: ReturnType<typeof getVisibleArea>) => void;
 }
 
-function StartMarker({ title, isSelected }: { title: string; isSelected: boolean }): ReactNode {
-  const { t } = useTranslation();
+function StartMarker({ isSelected }: { isSelected: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View
-      role="img"
-      aria-label={t('rides.discover.startOf', { title })}
-      style={styles.markerTarget}
-    >
+    <View style={styles.markerTarget}>
       <View style={[styles.marker, isSelected && styles.selectedMarker]} />
     </View>
   );
@@ -104,7 +99,8 @@ export function DiscoverMap({
         markers={drawnRides.map((ride) => ({
           id: ride.id,
           position: { lat: ride.startLat, lng: ride.startLng },
-          content: <StartMarker title={ride.title} isSelected={ride === selectedRide} />,
+          label: t('rides.discover.startOf', { title: ride.title }),
+          content: <StartMarker isSelected={ride === selectedRide} />,
           onPress: () => onSelect(ride.id),
         }))}
         onCameraChange={trackCamera}

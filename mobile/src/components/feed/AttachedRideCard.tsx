@@ -2,14 +2,15 @@ import type { RideSummary } from '@kelok/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RouteOutline } from '@/components/rides/RouteOutline';
 import { Figure } from '@/components/ui/Figure';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
-import { CORNER, NARROW_SCREEN_WIDTH, SPACE } from '@/theme/metrics';
+import { CORNER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 interface AttachedRideCardProps {
@@ -21,7 +22,7 @@ export function AttachedRideCard({ ride, onLongPress }: AttachedRideCardProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const minuteCount = ride.movingTimeS / 60;
   const time =
     minuteCount < 100

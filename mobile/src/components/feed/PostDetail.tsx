@@ -4,14 +4,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { useComments } from '@/hooks/queries/useComments';
-import { useErrorToast } from '@/hooks/useErrorText';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ListedPost } from '@/lib/feed/pendingContent';
 import { createPostOperation } from '@/lib/feed/postOperations';
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -28,13 +29,13 @@ interface PostDetailProps {
 /** Comments read downwards from the oldest loaded one, so unlike in `PagedList` more load above. */
 export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
   const { t } = useTranslation();
-  const showError = useErrorToast();
   const { comments, query } = useComments(post.id);
   const isPublished = useFirstOutboxEntry(post.id)?.type !== createPostOperation.type;
   const listRef = useRef<FlashListRef<PostComment>>(null);
   const inputRef = useRef<TextInput>(null);
   const [edit, setEdit] = useState<CommentEdit | null>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(postQuery, query.refetch);
+  const animated = !useReducedMotion();
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -43,13 +44,6 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
   function startEdit(comment: PostComment): void {
     setEdit(comment);
     focusInput();
-  }
-
-  async function refreshPost(): Promise<void> {
-    setIsRefreshing(true);
-    const [{ error }] = await Promise.all([query.refetch(), postQuery.refetch()]);
-    setIsRefreshing(false);
-    if (error) showError(error);
   }
 
   const header = (
@@ -85,6 +79,7 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
   return (
     <>
       <FlashList
+        {...refreshProps}
         ref={listRef}
         data={comments}
         keyExtractor={({ id }) => id}
@@ -94,8 +89,6 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        refreshing={isRefreshing && !query.isPaused}
-        onRefresh={refreshPost}
         contentContainerStyle={styles.list}
       />
       {isPublished && (
@@ -104,7 +97,7 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
           inputRef={inputRef}
           edit={edit}
           onEditChange={setEdit}
-          onAdded={() => listRef.current?.scrollToEnd()}
+          onAdded={() => listRef.current?.scrollToEnd({ animated })}
         />
       )}
     </>

@@ -5,10 +5,9 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { PhotosField } from '@/components/media/PhotosField';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { FormPage } from '@/components/ui/FormPage';
-import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isPostDraftEmpty, type PostDraft } from '@/lib/feed/postDraft';
 import { useIsPreparingPhotos } from '@/store/photoPickerStore';
@@ -36,7 +35,6 @@ export function PostForm(props: PostFormProps): ReactNode {
   const { title, submitLabel, draft, onChange, mutation, onSubmit, groupField, children } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const getErrorText = useErrorText();
   const isPreparingPhotos = useIsPreparingPhotos();
   const inputRef = useRef<TextInput>(null);
   const { inputProps, suggestionProps } = useMentionInput(inputRef, draft.text, (text) =>
@@ -70,9 +68,7 @@ export function PostForm(props: PostFormProps): ReactNode {
   );
   return (
     <FormPage eyebrow={t('common.tabs.feed')} title={title} actions={submitButton}>
-      {mutation.error && (
-        <Notice tone="error" icon="alert-circle" message={getErrorText(mutation.error)} />
-      )}
+      {mutation.error && <ErrorNotice error={mutation.error} />}
       {groupField}
       <TextField
         {...inputProps}

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PhotosField } from '@/components/media/PhotosField';
+import { FormPhotosField } from '@/components/media/FormPhotosField';
 import { FormPage } from '@/components/ui/FormPage';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -44,18 +44,12 @@ export function MotorcycleForm({ motorcycle }: { motorcycle?: GarageMotorcycle }
 
   return (
     <FormPage eyebrow={t('garage.title')} title={t(motorcycle ? 'garage.edit' : 'garage.add')}>
-      <Controller
+      <FormPhotosField
         control={control}
         name="photos"
-        render={({ field }) => (
-          <PhotosField
-            label={t('garage.form.photo')}
-            hint={t('garage.form.photoHint')}
-            maxCount={1}
-            photos={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('garage.form.photo')}
+        hint={t('garage.form.photoHint')}
+        maxCount={1}
       />
       <FormTextField
         control={control}

@@ -6,7 +6,7 @@ import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { StatusMessage } from '@/components/ui/StatusMessage';
+import { UnavailableMessage } from '@/components/ui/UnavailableMessage';
 import { useGarage } from '@/hooks/queries/useGarage';
 import type { GarageMotorcycle } from '@/lib/garage/garageChanges';
 
@@ -27,11 +27,7 @@ export function MotorcycleLoader({ children }: MotorcycleLoaderProps): ReactNode
       {query.data === undefined ? (
         <QueryFallback query={query} skeleton={<SkeletonRows pictureSize={44} />} />
       ) : (
-        <StatusMessage
-          icon="eye-off"
-          title={t('common.unavailableTitle')}
-          message={t('common.errors.not_found')}
-        />
+        <UnavailableMessage />
       )}
     </Page>
   );

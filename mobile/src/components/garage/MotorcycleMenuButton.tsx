@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useGarageMutation } from '@/hooks/queries/useGarage';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { formatMotorcycleName, type GarageMotorcycle } from '@/lib/garage/garageChanges';
@@ -17,7 +16,6 @@ export function MotorcycleMenuButton({ motorcycle }: { motorcycle: GarageMotorcy
   const showError = useErrorToast();
   const { formatDistance } = useGarageTexts();
   const mutation = useGarageMutation(motorcycle.id);
-  const [isOpen, setIsOpen] = useState(false);
   const name = formatMotorcycleName(motorcycle);
 
   function openListingForm(): void {
@@ -43,32 +41,23 @@ export function MotorcycleMenuButton({ motorcycle }: { motorcycle: GarageMotorcy
   }
 
   return (
-    <>
-      <IconButton
-        icon="more-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={name}
-          onClose={() => setIsOpen(false)}
-          items={[
-            {
-              icon: 'edit-2',
-              label: t('garage.edit'),
-              onPress: () => router.push(`/garage/${motorcycle.id}/edit`),
-            },
-            { icon: 'tag', label: t('garage.sell'), onPress: openListingForm },
-            {
-              icon: 'trash-2',
-              label: t('garage.delete'),
-              isDestructive: true,
-              onPress: confirmDeletion,
-            },
-          ]}
-        />
-      )}
-    </>
+    <MenuButton
+      title={name}
+
+      items={[
+        {
+          icon: 'edit-2',
+          label: t('garage.edit'),
+          onPress: () => router.push(`/garage/${motorcycle.id}/edit`),
+        },
+        { icon: 'tag', label: t('garage.sell'), onPress: openListingForm },
+        {
+          icon: 'trash-2',
+          label: t('garage.delete'),
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Badge } from '@/components/ui/Badge';
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Figure } from '@/components/ui/Figure';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -95,14 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
   picture: { width: '100%', aspectRatio: 16 / 9 },
   badge: { position: 'absolute', left: GUTTER, bottom: SPACE.x3 },
   failure: { paddingHorizontal: GUTTER, paddingTop: SPACE.x4 },
-  odometer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  odometer: { ...createRowStyle(colors), paddingHorizontal: GUTTER },
   reading: { flex: 1 },
 }));

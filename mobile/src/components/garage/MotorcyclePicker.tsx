@@ -1,9 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { PickerField } from '@/components/ui/PickerField';
-import { Sheet } from '@/components/ui/Sheet';
+import { MenuField } from '@/components/ui/MenuField';
 import { useGarage } from '@/hooks/queries/useGarage';
 import { formatMotorcycleName } from '@/lib/garage/garageChanges';
 
@@ -14,7 +12,6 @@ import type { MotorcycleChoice } from './useMotorcycleChoice';
 export function MotorcyclePicker({ choice }: { choice: MotorcycleChoice }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useGarageTexts();
-  const [isOpen, setIsOpen] = useState(false);
   const { motorcycles } = useGarage();
   if (motorcycles.length === 0 || choice.motorcycleId === undefined) return null;
 
@@ -29,30 +26,10 @@ export function MotorcyclePicker({ choice }: { choice: MotorcycleChoice }): Reac
     description: `${motorcycle.year} · ${formatDistance(motorcycle.odometerKm)}`,
   }));
   const selectedOption = options.find(({ id }) => id === choice.motorcycleId) ?? otherOption;
-  return (
-    <>
-      <PickerField
-        label={t('garage.motorcycle')}
-        icon="chevron-down"
-        value={selectedOption.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={t('garage.motorcycle')} onClose={() => setIsOpen(false)}>
-          {[...options, otherOption].map(({ id, ...texts }) => (
-            <ListRow
-              key={String(id)}
-              {...texts}
-              isSelected={id === selectedOption.id}
-              trailingIcon={id === selectedOption.id ? 'check' : null}
-              onPress={() => {
-                setIsOpen(false);
-                choice.setMotorcycleId(id);
-              }}
-            />
-          ))}
-        </Sheet>
-      )}
-    </>
-  );
+  const items = [...options, otherOption].map(({ id, ...texts }) => ({
+    ...texts,
+    isSelected: id === selectedOption.id,
+    onPress: () => choice.setMotorcycleId(id),
+  }));
+  return <MenuField label={t('garage.motorcycle')} value={selectedOption.label} items={items} />;
 }

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { Controller, FormProvider, useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PriceField } from '@/components/market/PriceField';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChipsField } from '@/components/ui/FilterChips';
 import { FormPage } from '@/components/ui/FormPage';
+import { PriceField } from '@/components/ui/PriceField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -50,15 +51,7 @@ export function ServiceEntryRow({ motorcycleId, entry }: ServiceEntryRowProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    marginHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), marginHorizontal: GUTTER },
   text: { flex: 1 },
   heading: {
     flexDirection: 'row',

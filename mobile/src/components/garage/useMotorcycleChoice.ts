@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { useRideMotorcycleMutation } from '@/hooks/queries/useGarage';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
+import { setRideMotorcycleOperation } from '@/lib/garage/garageOperations';
 
 export interface MotorcycleChoice {
   /** Undefined while unknown, and null for a motorcycle that is not in the garage. */
@@ -16,10 +17,10 @@ export function useMotorcycleChoice(
   rideId: string,
   defaultId: string | null | undefined,
 ): MotorcycleChoice {
-  const mutation = useRideMotorcycleMutation(rideId);
+  const mutation = useOutboxMutation(setRideMotorcycleOperation, rideId);
   const [motorcycleId = defaultId, setMotorcycleId] = useState<string | null>();
   function saveChoice(): void {
-    if (motorcycleId !== undefined) mutation.mutate(motorcycleId);
+    if (motorcycleId !== undefined) mutation.mutate({ rideId, motorcycleId });
   }
   return { motorcycleId, isChanged: motorcycleId !== defaultId, setMotorcycleId, saveChoice };
 }

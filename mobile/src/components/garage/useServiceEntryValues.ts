@@ -14,7 +14,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatCalendarDate } from '@/lib/calendarDates';
 import type { GarageMotorcycle } from '@/lib/garage/garageChanges';
 import type { serviceEntryFormSchema } from '@/lib/garage/garageFormSchemas';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 
 const CURRENCY_BY_LANGUAGE: Record<Language, Currency> = {
   en: 'SGD',
@@ -35,7 +35,7 @@ export interface ServiceEntrySource {
 
 /** The currency of the place of the last ride, or without one, of the app's language. */
 function useDefaultCurrency(): Currency {
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   const [position] = decodePolyline(useRideHistory().rides[0]?.outline[0] ?? '');
   return position ? getLocalCurrency(position) : CURRENCY_BY_LANGUAGE[language];
 }

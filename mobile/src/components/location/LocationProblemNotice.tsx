@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import type { LocationProblem } from '@/device/LocationProvider';
-import { useServices } from '@/hooks/useAppRuntime';
-import { useErrorToast } from '@/hooks/useErrorText';
 
 interface LocationProblemNoticeProps {
   problem: LocationProblem;
@@ -15,8 +13,6 @@ interface LocationProblemNoticeProps {
 
 export function LocationProblemNotice({ problem, reason }: LocationProblemNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const showError = useErrorToast();
   return (
     <Notice
       tone="warning"
@@ -24,12 +20,7 @@ export function LocationProblemNotice({ problem, reason }: LocationProblemNotice
       title={t(`common.location.${problem}.title`)}
       message={`${reason} ${t(`common.location.${problem}.fix`)}`}
     >
-      <ActionButton
-        label={t('common.openSettings')}
-        appearance="link"
-        size="compact"
-        onPress={() => services.openAppSettings().catch(showError)}
-      />
+      <OpenSettingsButton />
     </Notice>
   );
 }

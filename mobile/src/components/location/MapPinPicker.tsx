@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,9 +11,9 @@ import { Page } from '@/components/ui/Page';
 import { Typography } from '@/components/ui/Typography';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-import { PinMap, type PinMapProps } from './PinMap';
+import { PinMap } from './PinMap';
 
-interface MapPinPickerProps extends Pick<PinMapProps, 'radiusM'> {
+interface MapPinPickerProps {
   title: string;
   initialPosition: LatLng;
   onConfirm: (position: LatLng) => void;
@@ -23,17 +24,17 @@ interface MapPinPickerProps extends Pick<PinMapProps, 'radiusM'> {
 export function MapPinPicker({
   title,
   initialPosition,
-  radiusM,
   onConfirm,
   onClose,
 }: MapPinPickerProps): ReactNode {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const [{ lat, lng }, setPosition] = useState(initialPosition);
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="slide"
+      animationType={isMotionReduced ? 'fade' : 'slide'}
       onRequestClose={onClose}
     >
       {/* On Android a modal is a separate native root, which the app's gesture root does not reach. */}
@@ -45,12 +46,7 @@ export function MapPinPicker({
             </Typography>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </View>
-          <PinMap
-            position={{ lat, lng }}
-            radiusM={radiusM}
-            onChange={setPosition}
-            style={styles.fill}
-          />
+          <PinMap position={{ lat, lng }} onChange={setPosition} style={styles.fill} />
           <View style={styles.footer}>
             <Typography variant="caption" color="textSubtle" align="center">
               {t('places.pinHint')}

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { useMapOrigin, usePositionRequest, type Place } from '@/hooks/usePlace';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { SPACE } from '@/theme/metrics';
 
 import { MapPinPicker } from './MapPinPicker';
@@ -28,7 +28,7 @@ interface PlacePickerProps {
 /** Offers the phone's position, a map pin or a town. Choosing one closes it. */
 export function PlacePicker({ title, value, onChange, onClose }: PlacePickerProps): ReactNode {
   const { t } = useTranslation();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   const mapOrigin = useMapOrigin();
   const { requestPosition, isPending, failure } = usePositionRequest();
   const [searchText, setSearchText] = useState('');

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
 import type { MapMarker } from '@/device/MapRenderer';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -12,7 +12,7 @@ const MARKER_COUNT = 8;
 
 function TownLabel({ town }: { town: Town }): ReactNode {
   const styles = useStyles();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   return (
     <View style={styles.label}>
       <Typography variant="captionStrong" color="textSubtle">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/components/media/PhotoImage';
+import { PriceText } from '@/components/ui/PriceText';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -12,7 +13,6 @@ import type { DisplayedSummary } from '@/lib/market/pendingListings';
 import { CORNER, SPACE } from '@/theme/metrics';
 
 import { ListingStatusBadge, useListingStatus } from './ListingStatusBadge';
-import { PriceText } from './PriceText';
 import { useDistanceLabel } from './useDistanceLabel';
 
 /** Half of the gap between two cards. */

@@ -8,18 +8,18 @@ import { PhotoCarousel } from '@/components/media/PhotoCarousel';
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
 import { RiderRow } from '@/components/riders/RiderRow';
 import { Notice } from '@/components/ui/Notice';
+import { PriceText } from '@/components/ui/PriceText';
 import { Section } from '@/components/ui/Section';
 import { Typography } from '@/components/ui/Typography';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { useMarketCenter } from '@/hooks/useMarketCenter';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import type { DisplayedListing } from '@/lib/market/pendingListings';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { ListingStatusBadge, useListingStatus } from './ListingStatusBadge';
-import { PriceText } from './PriceText';
 import { useDistanceLabel } from './useDistanceLabel';
 
 export const PHOTO_ASPECT_RATIO = 4 / 3;
@@ -45,7 +45,7 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
   const formatter = useFormatter();
   const status = useListingStatus(listing);
   const entry = useFirstOutboxEntry(listing.id);
-  const distance = useDistanceLabel(useMarketPlace().place, listing);
+  const distance = useDistanceLabel(useMarketCenter().place, listing);
   const day = useDayLabel(listing.createdAt);
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -13,11 +13,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipsField } from '@/components/ui/FilterChips';
 import { FilterSheet } from '@/components/ui/FilterSheet';
+import { OptionalChipsField } from '@/components/ui/OptionalChipsField';
+import { PriceField } from '@/components/ui/PriceField';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DEFAULT_FILTERS, type ListingFilters } from '@/lib/market/listingFilters';
 import { SPACE } from '@/theme/metrics';
-
-import { PriceField } from './PriceField';
 
 const RADIUS_OPTIONS_KM = [5, 25, 100, MAX_LISTING_RADIUS_KM];
 
@@ -110,19 +110,19 @@ export function ListingFilterSheet({
         value={values.radiusKm}
         onChange={(radiusKm) => setValues({ ...values, radiusKm })}
       />
-      <ChipsField
+      <OptionalChipsField
         label={t('market.category')}
-        options={[null, ...LISTING_CATEGORIES]}
-        getOptionLabel={(option) => t(option ? `market.categories.${option}` : 'filters.all')}
-        value={values.category ?? null}
-        onChange={(option) => setValues({ ...values, category: option ?? undefined })}
+        options={LISTING_CATEGORIES}
+        getOptionLabel={(option) => t(`market.categories.${option}`)}
+        value={values.category}
+        onChange={(category) => setValues({ ...values, category })}
       />
-      <ChipsField
+      <OptionalChipsField
         label={t('market.condition')}
-        options={[null, ...LISTING_CONDITIONS]}
-        getOptionLabel={(option) => t(option ? `market.conditions.${option}` : 'filters.all')}
-        value={values.condition ?? null}
-        onChange={(option) => setValues({ ...values, condition: option ?? undefined })}
+        options={LISTING_CONDITIONS}
+        getOptionLabel={(option) => t(`market.conditions.${option}`)}
+        value={values.condition}
+        onChange={(condition) => setValues({ ...values, condition })}
       />
     </FilterSheet>
   );

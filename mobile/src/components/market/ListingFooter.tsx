@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ListingChatActions } from '@/components/chat/ListingChatActions';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { useAccount } from '@/hooks/useAccount';
 import type { DisplayedListing } from '@/lib/market/pendingListings';
-import { GUTTER, SPACE } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
 
 import { useSellerActions } from './useSellerActions';
 
@@ -24,21 +22,10 @@ function SellerButtons({ listing }: { listing: DisplayedListing }): ReactNode {
 }
 
 export function ListingFooter({ listing }: { listing: DisplayedListing }): ReactNode {
-  const styles = useStyles();
   const isSeller = useAccount().id === listing.seller.id;
   return (
-    <View style={styles.footer}>
+    <PageFooter>
       {isSeller ? <SellerButtons listing={listing} /> : <ListingChatActions listing={listing} />}
-    </View>
+    </PageFooter>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  footer: {
-    gap: SPACE.x2,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));

@@ -4,15 +4,15 @@ import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PhotosField } from '@/components/media/PhotosField';
+import { FormPhotosField } from '@/components/media/FormPhotosField';
 import { FormChoiceField } from '@/components/ui/FormChoiceField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
+import { PriceField } from '@/components/ui/PriceField';
 import { SPACE } from '@/theme/metrics';
 
 import { CurrencyField } from './CurrencyField';
 import { ListingPlaceFields, type ListingFieldsProps } from './ListingPlaceFields';
-import { PriceField } from './PriceField';
 
 const CURRENCY_FIELD_WIDTH = 104;
 
@@ -24,18 +24,12 @@ export function ListingFormFields({ form }: ListingFieldsProps): ReactNode {
   const { errors } = useFormState({ control });
   return (
     <>
-      <Controller
+      <FormPhotosField
         control={control}
         name="photos"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <PhotosField
-            label={t('market.form.photos')}
-            hint={t('market.form.photosHint')}
-            error={fieldState.error && t('market.form.photosRequired')}
-            photos={value}
-            onChange={onChange}
-          />
-        )}
+        label={t('market.form.photos')}
+        hint={t('market.form.photosHint')}
+        error={errors.photos && t('market.form.photosRequired')}
       />
       <FormTextField
         control={control}

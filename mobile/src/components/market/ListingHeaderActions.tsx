@@ -1,16 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportSheet } from '@/components/reports/ReportSheet';
-import { useBlockAction } from '@/components/riders/useBlockAction';
+import { ReportMenuButton } from '@/components/reports/ReportMenuButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useListingMutation } from '@/hooks/queries/useListings';
 import { useAccount } from '@/hooks/useAccount';
-import { useErrorToast } from '@/hooks/useErrorText';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
 import { setListingSavedOperation } from '@/lib/market/listingOperations';
 import type { DisplayedListing } from '@/lib/market/pendingListings';
-import { navigateBack } from '@/lib/navigateBack';
 
 import { useSellerActions } from './useSellerActions';
 
@@ -26,10 +22,7 @@ function SellerHeaderActions({ listing }: { listing: DisplayedListing }): ReactN
 
 function BuyerHeaderActions({ listing }: { listing: DisplayedListing }): ReactNode {
   const { t } = useTranslation();
-  const showError = useErrorToast();
-  const saving = useListingMutation(setListingSavedOperation);
-  const blockAction = useBlockAction(listing.seller, navigateBack);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
+  const saving = useOutboxMutation(setListingSavedOperation, listing.id);
   const { id: listingId, isSaved } = listing;
   return (
     <>
@@ -37,26 +30,13 @@ function BuyerHeaderActions({ listing }: { listing: DisplayedListing }): ReactNo
         icon="bookmark"
         label={t(isSaved ? 'market.unsave' : 'market.save')}
         appearance={isSaved ? 'filled' : 'plain'}
-        onPress={() => saving.mutate({ listingId, isSaved: !isSaved }, { onError: showError })}
+        onPress={() => saving.mutate({ listingId, isSaved: !isSaved })}
       />
-      <IconButton
-        icon="more-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
+      <ReportMenuButton
+        title={listing.title}
+        rider={listing.seller}
+        target={{ targetType: 'listing', targetId: listingId }}
       />
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={listing.title}
-          onClose={() => setOpenSheet(null)}
-          items={[
-            { icon: 'flag', label: t('market.report'), onPress: () => setOpenSheet('report') },
-            blockAction,
-          ]}
-        />
-      )}
-      {openSheet === 'report' && (
-        <ReportSheet targetType="listing" targetId={listingId} onClose={() => setOpenSheet(null)} />
-      )}
     </>
   );
 }

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { PlacePicker } from '@/components/location/PlacePicker';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PickerField } from '@/components/ui/PickerField';
-import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { useMarketCenter } from '@/hooks/useMarketCenter';
 import { useDefaultPlace } from '@/hooks/usePlace';
 import type { ListingDraft } from '@/lib/market/listingForm';
 import type { ListingContent } from '@/lib/market/listingOperations';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 
 export interface ListingFieldsProps {
   form: UseFormReturn<ListingDraft, unknown, ListingContent>;
@@ -20,13 +20,13 @@ export function ListingPlaceFields({
   form: { control, getValues, setValue },
 }: ListingFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   const {
     field: { value: position, onChange },
     fieldState,
   } = useController({ control, name: 'position' });
   const defaultPlace = useDefaultPlace();
-  const marketPlace = useMarketPlace().place;
+  const marketCenter = useMarketCenter().place;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const townName = position && findPlaceName(position, language);
 
@@ -68,7 +68,7 @@ export function ListingPlaceFields({
       {isPickerOpen && (
         <PlacePicker
           title={t('market.form.location')}
-          value={position ?? marketPlace}
+          value={position ?? marketCenter}
           onChange={changePosition}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { DraftStatus } from '@/components/ui/DraftStatus';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Typography } from '@/components/ui/Typography';
-import { useListingMutation } from '@/hooks/queries/useListings';
-import { useServices } from '@/hooks/useAppRuntime';
-import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { useCreateListingMutation } from '@/hooks/queries/useListings';
+import { useMarketCenter } from '@/hooks/useMarketCenter';
 import { useMapOrigin } from '@/hooks/usePlace';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
@@ -17,7 +16,6 @@ import {
   listingFormSchema,
   type ListingDraft,
 } from '@/lib/market/listingForm';
-import { createListingOperation, type ListingContent } from '@/lib/market/listingOperations';
 
 import { ListingFormFields } from './ListingFormFields';
 
@@ -29,7 +27,7 @@ interface NewListingFormProps {
 
 function useEmptyDraft(): ListingDraft {
   const mapOrigin = useMapOrigin();
-  const currency = getLocalCurrency(useMarketPlace().place ?? mapOrigin);
+  const currency = getLocalCurrency(useMarketCenter().place ?? mapOrigin);
   return {
     photos: [],
     title: '',
@@ -45,11 +43,10 @@ function useEmptyDraft(): ListingDraft {
 
 export function NewListingForm({ initialValues, onDraftChange }: NewListingFormProps): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const creation = useListingMutation(createListingOperation);
   const emptyDraft = useEmptyDraft();
   const form = useSchemaForm(listingFormSchema, { ...emptyDraft, ...initialValues });
   const [listingId] = useState(() => randomUUID());
+  const creation = useCreateListingMutation(listingId);
   const { subscribe, handleSubmit } = form;
 
   const storeDraft = useEffectEvent((draft: ListingDraft) =>
@@ -65,18 +62,13 @@ export function NewListingForm({ initialValues, onDraftChange }: NewListingFormP
     router.replace(`/market/${listingId}`);
   }
 
-  function publishListing(content: ListingContent): void {
-    const createdAt = new Date(clock.now()).toISOString();
-    creation.mutate({ ...content, listingId, createdAt }, { onSuccess: openListing });
-  }
-
   return (
     <>
       <ListingFormFields form={form} />
       <SubmitButton
         label={t('market.form.publish')}
         mutation={creation}
-        onPress={handleSubmit(publishListing)}
+        onPress={handleSubmit((content) => creation.mutate(content, { onSuccess: openListing }))}
       />
       <DraftStatus>
         <Typography variant="caption" color="textSubtle" align="center">

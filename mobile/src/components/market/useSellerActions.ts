@@ -1,11 +1,9 @@
-import type { SettableListingState } from '@kelok/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
-import { useListingMutation } from '@/hooks/queries/useListings';
-import { useReleaseReservationMutation } from '@/hooks/queries/useOffers';
-import { useErrorToast } from '@/hooks/useErrorText';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
+import { releaseReservationOperation } from '@/lib/chat/chatOperations';
 import { setListingStateOperation } from '@/lib/market/listingOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
 
@@ -21,13 +19,8 @@ export function useSellerActions({
   id: string;
 }): Record<'edit' | 'markSold' | 'remove' | 'relist' | 'release', SellerAction> {
   const { t } = useTranslation();
-  const showError = useErrorToast();
-  const mutation = useListingMutation(setListingStateOperation);
-  const release = useReleaseReservationMutation(listingId);
-
-  function setState(state: SettableListingState): void {
-    mutation.mutate({ listingId, state }, { onError: showError });
-  }
+  const { mutate: setState } = useOutboxMutation(setListingStateOperation, listingId);
+  const { mutate: releaseReservation } = useOutboxMutation(releaseReservationOperation, listingId);
 
   async function confirmClosing(state: 'sold' | 'removed'): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -36,7 +29,7 @@ export function useSellerActions({
       confirmLabel: t(`market.close.${state}.action`),
       isDestructive: state === 'removed',
     });
-    if (isConfirmed) setState(state);
+    if (isConfirmed) setState({ listingId, state });
   }
 
   async function confirmRelease(): Promise<void> {
@@ -45,7 +38,7 @@ export function useSellerActions({
       message: t('market.release.message'),
       confirmLabel: t('market.release.action'),
     });
-    if (isConfirmed) release.mutate();
+    if (isConfirmed) releaseReservation({ listingId });
   }
 
   return {
@@ -65,6 +58,10 @@ export function useSellerActions({
       label: t('market.close.removed.action'),
       onPress: () => confirmClosing('removed'),
     },
-    relist: { icon: 'refresh-cw', label: t('market.relist'), onPress: () => setState('active') },
+    relist: {
+      icon: 'refresh-cw',
+      label: t('market.relist'),
+      onPress: () => setState({ listingId, state: 'active' }),
+    },
   };
 }

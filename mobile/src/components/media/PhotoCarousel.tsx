@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { getDisplayAspectRatio, getPhotoId, type Photo } from '@/lib/media/photo';
@@ -16,17 +16,13 @@ interface PhotoCarouselProps {
   photos: readonly Photo[];
   /** By default, the shape of the first photo. */
   aspectRatio?: number;
-  /** `bottom` leaves the top corner to a screen's own buttons. */
-  counterPosition?: 'top' | 'bottom';
   onLongPress?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 function CarouselPages({
   photos,
   width,
   aspectRatio,
-  counterPosition = 'top',
   onLongPress,
 }: PhotoCarouselProps & { width: number }): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +56,7 @@ function CarouselPages({
       {total > 1 && (
         <PhotoPill
           text={`${pageIndex + 1} / ${total}`}
-          style={{ right: SPACE.x3, [counterPosition]: SPACE.x3 }}
+          style={{ right: SPACE.x3, top: SPACE.x3 }}
         />
       )}
     </>
@@ -68,7 +64,7 @@ function CarouselPages({
 }
 
 /** One or more photos that open the viewer, with upload progress for those still on the phone. */
-export function PhotoCarousel({ style, ...pageProps }: PhotoCarouselProps): ReactNode {
+export function PhotoCarousel(pageProps: PhotoCarouselProps): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [firstPhoto] = pageProps.photos;
@@ -76,7 +72,7 @@ export function PhotoCarousel({ style, ...pageProps }: PhotoCarouselProps): Reac
   const aspectRatio = pageProps.aspectRatio ?? getDisplayAspectRatio(firstPhoto);
   return (
     <View
-      style={[styles.carousel, { aspectRatio }, style]}
+      style={[styles.carousel, { aspectRatio }]}
       // A covered screen can report no width, which must not reset the page.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >

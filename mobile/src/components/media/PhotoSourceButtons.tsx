@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import { PHOTO_SOURCES, type PhotoSource } from '@/device/PhotoService';
-import { useServices } from '@/hooks/useAppRuntime';
-import { useErrorToast } from '@/hooks/useErrorText';
 import { useDeniedPhotoSources } from '@/hooks/usePhotoPicker';
 import { SPACE } from '@/theme/metrics';
 
@@ -20,8 +19,6 @@ interface PhotoSourceButtonsProps {
 /** A denied source disables only its own button, and says how to allow it. */
 export function PhotoSourceButtons({ onSelect, isDisabled }: PhotoSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const showError = useErrorToast();
   const isDenied = useDeniedPhotoSources();
   const [deniedSource, otherDeniedSource] = PHOTO_SOURCES.filter((source) => isDenied[source]);
   return (
@@ -45,12 +42,7 @@ export function PhotoSourceButtons({ onSelect, isDisabled }: PhotoSourceButtonsP
           icon="camera-off"
           message={t(`media.denied.${otherDeniedSource ? 'both' : deniedSource}`)}
         >
-          <ActionButton
-            label={t('common.openSettings')}
-            appearance="link"
-            size="compact"
-            onPress={() => void services.openAppSettings().catch(showError)}
-          />
+          <OpenSettingsButton />
         </Notice>
       )}
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { usePanZoom } from '@/hooks/usePanZoom';
@@ -58,6 +59,7 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerRequest): React
   const listRef = useRef<FlatList<Photo>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [zoomedPages, setZoomedPages] = useState<Record<number, boolean>>({});
+  const animated = !useReducedMotion();
   const total = photos.length;
 
   const pageButtons = (
@@ -66,13 +68,13 @@ export function PhotoViewer({ photos, initialIndex }: PhotoViewerRequest): React
         icon="chevron-left"
         label={t('media.previousPhoto')}
         isDisabled={pageIndex <= 0}
-        onPress={() => listRef.current?.scrollToIndex({ index: pageIndex - 1 })}
+        onPress={() => listRef.current?.scrollToIndex({ index: pageIndex - 1, animated })}
       />
       <PhotoOverlayButton
         icon="chevron-right"
         label={t('media.nextPhoto')}
         isDisabled={pageIndex >= total - 1}
-        onPress={() => listRef.current?.scrollToIndex({ index: pageIndex + 1 })}
+        onPress={() => listRef.current?.scrollToIndex({ index: pageIndex + 1, animated })}
       />
     </View>
   );

@@ -1,19 +1,20 @@
 import { MAX_PHOTO_COUNT } from '@kelok/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
 import type { PhotoSource } from '@/device/PhotoService';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { getPhotoId, type Photo } from '@/lib/media/photo';
-import { CORNER, NARROW_SCREEN_WIDTH, SPACE } from '@/theme/metrics';
+import { CORNER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { PhotoTile } from './PhotoTile';
 
-interface PhotosFieldProps extends FieldFrameProps {
+export interface PhotosFieldProps extends FieldFrameProps {
   photos: readonly Photo[];
   onChange: (photos: Photo[]) => void;
   /** With 1, the photo is shown wide and a new one replaces it. */
@@ -34,7 +35,7 @@ export function PhotosField({
   const { isBusy, pickPhotos } = usePhotoPicker(() => setIsLimitShown(true));
   const isSingle = maxCount === 1;
   const keptPhotos = isSingle ? [] : photos;
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const cellStyle = isSingle ? styles.wideCell : [styles.squareCell, isNarrow && styles.halfCell];
 
   async function addPhotos(source: PhotoSource): Promise<void> {

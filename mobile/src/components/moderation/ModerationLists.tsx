@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { ViewSwitch } from '@/components/ui/ViewSwitch';
 import { useActionLogQuery, useReportQueueQuery } from '@/hooks/queries/useModeration';
-import { GUTTER, SPACE } from '@/theme/metrics';
 
 import { LoggedActionRow } from './LoggedActionRow';
 import { ReportCaseRow } from './ReportCaseRow';
@@ -61,20 +59,14 @@ export function ModerationLists(): ReactNode {
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('queue');
   return (
     <>
-      <View style={styles.tabs}>
-        <SegmentedControl
-          label={t('moderation.title')}
-          options={LIST_NAMES}
-          getOptionLabel={(name) => t(`moderation.${name}.name`)}
-          value={listName}
-          onChange={setListName}
-        />
-      </View>
+      <ViewSwitch
+        label={t('moderation.title')}
+        options={LIST_NAMES}
+        getOptionLabel={(name) => t(`moderation.${name}.name`)}
+        value={listName}
+        onChange={setListName}
+      />
       {listName === 'queue' ? <ReportQueue /> : <ActionLog />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
-});

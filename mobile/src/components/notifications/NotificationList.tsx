@@ -11,7 +11,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useNotificationList } from '@/hooks/queries/useNotifications';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-import { PICTURE_SIZE } from './NotificationPicture';
+import { NOTIFICATION_PICTURE_SIZE } from './NotificationPicture';
 import { NotificationRow } from './NotificationRow';
 import { PushPermissionNotice } from './PushPermissionNotice';
 
@@ -32,7 +32,7 @@ export function NotificationList(): ReactNode {
       items={notifications}
       query={query}
       ListHeaderComponent={PushPermissionNotice}
-      skeleton={<SkeletonRows pictureSize={PICTURE_SIZE} isRound />}
+      skeleton={<SkeletonRows pictureSize={NOTIFICATION_PICTURE_SIZE} isRound />}
       emptyState={
         <StatusMessage
           icon="bell"

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { CORNER } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-export const PICTURE_SIZE = 44;
+export const NOTIFICATION_PICTURE_SIZE = 44;
 
 const ICONS: Record<NotificationType, IconName> = {
   like: 'heart',
@@ -55,7 +55,7 @@ export function NotificationPicture({
   }
   return (
     <View>
-      <RiderAvatar rider={actor} size={PICTURE_SIZE} />
+      <RiderAvatar rider={actor} size={NOTIFICATION_PICTURE_SIZE} />
       <View style={[styles.circle, styles.typeMark]}>
         <Icon name={ICONS[type]} size={11} color="onAction" />
       </View>
@@ -65,7 +65,11 @@ export function NotificationPicture({
 
 const useStyles = createThemedStyles((colors) => ({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill },
-  emblem: { width: PICTURE_SIZE, height: PICTURE_SIZE, backgroundColor: colors.highlight },
+  emblem: {
+    width: NOTIFICATION_PICTURE_SIZE,
+    height: NOTIFICATION_PICTURE_SIZE,
+    backgroundColor: colors.highlight,
+  },
   typeMark: {
     position: 'absolute',
     right: -6,

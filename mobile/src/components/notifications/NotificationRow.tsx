@@ -15,12 +15,12 @@ import { GroupNotificationActions } from '@/components/groups/GroupNotificationA
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useAgeLabel } from '@/hooks/useAgeLabel';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { FollowRequestActions } from './FollowRequestActions';
-import { NotificationPicture, PICTURE_SIZE } from './NotificationPicture';
+import { NotificationPicture, NOTIFICATION_PICTURE_SIZE } from './NotificationPicture';
 
 /** The buttons of the types that can be answered in the list. */
 const ACTIONS: Partial<
@@ -47,7 +47,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
   const { type, actor, createdAt } = notification;
   const styles = useStyles();
   const detail = useDetailText(notification);
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   const timeText = useAgeLabel(createdAt);
   const username = actor?.username ?? '';
   const [prefix, suffix = ''] = NOTIFICATION_TEXTS[type][language].split(ACTOR_PLACEHOLDER);
@@ -93,7 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
   actions: {
     flexDirection: 'row',
     gap: SPACE.x2,
-    marginLeft: PICTURE_SIZE + SPACE.x4,
+    marginLeft: NOTIFICATION_PICTURE_SIZE + SPACE.x4,
     marginBottom: SPACE.x4,
   },
   lines: { flex: 1, gap: 2 },

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { PUSH_CHANNELS } from '@kelok/core';
 import { router, usePathname, type Href } from 'expo-router';
 import { useEffect } from 'react';
@@ -13,6 +14,7 @@ export function PushHandler(): null {
   const { t } = useTranslation();
   const { notifications, services } = useAccountRuntime();
   const { notifier } = services;
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const pathname = usePathname();
   usePushPermissionOffer();
 
@@ -22,10 +24,13 @@ export function PushHandler(): null {
     () =>
       notifier.addResponseHandler(({ data }) => {
         const path = notifications.resolvePushPath(data);
-        if (path) router.navigate(path as Href);
-        return path !== null;
+        if (path === null) return false;
+        // A sheet would stay open above the new screen.
+        dismissSheets();
+        router.navigate(path as Href);
+        return true;
       }),
-    [notifications, notifier],
+    [notifications, notifier, dismissSheets],
   );
 
   useEffect(() => {

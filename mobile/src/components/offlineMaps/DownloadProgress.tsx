@@ -5,10 +5,9 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFreeByteCount } from '@/hooks/queries/useMapRegions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatByteCount } from '@/i18n/formatByteCount';
 import { RESERVED_BYTE_COUNT } from '@/lib/downloads/downloadFile';
 import type { RegionDownload } from '@/lib/maps/regionState';
-
-import { formatByteCount } from './formatByteCount';
 
 function NoSpaceNotice({ remainingByteCount }: { remainingByteCount: number }): ReactNode {
   const { t } = useTranslation();

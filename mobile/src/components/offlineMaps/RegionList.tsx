@@ -12,10 +12,10 @@ import { Typography } from '@/components/ui/Typography';
 import { useFreeByteCount, useOfferedRegionsQuery } from '@/hooks/queries/useMapRegions';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useFormatter } from '@/hooks/useFormatter';
+import { createByteFigure } from '@/i18n/formatByteCount';
 import { listRegionItems, type OfflineMapsState, type RegionItem } from '@/lib/maps/regionState';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-import { createByteFigure } from './formatByteCount';
 import { REGION_TILE_SIZE, RegionRow } from './RegionRow';
 
 function StorageFigures({ installed, downloads }: OfflineMapsState): ReactNode {

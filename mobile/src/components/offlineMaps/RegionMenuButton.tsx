@@ -1,11 +1,10 @@
 import type { MapRegion } from '@kelok/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { requestConfirmation } from '@/store/confirmationStore';
@@ -18,7 +17,6 @@ export function RegionMenuButton({ region }: { region: MapRegion }): ReactNode {
   const { colors } = useTheme();
   const { offlineMaps } = useAccountRuntime();
   const showError = useErrorToast();
-  const [isOpen, setIsOpen] = useState(false);
   const { id, name } = region;
   const verification = useMutation({
     mutationFn: () => offlineMaps.verifyRegion(region),
@@ -46,28 +44,19 @@ export function RegionMenuButton({ region }: { region: MapRegion }): ReactNode {
     );
   }
   return (
-    <>
-      <IconButton
-        icon="more-horizontal"
-        label={t('maps.actions.more', { name })}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={name}
-          items={[
-            { icon: 'check-circle', label: t('maps.verify'), onPress: () => verification.mutate() },
-            {
-              icon: 'trash-2',
-              label: t('maps.delete'),
-              isDestructive: true,
-              onPress: () => void confirmDeletion().catch(showError),
-            },
-          ]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      label={t('maps.actions.more', { name })}
+      title={name}
+      items={[
+        { icon: 'check-circle', label: t('maps.verify'), onPress: () => verification.mutate() },
+        {
+          icon: 'trash-2',
+          label: t('maps.delete'),
+          isDestructive: true,
+          onPress: () => void confirmDeletion().catch(showError),
+        },
+      ]}
+    />
   );
 }
 

@@ -7,13 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatByteCount } from '@/i18n/formatByteCount';
 import type { RegionItem } from '@/lib/maps/regionState';
 import type { ColorRole } from '@/theme/colors';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { DownloadProgress } from './DownloadProgress';
-import { formatByteCount } from './formatByteCount';
 import { RegionActions } from './RegionActions';
 
 export const REGION_TILE_SIZE = 48;

@@ -23,9 +23,9 @@ export function OutboxEntryActions({ entry }: { entry: OutboxEntry }): ReactNode
       isDestructive: true,
     });
     // The entry can be sent while the dialog is open; discarding would then delete a ride's points.
-    const isUnsent = outbox.store
-      .getState()
-      .entries.some(({ sequence }) => sequence === entry.sequence);
+    const isUnsent = outbox
+      .listEntries(entry.resourceId)
+      .some(({ sequence }) => sequence === entry.sequence);
     if (isConfirmed && isUnsent) await outbox.discardEntry(entry);
   }
 

@@ -13,7 +13,7 @@ import { useDayLabel } from '@/hooks/useDayLabel';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import { requestConfirmation } from '@/store/confirmationStore';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -27,9 +27,9 @@ export function PrivacyZoneRow({ zone, isFocused, onPress }: PrivacyZoneRowProps
   const { t } = useTranslation();
   const styles = useStyles();
   const showError = useErrorToast();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   const entry = useFirstOutboxEntry(zone.id);
-  const deletion = useDeleteZoneMutation(zone.id);
+  const deletion = useDeleteZoneMutation();
   const dayLabel = useDayLabel(zone.createdAt);
   const name = zone.name ?? t('rides.zones.automatic');
   const description = [findPlaceName(zone, language), entry ? t('rides.zones.pending') : dayLabel]
@@ -43,7 +43,7 @@ export function PrivacyZoneRow({ zone, isFocused, onPress }: PrivacyZoneRowProps
       confirmLabel: t('rides.zones.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.mutateAsync().catch(showError);
+    if (isConfirmed) await deletion.mutateAsync(zone.id).catch(showError);
   }
 
   return (

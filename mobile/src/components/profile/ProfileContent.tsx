@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/ui/PagedList';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { GUTTER, SPACE } from '@/theme/metrics';
+import { ViewSwitch } from '@/components/ui/ViewSwitch';
 
 import { ProfileHeader, type ProfileProps } from './ProfileHeader';
 import { PROFILE_TAB_NAMES, useProfileTabs, type ProfileTabName } from './useProfileTabs';
@@ -26,21 +24,15 @@ export function ProfileContent({
       ListHeaderComponent={
         <>
           <ProfileHeader {...profileProps} />
-          <View style={styles.tabs}>
-            <SegmentedControl
-              label={t('profile.sections')}
-              options={PROFILE_TAB_NAMES}
-              getOptionLabel={(option) => t(`profile.tabs.${option}.title`)}
-              value={tabName}
-              onChange={setTabName}
-            />
-          </View>
+          <ViewSwitch
+            label={t('profile.sections')}
+            options={PROFILE_TAB_NAMES}
+            getOptionLabel={(option) => t(`profile.tabs.${option}.title`)}
+            value={tabName}
+            onChange={setTabName}
+          />
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
-});

@@ -2,14 +2,15 @@ import type { Profile } from '@kelok/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RiderAvatar } from '@/components/riders/RiderAvatar';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { FOLLOW_LISTS } from '@/hooks/queries/useRelationships';
 import { useFormatter } from '@/hooks/useFormatter';
-import { NARROW_SCREEN_WIDTH, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 export const PROFILE_AVATAR_SIZE = 84;
 const NARROW_AVATAR_SIZE = 64;
@@ -18,7 +19,7 @@ const LONG_USERNAME_LENGTH = 15;
 export function ProfileIdentity({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const counts = { followers: profile.followerCount, following: profile.followingCount };
   return (
     <View style={styles.identity}>

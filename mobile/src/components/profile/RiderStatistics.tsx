@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Figure } from '@/components/ui/Figure';
 import { FigureColumns } from '@/components/ui/FigureColumns';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -72,13 +73,6 @@ export function RiderStatistics({ profile }: { profile: Profile }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    paddingVertical: SPACE.x2,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), paddingVertical: SPACE.x2 },
   text: { flex: 1 },
 }));

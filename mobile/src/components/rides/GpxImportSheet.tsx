@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
-import { useErrorText } from '@/hooks/useErrorText';
 import type { GpxImportState } from '@/hooks/useGpxImport';
 import { SPACE } from '@/theme/metrics';
 
@@ -18,7 +17,6 @@ export function GpxImportSheet({
   dismissImport,
 }: GpxImportState): ReactNode {
   const { t } = useTranslation();
-  const getErrorText = useErrorText();
   const title = t(error ? 'rides.import.failedTitle' : 'rides.import.progressTitle');
   return (
     <Sheet title={title} onClose={dismissImport}>
@@ -28,7 +26,7 @@ export function GpxImportSheet({
         </Typography>
         {error ? (
           <>
-            <Notice tone="error" icon="alert-circle" message={getErrorText(error)} />
+            <ErrorNotice error={error} />
             <ActionButton label={t('rides.import.pickAnother')} onPress={pickFile} />
           </>
         ) : (

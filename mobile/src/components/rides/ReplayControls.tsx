@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -48,13 +49,9 @@ export function ReplayControls({ replay }: { replay: Replay }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
+    ...createRowStyle(colors),
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x2,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
     backgroundColor: colors.card,
   },
   slider: { flex: 1, height: TARGET_SIZE.finger },

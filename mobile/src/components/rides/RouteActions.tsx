@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { PageFooter } from '@/components/ui/PageFooter';
 import {
   useDeleteRouteMutation,
   useFollowRouteMutation,
@@ -12,13 +13,11 @@ import {
 } from '@/hooks/queries/useSavedRoutes';
 import { useErrorToast } from '@/hooks/useErrorText';
 import type { SavedRoute } from '@/lib/rides/savedRoute';
-import { GUTTER, SPACE } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
+import { SPACE } from '@/theme/metrics';
 
 /** The bar at the foot of a route: keep it on the phone, or follow it in the recorder. */
 export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const onError = useErrorToast();
   const { data: savedRoutes = [] } = useSavedRoutesQuery();
   const saving = useSaveRouteMutation();
@@ -32,7 +31,7 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   }
 
   return (
-    <View style={styles.bar}>
+    <PageFooter style={styles.bar}>
       <ActionButton
         label={t(isSaved ? 'rides.saved.saved' : 'common.save')}
         icon={isSaved ? 'check' : 'bookmark'}
@@ -48,18 +47,11 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
         }
         style={styles.follow}
       />
-    </View>
+    </PageFooter>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    gap: SPACE.x2,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x2,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: SPACE.x2, paddingVertical: SPACE.x2 },
   follow: { flex: 1 },
-}));
+});

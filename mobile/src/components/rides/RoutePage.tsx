@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { BackButton } from '@/components/ui/BackButton';
 import { Page } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { navigateBack } from '@/lib/navigateBack';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
 export const ROUTE_MAP_HEIGHT = '38%';
@@ -32,17 +30,11 @@ export function RoutePage({
   actions?: ReactNode;
   children: ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Page safeEdges="bottom">
       <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          appearance="floating"
-          onPress={navigateBack}
-        />
+        <BackButton appearance="floating" />
         <View style={styles.actions}>{actions}</View>
       </View>
       {children}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Figure } from '@/components/ui/Figure';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -66,15 +67,7 @@ export function RouteRow({ route, description, caption, onPress }: RouteRowProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), paddingHorizontal: GUTTER },
   text: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },

@@ -1,26 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import { LANGUAGES } from '@kelok/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerField } from '@/components/ui/PickerField';
+import { MenuField } from '@/components/ui/MenuField';
 import { LANGUAGE_NAMES } from '@/i18n/languageNames';
-import { useSettingsStore } from '@/store/settingsStore';
-
-import { LanguageSheet } from './LanguageSheet';
+import { useLanguage, useSettingsStore } from '@/store/settingsStore';
 
 /** Changes the app's language at once. */
 export function LanguageField(): ReactNode {
   const { t } = useTranslation();
-  const language = useSettingsStore((settings) => settings.language);
-  const [isOpen, setIsOpen] = useState(false);
+  const language = useLanguage();
+  const items = LANGUAGES.map((option) => ({
+    label: LANGUAGE_NAMES[option],
+    isSelected: option === language,
+    onPress: () => useSettingsStore.setState({ language: option }),
+  }));
   return (
-    <>
-      <PickerField
-        label={t('settings.language')}
-        icon="globe"
-        value={LANGUAGE_NAMES[language]}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
-    </>
+    <MenuField
+      label={t('settings.language')}
+      icon="globe"
+      value={LANGUAGE_NAMES[language]}
+      items={items}
+    />
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { DisclosureRow } from '@/components/ui/DisclosureRow';
 import type { IconName } from '@/components/ui/Icon';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import { Section } from '@/components/ui/Section';
 import { Typography } from '@/components/ui/Typography';
-import { useServices } from '@/hooks/useAppRuntime';
-import { useErrorToast } from '@/hooks/useErrorText';
 import type { Translation } from '@/i18n/createTranslation';
 
 interface AnswerProps {
@@ -34,18 +32,11 @@ function Answer({ name, icon, children }: AnswerProps): ReactNode {
 /** The answers are part of the app, so they are there with no signal. */
 export function HelpAnswers(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const showError = useErrorToast();
   return (
     <>
       <Section title={t('support.recording')}>
         <Answer name="battery" icon="battery">
-          <ActionButton
-            label={t('common.openSettings')}
-            appearance="outlined"
-            size="compact"
-            onPress={() => services.openAppSettings().catch(showError)}
-          />
+          <OpenSettingsButton appearance="outlined" />
         </Answer>
         <Answer name="mounting" icon="smartphone" />
         <Answer name="noSignal" icon="wifi-off" />

@@ -1,5 +1,6 @@
 import { SUPPORT_TOPICS, supportFieldsSchema } from '@kelok/core';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoiceField } from '@/components/ui/FormChoiceField';
@@ -18,11 +19,11 @@ export function SupportForm(): ReactNode {
   const { email } = useAccount();
   const isOnline = useIsOnline();
   const request = useSupportRequestMutation();
-  const { control, handleSubmit, formState } = useSchemaForm(supportFieldsSchema, {
+  const { control, handleSubmit } = useSchemaForm(supportFieldsSchema, {
     topic: 'problem',
     message: '',
   });
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const releaseGuard = useDiscardGuard(useFormState({ control }).isDirty);
 
   const submitForm = handleSubmit((fields) =>
     request.mutate(fields, {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { GUTTER, NARROW_SCREEN_WIDTH, SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { Figure } from './Figure';
@@ -16,7 +17,7 @@ export interface FigureColumn {
 /** One edge-to-edge row of labelled figures, with rules between and beneath them. */
 export function FigureColumns({ columns }: { columns: readonly FigureColumn[] }): ReactNode {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.row}>
       {columns.map(({ label, value, unit }, index) => (

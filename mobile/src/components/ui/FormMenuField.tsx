@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -6,8 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { MenuSheet } from './MenuSheet';
-import { PickerField } from './PickerField';
+import { MenuField } from './MenuField';
 import type { ChoiceProps } from './SegmentedControl';
 
 interface FormMenuFieldProps<Values extends FieldValues, Output, Option> extends Omit<
@@ -19,7 +18,6 @@ interface FormMenuFieldProps<Values extends FieldValues, Output, Option> extends
   hint?: string;
 }
 
-/** A choice among more options than a segmented control holds. */
 export function FormMenuField<Values extends FieldValues, Output, Option extends string>({
   control,
   name,
@@ -31,22 +29,10 @@ export function FormMenuField<Values extends FieldValues, Output, Option extends
   const {
     field: { value, onChange },
   } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
   const items = options.map((option) => ({
     label: getOptionLabel(option),
     isSelected: option === value,
     onPress: () => onChange(option),
   }));
-  return (
-    <>
-      <PickerField
-        label={label}
-        hint={hint}
-        icon="chevron-down"
-        value={getOptionLabel(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <MenuSheet title={label} items={items} onClose={() => setIsOpen(false)} />}
-    </>
-  );
+  return <MenuField label={label} hint={hint} value={getOptionLabel(value)} items={items} />;
 }

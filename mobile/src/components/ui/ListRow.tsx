@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { createRowStyle } from './createRowStyle';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -58,14 +59,6 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x4,
-    minHeight: 56,
-    paddingVertical: SPACE.x2,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), gap: SPACE.x4, minHeight: 56, paddingVertical: SPACE.x2 },
   text: { flex: 1 },
 }));

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { navigateBack } from '@/lib/navigateBack';
 import { GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { Typography } from './Typography';
-
-/** Below this width, the large title would wrap beside a tab's three actions. */
-const MIN_LARGE_TITLE_WIDTH = 360;
 
 export interface PageHeaderProps {
   eyebrow: string;
@@ -26,12 +22,12 @@ export function PageHeader({
   isRoot = false,
   actions,
 }: PageHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const hasLargeTitle = useWindowDimensions().width >= MIN_LARGE_TITLE_WIDTH && isRoot;
+  // On a narrow screen, the large title would wrap beside a tab's three actions.
+  const hasLargeTitle = !useIsNarrowScreen() && isRoot;
   return (
     <View style={[styles.header, isRoot && styles.rootHeader]}>
-      {!isRoot && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />}
+      {!isRoot && <BackButton />}
       <View style={styles.titles}>
         <Typography variant="eyebrow" color="accent" numberOfLines={1}>
           {eyebrow}

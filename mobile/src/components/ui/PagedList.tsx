@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useErrorToast } from '@/hooks/useErrorText';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
@@ -34,16 +34,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const showError = useErrorToast();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    onRefresh?.();
-    const { error } = await query.refetch();
-    setIsRefreshing(false);
-    if (error) showError(error);
-  }
+  const refreshProps = usePullToRefresh(query, onRefresh);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -52,14 +43,13 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       {...listProps}
+      {...refreshProps}
       data={items}
       keyExtractor={(item) => item.id}
       // FlashList keeps the scroll position by default, which hides a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshing={isRefreshing && !query.isPaused}
-      onRefresh={refreshList}
       onEndReached={loadNextPage}
       ListEmptyComponent={
         query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState

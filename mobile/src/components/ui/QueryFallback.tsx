@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/api/RequestError';
 import { useErrorText } from '@/hooks/useErrorText';
 
 import { StatusMessage } from './StatusMessage';
+import { UnavailableMessage } from './UnavailableMessage';
 
 interface QueryFallbackProps {
   query: { error: Error | null; isPaused: boolean; refetch: () => unknown };
@@ -18,13 +19,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   const getErrorText = useErrorText();
 
   if (hasErrorCode(query.error, 'not_found', 'forbidden')) {
-    return (
-      <StatusMessage
-        icon="eye-off"
-        title={t('common.unavailableTitle')}
-        message={t('common.errors.not_found')}
-      />
-    );
+    return <UnavailableMessage />;
   }
   if (query.isPaused) {
     return (

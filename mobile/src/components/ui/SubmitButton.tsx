@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, isTransientError, type RequestErrorCode } from '@/api/RequestError';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useIsPreparingPhotos } from '@/store/photoPickerStore';
 
 import { ActionButton } from './ActionButton';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 
 interface SubmitButtonProps {
   label: string;
@@ -24,13 +23,10 @@ export function SubmitButton({
   fieldErrorCodes = [],
 }: SubmitButtonProps): ReactNode {
   const { t } = useTranslation();
-  const getErrorText = useErrorText();
   const isPreparingPhotos = useIsPreparingPhotos();
   return (
     <>
-      {error && !hasErrorCode(error, ...fieldErrorCodes) && (
-        <Notice tone="error" icon="alert-circle" message={getErrorText(error)} />
-      )}
+      {error && !hasErrorCode(error, ...fieldErrorCodes) && <ErrorNotice error={error} />}
       <ActionButton
         label={isTransientError(error) ? t('common.retry') : label}
         isBusy={isPending}

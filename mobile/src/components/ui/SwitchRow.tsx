@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { createRowStyle } from './createRowStyle';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -50,15 +51,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x4,
-    minHeight: 56,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), gap: SPACE.x4, minHeight: 56 },
   text: { flex: 1 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,

@@ -16,7 +16,7 @@ import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import type { Photo } from '@/lib/media/photo';
 import { sendWithPhotos } from '@/lib/media/sendWithPhotos';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { showToast } from '@/store/toastStore';
 
 export const ACCOUNT_QUERY_KEY = ['account'];
@@ -29,7 +29,7 @@ const PRIVACY_MUTATION_KEY = ['privacy'];
 export function useAccountSync(): void {
   const { session } = useAppRuntime();
   const { api } = useAccountRuntime();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   useQuery({
     queryKey: [...ACCOUNT_QUERY_KEY, language],
     gcTime: 0,

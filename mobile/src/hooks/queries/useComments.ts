@@ -1,6 +1,5 @@
 import { commentEndpoints, type PostComment } from '@kelok/core';
 import {
-  useInfiniteQuery,
   useMutation,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -8,10 +7,10 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import {
   commentOperations,
   createCommentOperation,
@@ -41,12 +40,10 @@ export function useComments(postId: string): {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
   const author = useOwnRiderSummary();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: feedQueryKeys.comments(postId),
     queryFn: ({ pageParam }) =>
       api.call(commentEndpoints.list, { params: { postId }, query: { cursor: pageParam } }),
-    select: flattenPages<PostComment>,
     staleTime: 0,
   });
   return { comments: mergePendingComments(query.data ?? [], entries, postId, author), query };

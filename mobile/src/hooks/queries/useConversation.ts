@@ -10,7 +10,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { hasErrorCode, isTransientError } from '@/api/RequestError';
+import { getAvailableData } from '@/api/getAvailableData';
+import { isTransientError } from '@/api/RequestError';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { sendMessageOperation, type OutgoingMessage } from '@/lib/chat/chatOperations';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
@@ -25,7 +26,7 @@ export function useConversation(threadId: string): {
   const { chat } = useAccountRuntime();
   const query = useQuery(chat.getConversationOptions(threadId));
   useEffect(() => () => chat.closeConversation(threadId), [chat, threadId]);
-  return { conversation: hasErrorCode(query.error, 'not_found') ? undefined : query.data, query };
+  return { conversation: getAvailableData(query), query };
 }
 
 export function useOlderMessagesMutation(threadId: string): UseMutationResult<void, Error, void> {

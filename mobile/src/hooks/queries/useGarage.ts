@@ -1,6 +1,5 @@
 import { compareServicesNewestFirst, garageEndpoints, type ServiceEntry } from '@kelok/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -8,22 +7,22 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { useErrorToast } from '@/hooks/useErrorText';
 import { useFirstOutboxEntry, useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import {
   applyChangeToEntries,
   type GarageChange,
   type GarageMotorcycle,
 } from '@/lib/garage/garageChanges';
-import { changeGarageOperation, setRideMotorcycleOperation } from '@/lib/garage/garageOperations';
+import { changeGarageOperation } from '@/lib/garage/garageOperations';
 import { garageQueryKeys } from '@/lib/garage/garageQueryKeys';
 import {
-  applyPendingGarage,
+  applyPendingGarageChanges,
   findPendingRideMotorcycle,
   listPendingChanges,
 } from '@/lib/garage/pendingGarage';
+import { indexById } from '@/lib/indexById';
 
 /** The last motorcycle ridden comes first. It includes the writes that are still in the outbox. */
 export function useGarage(): { motorcycles: GarageMotorcycle[]; query: UseQueryResult } {
@@ -33,7 +32,7 @@ export function useGarage(): { motorcycles: GarageMotorcycle[]; query: UseQueryR
     queryKey: garageQueryKeys.motorcycles,
     queryFn: () => api.call(garageEndpoints.list, {}),
   });
-  return { motorcycles: applyPendingGarage(query.data ?? [], outboxEntries), query };
+  return { motorcycles: applyPendingGarageChanges(query.data ?? [], outboxEntries), query };
 }
 
 export function useServiceEntries({ id: motorcycleId, latestEntries }: GarageMotorcycle): {
@@ -42,22 +41,20 @@ export function useServiceEntries({ id: motorcycleId, latestEntries }: GarageMot
 } {
   const { api } = useAccountRuntime();
   const changes = listPendingChanges(useOutboxEntries(), motorcycleId);
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: garageQueryKeys.entries(motorcycleId),
     queryFn: ({ pageParam }) =>
       api.call(garageEndpoints.listEntries, {
         params: { motorcycleId },
         query: { cursor: pageParam },
       }),
-    select: flattenPages<ServiceEntry>,
     // The server does not know a motorcycle that is still in the outbox.
     enabled: !changes.some(({ type }) => type === 'save'),
     initialData: { pages: [{ items: latestEntries, nextCursor: null }], pageParams: [undefined] },
     initialDataUpdatedAt: 0,
   });
   // A saved entry is in every cached page until the pages are fetched again.
-  const entryById = new Map(query.data.map((entry) => [entry.id, entry]));
+  const entryById = indexById(query.data ?? []);
   const entries = changes.reduce(applyChangeToEntries, [...entryById.values()]);
   return { entries: entries.sort(compareServicesNewestFirst), query };
 }
@@ -89,16 +86,4 @@ export function useRideMotorcycleId(rideId: string): string | null | undefined {
     enabled: isSent,
   });
   return (pending ?? data)?.motorcycleId;
-}
-
-export function useRideMotorcycleMutation(
-  rideId: string,
-): UseMutationResult<void, Error, string | null> {
-  const { outbox } = useAccountRuntime();
-  const showError = useErrorToast();
-  return useMutation({
-    mutationFn: (motorcycleId) =>
-      outbox.enqueue(setRideMotorcycleOperation, rideId, { rideId, motorcycleId }),
-    onError: (error) => showError(error),
-  });
 }

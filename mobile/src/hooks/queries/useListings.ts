@@ -8,7 +8,6 @@ import {
   type Page,
 } from '@kelok/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type InfiniteData,
@@ -17,22 +16,21 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
+import { getAvailableData } from '@/api/getAvailableData';
 import { useAccount, useAccountRuntime } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useAppRuntime';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ListingFilters } from '@/lib/market/listingFilters';
-import type { ListingContent } from '@/lib/market/listingOperations';
+import { createListingOperation, type ListingContent } from '@/lib/market/listingOperations';
 import { listingQueryKeys } from '@/lib/market/listingQueryKeys';
 import {
-  applyPendingWrites,
+  applyPendingListingChanges,
   listPendingListings,
   type DisplayedListing,
   type DisplayedSummary,
 } from '@/lib/market/pendingListings';
 import { saveListingEdit } from '@/lib/market/saveListingEdit';
-import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 export interface ListingList {
   /** Includes the writes that are still in the outbox. */
@@ -51,14 +49,12 @@ export function useListingSearch(
     search.currency ?? (isCurrencyRequired(search) ? getLocalCurrency({ lat, lng }) : undefined);
   // A string, because an object in a key prefix also matches objects with more fields.
   const searchKey = [...listingQueryKeys.browse, JSON.stringify(search)];
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: [...searchKey, lat, lng],
     queryFn: ({ pageParam }) =>
       api.call(listingEndpoints.browse, {
         query: { ...search, currency, lat, lng, cursor: pageParam },
       }),
-    select: flattenPages<ListingSummary>,
     // A rider who has moved since losing the signal still sees the results of the last centre.
     placeholderData: isOnline
       ? undefined
@@ -70,22 +66,20 @@ export function useListingSearch(
             .findLast(([, data]) => data)?.[1],
     meta: { isTransient: search.text !== '' },
   });
-  return { listings: applyPendingWrites(query.data ?? [], entries), query };
+  return { listings: applyPendingListingChanges(query.data ?? [], entries), query };
 }
 
 export function useOwnListings(): ListingList {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
   const pendingListings = listPendingListings(entries, useAccount());
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: listingQueryKeys.own,
     queryFn: ({ pageParam }) =>
       api.call(listingEndpoints.listOwn, { query: { cursor: pageParam } }),
-    select: flattenPages<ListingSummary>,
   });
   return {
-    listings: applyPendingWrites([...pendingListings, ...(query.data ?? [])], entries),
+    listings: applyPendingListingChanges([...pendingListings, ...(query.data ?? [])], entries),
     query,
   };
 }
@@ -93,16 +87,14 @@ export function useOwnListings(): ListingList {
 export function useSavedListings(): ListingList {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: listingQueryKeys.saved,
     queryFn: ({ pageParam }) =>
       api.call(listingEndpoints.listSaved, { query: { cursor: pageParam } }),
-    select: (data) =>
-      flattenPages<ListingSummary>(data).map((item) => ({ ...item, isSaved: true })),
   });
+  const savedListings = (query.data ?? []).map((listing) => ({ ...listing, isSaved: true }));
   return {
-    listings: applyPendingWrites(query.data ?? [], entries).filter(({ isSaved }) => isSaved),
+    listings: applyPendingListingChanges(savedListings, entries).filter(({ isSaved }) => isSaved),
     query,
   };
 }
@@ -123,9 +115,11 @@ export function useListing(listingId: string): {
     // A buyer acts on the price and the state, so they are checked on each visit.
     staleTime: 0,
   });
-  const listing =
-    pendingListing ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
-  return { listing: listing && applyPendingWrites<DisplayedListing>([listing], entries)[0], query };
+  const listing = pendingListing ?? getAvailableData(query);
+  return {
+    listing: listing && applyPendingListingChanges<DisplayedListing>([listing], entries)[0],
+    query,
+  };
 }
 
 export function useEditListingMutation(
@@ -135,12 +129,18 @@ export function useEditListingMutation(
   return useMutation({ mutationFn: (content) => saveListingEdit(outbox, listingId, content) });
 }
 
-/** Queues one of `listingOperations`. */
-export function useListingMutation<Payload extends { listingId: string }>(
-  operation: OutboxOperation<Payload>,
-): UseMutationResult<void, Error, Payload> {
-  const { outbox } = useAccountRuntime();
+export function useCreateListingMutation(
+  listingId: string,
+): UseMutationResult<void, Error, ListingContent> {
+  const { outbox, services } = useAccountRuntime();
   return useMutation({
-    mutationFn: (payload) => outbox.enqueue(operation, payload.listingId, payload),
+    mutationFn(content) {
+      const createdAt = new Date(services.clock.now()).toISOString();
+      return outbox.enqueue(createListingOperation, listingId, {
+        ...content,
+        listingId,
+        createdAt,
+      });
+    },
   });
 }

@@ -2,6 +2,7 @@ import { mapRegionEndpoints, type MapRegion } from '@kelok/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { DEVICE_QUERY_OPTIONS } from '@/api/deviceQueryOptions';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { REGION_LIST_QUERY_KEY } from '@/lib/maps/regionState';
 
@@ -23,12 +24,11 @@ export function useInstalledRegions(): MapRegion[] {
 export function useFreeByteCount(): number | null {
   const { files } = useAccountRuntime();
   const { data = null } = useQuery({
+    ...DEVICE_QUERY_OPTIONS,
     queryKey: ['freeByteCount'],
     queryFn: () => files.getFreeByteCount(),
-    networkMode: 'always',
     staleTime: 0,
     refetchInterval: FREE_SPACE_POLL_INTERVAL_MS,
-    meta: { isTransient: true },
   });
   return data;
 }

@@ -5,38 +5,36 @@ import {
   type ReportCase,
 } from '@kelok/core';
 import {
-  useInfiniteQuery,
   useMutation,
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages, updateCachedPages } from '@/api/pagedQueries';
+import { removeCachedItem } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { moderationQueryKeys } from '@/lib/moderation/moderationQueryKeys';
 
 /** Reported content includes private messages, so it is never stored on a moderator's phone. */
-const LIST_OPTIONS = { ...CURSOR_PAGINATION, staleTime: 0, meta: { isTransient: true } };
+const LIST_OPTIONS = { staleTime: 0, meta: { isTransient: true } };
 
 export function useReportQueueQuery(): UseInfiniteQueryResult<ReportCase[]> {
   const { api } = useAccountRuntime();
-  return useInfiniteQuery({
+  return usePagedQuery({
     ...LIST_OPTIONS,
     queryKey: moderationQueryKeys.queue,
     queryFn: ({ pageParam }) =>
       api.call(moderationEndpoints.listQueue, { query: { cursor: pageParam } }),
-    select: flattenPages<ReportCase>,
   });
 }
 
 export function useActionLogQuery(): UseInfiniteQueryResult<LoggedModerationAction[]> {
   const { api } = useAccountRuntime();
-  return useInfiniteQuery({
+  return usePagedQuery({
     ...LIST_OPTIONS,
     queryKey: moderationQueryKeys.actions,
     queryFn: ({ pageParam }) =>
       api.call(moderationEndpoints.listActions, { query: { cursor: pageParam } }),
-    select: flattenPages<LoggedModerationAction>,
   });
 }
 
@@ -49,9 +47,7 @@ export function useDecisionMutation(): UseMutationResult<
   return useMutation({
     async mutationFn({ caseId, decision }) {
       await api.call(moderationEndpoints.decide, { params: { caseId }, body: decision });
-      updateCachedPages<ReportCase>(queryClient, moderationQueryKeys.queue, (cases) =>
-        cases.filter(({ id }) => id !== caseId),
-      );
+      removeCachedItem(queryClient, moderationQueryKeys.queue, caseId);
     },
     // A decision changes what every feature shows, and a refusal means that the queue is outdated.
     onSettled: () => void queryClient.invalidateQueries(),

@@ -5,8 +5,6 @@ import {
   type RiderNotification,
 } from '@kelok/core';
 import {
-  useInfiniteQuery,
-  useMutation,
   useQuery,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -16,10 +14,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { useOutboxMutation } from '@/hooks/useOutboxMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { logError } from '@/lib/logError';
 import {
   markNotificationsReadOperation,
@@ -37,12 +35,10 @@ export function useNotificationList(): {
   query: UseInfiniteQueryResult;
 } {
   const { api } = useAccountRuntime();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: notificationQueryKeys.list,
     queryFn: ({ pageParam }) =>
       api.call(notificationEndpoints.list, { query: { cursor: pageParam } }),
-    select: flattenPages<RiderNotification>,
     staleTime: 0,
   });
   const { data = [], refetch } = query;
@@ -103,11 +99,5 @@ export function useUpdatePreferencesMutation(): UseMutationResult<
   Error,
   Partial<NotificationPreferences>
 > {
-  const { outbox } = useAccountRuntime();
-  const showError = useErrorToast();
-  return useMutation({
-    mutationFn: (changes) =>
-      outbox.enqueue(updatePreferencesOperation, PREFERENCES_RESOURCE_ID, changes),
-    onError: (error) => showError(error),
-  });
+  return useOutboxMutation(updatePreferencesOperation, PREFERENCES_RESOURCE_ID);
 }

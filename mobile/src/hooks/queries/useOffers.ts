@@ -1,9 +1,7 @@
-import { chatEndpoints, type Message, type OfferAnswer, type OfferTerms } from '@kelok/core';
+import { chatEndpoints, type OfferTerms } from '@kelok/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { useErrorToast } from '@/hooks/useErrorText';
-import { answerOfferOperation, releaseReservationOperation } from '@/lib/chat/chatOperations';
 import { listCachedThreads } from '@/lib/chat/threadListCache';
 
 import { useEnqueueMessage } from './useConversation';
@@ -22,30 +20,5 @@ export function useOpenListingThreadMutation(
       if (offer) await enqueueMessage({ threadId, body: '', offer });
       return threadId;
     },
-  });
-}
-
-export function useAnswerOfferMutation({
-  id: messageId,
-  threadId,
-}: Message): UseMutationResult<void, Error, OfferAnswer> {
-  const { outbox } = useAccountRuntime();
-  const showError = useErrorToast();
-  return useMutation({
-    mutationFn: (state) =>
-      outbox.enqueue(answerOfferOperation, messageId, { threadId, messageId, state }),
-    onError: (error) => showError(error),
-  });
-}
-
-/** Queues the release, with the listing as its outbox resource. */
-export function useReleaseReservationMutation(
-  listingId: string,
-): UseMutationResult<void, Error, void> {
-  const { outbox } = useAccountRuntime();
-  const showError = useErrorToast();
-  return useMutation({
-    mutationFn: () => outbox.enqueue(releaseReservationOperation, listingId, { listingId }),
-    onError: (error) => showError(error),
   });
 }

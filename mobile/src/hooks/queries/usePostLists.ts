@@ -7,17 +7,16 @@ import {
 } from '@kelok/core';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { feedQueryKeys } from '@/lib/feed/feedQueryKeys';
 import {
   applyPendingPostChanges,
@@ -38,11 +37,9 @@ export function usePostList(
 ): PostListState {
   const entries = useOutboxEntries();
   const author = useOwnRiderSummary();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),
-    select: flattenPages<Post>,
   });
   const pendingPosts = listPendingPosts(entries, author).filter(includesPendingPost);
   const posts = applyPendingPostChanges([...pendingPosts, ...(query.data ?? [])], entries);

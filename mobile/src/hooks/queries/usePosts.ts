@@ -10,8 +10,8 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
+import { getAvailableData } from '@/api/getAvailableData';
 import { flattenPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
@@ -50,7 +50,7 @@ export function usePost(postId: string): { post: ListedPost | undefined; query: 
     initialData: () => findListedPost(queryClient, postId),
     staleTime: 0,
   });
-  const post = pendingPost ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
+  const post = pendingPost ?? getAvailableData(query);
   return { post: post && applyPendingPostChanges([post], entries)[0], query };
 }
 
@@ -71,11 +71,11 @@ export function useUpdatePostMutation(postId: string): UseMutationResult<void, E
     async mutationFn(draft) {
       await outbox.enqueue(updatePostOperation, postId, { postId, draft });
       // A refused write would hold up the edit, so it is sent again with the corrected content.
-      const { entries } = outbox.store.getState();
+      const entries = outbox.listEntries(postId);
       const refusedEntry = [
         ...selectEntries(entries, createPostOperation),
         ...selectEntries(entries, updatePostOperation),
-      ].find(({ resourceId, failure }) => resourceId === postId && failure);
+      ].find(({ failure }) => failure);
       if (!refusedEntry) return;
       await outbox.retryEntry({ ...refusedEntry, payload: { ...refusedEntry.payload, draft } });
     },
@@ -107,9 +107,7 @@ export function useLike(post: Post): LikeState & { toggleLike: () => Promise<voi
 
   async function toggleLike(): Promise<void> {
     // Only the last value matters.
-    const supersededEntries = outbox.store
-      .getState()
-      .entries.filter((entry) => entry.resourceId === resourceId);
+    const supersededEntries = outbox.listEntries(resourceId);
     await outbox.enqueue(setLikedOperation, resourceId, { postId: post.id, isLiked: !isLiked });
     await Promise.all(supersededEntries.map((entry) => outbox.discardEntry(entry)));
     outbox.sendDueEntries();

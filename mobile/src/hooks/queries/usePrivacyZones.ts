@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { indexById } from '@/lib/indexById';
 import { selectEntries } from '@/lib/outbox/outboxEntry';
 import { createZoneOperation, deleteZoneOperation } from '@/lib/rides/privacyZoneOperations';
 import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
@@ -27,7 +28,7 @@ export function usePrivacyZones(): { zones: PrivacyZone[]; query: UseQueryResult
     queryKey: rideQueryKeys.privacyZones,
     queryFn: async () => (await api.call(privacyZoneEndpoints.list, {})).items,
   });
-  const zoneById = new Map([...pendingZones, ...(query.data ?? [])].map((zone) => [zone.id, zone]));
+  const zoneById = indexById([...pendingZones, ...(query.data ?? [])]);
   for (const { payload } of deletions) zoneById.delete(payload.zoneId);
   return { zones: [...zoneById.values()], query };
 }
@@ -47,10 +48,11 @@ export function useCreateZoneMutation(): UseMutationResult<
   });
 }
 
-export function useDeleteZoneMutation(zoneId: string): UseMutationResult<void, Error, void> {
+/** The id is the variable, because a list can recycle the row while its confirmation is open. */
+export function useDeleteZoneMutation(): UseMutationResult<void, Error, string> {
   const { outbox } = useAccountRuntime();
   return useMutation({
-    async mutationFn() {
+    async mutationFn(zoneId) {
       await outbox.enqueueReplacement(deleteZoneOperation, zoneId, { zoneId });
     },
   });

@@ -1,7 +1,7 @@
 import { profileEndpoints, type MonthlyTotals, type Profile } from '@kelok/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/api/RequestError';
+import { getAvailableData } from '@/api/getAvailableData';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
@@ -20,9 +20,7 @@ export function useProfile(userId: string): {
     // A notification leads here to show what has just changed, such as a follow request.
     staleTime: 0,
   });
-  // The cache keeps its copy of a profile that has since been hidden from the viewer.
-  const isHidden = isBlocked || hasErrorCode(query.error, 'not_found');
-  return { profile: isHidden ? undefined : query.data, query };
+  return { profile: isBlocked ? undefined : getAvailableData(query), query };
 }
 
 export function useMonthlyTotalsQuery(userId: string): UseQueryResult<MonthlyTotals[]> {

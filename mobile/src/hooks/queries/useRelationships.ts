@@ -4,12 +4,12 @@ import {
   type ListedRider,
   type RiderSummary,
 } from '@kelok/core';
-import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { selectEntries, type OutboxOperation } from '@/lib/outbox/outboxEntry';
 import {
   setBlockedOperation,
@@ -28,16 +28,14 @@ export function useRelationshipMutation<Payload extends { userId: string }>(
 ): UseMutationResult<void, Error, Payload> {
   const { outbox } = useAccountRuntime();
   const showError = useErrorToast();
-  return useMutation({
+  return useMutation<void, Error, Payload>({
     async mutationFn(payload) {
       // A refused change would hold up this one, and a block must never wait.
-      const refusedEntry = outbox.store
-        .getState()
-        .entries.find(({ resourceId, failure }) => resourceId === payload.userId && failure);
+      const refusedEntry = outbox.listEntries(payload.userId).find(({ failure }) => failure);
       if (refusedEntry) await outbox.discardEntry(refusedEntry);
       await outbox.enqueue(operation, payload.userId, payload);
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 }
 
@@ -63,12 +61,10 @@ export function useFollowListQuery(
   const { api } = useAccountRuntime();
   const { listFollowers, listFollowing } = relationshipEndpoints;
   const endpoint = list === 'followers' ? listFollowers : listFollowing;
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  return usePagedQuery({
     queryKey: riderQueryKeys[list](userId),
     queryFn: ({ pageParam }) =>
       api.call(endpoint, { params: { userId }, query: { cursor: pageParam } }),
-    select: flattenPages<ListedRider>,
     staleTime: 0,
   });
 }
@@ -77,11 +73,9 @@ function useOwnRiderListQuery(list: 'requests' | 'blocked'): RiderListQuery {
   const { api } = useAccountRuntime();
   const { listRequests, listBlocked } = relationshipEndpoints;
   const endpoint = list === 'requests' ? listRequests : listBlocked;
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  return usePagedQuery({
     queryKey: riderQueryKeys[list],
     queryFn: ({ pageParam }) => api.call(endpoint, { query: { cursor: pageParam } }),
-    select: flattenPages<ListedRider>,
     staleTime: 0,
   });
 }

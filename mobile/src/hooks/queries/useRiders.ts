@@ -1,12 +1,8 @@
 import { MAX_SEARCH_TEXT_LENGTH, riderEndpoints, type ListedRider } from '@kelok/core';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
 
 export type RiderListQuery = UseInfiniteQueryResult<ListedRider[]>;
@@ -15,11 +11,9 @@ export type RiderListQuery = UseInfiniteQueryResult<ListedRider[]>;
 export function useRiderSearchQuery(text: string): RiderListQuery {
   const { api } = useAccountRuntime();
   const query = { text: Array.from(text.trim()).slice(0, MAX_SEARCH_TEXT_LENGTH).join('') };
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  return usePagedQuery({
     queryKey: riderQueryKeys.search(query.text),
     queryFn: ({ signal }) => api.call(riderEndpoints.search, { query }, { signal }),
-    select: flattenPages<ListedRider>,
     placeholderData: keepPreviousData,
     meta: { isTransient: query.text !== '' },
   });
@@ -27,10 +21,8 @@ export function useRiderSearchQuery(text: string): RiderListQuery {
 
 export function useSuggestedRidersQuery(): RiderListQuery {
   const { api } = useAccountRuntime();
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  return usePagedQuery({
     queryKey: riderQueryKeys.suggested,
     queryFn: () => api.call(riderEndpoints.listSuggested, {}),
-    select: flattenPages<ListedRider>,
   });
 }

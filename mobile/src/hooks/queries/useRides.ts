@@ -6,7 +6,6 @@ import {
   type RideTotals,
 } from '@kelok/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -14,14 +13,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
+import { getAvailableData } from '@/api/getAvailableData';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { logError } from '@/lib/logError';
 import { createRideUpload } from '@/lib/rides/createRideUpload';
-import { applyPendingChanges, listPendingRides } from '@/lib/rides/pendingRides';
+import { applyPendingRideChanges, listPendingRides } from '@/lib/rides/pendingRides';
 import { enqueueRideUpdate } from '@/lib/rides/queuedUploads';
 import { createRideOperation, deleteRideOperation } from '@/lib/rides/rideOperations';
 import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
@@ -34,25 +33,21 @@ export function useRideHistory(): { rides: RideSummary[]; query: UseInfiniteQuer
   const { api } = useAccountRuntime();
   const rider = useOwnRiderSummary();
   const entries = useOutboxEntries();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: rideQueryKeys.history,
     queryFn: ({ pageParam }) => api.call(rideEndpoints.listOwn, { query: { cursor: pageParam } }),
-    select: flattenPages<RideSummary>,
   });
   const rides = [...listPendingRides(entries, rider), ...(query.data ?? [])];
-  return { rides: applyPendingChanges(rides, entries), query };
+  return { rides: applyPendingRideChanges(rides, entries), query };
 }
 
 /** The rides of any rider that the viewer may see; all of them when it is the viewer. */
 export function useRiderRidesQuery(userId: string): UseInfiniteQueryResult<RideSummary[]> {
   const { api } = useAccountRuntime();
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  return usePagedQuery({
     queryKey: rideQueryKeys.byRider(userId),
     queryFn: ({ pageParam }) =>
       api.call(rideEndpoints.listByRider, { params: { userId }, query: { cursor: pageParam } }),
-    select: flattenPages<RideSummary>,
   });
 }
 
@@ -66,10 +61,8 @@ export function useRide(rideId: string): { ride: Ride | undefined; query: UseQue
     queryFn: () => api.call(rideEndpoints.get, { params: { rideId } }),
     enabled: !pendingRide,
   });
-  // The cache keeps its copy of a ride that has since been hidden from the viewer.
-  const isWithdrawn = hasErrorCode(query.error, 'not_found');
-  const storedRide = pendingRide ?? (isWithdrawn ? undefined : query.data);
-  return { ride: storedRide && applyPendingChanges([storedRide], entries)[0], query };
+  const storedRide = pendingRide ?? getAvailableData(query);
+  return { ride: storedRide && applyPendingRideChanges([storedRide], entries)[0], query };
 }
 
 /** Includes the rides that are waiting to upload. Undefined until the server's totals are known. */

@@ -13,7 +13,7 @@ import { showToast } from '@/store/toastStore';
 
 const SECURITY_QUERY_KEY = ['security'];
 
-export function useSecuritySummary(): UseQueryResult<SecuritySummary> {
+export function useSecuritySummaryQuery(): UseQueryResult<SecuritySummary> {
   const { api } = useAccountRuntime();
   return useQuery({
     queryKey: SECURITY_QUERY_KEY,

@@ -1,40 +1,31 @@
 import { chatEndpoints, type Thread } from '@kelok/core';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { useErrorToast } from '@/hooks/useErrorText';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { sendMessageOperation, setMutedOperation } from '@/lib/chat/chatOperations';
 import { chatQueryKeys } from '@/lib/chat/chatQueryKeys';
 import { listCachedThreads } from '@/lib/chat/threadListCache';
+import { indexById } from '@/lib/indexById';
 import { selectEntries } from '@/lib/outbox/outboxEntry';
 
 /** Events update cached threads in place. One with only unsent messages has no time, and leads. */
 function sortThreads(threads: readonly Thread[]): Thread[] {
   const getTimeMs = ({ lastMessageAt }: Thread): number =>
     lastMessageAt ? Date.parse(lastMessageAt) : Number.MAX_SAFE_INTEGER;
-  const threadsById = new Map(threads.map((thread) => [thread.id, thread]));
+  const threadsById = indexById(threads);
   return [...threadsById.values()].sort((a, b) => getTimeMs(b) - getTimeMs(a));
 }
 
 /** `threads` includes a new thread whose first message is still in the outbox. */
 export function useThreadList(): { threads: Thread[]; query: UseInfiniteQueryResult } {
   const { api, chat } = useAccountRuntime();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: chatQueryKeys.threads,
     queryFn: ({ pageParam }) =>
       api.call(chatEndpoints.listThreads, { query: { cursor: pageParam } }),
-    select: flattenPages<Thread>,
     staleTime: 0,
   });
   const unsentThreads = selectEntries(useOutboxEntries(), sendMessageOperation).flatMap(
@@ -79,15 +70,4 @@ export function useIsMuted(thread: Thread): boolean {
         .at(-1)?.payload.isMuted,
   );
   return pendingValue ?? thread.isMuted;
-}
-
-export function useSetMutedMutation(threadId: string): UseMutationResult<void, Error, boolean> {
-  const { outbox } = useAccountRuntime();
-  const showError = useErrorToast();
-  return useMutation({
-    // A resource of its own, so that a refused message does not hold it up.
-    mutationFn: (isMuted) =>
-      outbox.enqueue(setMutedOperation, `${threadId}/mute`, { threadId, isMuted }),
-    onError: (error) => showError(error),
-  });
 }

@@ -1,7 +1,7 @@
 import { dataExportEndpoints, ZIP_MIME_TYPE, type DataExport } from '@kelok/core';
-import { formatISO } from 'date-fns/formatISO';
 
 import type { FileStore } from '@/device/FileStore';
+import { formatCalendarDate } from '@/lib/calendarDates';
 import { downloadFile } from '@/lib/downloads/downloadFile';
 import type { AccountRuntime } from '@/lib/runtime/AccountRuntime';
 
@@ -30,7 +30,7 @@ export async function shareArchive(
     path,
   });
   await services.shareSheet.shareFile({
-    name: `kelok-${formatISO(createdAt, { representation: 'date' })}.zip`,
+    name: `kelok-${formatCalendarDate(createdAt)}.zip`,
     mimeType: ZIP_MIME_TYPE,
     content: { storedPath: files.resolvePath(path) },
   });

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/device/DeviceServices';
+import { subscribeToReconnection } from '@/lib/subscribeToReconnection';
 
 /** Resolves after `delayMs`, or as soon as the connection returns or `signal` aborts. */
 export function waitForRetry(
@@ -8,9 +9,7 @@ export function waitForRetry(
 ): Promise<void> {
   return new Promise((resolve) => {
     const cancelTimer = clock.startTimer(endWait, delayMs);
-    const unsubscribe = status.subscribe(({ isOnline }, previous) => {
-      if (isOnline && !previous.isOnline) endWait();
-    });
+    const unsubscribe = subscribeToReconnection(status, endWait);
     signal.addEventListener('abort', endWait);
 
     function endWait(): void {

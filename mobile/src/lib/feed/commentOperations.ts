@@ -1,6 +1,6 @@
-import { commentEndpoints, type PostComment } from '@kelok/core';
+import { commentEndpoints } from '@kelok/core';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { prependCachedItem, removeCachedItem, replaceCachedItem } from '@/api/pagedQueries';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { feedQueryKeys } from './feedQueryKeys';
@@ -18,10 +18,7 @@ export const createCommentOperation: OutboxOperation<CommentPayload & { createdA
   async send({ postId, commentId, text }, { api, queryClient }) {
     const input = { params: { postId }, body: { id: commentId, text } };
     const comment = await api.call(commentEndpoints.create, input);
-    updateCachedPages<PostComment>(queryClient, feedQueryKeys.comments(postId), (items, index) => {
-      const otherComments = items.filter(({ id }) => id !== commentId);
-      return index === 0 ? [comment, ...otherComments] : otherComments;
-    });
+    prependCachedItem(queryClient, feedQueryKeys.comments(postId), comment);
     updateCachedPost(queryClient, postId, (post) => ({ commentCount: post.commentCount + 1 }));
     refreshFeedQueries(queryClient);
   },
@@ -32,9 +29,7 @@ export const updateCommentOperation: OutboxOperation<CommentPayload> = {
   async send({ postId, commentId, text }, { api, queryClient }) {
     const input = { params: { commentId }, body: { text } };
     const comment = await api.call(commentEndpoints.update, input);
-    updateCachedPages<PostComment>(queryClient, feedQueryKeys.comments(postId), (items) =>
-      items.map((item) => (item.id === commentId ? comment : item)),
-    );
+    replaceCachedItem(queryClient, feedQueryKeys.comments(postId), comment);
     refreshFeedQueries(queryClient);
   },
 };
@@ -43,9 +38,7 @@ export const deleteCommentOperation: OutboxOperation<CommentKey> = {
   type: 'comment.delete',
   async send({ postId, commentId }, { api, queryClient }) {
     await api.call(commentEndpoints.delete, { params: { commentId } });
-    updateCachedPages<PostComment>(queryClient, feedQueryKeys.comments(postId), (items) =>
-      items.filter(({ id }) => id !== commentId),
-    );
+    removeCachedItem(queryClient, feedQueryKeys.comments(postId), commentId);
     refreshFeedQueries(queryClient);
   },
 };

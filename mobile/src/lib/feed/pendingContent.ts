@@ -1,6 +1,7 @@
 import type { AuthoredText, MentioningPost, Post, PostComment, RiderSummary } from '@kelok/core';
 
 import { removeGroupPostOperation } from '@/lib/groups/groupOperations';
+import { indexById } from '@/lib/indexById';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 
@@ -63,7 +64,7 @@ export function applyPendingPostChanges(
   posts: readonly ListedPost[],
   entries: readonly OutboxEntry[],
 ): ListedPost[] {
-  const postById = new Map(posts.map((post) => [post.id, post]));
+  const postById = indexById(posts);
   for (const { payload } of selectEntries(entries, updatePostOperation)) {
     const post = postById.get(payload.postId);
     if (post) postById.set(post.id, { ...post, draft: payload.draft });
@@ -84,7 +85,7 @@ export function mergePendingComments(
   postId: string,
   author: RiderSummary,
 ): PostComment[] {
-  const commentById = new Map([...storedComments].reverse().map((item) => [item.id, item]));
+  const commentById = indexById([...storedComments].reverse());
   for (const { payload } of selectEntries(entries, createCommentOperation)) {
     const { commentId: id, ...fields } = payload;
     if (payload.postId === postId && !commentById.has(id)) {

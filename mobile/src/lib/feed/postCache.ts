@@ -1,7 +1,7 @@
 import type { AuthoredText, Post } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { prependCachedItem, removeCachedItem, updateCachedPages } from '@/api/pagedQueries';
 import { groupQueryKeys } from '@/lib/groups/groupQueryKeys';
 
 import { feedQueryKeys } from './feedQueryKeys';
@@ -11,12 +11,7 @@ import { feedQueryKeys } from './feedQueryKeys';
 export function addCachedPost(queryClient: QueryClient, post: Post): void {
   const queryKeys = [feedQueryKeys.home, feedQueryKeys.byRider(post.author.id)];
   if (post.group) queryKeys.push(groupQueryKeys.posts(post.group.id, 'all'));
-  for (const queryKey of queryKeys) {
-    updateCachedPages<Post>(queryClient, queryKey, (posts, pageIndex) => {
-      const otherPosts = posts.filter(({ id }) => id !== post.id);
-      return pageIndex === 0 ? [post, ...otherPosts] : otherPosts;
-    });
-  }
+  for (const queryKey of queryKeys) prependCachedItem(queryClient, queryKey, post);
   queryClient.setQueryData(feedQueryKeys.post(post.id), post);
 }
 
@@ -32,9 +27,7 @@ export function updateCachedPost(
 }
 
 export function removeCachedPost(queryClient: QueryClient, postId: string): void {
-  updateCachedPages<Post>(queryClient, feedQueryKeys.lists, (posts) =>
-    posts.filter(({ id }) => id !== postId),
-  );
+  removeCachedItem(queryClient, feedQueryKeys.lists, postId);
   void queryClient.resetQueries({ queryKey: feedQueryKeys.post(postId) });
 }
 

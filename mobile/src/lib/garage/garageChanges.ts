@@ -8,6 +8,7 @@ import type {
 import { endOfDay } from 'date-fns/endOfDay';
 
 import { createLocalDate } from '@/lib/calendarDates';
+import { indexById } from '@/lib/indexById';
 import type { Photo } from '@/lib/media/photo';
 
 /** Its photo is on the phone until it has been sent. */
@@ -45,7 +46,7 @@ export function replaceItem<Item extends { id: string }>(
   id: string,
   item: Item | undefined,
 ): Item[] {
-  const itemById = new Map(items.map((existing) => [existing.id, existing]));
+  const itemById = indexById(items);
   if (item) itemById.set(id, item);
   else itemById.delete(id);
   return [...itemById.values()];

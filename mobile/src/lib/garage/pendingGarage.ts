@@ -51,7 +51,7 @@ function findLastPendingRideEnd(entries: readonly OutboxEntry[], motorcycleId: s
 }
 
 /** Returns the garage as it will be once the unsent changes and rides reach the server. */
-export function applyPendingGarage(
+export function applyPendingGarageChanges(
   storedMotorcycles: readonly GarageMotorcycle[],
   entries: readonly OutboxEntry[],
 ): GarageMotorcycle[] {

@@ -1,6 +1,8 @@
 import { mapRegionSchema, type MapRegion } from '@kelok/core';
 import { z } from 'zod';
 
+import { indexById } from '@/lib/indexById';
+
 export const REGION_DIRECTORY = 'maps';
 export const REGION_LIST_QUERY_KEY = ['mapRegions', 'list'];
 
@@ -43,7 +45,7 @@ export function listRegionItems(
   { installed, downloads }: OfflineMapsState,
 ): RegionItem[] {
   const versions = [...installed, ...downloads.map(({ region }) => region), ...offered];
-  const newestById = new Map(versions.map((region) => [region.id, region]));
+  const newestById = indexById(versions);
   return [...newestById.values()]
     .sort((a, b) => a.name.localeCompare(b.name))
     .map((region) => ({

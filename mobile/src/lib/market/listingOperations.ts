@@ -3,12 +3,11 @@ import {
   listingSummarySchema,
   type Listing,
   type ListingFields,
-  type ListingSummary,
   type SettableListingState,
 } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { prependCachedItem, replaceCachedItem } from '@/api/pagedQueries';
 import { ignoreNotFound } from '@/api/RequestError';
 import type { Photo } from '@/lib/media/photo';
 import { discardPhotos, sendWithPhotos } from '@/lib/media/sendWithPhotos';
@@ -23,9 +22,7 @@ export interface ListingContent {
 
 /** Writes to the cache directly, so that the change stays if the signal drops again. */
 function cacheListing(queryClient: QueryClient, listing: Listing): void {
-  updateCachedPages<ListingSummary>(queryClient, listingQueryKeys.lists, (items) =>
-    items.map((item) => (item.id === listing.id ? listingSummarySchema.parse(listing) : item)),
-  );
+  replaceCachedItem(queryClient, listingQueryKeys.lists, listingSummarySchema.parse(listing));
   void queryClient.invalidateQueries({ queryKey: listingQueryKeys.all });
   queryClient.setQueryData(listingQueryKeys.detail(listing.id), listing);
 }
@@ -38,11 +35,7 @@ export const createListingOperation: OutboxOperation<
     const listing = await sendWithPhotos(context, photos, (photoIds) =>
       context.api.call(listingEndpoints.create, { body: { ...fields, id: listingId, photoIds } }),
     );
-    updateCachedPages<ListingSummary>(
-      context.queryClient,
-      listingQueryKeys.own,
-      (items, pageIndex) => (pageIndex === 0 ? [listing, ...items] : items),
-    );
+    prependCachedItem(context.queryClient, listingQueryKeys.own, listing);
     cacheListing(context.queryClient, listing);
   },
   discard: ({ photos }, context) => discardPhotos(context, photos),

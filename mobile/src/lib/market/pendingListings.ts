@@ -1,6 +1,7 @@
 import type { Account, Listing, ListingSummary } from '@kelok/core';
 
 import { releaseReservationOperation } from '@/lib/chat/chatOperations';
+import { indexById } from '@/lib/indexById';
 import type { Photo } from '@/lib/media/photo';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
@@ -36,11 +37,11 @@ export function listPendingListings(
 }
 
 /** Applies unsent writes and removes repeated ids. A refused edit stays, so that its text is not lost. */
-export function applyPendingWrites<Item extends DisplayedSummary>(
+export function applyPendingListingChanges<Item extends DisplayedSummary>(
   listings: readonly Item[],
   entries: readonly OutboxEntry[],
 ): Item[] {
-  const listingById = new Map(listings.map((listing) => [listing.id, listing]));
+  const listingById = indexById(listings);
   const sendableEntries = entries.filter(({ failure }) => !failure);
 
   function changeListing(listingId: string, changes: Partial<DisplayedListing>): void {

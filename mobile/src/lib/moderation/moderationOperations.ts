@@ -5,7 +5,7 @@ import {
   type OwnSanction,
 } from '@kelok/core';
 
-import { hasErrorCode } from '@/api/RequestError';
+import { ignoreNotFound } from '@/api/RequestError';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 import { moderationQueryKeys } from './moderationQueryKeys';
@@ -13,12 +13,7 @@ import { moderationQueryKeys } from './moderationQueryKeys';
 export const createReportOperation: OutboxOperation<NewReport> = {
   type: 'report.create',
   async send(body, { api }) {
-    try {
-      await api.call(reportEndpoints.create, { body });
-    } catch (error) {
-      // The target was deleted or hidden first, so there is nothing left to report.
-      if (!hasErrorCode(error, 'not_found')) throw error;
-    }
+    await api.call(reportEndpoints.create, { body }).catch(ignoreNotFound);
   },
 };
 

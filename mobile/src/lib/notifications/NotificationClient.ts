@@ -9,11 +9,12 @@ import {
 import { RequestError } from '@/api/RequestError';
 import type { OutboxContext } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
+import { subscribeToReconnection } from '@/lib/subscribeToReconnection';
 
 import { notificationQueryKeys } from './notificationQueryKeys';
 import { releasePushToken } from './releasePushToken';
 
-type NotificationContext = OutboxContext & { accountId: string; realtime: RealtimeClient };
+type NotificationContext = OutboxContext & { realtime: RealtimeClient };
 
 /** While the rider is signed in, keeps the push token registered and the list current. */
 export class NotificationClient {
@@ -32,9 +33,7 @@ export class NotificationClient {
         this.refreshQueries();
         void this.ensureRegistration();
       }),
-      services.status.subscribe((status, previous) => {
-        if (status.isOnline && !previous.isOnline) void this.ensureRegistration();
-      }),
+      subscribeToReconnection(services.status, () => void this.ensureRegistration()),
     ];
     services.push.setListener({
       handleToken: (device) => void this.registerDevice(device),

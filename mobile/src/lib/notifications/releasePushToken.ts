@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/device/DeviceServices';
 import { logError } from '@/lib/logError';
+import { subscribeToReconnection } from '@/lib/subscribeToReconnection';
 
 export function releasePushToken({ push }: DeviceServices): void {
   push.unregister().catch((error: unknown) => logError('cannot give up the push token', error));
@@ -11,7 +12,7 @@ export function releasePushToken({ push }: DeviceServices): void {
  */
 export function releasePushTokenWhile(isSignedOut: () => boolean, services: DeviceServices): void {
   if (isSignedOut() && services.status.getState().isOnline) releasePushToken(services);
-  services.status.subscribe((status, previous) => {
-    if (isSignedOut() && status.isOnline && !previous.isOnline) releasePushToken(services);
+  subscribeToReconnection(services.status, () => {
+    if (isSignedOut()) releasePushToken(services);
   });
 }

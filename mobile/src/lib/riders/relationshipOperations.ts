@@ -5,9 +5,9 @@ import {
   type Profile,
   type RiderSummary,
 } from '@kelok/core';
-import { matchQuery, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { prependCachedItem, removeCachedItem, updateCachedPages } from '@/api/pagedQueries';
 import { removeCachedAuthor } from '@/lib/feed/postCache';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
@@ -21,12 +21,6 @@ function updateCachedProfile(
   queryClient.setQueryData<Profile>(
     riderQueryKeys.profile(userId),
     (profile) => profile && { ...profile, ...changes },
-  );
-}
-
-function removeCachedRider(queryClient: QueryClient, listKey: QueryKey, userId: string): void {
-  updateCachedPages<ListedRider>(queryClient, listKey, (riders) =>
-    riders.filter(({ id }) => id !== userId),
   );
 }
 
@@ -66,8 +60,8 @@ export const setFollowerOperation: OutboxOperation<{ userId: string; isFollower:
     const { approveFollower, removeFollower } = relationshipEndpoints;
     await api.call(isFollower ? approveFollower : removeFollower, { params: { userId } });
     updateCachedProfile(queryClient, userId, { followerState: isFollower ? 'following' : 'none' });
-    removeCachedRider(queryClient, riderQueryKeys.requests, userId);
-    if (!isFollower) removeCachedRider(queryClient, riderQueryKeys.followers(accountId), userId);
+    removeCachedItem(queryClient, riderQueryKeys.requests, userId);
+    if (!isFollower) removeCachedItem(queryClient, riderQueryKeys.followers(accountId), userId);
     void queryClient.invalidateQueries({ queryKey: riderQueryKeys.lists });
     void queryClient.invalidateQueries({ queryKey: riderQueryKeys.profiles });
   },
@@ -75,9 +69,7 @@ export const setFollowerOperation: OutboxOperation<{ userId: string; isFollower:
 
 /** Without this the rider would reappear from the time the entry leaves the outbox until a refetch. */
 function cacheBlock(queryClient: QueryClient, rider: RiderSummary): void {
-  updateCachedPages<RiderSummary>(queryClient, riderQueryKeys.blocked, (riders, pageIndex) =>
-    pageIndex === 0 ? [rider, ...riders] : riders,
-  );
+  prependCachedItem(queryClient, riderQueryKeys.blocked, rider);
   removeCachedAuthor(queryClient, rider.id);
   void queryClient.resetQueries({ queryKey: riderQueryKeys.profile(rider.id) });
 }
@@ -91,7 +83,7 @@ export const setBlockedOperation: OutboxOperation<BlockChange> = {
     const { userId, isBlocked } = change;
     const { block, unblock } = relationshipEndpoints;
     await api.call(isBlocked ? block : unblock, { params: { userId } });
-    removeCachedRider(queryClient, riderQueryKeys.lists, userId);
+    removeCachedItem(queryClient, riderQueryKeys.lists, userId);
     if (change.isBlocked) cacheBlock(queryClient, change.rider);
     void queryClient.invalidateQueries();
   },

@@ -67,9 +67,7 @@ function createTitle(trackName: string | null, fileName: string): string {
 
 /** With no answer it returns false, which is safe: the server ignores a repeated upload. */
 async function isKnownRide({ api, outbox }: AccountRuntime, rideId: string): Promise<boolean> {
-  const lastEntry = outbox.store
-    .getState()
-    .entries.findLast((entry) => entry.resourceId === rideId);
+  const lastEntry = outbox.listEntries(rideId).at(-1);
   if (lastEntry) return lastEntry.type !== deleteRideOperation.type;
   try {
     const options = { timeout: DUPLICATE_CHECK_TIMEOUT_MS };

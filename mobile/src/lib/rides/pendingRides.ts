@@ -1,5 +1,6 @@
 import { createFullView, type Ride, type RiderSummary, type RideSummary } from '@kelok/core';
 
+import { indexById } from '@/lib/indexById';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
 import { createRideOperation, deleteRideOperation, updateRideOperation } from './rideOperations';
@@ -22,11 +23,11 @@ export function listPendingRides(entries: readonly OutboxEntry[], rider: RiderSu
 }
 
 /** Applies unsent edits and deletions to `rides`, removes repeated ids and sorts newest first. */
-export function applyPendingChanges<Item extends RideSummary>(
+export function applyPendingRideChanges<Item extends RideSummary>(
   rides: readonly Item[],
   entries: readonly OutboxEntry[],
 ): Item[] {
-  const rideById = new Map(rides.map((ride) => [ride.id, ride]));
+  const rideById = indexById(rides);
   for (const { payload } of selectEntries(entries, updateRideOperation)) {
     const ride = rideById.get(payload.rideId);
     if (ride) rideById.set(ride.id, { ...ride, ...payload.fields });

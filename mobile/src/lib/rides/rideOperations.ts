@@ -3,12 +3,11 @@ import {
   rideSummarySchema,
   type Ride,
   type RideFields,
-  type RideSummary,
   type RideUpload,
 } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { prependCachedItem, removeCachedItem } from '@/api/pagedQueries';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 import { getRidePointsPath } from '@/storage/RecordingJournal';
 
@@ -20,10 +19,7 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 
 /** Writes to the cache directly, so that the ride stays listed if the signal drops again. */
 function cacheRide(queryClient: QueryClient, ride: Ride): void {
-  updateCachedPages<RideSummary>(queryClient, rideQueryKeys.history, (rides, pageIndex) => {
-    const otherRides = rides.filter(({ id }) => id !== ride.id);
-    return pageIndex === 0 ? [rideSummarySchema.parse(ride), ...otherRides] : otherRides;
-  });
+  prependCachedItem(queryClient, rideQueryKeys.history, rideSummarySchema.parse(ride));
   void queryClient.invalidateQueries({ queryKey: rideQueryKeys.all });
   queryClient.setQueryData(rideQueryKeys.detail(ride.id), ride);
 }
@@ -54,9 +50,7 @@ export const deleteRideOperation: OutboxOperation<{ rideId: string }> = {
   async send({ rideId }, { api, queryClient, files }) {
     await api.call(rideEndpoints.delete, { params: { rideId } });
     await files.deleteFile(getRidePointsPath(rideId));
-    updateCachedPages<RideSummary>(queryClient, rideQueryKeys.history, (rides) =>
-      rides.filter(({ id }) => id !== rideId),
-    );
+    removeCachedItem(queryClient, rideQueryKeys.history, rideId);
     queryClient.removeQueries({ queryKey: rideQueryKeys.detail(rideId) });
     void queryClient.invalidateQueries({ queryKey: rideQueryKeys.all });
   },

@@ -8,13 +8,13 @@ import { MarketBrowser } from '@/components/market/MarketBrowser';
 import { TabPage } from '@/components/shell/TabPage';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useMarketPlace } from '@/hooks/useMarketPlace';
+import { useMarketCenter } from '@/hooks/useMarketCenter';
 import { usePlaceLabel, type Place } from '@/hooks/usePlace';
 import { DEFAULT_FILTERS } from '@/lib/market/listingFilters';
 
 export default function MarketTab(): ReactNode {
   const { t } = useTranslation();
-  const { place, isLoading, setPlace } = useMarketPlace();
+  const { place, isLoading, setPlace } = useMarketCenter();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const area = `${usePlaceLabel(place)} · ${t('market.kilometers', { value: filters.radiusKm })}`;

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DiscoverView } from '@/components/discover/DiscoverView';
 import { RideHistoryList } from '@/components/rides/RideHistoryList';
 import { RideListHeader } from '@/components/rides/RideListHeader';
 import { SavedRouteList } from '@/components/rides/SavedRouteList';
 import { TabPage } from '@/components/shell/TabPage';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ViewSwitch } from '@/components/ui/ViewSwitch';
 import { DEFAULT_DISCOVER_CRITERIA } from '@/lib/rides/discoverCriteria';
-import { GUTTER, SPACE } from '@/theme/metrics';
 
 const VIEWS = ['history', 'discover', 'saved'] as const;
 
@@ -18,15 +16,13 @@ export default function RidesScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('history');
   const [criteria, setCriteria] = useState(DEFAULT_DISCOVER_CRITERIA);
   const viewSwitch = (
-    <View style={styles.viewSwitch}>
-      <SegmentedControl
-        label={t('common.tabs.rides')}
-        options={VIEWS}
-        getOptionLabel={(option) => t(`rides.views.${option}`)}
-        value={view}
-        onChange={setView}
-      />
-    </View>
+    <ViewSwitch
+      label={t('common.tabs.rides')}
+      options={VIEWS}
+      getOptionLabel={(option) => t(`rides.views.${option}`)}
+      value={view}
+      onChange={setView}
+    />
   );
   const header = <RideListHeader viewSwitch={viewSwitch} />;
   return (
@@ -47,7 +43,3 @@ export default function RidesScreen(): ReactNode {
     </TabPage>
   );
 }
-
-const styles = StyleSheet.create({
-  viewSwitch: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
-});

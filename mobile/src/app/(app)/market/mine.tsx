@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ListingGrid } from '@/components/market/ListingGrid';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { ViewSwitch } from '@/components/ui/ViewSwitch';
 import { useOwnListings, useSavedListings } from '@/hooks/queries/useListings';
 import { navigateBack } from '@/lib/navigateBack';
-import { GUTTER, SPACE } from '@/theme/metrics';
 
 const SEGMENTS = ['own', 'saved'] as const;
 
@@ -50,20 +48,14 @@ export default function MyItemsScreen(): ReactNode {
     <Page>
       <PageHeader eyebrow={t('common.tabs.market')} title={t('market.myItems')} />
       <OfflineNotice />
-      <View style={styles.segments}>
-        <SegmentedControl
-          label={t('market.myItems')}
-          options={SEGMENTS}
-          getOptionLabel={(option) => t(`market.${option}.title`)}
-          value={segment}
-          onChange={setSegment}
-        />
-      </View>
+      <ViewSwitch
+        label={t('market.myItems')}
+        options={SEGMENTS}
+        getOptionLabel={(option) => t(`market.${option}.title`)}
+        value={segment}
+        onChange={setSegment}
+      />
       {segment === 'own' ? <OwnListings /> : <SavedListings />}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
-});

@@ -6,11 +6,11 @@ import { SettingsPage } from '@/components/settings/SettingsPage';
 import { SettingsSkeleton } from '@/components/settings/SettingsSkeleton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { useSecuritySummary } from '@/hooks/queries/useSecurity';
+import { useSecuritySummaryQuery } from '@/hooks/queries/useSecurity';
 
 export default function SecurityScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useSecuritySummary();
+  const query = useSecuritySummaryQuery();
   return (
     <SettingsPage title={t('settings.security.title')}>
       <OfflineNotice />

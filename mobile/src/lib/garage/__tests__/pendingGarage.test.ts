@@ -1,4 +1,4 @@
-import { applyPendingGarage } from '../pendingGarage';
+import { applyPendingGarageChanges } from '../pendingGarage';
 
 const MOTORCYCLE = { id: 'vespa', odometerKm: 1000, reminders: [], latestEntries: [] };
 
@@ -22,19 +22,21 @@ test('an unsent motorcycle takes the changes that follow it', () => {
     createChangeEntry({ type: 'saveReminder', reminder: { id: 'oil' } }),
   ];
 
-  expect(applyPendingGarage([], entries)).toMatchObject([
+  expect(applyPendingGarageChanges([], entries)).toMatchObject([
     { make: 'Vespa', reminders: [{ id: 'oil' }] },
   ]);
 });
 
 test('an unsent deletion removes the motorcycle', () => {
-  expect(applyPendingGarage([MOTORCYCLE], [createChangeEntry({ type: 'delete' })])).toEqual([]);
+  expect(applyPendingGarageChanges([MOTORCYCLE], [createChangeEntry({ type: 'delete' })])).toEqual(
+    [],
+  );
 });
 
 test('the motorcycle of an unsent ride comes first, as the last one ridden', () => {
   const garage = [MOTORCYCLE, { ...MOTORCYCLE, id: 'honda' }];
 
-  expect(applyPendingGarage(garage, createRideEntries('honda'))).toMatchObject([
+  expect(applyPendingGarageChanges(garage, createRideEntries('honda'))).toMatchObject([
     { id: 'honda' },
     { id: 'vespa' },
   ]);
@@ -44,9 +46,9 @@ test.each([
   ['vespa', 1025],
   [null, 1000],
 ])('an unsent ride on motorcycle %s gives %i km', (motorcycleId, expected) => {
-  expect(applyPendingGarage([MOTORCYCLE], createRideEntries(motorcycleId))[0].odometerKm).toBe(
-    expected,
-  );
+  expect(
+    applyPendingGarageChanges([MOTORCYCLE], createRideEntries(motorcycleId))[0].odometerKm,
+  ).toBe(expected);
 });
 
 test.each([
@@ -58,7 +60,7 @@ test.each([
     reading: { odometerKm: 5000, readAt },
   });
 
-  const [motorcycle] = applyPendingGarage(
+  const [motorcycle] = applyPendingGarageChanges(
     [MOTORCYCLE],
     [...createRideEntries('vespa'), correction],
   );

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 
-import { applyPendingWrites } from '../pendingListings';
+import { applyPendingListingChanges } from '../pendingListings';
 
 const LISTING = { id: 'a', title: 'Helmet', state: 'active' };
 const FAILURE = { code: 'account_suspended', details: {} };
@@ -11,17 +11,19 @@ const SALE = {
 };
 
 test('applies an unsent state change', () => {
-  expect(applyPendingWrites([LISTING], [SALE])[0].state).toBe('sold');
+  expect(applyPendingListingChanges([LISTING], [SALE])[0].state).toBe('sold');
 });
 
 test('rolls back a refused state change', () => {
-  expect(applyPendingWrites([LISTING], [{ ...SALE, failure: FAILURE }])[0].state).toBe('active');
+  expect(applyPendingListingChanges([LISTING], [{ ...SALE, failure: FAILURE }])[0].state).toBe(
+    'active',
+  );
 });
 
 test('keeps the text of a refused edit', () => {
   const payload = { listingId: 'a', fields: { title: 'Helmet, L' }, photos: [] };
 
-  const [listing] = applyPendingWrites(
+  const [listing] = applyPendingListingChanges(
     [LISTING],
     [{ type: 'listing.update', payload, failure: FAILURE }],
   );

@@ -18,33 +18,40 @@ const LAUNCH_FILE_PATHS = [
 ];
 const DAMAGED_TEXT = '{"version":"?"}';
 
-function damageFiles(phone, paths = LAUNCH_FILE_PATHS) {
+async function restartWithDamagedFiles(phone, paths = LAUNCH_FILE_PATHS) {
   for (const path of paths)
     phone.disk.set(phone.accountRuntime.files.resolvePath(path), DAMAGED_TEXT);
+  await phone.restartApp();
 }
 
-function failAccountReads(phone) {
-  return jest.spyOn(FakeFileStore.prototype, 'readText').mockImplementation(async (path) => {
-    if (path.startsWith('accounts/')) throw new Error(`EIO: cannot read ${path}`);
-    return phone.disk.get(path) ?? null;
-  });
+async function restartWithUnreadableFiles(phone) {
+  const readText = jest
+    .spyOn(FakeFileStore.prototype, 'readText')
+    .mockImplementation(async (path) => {
+      if (path.startsWith('accounts/')) throw new Error(`EIO: cannot read ${path}`);
+      return phone.disk.get(path) ?? null;
+    });
+  await phone.restartApp();
+  readText.mockRestore();
 }
 
 function enqueueDeletion(phone, rideId) {
   return phone.accountRuntime.outbox.enqueue(deleteRideOperation, rideId, { rideId });
 }
 
-beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => undefined));
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
 afterEach(() => void jest.restoreAllMocks());
 
 describe.each([
-  ['damaged', damageFiles],
-  ['unreadable', failAccountReads],
-])('when every file of the account is %s', (_state, breakFiles) => {
+  ['damaged', restartWithDamagedFiles],
+  ['unreadable', restartWithUnreadableFiles],
+])('when every file of the account is %s', (_state, restartApp) => {
   async function launchPhone() {
     const phone = await createSignedInPhone();
-    breakFiles(phone);
-    await phone.restartApp();
+    await restartApp(phone);
     return phone;
   }
 
@@ -70,9 +77,8 @@ test('a damaged outbox entry does not hide the others', async () => {
   const phone = await createSignedInPhone();
   await enqueueDeletion(phone, 'ride-1');
   await enqueueDeletion(phone, 'ride-2');
-  damageFiles(phone, ['outbox/1.json']);
 
-  await phone.restartApp();
+  await restartWithDamagedFiles(phone, ['outbox/1.json']);
 
   expect(phone.accountRuntime.outbox.store.getState().entries).toMatchObject([
     { resourceId: 'ride-2' },
@@ -82,11 +88,9 @@ test('a damaged outbox entry does not hide the others', async () => {
 test('a new outbox entry does not overwrite an unreadable one', async () => {
   const phone = await createSignedInPhone();
   await enqueueDeletion(phone, 'ride-1');
-  const readFailure = failAccountReads(phone);
-  await phone.restartApp();
+  await restartWithUnreadableFiles(phone);
 
   await enqueueDeletion(phone, 'ride-2');
-  readFailure.mockRestore();
   await phone.restartApp();
 
   expect(phone.accountRuntime.outbox.store.getState().entries).toHaveLength(2);
@@ -95,12 +99,10 @@ test('a new outbox entry does not overwrite an unreadable one', async () => {
 test('a new ride does not extend an unreadable one', async () => {
   const phone = await createSignedInPhone();
   await phone.accountRuntime.recorder.start();
-  const readFailure = failAccountReads(phone);
-  await phone.restartApp();
+  await restartWithUnreadableFiles(phone);
 
   await phone.accountRuntime.recorder.start();
   const { rideId } = phone.accountRuntime.recorder.store.getState().ride;
-  readFailure.mockRestore();
   await phone.restartApp();
 
   expect(phone.accountRuntime.recorder.store.getState().ride.rideId).toBe(rideId);

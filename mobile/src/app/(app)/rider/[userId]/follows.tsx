@@ -1,15 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ProfileSubpage } from '@/components/profile/ProfileSubpage';
 import { FollowButton } from '@/components/riders/FollowButton';
 import { RemoveFollowerButton } from '@/components/riders/RemoveFollowerButton';
 import { RiderList } from '@/components/riders/RiderList';
 import { RiderRow } from '@/components/riders/RiderRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { ViewSwitch } from '@/components/ui/ViewSwitch';
 import {
   FOLLOW_LISTS,
   useFollowListQuery,
@@ -17,7 +16,6 @@ import {
 } from '@/hooks/queries/useRelationships';
 import { useAccount } from '@/hooks/useAccount';
 import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
-import { GUTTER, SPACE } from '@/theme/metrics';
 
 export default function FollowsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,15 +31,13 @@ export default function FollowsScreen(): ReactNode {
     <ProfileSubpage title={t(`riders.${list}.title`)}>
       {() => (
         <>
-          <View style={styles.tabs}>
-            <SegmentedControl
-              label={t('profile.sections')}
-              options={FOLLOW_LISTS}
-              getOptionLabel={(option) => t(`riders.${option}.title`)}
-              value={list}
-              onChange={(option) => router.setParams({ list: option })}
-            />
-          </View>
+          <ViewSwitch
+            label={t('profile.sections')}
+            options={FOLLOW_LISTS}
+            getOptionLabel={(option) => t(`riders.${option}.title`)}
+            value={list}
+            onChange={(option) => router.setParams({ list: option })}
+          />
           <RiderList
             key={list}
             query={query}
@@ -68,7 +64,3 @@ export default function FollowsScreen(): ReactNode {
     </ProfileSubpage>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: GUTTER, paddingTop: SPACE.x4 },
-});

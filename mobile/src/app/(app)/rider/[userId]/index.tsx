@@ -1,19 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ProfileContent } from '@/components/profile/ProfileContent';
-import { ProfileMenuButton } from '@/components/profile/ProfileMenuButton';
 import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
+import { ReportMenuButton } from '@/components/reports/ReportMenuButton';
+import { BackBar } from '@/components/ui/BackBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useProfile } from '@/hooks/queries/useProfiles';
 import { useAccount } from '@/hooks/useAccount';
-import { navigateBack } from '@/lib/navigateBack';
-import { SPACE } from '@/theme/metrics';
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,10 +20,9 @@ export default function ProfileScreen(): ReactNode {
   const { profile, query } = useProfile(userId);
   return (
     <Page>
-      <View style={styles.bar}>
-        <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
+      <BackBar>
         {isOwn && (
-          <View style={styles.actions}>
+          <>
             <IconButton
               icon="edit-2"
               label={t('profile.edit')}
@@ -36,10 +33,10 @@ export default function ProfileScreen(): ReactNode {
               label={t('settings.title')}
               onPress={() => router.push('/settings')}
             />
-          </View>
+          </>
         )}
-        {!isOwn && profile && <ProfileMenuButton rider={profile} />}
-      </View>
+        {!isOwn && profile && <ReportMenuButton title={profile.username} rider={profile} />}
+      </BackBar>
       {profile ? (
         <>
           <OfflineNotice />
@@ -51,13 +48,3 @@ export default function ProfileScreen(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACE.x2,
-    paddingVertical: SPACE.x1,
-  },
-  actions: { flexDirection: 'row' },
-});

@@ -1,4 +1,4 @@
-import type { Formatter } from '@/i18n/Formatter';
+import type { Formatter } from './Formatter';
 
 /** Decimal units, as the phone's own storage settings use. All six languages write MB and GB. */
 export function createByteFigure(

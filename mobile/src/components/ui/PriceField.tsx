@@ -1,7 +1,7 @@
 import { CURRENCY_DEFINITIONS, formatPriceInput, type Currency } from '@kelok/core';
 import type { ReactNode } from 'react';
 
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const MAX_INPUT_LENGTH = 40;

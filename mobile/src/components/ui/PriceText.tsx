@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Typography } from '@/components/ui/Typography';
+import { Typography } from './Typography';
 import type { ColorRole } from '@/theme/colors';
 import { getTextStyle } from '@/theme/textStyles';
 

@@ -9,13 +9,13 @@ import { JsonFile } from '@/storage/JsonFile';
 import { useAccountRuntime } from './useAccount';
 import { PLACE_SOURCES, useDefaultPlace, type Place } from './usePlace';
 
-const QUERY_KEY = ['marketPlace'];
+const QUERY_KEY = ['marketCenter'];
 const fileSchema = z.object({
   version: z.literal(1),
   place: z.object({ source: z.enum(PLACE_SOURCES), lat: z.number(), lng: z.number() }),
 });
 
-interface MarketPlace {
+interface MarketCenter {
   /** Null when nothing says where the rider is. */
   place: Place | null;
   isLoading: boolean;
@@ -23,7 +23,7 @@ interface MarketPlace {
 }
 
 /** The centre of the market, to about 1 km. A chosen town or pin is kept across launches. */
-export function useMarketPlace(): MarketPlace {
+export function useMarketCenter(): MarketCenter {
   const { files } = useAccountRuntime();
   const queryClient = useQueryClient();
   const defaultPlace = useDefaultPlace();
