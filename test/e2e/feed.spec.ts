@@ -12,7 +12,7 @@ async function createFollowedPost({ context }) {
   return { viewer, author, post: await createPost(context, author) };
 }
 
-test('the composer refuses a sixth photo', async ({ openPhone, server }) => {
+test('acceptance 7: the composer refuses a sixth photo', async ({ openPhone, server }) => {
   const phone = await openPhone(await createUser(server.context), '/compose');
   await phone.setState({ pickedPhotoCount: 5 });
   await phone.tapButton('Gallery');
@@ -24,7 +24,10 @@ test('the composer refuses a sixth photo', async ({ openPhone, server }) => {
   await expect(phone.getButton(/^Remove photo \d/)).toHaveCount(5);
 });
 
-test('a post reaches the mentioned rider and its tag list', async ({ openPhone, server }) => {
+test('acceptance 8: a post reaches the mentioned rider and its tag list', async ({
+  openPhone,
+  server,
+}) => {
   const rider = await createUser(server.context);
   const text = `@${rider.username} nice #touring`;
   const authorPhone = await openPhone(await createUser(server.context));

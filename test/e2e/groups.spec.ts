@@ -22,7 +22,7 @@ async function createPrivateGroup({ context }) {
   return { admin, member, outsider: await createUser(context), group, post };
 }
 
-test('a rider who enters the code of a private group joins it and sees its posts', async ({
+test('acceptance 9: the code of a private group makes a member who sees its posts', async ({
   openPhone,
   server,
 }) => {

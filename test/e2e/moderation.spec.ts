@@ -33,7 +33,10 @@ test('a third report, by long-press, puts a post under review', async ({ openPho
   await expect((await openPhone(author)).getText('Under review')).toBeVisible();
 });
 
-test('Suspend hides the post and stops its author for 7 days', async ({ openPhone, server }) => {
+test('acceptance 12: Suspend hides the post and stops its author for 7 days', async ({
+  openPhone,
+  server,
+}) => {
   const { author, post, moderator } = await createReportedPost(server, 3);
   const phone = await openPhone(moderator, '/settings');
   await phone.tapButton('Moderation queue');

@@ -165,7 +165,10 @@ test('replay moves the elevation readout along the route', async ({ openPhone, s
   await phone.tapButton('Replay');
   await phone.tapButton('Replay speed: 10 times');
 
-  await expect(phone.page.getByTestId('elevation-readout')).toHaveText(/^[12]\.\d km/);
+  // The readout only passes through this range, so the default polling intervals could miss it.
+  await expect
+    .poll(() => phone.page.getByTestId('elevation-readout').textContent(), { intervals: [100] })
+    .toMatch(/^[12]\.\d\skm/);
 });
 
 test('tapping the elevation chart places the replay marker', async ({ openPhone, server }) => {

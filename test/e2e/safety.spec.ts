@@ -23,6 +23,7 @@ const test = base.extend({
         (await server.callApi(user, alertEndpoints.list)).body.items[0]?.state,
     });
     server.fakes.sms.mode = 'up';
+    server.context.logger.level = server.context.config.LOG_LEVEL;
   },
 });
 
@@ -105,6 +106,7 @@ test('a cancel at 119 s is in time', async ({ rider, server }) => {
 test('with the gateway down, the composer opens with the alert text', async ({ rider, server }) => {
   const { phone, contact, getAlertState } = rider;
   server.fakes.sms.mode = 'down';
+  server.context.logger.level = 'silent';
   await phone.tapButton('SOS');
   await holdButton(phone, 'Send SOS', phone.getText('Not sent yet'));
 
