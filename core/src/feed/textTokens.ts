@@ -57,7 +57,7 @@ function extractValues(text: string, type: TextToken['type']): string[] {
 
 /** Unique, lower-case, in NFC and without the sign. */
 export function extractHashtags(text: string): string[] {
-  return extractValues(text, 'hashtag');
+  return /[#＃]/.test(text) ? extractValues(text, 'hashtag') : [];
 }
 
 /** Unique, lower-case and without the sign. */

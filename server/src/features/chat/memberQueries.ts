@@ -78,6 +78,18 @@ export async function getMembership(
   return membership;
 }
 
+/** Like `getMembership`, for a reader, who needs none of the rules for sending. */
+export async function getThreadRevision(
+  db: Knex,
+  { threadId, userId }: MemberKey,
+): Promise<number> {
+  const thread = await buildMemberThreadsQuery(db, userId)
+    .where('member.threadId', threadId)
+    .first<{ revision: number } | undefined>('revision');
+  if (!thread) throw createThreadNotFoundError(threadId);
+  return thread.revision;
+}
+
 export function assertCanSend({ sendRestriction }: Membership): void {
   if (sendRestriction) {
     throw new ApiError('sending_disabled', `sendRestriction is ${sendRestriction}`);

@@ -14,6 +14,7 @@ import {
   advanceReadSequence,
   assertCanSend,
   getMembership,
+  getThreadRevision,
   getUserIds,
   listReadReceipts,
   listRecipients,
@@ -64,7 +65,7 @@ export async function listMessages(
   viewer: MemberKey,
   pageQuery: PageQuery,
 ): Promise<Page<ListedMessage>> {
-  await getMembership(context.db, viewer);
+  await getThreadRevision(context.db, viewer);
   const { items, nextCursor } = await fetchMessagePage(context, viewer, pageQuery);
   return { items: addReadBy(items, await listReadReceipts(context.db, viewer)), nextCursor };
 }
@@ -74,7 +75,7 @@ export async function markThreadRead(
   reader: MemberKey,
   requestedSequence: number,
 ): Promise<void> {
-  const { revision } = await getMembership(db, reader);
+  const revision = await getThreadRevision(db, reader);
   const sequence = Math.min(requestedSequence, revision);
   if (!(await advanceReadSequence(db, reader, sequence))) return;
   const userIds = getUserIds(await listRecipients(db, reader));

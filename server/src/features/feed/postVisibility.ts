@@ -7,7 +7,7 @@ import { isVisibleContent, type Condition } from '../visibility/visibilityCondit
 export function isVisiblePost(viewerId: string | Knex.Raw): Condition {
   return (query) =>
     query
-      .where(isVisibleContent(viewerId, 'posts.authorId', 'posts.hidden'))
+      .modify(isVisibleContent(viewerId, 'posts.authorId', 'posts.hidden'))
       .where((audience) =>
         audience.whereNull('posts.groupId').orWhere(isReadableGroup(viewerId, 'posts.groupId')),
       );

@@ -26,7 +26,7 @@ export function isActiveRider(riderColumn: string): Condition {
 export function isVisibleRider(viewerId: ViewerId, riderColumn: string): Condition {
   // One hashed set of the viewer's blocks. As two joins, they take longer to plan than a page to read.
   return (query) =>
-    query.where(isActiveRider(riderColumn)).whereRaw(
+    query.modify(isActiveRider(riderColumn)).whereRaw(
       `?? in (select outgoing."blockedId" from blocks outgoing where outgoing."blockerId" = ?
         union all select incoming."blockerId" from blocks incoming where incoming."blockedId" = ?) is not true`,
       [riderColumn, viewerId, viewerId],
@@ -41,7 +41,7 @@ export function isVisibleContent(
 ): Condition {
   return (query) =>
     query
-      .where(isVisibleRider(viewerId, authorColumn))
+      .modify(isVisibleRider(viewerId, authorColumn))
       .whereRaw('(not ?? or ?? = ?)', [hiddenColumn, authorColumn, viewerId]);
 }
 
