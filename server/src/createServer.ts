@@ -16,7 +16,7 @@ import { Batcher } from './realtime/Batcher';
 import { RealtimeHub } from './realtime/RealtimeHub';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-const ALERT_POOL_SIZE = 2;
+const ALERT_POOL_SIZE = 6;
 
 export interface KelokServer {
   context: ServerContext;
