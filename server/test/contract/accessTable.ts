@@ -274,6 +274,7 @@ export const ACCESS_TABLE = {
   'SOCKET typing': refuseSuspended(MEMBER_WRITE),
   'SOCKET typing (direct)': refuseSuspended(BLOCKED_THREAD_WRITE),
   'SOCKET position': { ...MEMBER_WRITE, others: NO_OP },
+  'SOCKET position (start of a ride)': RIDER_WRITE,
 };
 
 /** The suspended caller is the owner, and so has the owner's result unless the row gives another. */

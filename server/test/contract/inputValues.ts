@@ -19,14 +19,13 @@ function listVariants(schema, sample) {
 }
 
 function listNestedFields(parentSchema, parentPath, parentSample) {
-  if (!parentSample) return [];
   return listVariants(parentSchema, parentSample).flatMap((parent) => {
     const children = parent.items
       ? [[0, parent.items]]
       : (parent.propertyNames?.enum.map((name) => [name, parent.additionalProperties]) ??
         Object.entries(parent.properties ?? {}));
     return children.flatMap(([name, child]) => {
-      const [path, sample] = [[...parentPath, name], parentSample[name]];
+      const [path, sample] = [[...parentPath, name], parentSample?.[name]];
       const fields = listVariants(child, sample).map((schema) => ({ path, schema, sample }));
       return [...fields, ...listNestedFields(child, path, sample)];
     });
@@ -41,8 +40,10 @@ export function listFields(operation, request) {
 }
 
 export function replaceField(parent, [name, ...path], value) {
-  const child = path.length > 0 ? replaceField(parent[name], path, value) : value;
-  return Object.assign(Array.isArray(parent) ? [...parent] : { ...parent }, { [name]: child });
+  const child = path.length > 0 ? replaceField(parent?.[name], path, value) : value;
+  return Object.assign(typeof name === 'number' ? [...(parent ?? [])] : { ...parent }, {
+    [name]: child,
+  });
 }
 
 function encodeCursor(value) {

@@ -43,6 +43,7 @@ export function createSampleRequests(scenario, rider) {
   const privateRide = { rideId: scenario.privateRideId };
   const plannedEvent = { eventId: scenario.plannedEventId };
   const directThread = { threadId: scenario.directThreadId };
+  const position = { eventId: scenario.eventId, lat: 14, lng: 101, ageMs: 0 };
   const listing = { ...LISTING_FIELDS, photoIds: [(rider ?? owner).photo.id] };
 
   return {
@@ -170,6 +171,9 @@ export function createSampleRequests(scenario, rider) {
     'SOCKET authenticate': { body: { token: rider?.token ?? 'unknown' } },
     'SOCKET typing': { body: { threadId: scenario.threadId } },
     'SOCKET typing (direct)': { body: directThread },
-    'SOCKET position': { body: { eventId: scenario.eventId, lat: 14, lng: 101, ageMs: 0 } },
+    'SOCKET position': { body: position },
+    'SOCKET position (start of a ride)': {
+      body: { ...position, rideStart: { lat: 14, lng: 101 } },
+    },
   };
 }

@@ -6,7 +6,6 @@ import {
   type SettableListingState,
 } from '@kelok/core';
 import { subDays } from 'date-fns';
-import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
