@@ -28,7 +28,8 @@ export function RiderNotices({
   const { formatDistance } = useRiderLabels();
 
   function describeDistance({ position, precision, alertKind }: TrackedRider): string | null {
-    if (precision !== 'exact' && !alertKind) return t(`events.zones.${precision}.status`);
+    const isAlertPosition = alertKind && position;
+    if (precision !== 'exact' && !isAlertPosition) return t(`events.zones.${precision}.status`);
     if (!position) return t('events.live.positionUnknown');
     return (
       ownPosition &&

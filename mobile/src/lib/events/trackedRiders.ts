@@ -33,7 +33,7 @@ function createTrackedRider(
 ): TrackedRider {
   const isExact = rider.precision === 'exact';
   // The meeting point must not stand in for the place where a rider needs help.
-  const sharedPosition = isExact || !alert?.position ? position : null;
+  const sharedPosition = isExact || !alert ? position : null;
   const positions = [sharedPosition, alert?.position].flatMap((aged) =>
     aged ? convertToTimedPosition(aged, nowMs) : [],
   );

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, jest, test } from '@jest/globals';
 import { eventEndpoints } from '@kelok/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { useTrackedRidersQuery } from '@/hooks/queries/useLiveRide';
 import { createRidersQueryOptions } from '@/lib/events/trackedRiders';
@@ -63,7 +69,7 @@ test('labels only the top one of two overlapping markers', async () => {
     ...riders[1].position,
   });
 
-  await waitFor(() => expect(screen.queryByText('rider_0')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('rider_0'));
   expect(screen.getByText('rider_1')).toBeOnTheScreen();
 });
 
@@ -80,7 +86,7 @@ test.each([
 
   phone.socketServer.replayEvents(event);
 
-  await waitFor(() => expect(screen.queryByText('rider_0')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('rider_0'));
 });
 
 test('keeps a rider in a privacy zone at the position of their alert', async () => {

@@ -34,9 +34,9 @@ async function countSentPositions(phone, durationS, fixFields = {}) {
   return phone.socketServer.receivedEvents.filter(({ type }) => type === 'position').length;
 }
 
-/** Returns the last `position` event after 10 s at `northM` metres north of `FIX_ORIGIN`. */
+/** Returns the last `position` event after 20 s at `northM` metres north of `FIX_ORIGIN`. */
 async function sendPositionAt(phone, northM) {
-  await countSentPositions(phone, 10, offsetPosition(FIX_ORIGIN, 0, northM));
+  await countSentPositions(phone, 20, offsetPosition(FIX_ORIGIN, 0, northM));
   return phone.socketServer.receivedEvents.findLast(({ type }) => type === 'position');
 }
 
