@@ -12,7 +12,7 @@ import { useFollowedRoute } from '@/hooks/queries/useSavedRoutes';
 import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
 import { navigateBack } from '@/lib/navigateBack';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
-import { SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { FollowedRouteButton } from './FollowedRouteButton';
@@ -79,19 +79,12 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, minHeight: 216 },
-  overlay: {
+  topBar: {
     position: 'absolute',
     left: SPACE.x4,
     right: SPACE.x4,
-    gap: SPACE.x2,
-    pointerEvents: 'box-none',
-  },
-  topBar: { flexDirection: 'row', gap: SPACE.x3, pointerEvents: 'box-none' },
-  // The margin keeps it off SOS, however short the map is.
-  route: {
-    alignItems: 'flex-start',
-    marginRight: TARGET_SIZE.glove + SPACE.x3,
+    flexDirection: 'row',
+    gap: SPACE.x3,
     pointerEvents: 'box-none',
   },
   statuses: { flex: 1, alignItems: 'flex-end', gap: SPACE.x2, pointerEvents: 'box-none' },
