@@ -32,6 +32,7 @@ async function startCountdown({ phone, getAlertState }) {
   await expect(phone.getButton('Crash detection on')).toBeVisible();
   await simulateCrash(phone);
   await expect.poll(getAlertState).toBe('counting');
+  await phone.waitForFile('alerts.json', 'counting');
 }
 
 test('acceptance 4: cancelling the crash countdown sends no text', async ({ rider }) => {

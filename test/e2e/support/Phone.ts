@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** One rider's phone: the app in a browser page, with the controls of its fakes. */
 export class Phone {
   constructor(page) {
@@ -78,6 +80,15 @@ export class Phone {
       const hasMounted = queryClient.getQueriesData({ type: 'active' }).length > 0;
       return hasMounted && realtime.store.getState().isConnected && !queryClient.isFetching();
     });
+  }
+
+  /** The preview's disk is IndexedDB, so a write can end after a request that began later. */
+  async waitForFile(path, expectedText) {
+    const readText = (name) =>
+      window.kelokPhone.runtime.session.store.getState().accountRuntime.files.readText(name);
+    await expect
+      .poll(() => this.page.evaluate(readText, path))
+      .toEqual(expect.stringContaining(expectedText));
   }
 
   /** Kills the app and opens it at `path`; stored data survives. */
