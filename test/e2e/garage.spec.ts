@@ -1,6 +1,7 @@
 import { garageEndpoints } from '@kelok/core';
 
 import { createMotorcycle, createReminder } from '../../dev/seed/factories/motorcycles';
+import { createPhoto } from '../../dev/seed/factories/photos';
 import { createUser } from '../../dev/seed/factories/users';
 import { createStraightFixes } from '../fakes/locationFixes';
 import { expect, test } from './support/fixtures';
@@ -100,13 +101,16 @@ test('a corrected odometer moves the reminders', async ({ openPhone, server }) =
   await pollGarage(server, user).toMatchObject([{ odometerKm: 12_580 }]);
 });
 
-test('Sell this bike fills in the listing', async ({ openPhone, server }) => {
-  const { user, path } = await createOwnedMotorcycle(server, 10_500);
-  const phone = await openPhone(user, path);
+test('Sell this bike fills in the listing', async ({ openPhone, server: { context } }) => {
+  const user = await createUser(context);
+  const photo = await createPhoto(context, user);
+  const motorcycle = await createMotorcycle(context, user, { photo });
+  const phone = await openPhone(user, `/garage/${motorcycle.id}`);
   await phone.tapButton('More actions');
 
   await phone.tapButton('Sell this bike');
 
   await expect(phone.getField('Title')).toHaveValue('Honda CB500X, 2021');
   await expect(phone.getByRole('radio', 'Motorcycles')).toBeChecked();
+  await expect(phone.page.locator(`img[src*="${photo.id}"]:visible`)).toHaveCount(1);
 });

@@ -1,4 +1,5 @@
 import { createListing } from '../../dev/seed/factories/listings';
+import { createMotorcycle } from '../../dev/seed/factories/motorcycles';
 import { createUser } from '../../dev/seed/factories/users';
 import { expect, test } from './support/fixtures';
 
@@ -101,11 +102,13 @@ test('keeps a saved draft when the form is opened with prefilled values', async 
   server,
   openPhone,
 }) => {
-  const phone = await openPhone(await createUser(server.context), '/market/new');
+  const seller = await createUser(server.context);
+  const motorcycle = await createMotorcycle(server.context, seller);
+  const phone = await openPhone(seller, '/market/new');
   await phone.getField('Title').fill('Old boots');
   await phone.tapButton('Back');
   await phone.getByRole('tab', 'Market').waitFor();
-  await phone.restartApp('/market/new?title=Honda%20CB500X&category=motorcycles');
+  await phone.restartApp(`/garage/${motorcycle.id}/sell`);
 
   await phone.tapButton('Continue the draft');
 

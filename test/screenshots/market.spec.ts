@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createListing } from '../../dev/seed/factories/listings';
+import { createMotorcycle } from '../../dev/seed/factories/motorcycles';
 import { createUser } from '../../dev/seed/factories/users';
 import { test } from './fixtures';
 
@@ -35,13 +36,15 @@ test('own and saved listings', async ({ openSeededPhone, captureScreen, translat
 });
 
 test('new listing', async ({ server, openPhone, captureScreen, translate }) => {
-  const phone = await openPhone(await createUser(server.context), '/market/new');
+  const seller = await createUser(server.context);
+  const motorcycle = await createMotorcycle(server.context, seller);
+  const phone = await openPhone(seller, '/market/new');
   await captureScreen(phone, 'market-new');
   await phone.getField(translate('market.form.title')).fill('Touring boots, size 42');
   await phone.tapButton(translate('market.form.publish'));
   await phone.getText(translate('market.draft.autosave')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'market-new-invalid');
-  await phone.restartApp('/market/new?title=Honda%20CB500X');
+  await phone.restartApp(`/garage/${motorcycle.id}/sell`);
   await captureScreen(phone, 'market-draft-conflict');
 });
 

@@ -9,26 +9,11 @@ import { formatMotorcycleName, type GarageMotorcycle } from '@/lib/garage/garage
 import { navigateBack } from '@/lib/navigateBack';
 import { requestConfirmation } from '@/store/confirmationStore';
 
-import { useGarageTexts } from './useGarageTexts';
-
 export function MotorcycleMenuButton({ motorcycle }: { motorcycle: GarageMotorcycle }): ReactNode {
   const { t } = useTranslation();
   const showError = useErrorToast();
-  const { formatDistance } = useGarageTexts();
   const mutation = useGarageMutation(motorcycle.id);
   const name = formatMotorcycleName(motorcycle);
-
-  function openListingForm(): void {
-    const odometer = formatDistance(motorcycle.odometerKm);
-    router.push({
-      pathname: '/market/new',
-      params: {
-        title: `${name}, ${motorcycle.year}`,
-        category: 'motorcycles',
-        description: t('garage.listingDescription', { name, year: motorcycle.year, odometer }),
-      },
-    });
-  }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -43,14 +28,17 @@ export function MotorcycleMenuButton({ motorcycle }: { motorcycle: GarageMotorcy
   return (
     <MenuButton
       title={name}
-
       items={[
         {
           icon: 'edit-2',
           label: t('garage.edit'),
           onPress: () => router.push(`/garage/${motorcycle.id}/edit`),
         },
-        { icon: 'tag', label: t('garage.sell'), onPress: openListingForm },
+        {
+          icon: 'tag',
+          label: t('garage.sell'),
+          onPress: () => router.push(`/garage/${motorcycle.id}/sell`),
+        },
         {
           icon: 'trash-2',
           label: t('garage.delete'),

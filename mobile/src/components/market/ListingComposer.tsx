@@ -12,7 +12,7 @@ import { NewListingForm } from './NewListingForm';
 
 interface ListingComposerProps {
   /** Values from the screen that opened this one. */
-  prefill: Partial<ListingDraft>;
+  prefill?: Partial<ListingDraft>;
 }
 
 /** Decides what the form starts from. A saved draft is replaced only when the rider says so. */
@@ -20,7 +20,7 @@ export function ListingComposer({ prefill }: ListingComposerProps): ReactNode {
   const { t } = useTranslation();
   const [storedDraft, setStoredDraft] = useDraft('listing', listingDraftSchema);
   const [restoredDraft, setRestoredDraft] = useState(storedDraft);
-  const [isChoiceOpen, setIsChoiceOpen] = useState(Object.keys(prefill).length > 0);
+  const [isChoiceOpen, setIsChoiceOpen] = useState(prefill !== undefined);
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,7 +65,7 @@ export function ListingComposer({ prefill }: ListingComposerProps): ReactNode {
       )}
       <NewListingForm
         key={restoredDraft ? 'draft' : 'new'}
-        initialValues={restoredDraft ?? prefill}
+        initialValues={restoredDraft ?? prefill ?? {}}
         onDraftChange={setStoredDraft}
       />
     </>
