@@ -13,6 +13,15 @@ import { RiderResults } from './RiderResults';
 export function EmptyFeed(): ReactNode {
   const { t } = useTranslation();
   const { data: riders = [], isLoading } = useSuggestedRidersQuery();
+  if (!isLoading && riders.length === 0) {
+    return (
+      <StatusMessage
+        icon="camera"
+        title={t('profile.tabs.posts.emptyTitle')}
+        message={t('profile.tabs.posts.emptyOwn')}
+      />
+    );
+  }
   return (
     <View>
       <StatusMessage icon="users" title={t('feed.emptyTitle')} message={t('feed.emptyMessage')} />

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { PagedList } from '@/components/ui/PagedList';
 import type { PostListState } from '@/hooks/queries/usePostLists';
 import type { ListedPost } from '@/lib/feed/pendingContent';
@@ -30,6 +32,11 @@ export function PostList({ posts, query, header, emptyState }: PostListProps): R
           <PostSkeleton />
         </>
       }
+      contentContainerStyle={styles.content}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

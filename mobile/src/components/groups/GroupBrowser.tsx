@@ -44,9 +44,9 @@ export function GroupBrowser(): ReactNode {
         }
         emptyState={
           <StatusMessage
-            icon="search"
-            title={t('groups.search.emptyTitle')}
-            message={t('groups.search.emptyMessage')}
+            icon={searchText ? 'search' : 'users'}
+            title={t(searchText ? 'groups.search.emptyTitle' : 'groups.profile.emptyTitle')}
+            message={t(searchText ? 'groups.search.emptyMessage' : 'groups.search.noGroupsMessage')}
           />
         }
       />

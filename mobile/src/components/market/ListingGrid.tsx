@@ -16,7 +16,7 @@ interface ListingGridProps extends ListingList {
   emptyState: ReactElement;
 }
 
-function GridSkeleton(): ReactNode {
+export function ListingGridSkeleton(): ReactNode {
   return (
     <View style={styles.skeleton}>
       {[0, 1, 2, 3].map((index) => (
@@ -44,7 +44,7 @@ export function ListingGrid({
       numColumns={2}
       renderItem={({ item }) => <ListingCard listing={item} center={center} />}
       ListHeaderComponent={header}
-      skeleton={<GridSkeleton />}
+      skeleton={<ListingGridSkeleton />}
       emptyState={emptyState}
       contentContainerStyle={styles.content}
     />

@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyFeed } from '@/components/feed/EmptyFeed';
-import { FeedToolbar } from '@/components/feed/FeedToolbar';
+import { FeedSearchButton } from '@/components/feed/FeedSearchButton';
 import { PostList } from '@/components/feed/PostList';
 import { TabPage } from '@/components/shell/TabPage';
+import { FloatingButton } from '@/components/ui/FloatingButton';
 import { useFeedPosts } from '@/hooks/queries/usePostLists';
 
 export default function FeedScreen(): ReactNode {
@@ -12,7 +14,12 @@ export default function FeedScreen(): ReactNode {
   const list = useFeedPosts();
   return (
     <TabPage eyebrow={t('feed.eyebrow')} title={t('common.tabs.feed')}>
-      <PostList {...list} header={<FeedToolbar />} emptyState={<EmptyFeed />} />
+      <PostList {...list} header={<FeedSearchButton />} emptyState={<EmptyFeed />} />
+      <FloatingButton
+        icon="plus"
+        label={t('feed.composer.title')}
+        onPress={() => router.push('/compose')}
+      />
     </TabPage>
   );
 }

@@ -2,8 +2,11 @@ import { getLocalCurrency } from '@kelok/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PlacePicker } from '@/components/location/PlacePicker';
+import { CARD_PADDING } from '@/components/market/ListingCard';
+import { ListingGridSkeleton } from '@/components/market/ListingGrid';
 import { MarketBrowser } from '@/components/market/MarketBrowser';
 import { TabPage } from '@/components/shell/TabPage';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -11,6 +14,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useMarketCenter } from '@/hooks/useMarketCenter';
 import { usePlaceLabel, type Place } from '@/hooks/usePlace';
 import { DEFAULT_FILTERS } from '@/lib/market/listingFilters';
+import { GUTTER } from '@/theme/metrics';
 
 export default function MarketTab(): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +40,11 @@ export default function MarketTab(): ReactNode {
           onPlacePress={() => setIsPickerOpen(true)}
         />
       )}
+      {!place && isLoading && (
+        <View style={styles.skeleton}>
+          <ListingGridSkeleton />
+        </View>
+      )}
       {!place && !isLoading && (
         <StatusMessage
           icon="map-pin"
@@ -60,3 +69,7 @@ export default function MarketTab(): ReactNode {
     </TabPage>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { padding: GUTTER - CARD_PADDING },
+});
