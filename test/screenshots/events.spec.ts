@@ -61,6 +61,8 @@ test('detail', async ({
   const adminPhone = await openSeededPhone(`/event/${event.id}`);
   await adminPhone.tapButton(translate('common.moreActions'));
   await captureScreen(adminPhone, 'event-menu');
+  await adminPhone.restartApp(`/event/${event.id}/edit`);
+  await captureScreen(adminPhone, 'event-edit');
   await captureQueryStates(adminPhone, `/event/${event.id}`, 'event');
 });
 

@@ -40,6 +40,14 @@ test('feed states', async ({ openSeededPhone, server, captureScreen, captureQuer
   await captureScreen(phone, 'feed-under-review');
 });
 
+test('own post', async ({ openPhone, server, captureScreen, captureQueryStates }) => {
+  const rider = await createUser(server.context);
+  const post = await createPost(server.context, rider, { text: 'Dry roads at last. #touring' });
+  const phone = await openPhone(rider, `/post/${post.id}/edit`);
+  await captureScreen(phone, 'post-edit');
+  await captureQueryStates(phone, `/post/${post.id}`, 'post');
+});
+
 test('composer', async ({ openSeededPhone, captureScreen, translate }) => {
   const phone = await openSeededPhone('/compose');
   await captureScreen(phone, 'compose');

@@ -16,6 +16,12 @@ test('service log', async ({ openSeededPhone, captureScreen, translate }) => {
   await phone.tapButton(translate('garage.entry.add'));
   await captureScreen(phone, 'garage-entry');
   await phone.tapButton(translate('common.back'));
+  for (const action of ['edit', 'sell']) {
+    await phone.tapButton(translate('common.moreActions'));
+    await phone.tapButton(translate(`garage.${action}`));
+    await captureScreen(phone, `garage-${action}`);
+    await phone.tapButton(translate('common.back'));
+  }
   await phone.getButton(translate('garage.entry.add')).hover();
   await phone.page.mouse.wheel(0, 900);
   await captureScreen(phone, 'garage-log');

@@ -43,7 +43,7 @@ test('group administration', async ({ openSeededPhone, server, captureScreen, tr
   await captureScreen(phone, 'group-admin');
   await phone.tapButton(translate('common.moreActions'));
   await captureScreen(phone, 'group-menu');
-  for (const name of ['invite', 'requests', 'edit']) {
+  for (const name of ['invite', 'requests', 'edit', 'compose']) {
     await phone.restartApp(`${path}/${name}`);
     await captureScreen(phone, `group-${name}`);
   }

@@ -77,5 +77,6 @@ test('longest values, under review', async ({ server, openPhone, captureScreen }
 test('market states', async ({ server, openPhone, captureScreen, captureQueryStates }) => {
   const phone = await openPhone(await createUser(server.context), `/market/${randomUUID()}`);
   await captureScreen(phone, 'market-unavailable');
+  await captureQueryStates(phone, `/market/${randomUUID()}`, 'market-listing');
   await captureQueryStates(phone, '/market', 'market');
 });

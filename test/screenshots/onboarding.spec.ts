@@ -1,4 +1,5 @@
 import { createUser } from '../../dev/seed/factories/users';
+import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { test } from './fixtures';
 
 test('welcome and sign-in', async ({ openPhone, captureScreen, translate }) => {
@@ -21,6 +22,10 @@ test('welcome and sign-in', async ({ openPhone, captureScreen, translate }) => {
   await phone.getField(translate('auth.email')).fill('sari');
   await phone.tapButton(translate('auth.signUp.title'));
   await captureScreen(phone, 'auth-sign-up-invalid');
+  await phone.getField(translate('auth.email')).fill('dewi@kelok.test');
+  await phone.getField(translate('auth.password')).fill(TEST_PASSWORD);
+  await phone.tapButton(translate('auth.signUp.title'));
+  await captureScreen(phone, 'auth-verify-email');
 
   await phone.restartApp('/forgot-password');
   await phone.setState({ isOnline: false });
@@ -33,6 +38,8 @@ test('welcome and sign-in', async ({ openPhone, captureScreen, translate }) => {
 
   await phone.restartApp('/legal/privacy');
   await captureScreen(phone, 'auth-legal');
+  await phone.restartApp('/unknown');
+  await captureScreen(phone, 'not-found');
 });
 
 test('profile setup', async ({ openPhone, server, captureScreen }) => {

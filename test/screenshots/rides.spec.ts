@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createUser } from '../../dev/seed/factories/users';
 import { createRoadFixes } from '../../dev/tracks/createRoadFixes';
 import { ROADS } from '../../dev/tracks/roads';
@@ -20,6 +22,13 @@ test('history states', async ({ openPhone, server, captureScreen, captureQuerySt
   const phone = await openPhone(await createUser(server.context), '/rides');
   await captureScreen(phone, 'rides-empty');
   await captureQueryStates(phone, '/rides', 'rides');
+});
+
+test('detail states', async ({ openPhone, server, captureScreen, captureQueryStates }) => {
+  const path = `/ride/${randomUUID()}`;
+  const phone = await openPhone(await createUser(server.context), path);
+  await captureScreen(phone, 'ride-unavailable');
+  await captureQueryStates(phone, path, 'ride');
 });
 
 test('recorder', async ({ openSeededPhone, captureScreen, translate }) => {
