@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { idSchema } from '../contract/primitives';
+import { idSchema, latitudeSchema, longitudeSchema } from '../contract/primitives';
 import { alertRequestSchema } from '../safety/alertContract';
 import { SUPPORTED_COUNTRIES } from '../safety/countries';
 import { checkInSchema } from './checkInContract';
@@ -19,6 +19,8 @@ const trackingReportSchema = z.object({
   /** `ended` lasts from Stop until the ride is saved, discarded or resumed. */
   rideState: z.enum(['riding', 'stopped', 'ended']),
   position: alertRequestSchema.shape.position,
+  /** Where the recording began. It gets a privacy zone. */
+  rideStart: z.object({ lat: latitudeSchema, lng: longitudeSchema }).optional(),
   batteryPercent: z.int().min(0).max(100).nullable(),
   country: countrySchema,
 });

@@ -1,4 +1,4 @@
-import { trackingEndpoints, type TrackingReport } from '@kelok/core';
+import { trackingEndpoints, type LatLng, type TrackingReport } from '@kelok/core';
 
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
 import { convertFixToPosition, createReportedPosition } from '@/lib/safety/localAlert';
@@ -21,6 +21,8 @@ function getRideState({ status, recording }: ActiveRide): TrackingReport['rideSt
 
 /** Reports the ride's position and the battery while a check-in is armed or a link is on. */
 export class PositionReporter {
+  private firstReport: { rideId: string; position: LatLng } | null = null;
+
   constructor(
     private readonly context: SafetyContext,
     private readonly checkIn: CheckInManager,
@@ -47,6 +49,13 @@ export class PositionReporter {
     ];
   }
 
+  /** A recording has no point while its fixes are inaccurate, as indoors. */
+  private findRideStart({ rideId, liveLine }: ActiveRide, position: LatLng): LatLng {
+    if (this.firstReport?.rideId !== rideId) this.firstReport = { rideId, position };
+    const { lat, lng } = liveLine.history[0]?.[0] ?? this.firstReport.position;
+    return { lat, lng };
+  }
+
   private async sendReport(ride: ActiveRide): Promise<void> {
     const { api, services } = this.context;
     const position = convertFixToPosition(ride.recording.lastFix);
@@ -54,6 +63,7 @@ export class PositionReporter {
       rideState: getRideState(ride),
       batteryPercent: await services.battery.getPercent(),
       position: createReportedPosition(position, services.clock.now()),
+      rideStart: position ? this.findRideStart(ride, position) : undefined,
       country: getCurrentCountry(),
     };
     await api.call(trackingEndpoints.report, { body });

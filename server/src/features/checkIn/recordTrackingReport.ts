@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns';
 
 import type { ServerContext } from '../../context';
 import { lockUser } from '../account/userQueries';
+import { protectRideStart } from '../rides/rideStartZone';
 import { resolveReportedPosition } from '../safety/alertService';
 import { findArmedCheckIn } from './checkInQueries';
 import { updateOverduePosition } from './overdueAlerts';
@@ -17,12 +18,13 @@ function hasLeftAgain({ arrivedAt }: TrackingLinkRow, report: TrackingReport, no
   return arrivedAt < subMinutes(now, PARKING_DURATION_MINUTES);
 }
 
-export function recordTrackingReport(
+export async function recordTrackingReport(
   context: ServerContext,
   userId: string,
   report: TrackingReport,
 ): Promise<void> {
-  return context.db.transaction(async (db) => {
+  if (report.rideStart) await protectRideStart(context, userId, report.rideStart);
+  await context.db.transaction(async (db) => {
     await lockUser(db, userId);
     const now = context.clock.now();
     const checkIn = await findArmedCheckIn(db, userId);

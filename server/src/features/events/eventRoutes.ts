@@ -2,12 +2,12 @@ import { eventEndpoints as endpoints } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
 import { defineEventHandler } from '../../realtime/defineEventHandler';
+import { protectRideStart } from '../rides/rideStartZone';
 import { getEvent, listGroupEvents, listOwnEvents } from './eventQueries';
 import { createEvent, setEventState, updateEvent } from './eventService';
 import { listLiveRiders, setSignal, startSharing, stopSharing } from './liveRideService';
 import type { ParticipantKey } from './participantQueries';
 import { joinEvent, leaveEvent } from './participantService';
-import { protectRideStart } from './positionPrivacy';
 
 function getKey(input: { viewer: { id: string }; params: { eventId: string } }): ParticipantKey {
   return { eventId: input.params.eventId, userId: input.viewer.id };

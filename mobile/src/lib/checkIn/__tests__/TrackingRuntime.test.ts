@@ -80,6 +80,12 @@ describe('reports', () => {
     expect(listReports(await createRecordingPhone())).toEqual([]);
   });
 
+  test('hold the start of the recording', async () => {
+    const [report] = listReports(await createArmedPhone());
+
+    expect(report.rideStart).toEqual({ lat: 13.7, lng: 100.5 });
+  });
+
   test('hold the position and the battery', async () => {
     expect(listReports(await createArmedPhone({ batteryPercent: 41 }))).toMatchObject([
       { rideState: 'riding', position: { lat: 13.7, lng: 100.5 }, batteryPercent: 41 },

@@ -143,6 +143,15 @@ describe('inside a privacy zone', () => {
   });
 });
 
+test('the page hides the start of a ride whose rider has no privacy zone yet', async () => {
+  const { createLink, sendReport } = await createCheckInScenario(server);
+  const link = await createLink();
+
+  await sendReport({ rideStart: POSITION });
+
+  expect(await fetchText(link.url)).not.toContain(MAP_LINK);
+});
+
 describe('a link', () => {
   const END_CASES = [
     ['it is revoked', ({ link, endLink }) => endLink(link, 'revoked')],

@@ -10,7 +10,7 @@ import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { insertPrivacyZone, listZoneCenters } from '../../rides/privacyZoneQueries';
 import { submitAlert } from '../../safety/alertService';
-import { protectRideStart } from '../positionPrivacy';
+import { protectRideStart } from '../../rides/rideStartZone';
 import { relayPositions } from '../relayPositions';
 
 const { context, callApi, url } = await startTestServer();
