@@ -6,7 +6,6 @@ import * as migrations from '@kelok/server/db/migrations/index';
 import { submitCheckIn } from '@kelok/server/features/checkIn/checkInService';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
 
-import { createPastContext } from '../../dev/seed/createPastContext';
 import { createCheckInRequest } from '../../dev/seed/factories/checkIns';
 import { createUser } from '../../dev/seed/factories/users';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
@@ -15,6 +14,8 @@ import { startProcess } from './support/processes';
 import { connectTestDatabase, createTestDatabase, startCluster } from './support/startCluster';
 import { startObjectStore } from './support/startObjectStore';
 import { startTraffic } from './support/startTraffic';
+
+const DAY_MS = 86_400_000;
 
 const objectStore = await startObjectStore();
 
@@ -113,9 +114,11 @@ describe('a backup by the guide', () => {
 
   test('raises no alert for a check-in that ran out long before the restore', async () => {
     const databaseUrl = await createTestDatabase(inject('templateUrl'));
-    const db = await connectTestDatabase(databaseUrl);
-    const context = createPastContext({ db, clock: { now: () => new Date() } }, 24);
-    await submitCheckIn(context, (await createUser(context)).id, createCheckInRequest());
+    const server = await startServerWithFakes({ DATABASE_URL: databaseUrl });
+    onTestFinished(() => server.close());
+    server.fakes.clock.advanceTime(-DAY_MS);
+    const user = await createUser(server.context);
+    await submitCheckIn(server.context, user.id, createCheckInRequest());
 
     const restoredDb = await restoreCopy(databaseUrl);
 
