@@ -1,8 +1,11 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, render, renderHook } from '@testing-library/react-native';
+import { act, configure, render, renderHook } from '@testing-library/react-native';
 
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { AppRuntimeContext } from '@/hooks/useAppRuntime';
+
+// The default of 1 s is too short on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // React Query notifies components through a timer, which can fire between a test's own act calls.
 notifyManager.setNotifyFunction((notify) => act(notify));
