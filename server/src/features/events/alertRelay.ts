@@ -16,6 +16,11 @@ import {
 } from './participantQueries';
 
 const RECOVERY_WINDOW_MINUTES = 10;
+/**
+ * Per rider, ride and kind, so that neither an earlier ride nor an SOS uses up the allowance for a
+ * crash. The limit on texts cannot serve, because a rider with no contacts never reaches it.
+ */
+const MAX_NOTIFIED_ALERT_COUNT = 10;
 
 /**
  * A crash or an SOS whose countdown is over, and whose rider has not said that they are OK. A test
@@ -36,6 +41,22 @@ function buildRideAlertsQuery(db: Knex, now: Date): Knex.QueryBuilder {
     .where('safety_alerts.dueAt', '>=', db.ref('events.startedAt'));
 }
 
+/** Also counts withdrawn notifications, which are kept for longer than a ride can last. */
+async function isWithinNotificationLimit(
+  db: Knex,
+  { id, userId, kind }: AlertRow,
+  eventId: string,
+): Promise<boolean> {
+  const sourceIds = db('notifications')
+    .where({ type: 'ride_alert', actorId: userId, refId: eventId })
+    .select(db.raw('"sourceId"::uuid'));
+  const notifiedIds = await db('safety_alerts')
+    .where({ kind })
+    .whereIn('id', sourceIds)
+    .pluck<string[]>('id');
+  return notifiedIds.includes(id) || notifiedIds.length < MAX_NOTIFIED_ALERT_COUNT;
+}
+
 async function relayAlertToRide(
   context: ServerContext,
   transaction: Knex,
@@ -47,19 +68,19 @@ async function relayAlertToRide(
     .where({ id: alertId })
     .where(isOpenAlert)
     .first();
-  if (openAlert) {
+  if (!openAlert) {
+    const recipientIds = await transaction('notifications')
+      .where({ ...key, withdrawn: false })
+      .pluck<string[]>('userId');
+    await withdrawNotifications(context, transaction, key);
+    await notifyRiders(context, transaction, { ...key, type: 'ride_alert_resolved', recipientIds });
+  } else if (await isWithinNotificationLimit(transaction, openAlert, eventId)) {
     const position = getAlertPosition(openAlert);
     await notifyRiders(context, transaction, {
       ...key,
       recipientIds: await listParticipantIds(transaction, eventId),
       detail: position ? formatCoordinates(position) : '',
     });
-  } else {
-    const recipientIds = await transaction('notifications')
-      .where({ ...key, withdrawn: false })
-      .pluck<string[]>('userId');
-    await withdrawNotifications(context, transaction, key);
-    await notifyRiders(context, transaction, { ...key, type: 'ride_alert_resolved', recipientIds });
   }
   await publishToParticipants(context, transaction, 'riders_changed', eventId);
 }
@@ -70,13 +91,17 @@ async function relayAlertToRide(
  */
 export const relayAlertJob: JobDefinition<{ alertId: string }> = {
   name: 'relay-ride-alert',
-  handleJob: (context, { alertId }) =>
-    runWithAdvisoryLock(context.db, `ride-alert:${alertId}`, async (transaction) => {
-      const participations = await buildRideAlertsQuery(transaction, context.clock.now())
-        .where('safety_alerts.id', alertId)
-        .select<ParticipantKey[]>('participants.eventId', 'participants.userId');
-      for (const key of participations) await relayAlertToRide(context, transaction, alertId, key);
-    }),
+  async handleJob(context, { alertId }) {
+    const participations = await buildRideAlertsQuery(context.db, context.clock.now())
+      .where('safety_alerts.id', alertId)
+      .select<ParticipantKey[]>('participants.eventId', 'participants.userId');
+    for (const key of participations) {
+      // The lock is the rider's, so that concurrent alerts count each other.
+      await runWithAdvisoryLock(context.db, `ride-alerts:${key.userId}`, (transaction) =>
+        relayAlertToRide(context, transaction, alertId, key),
+      );
+    }
+  },
 };
 
 /** `relayAlertJob` is enqueued after the alert's commit, so a process that dies then loses it. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { eventEndpoints, notificationEndpoints } from '@kelok/core';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -32,6 +34,16 @@ async function createScenario() {
       await relayAlertJob.handleJob(context, { alertId: id });
     },
   };
+}
+
+/** The rider has raised 12 concurrent SOS alerts, with no contact who could exhaust the SMS limit. */
+async function createLimitScenario() {
+  const scenario = await createScenario();
+  await context.db('emergency_contacts').where({ userId: scenario.user.id }).delete();
+  await Promise.all(
+    Array.from({ length: 12 }, () => scenario.submitAndRelay({ id: randomUUID() })),
+  );
+  return scenario;
 }
 
 test('pushes an SOS with its position on the emergency channel', async () => {
@@ -113,6 +125,38 @@ test.each([
   await scenario.submitAndRelay();
 
   expect(await scenario.listNotifications()).toEqual([]);
+});
+
+test('notifies a ride of at most 10 SOS alerts of one rider', async () => {
+  const { listNotifications } = await createLimitScenario();
+
+  expect(await listNotifications()).toHaveLength(10);
+});
+
+test('does not notify of the resolution of an alert past the limit', async () => {
+  const { submitAndRelay, listNotifications } = await createLimitScenario();
+  await submitAndRelay();
+
+  await submitAndRelay({ state: 'cancelled' });
+
+  expect(await listNotifications()).toHaveLength(10);
+});
+
+test('notifies of a crash past the limit of SOS alerts', async () => {
+  const { submitAndRelay, listNotifications } = await createLimitScenario();
+
+  await submitAndRelay({ kind: 'crash' });
+
+  expect(await listNotifications()).toHaveLength(11);
+});
+
+test('notifies another ride past the limit of the first', async () => {
+  const { admin, user, submitAndRelay, listNotifications } = await createLimitScenario();
+  const { id: refId } = await createLiveRide(context, admin, { participants: [user] });
+
+  await submitAndRelay();
+
+  expect((await listNotifications())[0]).toMatchObject({ type: 'ride_alert', refId });
 });
 
 test('does not list a missed check-in', async () => {
