@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
+import { runCommand } from '@kelok/server/runCommand';
+
 import { findTriggerTimesMs } from '../../test/fakes/motionSamples';
 import { parseMotionCsv } from './parseMotionCsv';
-import { runCommand } from './runCommand';
 
 runCommand(() => {
   const [path] = process.argv.slice(2);

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { createFullView, importGpx, runSteps } from '@kelok/core';
+import { runCommand } from '@kelok/server/runCommand';
 
 import { createByteSource } from '../../test/fakes/createByteSource';
-import { runCommand } from './runCommand';
 
 function roundFigure(value: number | null): number | null {
   return value === null ? null : Math.round(value * 10) / 10;

@@ -4,13 +4,14 @@ import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 
+import { runCommand } from '@kelok/server/runCommand';
+
 import { writeSampleRegion } from '../maps/writeSampleRegion';
 import { seedDatabase } from '../seed/seedDatabase';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../server/databases';
 import { DATA_DIRECTORY } from '../server/dataDirectories';
 import { startServerWithFakes } from '../server/startServerWithFakes';
-import { runCommand } from './runCommand';
 
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();

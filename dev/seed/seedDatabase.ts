@@ -1,4 +1,5 @@
 import type { ServerContext } from '@kelok/server/context';
+import { hasRows } from '@kelok/server/db/hasRows';
 
 import { seedChats } from './seedChats';
 import { seedEvents } from './seedEvents';
@@ -17,7 +18,7 @@ import { TEST_LOGINS } from './testLogins';
 /** Adds the sample community, wholly or not at all, unless a test login already exists. */
 export async function seedDatabase(serverContext: ServerContext): Promise<void> {
   const emails = TEST_LOGINS.map(({ email }) => email);
-  if (await serverContext.db('users').whereIn('email', emails).first('id')) return;
+  if (await hasRows(serverContext.db('users').whereIn('email', emails))) return;
   await serverContext.db.transaction(async (db) => {
     const context = { ...serverContext, db };
     const riders = await seedRiders(context);

@@ -2,6 +2,11 @@ import { existsSync } from 'node:fs';
 
 import { z } from 'zod';
 
+/** Drops a trailing slash, so that a path can be appended. */
+export const baseUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform((url) => url.replace(/\/+$/, ''));
+
 /** Settings of `createServer`. An adapter's own settings are declared beside the adapter. */
 export const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -11,7 +16,7 @@ export const configSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** The address at which phones reach the server. */
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  PUBLIC_URL: baseUrlSchema,
   SECRET_KEY: z.string().min(32),
   /** The iOS bundle identifier, which is also the Android package name. */
   APP_ID: z.string().regex(/^[\w.]+$/),

@@ -3,8 +3,9 @@ import { parseArgs } from 'node:util';
 import { configSchema, parseEnvironment } from './config';
 import { connectDatabase } from './db/connectDatabase';
 import { setRole } from './features/moderation/setRole';
+import { runCommand } from './runCommand';
 
-async function main(): Promise<void> {
+runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { revoke: { type: 'boolean' } },
@@ -19,9 +20,4 @@ async function main(): Promise<void> {
   const db = await connectDatabase(DATABASE_URL, 1);
   await setRole(db, username, role).finally(() => db.destroy());
   console.log(`${username} now has the role ${role}`);
-}
-
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
 });

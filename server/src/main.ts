@@ -7,8 +7,9 @@ import { parseConfig, parseEnvironment } from './config';
 import { createServer } from './createServer';
 import { restrictImageDecoders } from './features/media/processImage';
 import { createLogger } from './logger';
+import { runCommand } from './runCommand';
 
-async function main(): Promise<void> {
+runCommand(async () => {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
   // pg-boss does not await the query that stores a job's result, so without this handler a database
@@ -35,9 +36,4 @@ async function main(): Promise<void> {
       void server.close().then(() => process.exit(0));
     });
   }
-}
-
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
 });

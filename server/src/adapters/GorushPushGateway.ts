@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
+import { baseUrlSchema } from '../config';
 import type { PushFailures, PushGateway, PushMessage } from './PushGateway';
 
 /** Gorush's default `core.max_notification`; it refuses a larger request as a whole. */
@@ -13,7 +14,7 @@ const DEAD_TOKEN_PATTERN =
   /^(Unregistered|ExpiredToken|BadDeviceToken|NotRegistered)$|Requested entity was not found|not a valid FCM registration token|Device unregistered/;
 
 export const gorushSettingsSchema = z.object({
-  GORUSH_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  GORUSH_URL: baseUrlSchema,
   APP_ID: z.string(),
 });
 

@@ -1,6 +1,7 @@
 import { AwsClient } from 'aws4fetch';
 import { z } from 'zod';
 
+import { baseUrlSchema } from '../config';
 import type { MediaStorage } from './MediaStorage';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -9,7 +10,7 @@ const RETRY_COUNT = 2;
 
 export const s3SettingsSchema = z.object({
   /** In path style or virtual-host style, with or without a key prefix. */
-  S3_BUCKET_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  S3_BUCKET_URL: baseUrlSchema,
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string(),
   S3_SECRET_ACCESS_KEY: z.string(),

@@ -3,7 +3,7 @@ import knex, { type Knex } from 'knex';
 import { createTimeoutOptions } from './createTimeoutOptions';
 
 /** Returns host, port and database name of `databaseUrl`, without its credentials. */
-export function formatDatabaseAddress(databaseUrl: string): string {
+function formatDatabaseAddress(databaseUrl: string): string {
   const { hostname, port, pathname } = new URL(databaseUrl);
   return `${hostname}:${port || 5432}${pathname}`;
 }

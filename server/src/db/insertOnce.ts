@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 
 import { ApiError } from '../http/ApiError';
+import { hasRows } from './hasRows';
 
 /**
  * Inserts a row whose id the client generated. Returns false when the same owner already inserted
@@ -15,9 +16,9 @@ export async function insertOnce<Row extends { id: string }>(
   const inserted = await db(tableName).insert(row).onConflict('id').ignore().returning('id');
   if (inserted.length > 0) return true;
 
-  const ownRow: unknown = await db(tableName)
-    .where({ id: row.id, [ownerColumn]: row[ownerColumn] })
-    .first('id');
-  if (!ownRow) throw new ApiError('forbidden', `id ${row.id} belongs to another account`);
+  const isOwnRow = await hasRows(
+    db(tableName).where({ id: row.id, [ownerColumn]: row[ownerColumn] }),
+  );
+  if (!isOwnRow) throw new ApiError('forbidden', `id ${row.id} belongs to another account`);
   return false;
 }

@@ -13,6 +13,18 @@ export interface SortOrder<Row> {
   getCursorValues(row: Row): [value: Date | number, id: string];
 }
 
+export function createChronologicalOrder<Row extends { id: string; createdAt: Date }>(
+  tableName: string,
+  direction: 'asc' | 'desc',
+): SortOrder<Row> {
+  return {
+    columns: [`${tableName}.createdAt`, `${tableName}.id`],
+    direction,
+    valueType: 'timestamp',
+    getCursorValues: (row) => [row.createdAt, row.id],
+  };
+}
+
 const CURSOR_SCHEMAS = {
   timestamp: z.tuple([timestampSchema, idSchema]),
   number: z.tuple([z.number(), idSchema]),
@@ -58,4 +70,8 @@ export async function fetchPage<Row>(
       ? Buffer.from(JSON.stringify(order.getCursorValues(lastRow))).toString('base64url')
       : null,
   };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, mapRow: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(mapRow), nextCursor: page.nextCursor };
 }

@@ -25,10 +25,11 @@ import { mapRegionRoutes } from './maps/mapRegionRoutes';
 import { purgeMediaJob } from './media/mediaJobs';
 import { mediaRoutes } from './media/mediaRoutes';
 import { moderationRoutes } from './moderation/moderationRoutes';
+import { purgeNotificationsJob } from './notifications/purgeNotificationsJob';
+import { pushJobs } from './notifications/pushJobs';
 import { profileRoutes } from './profiles/profileRoutes';
 import { relationshipRoutes } from './relationships/relationshipRoutes';
 import { riderRoutes } from './riders/riderRoutes';
-import { notificationJobs } from './notifications/notificationJobs';
 import { notificationRoutes } from './notifications/notificationRoutes';
 import { rideRoutes } from './rides/rideRoutes';
 import { safetyRoutes } from './safety/safetyRoutes';
@@ -67,12 +68,13 @@ export const eventHandlers: readonly EventHandler[] = [...chatEventHandlers, pos
 export const jobDefinitions: readonly JobDefinition[] = [
   ...challengeJobs,
   ...eventJobs,
-  ...notificationJobs,
+  ...pushJobs,
   buildExportJob,
   purgeExportsJob,
   purgeAccountsJob,
   revokeAppleTokenJob,
   sendSupportMailJob,
   purgeMediaJob,
+  purgeNotificationsJob,
   purgeTrackingJob,
 ];

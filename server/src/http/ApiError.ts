@@ -10,3 +10,8 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+/** Alike for a missing or invisible resource, so that a blocked rider cannot detect the block. */
+export function createNotFoundError(resourceName: string, id: string | null): ApiError {
+  return new ApiError('not_found', `${resourceName} ${id} does not exist or is not visible`);
+}

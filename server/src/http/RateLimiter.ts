@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import type { Knex } from 'knex';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { calculateSha256 } from '../cryptography';
 import { ApiError } from './ApiError';
 
 export interface RateLimit {
@@ -13,7 +12,7 @@ export interface RateLimit {
 
 /** Keys hold e-mail and IP addresses, which the table has no need to store. */
 function hashKey(key: string): string {
-  return createHash('sha256').update(key).digest('base64url');
+  return calculateSha256(key).toString('base64url');
 }
 
 /**

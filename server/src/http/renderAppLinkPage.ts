@@ -1,5 +1,7 @@
 import type { Language } from '@kelok/core';
 
+import { html, type Markup } from './html';
+
 const BUTTON_LABELS: Record<Language, string> = {
   en: 'Open in Kelok',
   id: 'Buka di Kelok',
@@ -9,24 +11,8 @@ const BUTTON_LABELS: Record<Language, string> = {
   ms: 'Buka dalam Kelok',
 };
 
-/** No field is escaped, so none may hold a rider's text. */
-interface AppLinkPage {
-  language: Language;
-  /** The route that the button opens in the app, without a leading slash. */
-  appPath: string;
-  title: string;
-  footerHtml: string;
-}
-
-/** Chat apps link an https address but not the app's own scheme, so shared links open this page. */
-export function renderAppLinkPage({ language, appPath, title, footerHtml }: AppLinkPage): string {
-  return `<!doctype html>
-<html lang="${language}">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex">
-<title>Kelok · ${title}</title>
-<style>
+const STYLE_ELEMENT: Markup = {
+  source: `<style>
   body { max-width: 22rem; margin: 16vh auto 0; padding: 0 20px; background: #12202F; color: #FFFFFF;
     font: 1rem/1.5 system-ui, sans-serif; text-align: center }
   header { color: #FFB627; font-weight: 700; letter-spacing: 0.2em }
@@ -35,10 +21,29 @@ export function renderAppLinkPage({ language, appPath, title, footerHtml }: AppL
     color: #12202F; font-weight: 700; text-decoration: none }
   p { color: #B9C3CF }
   code { font-size: 2rem; letter-spacing: 0.1em; user-select: all }
-</style>
-<header>KELOK</header>
-<h1>${title}</h1>
-<a href="kelok://${appPath}">${BUTTON_LABELS[language]}</a>
-${footerHtml}
-</html>`;
+</style>`,
+};
+
+interface AppLinkPage {
+  language: Language;
+  /** The route that the button opens in the app, without a leading slash. */
+  appPath: string;
+  title: string;
+  footer: Markup;
+}
+
+/** Chat apps link an https address but not the app's own scheme, so shared links open this page. */
+export function renderAppLinkPage({ language, appPath, title, footer }: AppLinkPage): string {
+  return html`<!doctype html>
+    <html lang="${language}">
+      <meta charset="utf-8" />
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <meta name="robots" content="noindex" />
+      <title>Kelok · ${title}</title>
+      ${STYLE_ELEMENT}
+      <header>KELOK</header>
+      <h1>${title}</h1>
+      <a href="kelok://${appPath}">${BUTTON_LABELS[language]}</a>
+      ${footer}
+    </html>`.source;
 }

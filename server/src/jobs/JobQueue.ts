@@ -81,9 +81,8 @@ export class JobQueue {
     transaction: Knex,
     definition: JobDefinition<Data>,
     data: Data,
-    options: Pick<PgBoss.SendOptions, 'startAfter'> = {},
   ): Promise<void> {
-    await this.boss.send(definition.name, data, { ...options, db: createSqlExecutor(transaction) });
+    await this.boss.send(definition.name, data, { db: createSqlExecutor(transaction) });
   }
 
   /** For work that must never fail or slow `transaction`. The job is lost if the process dies. */

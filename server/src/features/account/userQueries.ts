@@ -1,7 +1,7 @@
 import type { Account, Language, Privacy, StoredPhoto } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { ApiError } from '../../http/ApiError';
+import { createNotFoundError } from '../../http/ApiError';
 
 export interface UserRow {
   id: string;
@@ -37,7 +37,7 @@ export async function findUserByAuthId(db: Knex, authId: string): Promise<UserRo
 
 export async function getUser(db: Knex, userId: string): Promise<UserRow> {
   const user = await db<UserRow>('users').where({ id: userId }).first();
-  if (!user) throw new ApiError('not_found', `user ${userId} does not exist`);
+  if (!user) throw createNotFoundError('user', userId);
   return user;
 }
 
@@ -45,6 +45,16 @@ export async function getUser(db: Knex, userId: string): Promise<UserRow> {
 export async function lockUser(transaction: Knex.Transaction, userId: string): Promise<UserRow> {
   await transaction('users').where({ id: userId }).forNoKeyUpdate().select('id');
   return getUser(transaction, userId);
+}
+
+export function runWithUserLock<Result>(
+  db: Knex,
+  userId: string,
+  callback: (transaction: Knex.Transaction, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (transaction) =>
+    callback(transaction, await lockUser(transaction, userId)),
+  );
 }
 
 /** Returns undefined when `user.authId` already has an account. */

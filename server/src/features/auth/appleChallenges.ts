@@ -1,5 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
-
 import {
   APPLE_RETURN_HOST,
   platformAuthEndpoints,
@@ -12,12 +10,13 @@ import type { z } from 'zod';
 import { APPLE_ORIGIN } from '../../adapters/AppleTokenClient';
 import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
+import { calculateSha256, generateToken } from '../../cryptography';
 import { ApiError } from '../../http/ApiError';
 
 const NONCE_TTL_MINUTES = 15;
 
 function hashNonce(nonce: string): string {
-  return createHash('sha256').update(nonce).digest('hex');
+  return calculateSha256(nonce).toString('hex');
 }
 
 export function buildAppleCallbackUrl(config: Config): string {
@@ -53,7 +52,7 @@ export async function createAppleChallenge({
   clock,
   config,
 }: ServerContext): Promise<AppleChallenge> {
-  const nonce = randomBytes(32).toString('base64url');
+  const nonce = generateToken();
   const nonceHash = hashNonce(nonce);
   const now = clock.now();
   await db('apple_nonces').where('expiresAt', '<', now).delete();

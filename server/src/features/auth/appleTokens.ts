@@ -1,10 +1,9 @@
-import { createHmac } from 'node:crypto';
-
 import { compactDecrypt, CompactEncrypt } from 'jose';
 import type { Knex } from 'knex';
 
 import type { AppleTokenClient } from '../../adapters/AppleTokenClient';
 import type { ServerContext } from '../../context';
+import { createSignature } from '../../cryptography';
 import { ApiError } from '../../http/ApiError';
 import type { JobDefinition } from '../../jobs/JobQueue';
 import { buildAppleCallbackUrl } from './appleChallenges';
@@ -17,7 +16,7 @@ export interface AppleToken {
 }
 
 function deriveEncryptionKey({ config }: ServerContext): Buffer {
-  return createHmac('sha256', config.SECRET_KEY).update('apple-token').digest();
+  return createSignature(config, 'apple-token');
 }
 
 export function getAppleTokenClient({ identityProviders }: ServerContext): AppleTokenClient {

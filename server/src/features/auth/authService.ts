@@ -9,7 +9,7 @@ import {
   createEmailAuthId,
   findUserByAuthId,
   insertUser,
-  lockUser,
+  runWithUserLock,
   updateUser,
   type UserRow,
 } from '../account/userQueries';
@@ -44,8 +44,7 @@ export async function assertEmailNotBanned(db: Knex, email: string): Promise<voi
  * that a deletion, a ban or a new password during that check cannot miss this session.
  */
 export async function startSession(context: ServerContext, user: UserRow): Promise<Session> {
-  const token = await context.db.transaction(async (transaction) => {
-    const currentUser = await lockUser(transaction, user.id);
+  const token = await runWithUserLock(context.db, user.id, async (transaction, currentUser) => {
     if (currentUser.deletedAt || currentUser.passwordHash !== user.passwordHash) {
       throw new ApiError('invalid_credentials', 'deletedAt or passwordHash changed during sign-in');
     }

@@ -38,7 +38,7 @@ export const sendCodeJob: JobDefinition<{ challengeId: string }> = {
 
     const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
     await replaceChallengeCode(db, challengeId, {
-      codeHash: hashCode(config.SECRET_KEY, challengeId, code),
+      codeHash: hashCode(config, challengeId, code),
       expiresAt: addMinutes(clock.now(), EMAIL_CODE_TTL_MINUTES),
     });
     await mailSender.sendMail({ to: email, ...createCodeMail(recipient.language, purpose, code) });

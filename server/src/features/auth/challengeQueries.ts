@@ -1,7 +1,7 @@
-import { createHmac } from 'node:crypto';
-
 import type { Knex } from 'knex';
 
+import type { Config } from '../../config';
+import { createSignature } from '../../cryptography';
 import type { NewUser } from '../account/userQueries';
 import { MAX_CODE_ATTEMPT_COUNT } from './authLimits';
 
@@ -20,8 +20,8 @@ export interface ChallengeRow {
 export type NewChallenge = Pick<ChallengeRow, 'purpose' | 'email' | 'signUp'>;
 
 /** Keyed, because an unkeyed hash of six digits is reversed at once. */
-export function hashCode(secretKey: string, challengeId: string, code: string): Buffer {
-  return createHmac('sha256', secretKey).update(`email-code:${challengeId}:${code}`).digest();
+export function hashCode(config: Config, challengeId: string, code: string): Buffer {
+  return createSignature(config, `email-code:${challengeId}:${code}`);
 }
 
 export async function insertChallenge(

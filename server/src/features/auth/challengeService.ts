@@ -1,9 +1,10 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { EMAIL_CODE_TTL_MINUTES } from '@kelok/core';
 import { addMinutes } from 'date-fns';
 
 import type { ServerContext } from '../../context';
+import { isSameSignature } from '../../cryptography';
 import { ApiError } from '../../http/ApiError';
 import { DAILY_CODE_LIMIT, HOURLY_CODE_LIMIT } from './authLimits';
 import { sendCodeJob } from './challengeJobs';
@@ -62,8 +63,8 @@ export async function completeChallenge(
   const challenge = await claimChallengeAttempt(db, { id: challengeId, purpose }, clock.now());
   if (!challenge) throw createExpiredError(challengeId);
 
-  const actualHash = hashCode(config.SECRET_KEY, challengeId, code);
-  if (!challenge.codeHash || !timingSafeEqual(challenge.codeHash, actualHash)) {
+  const actualHash = hashCode(config, challengeId, code);
+  if (!challenge.codeHash || !isSameSignature(actualHash, challenge.codeHash)) {
     throw new ApiError('code_incorrect', `code does not match challenge ${challengeId}`);
   }
   // Of two concurrent requests with the correct code, only one deletes the row.

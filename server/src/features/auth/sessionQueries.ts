@@ -1,7 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
-
 import type { Knex } from 'knex';
 
+import { calculateSha256, generateToken } from '../../cryptography';
+import { hasRows } from '../../db/hasRows';
 import type { UserRow } from '../account/userQueries';
 
 const VIEWER_COLUMNS = ['id', 'username', 'language', 'role', 'status', 'suspendedUntil'] as const;
@@ -9,22 +9,17 @@ const VIEWER_COLUMNS = ['id', 'username', 'language', 'role', 'status', 'suspend
 /** The account that makes a request. */
 export type Viewer = Pick<UserRow, (typeof VIEWER_COLUMNS)[number]> & { sessionId: string };
 
-/** A token has 256 random bits, so a fast unsalted hash is sufficient. */
-export function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
-}
-
 /** Returns the token; only its hash is stored. */
 export async function insertSession(db: Knex, userId: string, now: Date): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
-  await db('sessions').insert({ userId, tokenHash: hashToken(token), createdAt: now });
+  const token = generateToken();
+  await db('sessions').insert({ userId, tokenHash: calculateSha256(token), createdAt: now });
   return token;
 }
 
 export async function findViewerByToken(db: Knex, token: string): Promise<Viewer | undefined> {
   return db('sessions')
     .join('users', 'users.id', 'sessions.userId')
-    .where('sessions.tokenHash', hashToken(token))
+    .where('sessions.tokenHash', calculateSha256(token))
     .first<Viewer | undefined>(
       'sessions.id as sessionId',
       ...VIEWER_COLUMNS.map((column) => `users.${column}`),
@@ -52,11 +47,8 @@ export async function revokeDeletedAccountSessions(
   );
 }
 
-export async function isDeletedAccountToken(db: Knex, token: string): Promise<boolean> {
-  const row: unknown = await db('deleted_account_tokens')
-    .where({ tokenHash: hashToken(token) })
-    .first();
-  return row !== undefined;
+export function isDeletedAccountToken(db: Knex, token: string): Promise<boolean> {
+  return hasRows(db('deleted_account_tokens').where({ tokenHash: calculateSha256(token) }));
 }
 
 export async function deleteUserSessions(db: Knex, userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { GroupReference, ReadReceipt, SendRestriction } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { ApiError } from '../../http/ApiError';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { selectGroupReference } from '../groups/groupSummaries';
 import {
   acceptsMessagesFrom,
@@ -43,10 +43,6 @@ export function buildMemberThreadsQuery(db: Knex, userId: string): Knex.QueryBui
     .where(isActiveRider('peer.id'));
 }
 
-export function createThreadNotFoundError(threadId: string): ApiError {
-  return new ApiError('not_found', `thread ${threadId} does not exist or is not visible`);
-}
-
 /** A block always restricts; `messagesFrom` restricts only a direct thread. */
 function selectSendRestriction(db: Knex, userId: string): Knex.Raw {
   return db.raw(
@@ -74,7 +70,7 @@ export async function getMembership(
       selectGroupReference(db, 'threads.groupId'),
       selectSendRestriction(db, userId),
     );
-  if (!membership) throw createThreadNotFoundError(threadId);
+  if (!membership) throw createNotFoundError('thread', threadId);
   return membership;
 }
 
@@ -86,7 +82,7 @@ export async function getThreadRevision(
   const thread = await buildMemberThreadsQuery(db, userId)
     .where('member.threadId', threadId)
     .first<{ revision: number } | undefined>('revision');
-  if (!thread) throw createThreadNotFoundError(threadId);
+  if (!thread) throw createNotFoundError('thread', threadId);
   return thread.revision;
 }
 

@@ -2,7 +2,7 @@ import type { Message, Page, PageQuery, StoredPhoto } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
 import { signPhotoUrl } from '../media/photoUrls';
 import {
   selectRiderSummary,
@@ -70,10 +70,7 @@ export function buildVisibleMessagesQuery(
     .where(isVisibleContent(viewerId, 'messages.senderId', 'messages.hidden'));
 }
 
-export function buildMessageHistoryQuery(
-  db: Knex,
-  { threadId, userId }: MemberKey,
-): Knex.QueryBuilder {
+function buildMessageHistoryQuery(db: Knex, { threadId, userId }: MemberKey): Knex.QueryBuilder {
   return buildVisibleMessagesQuery(db, userId, threadId).select(listMessageColumns(db));
 }
 
@@ -87,7 +84,7 @@ export async function fetchMessagePage(
     NEWEST_FIRST,
     pageQuery,
   );
-  return { ...page, items: page.items.map((row) => serializeMessage(context, row)) };
+  return mapPage(page, (row) => serializeMessage(context, row));
 }
 
 export async function listChangedMessages(

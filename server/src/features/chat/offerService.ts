@@ -2,7 +2,7 @@ import type { ListingState, Message, OfferAnswer } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import {
   assertListingActive,
   assertSameCurrency,
@@ -23,7 +23,7 @@ import {
 async function getOffer(db: Knex, messageId: string): Promise<OfferRow> {
   const row = await findMessage(db, messageId);
   if (!row?.offer || row.hidden) {
-    throw new ApiError('not_found', `message ${messageId} is not a visible offer`);
+    throw createNotFoundError('offer', messageId);
   }
   return { ...row, offer: row.offer };
 }

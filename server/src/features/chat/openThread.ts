@@ -5,7 +5,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
 import { assertAccess } from '../../http/access';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import type { Viewer } from '../auth/sessionQueries';
 import { buildVisibleListingsQuery } from '../market/listingQueries';
@@ -71,7 +71,7 @@ export async function openListingThread(
     .where('listings.id', listingId)
     .pluck<string[]>('sellerId');
   if (!sellerId) {
-    throw new ApiError('not_found', `listing ${listingId} does not exist or is not visible`);
+    throw createNotFoundError('listing', listingId);
   }
   return openPairThread(context, viewer, sellerId, listingId);
 }

@@ -9,7 +9,8 @@ import {
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
+import { createNotFoundError } from '../../http/ApiError';
 import { selectGroupSummary, serializeGroup, type GroupSummaryRow } from '../groups/groupSummaries';
 import { buildVisibleListingsQuery } from '../market/listingQueries';
 import { signPhotoUrl } from '../media/photoUrls';
@@ -18,11 +19,7 @@ import {
   serializeRiderSummary,
   type RiderSummaryRow,
 } from '../riders/riderSummaries';
-import {
-  buildMemberThreadsQuery,
-  createThreadNotFoundError,
-  type MemberKey,
-} from './memberQueries';
+import { buildMemberThreadsQuery, type MemberKey } from './memberQueries';
 import {
   buildVisibleMessagesQuery,
   listMessageColumns,
@@ -98,17 +95,14 @@ function buildThreadsQuery(db: Knex, userId: string): Knex.QueryBuilder {
   );
 }
 
-export function buildThreadListQuery(db: Knex, userId: string): Knex.QueryBuilder {
-  return buildThreadsQuery(db, userId).whereNotNull('member.lastMessageAt');
-}
-
 export async function fetchThreadPage(
   context: ServerContext,
   userId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Thread>> {
-  const page = await fetchPage(buildThreadListQuery(context.db, userId), NEWEST_FIRST, pageQuery);
-  return { ...page, items: page.items.map((row) => serializeThread(context, row)) };
+  const query = buildThreadsQuery(context.db, userId).whereNotNull('member.lastMessageAt');
+  const page = await fetchPage(query, NEWEST_FIRST, pageQuery);
+  return mapPage(page, (row) => serializeThread(context, row));
 }
 
 export async function getThread(
@@ -118,7 +112,7 @@ export async function getThread(
   const row = await buildThreadsQuery(context.db, userId)
     .where('member.threadId', threadId)
     .first<ThreadRow | undefined>();
-  if (!row) throw createThreadNotFoundError(threadId);
+  if (!row) throw createNotFoundError('thread', threadId);
   return serializeThread(context, row);
 }
 

@@ -1,7 +1,7 @@
 import type { CheckIn } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { ApiError } from '../../http/ApiError';
+import { createNotFoundError } from '../../http/ApiError';
 
 export interface CheckInRow extends Pick<CheckIn, 'id' | 'state' | 'revision'> {
   userId: string;
@@ -15,7 +15,7 @@ export interface CheckInRow extends Pick<CheckIn, 'id' | 'state' | 'revision'> {
 
 export async function getCheckIn(db: Knex, checkInId: string): Promise<CheckInRow> {
   const checkIn = await db<CheckInRow>('check_ins').where({ id: checkInId }).first();
-  if (!checkIn) throw new ApiError('not_found', `check-in ${checkInId} does not exist`);
+  if (!checkIn) throw createNotFoundError('check-in', checkInId);
   return checkIn;
 }
 

@@ -3,9 +3,10 @@ import { addMilliseconds } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
 import { insertOnce } from '../../db/insertOnce';
 import type { RateLimit } from '../../http/RateLimiter';
-import { lockUser } from '../account/userQueries';
+import { runWithUserLock } from '../account/userQueries';
 import { getSafetyAlert } from '../safety/alertService';
 import type { LockedAlertContext } from '../safety/alertTransitions';
 import { findArmedCheckIn, getCheckIn, updateCheckIn, type CheckInRow } from './checkInQueries';
@@ -88,10 +89,9 @@ export async function submitCheckIn(
   userId: string,
   request: CheckInRequest,
 ): Promise<CheckIn> {
-  const stored: unknown = await context.db('check_ins').where({ id: request.id }).first('id');
-  if (!stored) await context.rateLimiter.consume(CREATION_LIMIT, userId);
-  return context.db.transaction(async (db) => {
-    await lockUser(db, userId);
+  const isStored = await hasRows(context.db('check_ins').where({ id: request.id }));
+  if (!isStored) await context.rateLimiter.consume(CREATION_LIMIT, userId);
+  return runWithUserLock(context.db, userId, async (db) => {
     await applyRequest({ ...context, db }, userId, request);
     await deleteUnwatchedRides(db, context.clock.now(), { userId });
     return serializeCheckIn(db, await getCheckIn(db, request.id));
@@ -102,9 +102,8 @@ export function findCurrentCheckIn(
   context: ServerContext,
   userId: string,
 ): Promise<CheckIn | null> {
-  return context.db.transaction(async (db) => {
-    // An answer would otherwise delete the alert between the two reads.
-    await lockUser(db, userId);
+  // Without the lock, an answer could delete the alert between the two reads.
+  return runWithUserLock(context.db, userId, async (db) => {
     const checkIn = await findArmedCheckIn(db, userId);
     return checkIn ? serializeCheckIn(db, checkIn) : null;
   });

@@ -2,7 +2,7 @@ import { extendTrail, type TrackingReport } from '@kelok/core';
 import { subMinutes } from 'date-fns';
 
 import type { ServerContext } from '../../context';
-import { lockUser } from '../account/userQueries';
+import { runWithUserLock } from '../account/userQueries';
 import { protectRideStart } from '../rides/rideStartZone';
 import { resolveReportedPosition } from '../safety/alertService';
 import { findArmedCheckIn } from './checkInQueries';
@@ -24,8 +24,7 @@ export async function recordTrackingReport(
   report: TrackingReport,
 ): Promise<void> {
   if (report.rideStart) await protectRideStart(context, userId, report.rideStart);
-  await context.db.transaction(async (db) => {
-    await lockUser(db, userId);
+  await runWithUserLock(context.db, userId, async (db) => {
     const now = context.clock.now();
     const checkIn = await findArmedCheckIn(db, userId);
     const link = await findLiveLink(db, userId, now);

@@ -2,7 +2,7 @@ import type { SupportedCountry } from '@kelok/core';
 import { subHours } from 'date-fns';
 import type { Knex } from 'knex';
 
-import { hashToken } from '../auth/sessionQueries';
+import { calculateSha256 } from '../../cryptography';
 
 /** A ride is saved seconds after its arrival, which viewers would otherwise never see. */
 const ARRIVAL_DISPLAY_HOURS = 1;
@@ -22,7 +22,7 @@ function getRetentionCutoff(now: Date): Date {
 }
 
 export async function insertLink(db: Knex, link: TrackingLinkRow, token: string): Promise<void> {
-  await db('tracking_links').insert({ ...link, tokenHash: hashToken(token) });
+  await db('tracking_links').insert({ ...link, tokenHash: calculateSha256(token) });
 }
 
 export async function findLiveLink(
@@ -43,7 +43,7 @@ export async function findLinkByToken(
   now: Date,
 ): Promise<TrackingLinkRow | undefined> {
   return db<TrackingLinkRow>('tracking_links')
-    .where('tokenHash', hashToken(token))
+    .where('tokenHash', calculateSha256(token))
     .where('expiresAt', '>', getRetentionCutoff(now))
     .first();
 }

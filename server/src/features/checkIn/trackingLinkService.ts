@@ -1,4 +1,4 @@
-import { createHmac, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import {
   buildEndpointPath,
@@ -12,7 +12,8 @@ import { z } from 'zod';
 
 import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
-import { lockUser } from '../account/userQueries';
+import { createSignature } from '../../cryptography';
+import { runWithUserLock } from '../account/userQueries';
 import { deleteUnwatchedRides } from './trackedRideQueries';
 import {
   deleteLink,
@@ -37,8 +38,7 @@ export const trackingPageEndpoint = {
 
 /** Derived from the id, so that the rider can get the address again although only a hash is stored. */
 function deriveToken(config: Config, linkId: string): string {
-  const digest = createHmac('sha256', config.SECRET_KEY).update(`tracking-link:${linkId}`);
-  return digest.digest('hex').slice(0, TOKEN_LENGTH);
+  return createSignature(config, `tracking-link:${linkId}`).toString('hex').slice(0, TOKEN_LENGTH);
 }
 
 function serializeLink({ config, clock }: ServerContext, link: TrackingLinkRow): TrackingLink {
@@ -63,8 +63,7 @@ export function createTrackingLink(
   userId: string,
   country: SupportedCountry | null,
 ): Promise<TrackingLink> {
-  return context.db.transaction(async (db) => {
-    await lockUser(db, userId);
+  return runWithUserLock(context.db, userId, async (db) => {
     const now = context.clock.now();
     const liveLink = await findLiveLink(db, userId, now);
     if (liveLink) return serializeLink(context, liveLink);
@@ -84,8 +83,7 @@ export function endTrackingLink(
   linkId: string,
   reason: LinkEndReason,
 ): Promise<void> {
-  return context.db.transaction(async (db) => {
-    await lockUser(db, userId);
+  return runWithUserLock(context.db, userId, async (db) => {
     const now = context.clock.now();
     const liveLink = await findLiveLink(db, userId, now);
     if (reason === 'revoked') await deleteLink(db, userId, linkId);

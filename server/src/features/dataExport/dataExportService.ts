@@ -6,7 +6,7 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../http/RateLimiter';
-import { lockUser } from '../account/userQueries';
+import { runWithUserLock } from '../account/userQueries';
 import { buildExportJob, STALL_TIMEOUT_MINUTES } from './dataExportJobs';
 
 const EXPORT_LIMIT: RateLimit = { name: 'data-export', maxCount: 5, windowS: 3600 };
@@ -49,8 +49,7 @@ export async function findCurrentExport(
 
 export async function startExport(context: ServerContext, userId: string): Promise<DataExport> {
   await context.rateLimiter.consume(EXPORT_LIMIT, userId);
-  return context.db.transaction(async (transaction) => {
-    await lockUser(transaction, userId);
+  return runWithUserLock(context.db, userId, async (transaction) => {
     const now = context.clock.now();
     const currentExport = await findCurrentExport(transaction, userId, now);
     if (currentExport?.state === 'preparing') return currentExport;

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context';
-import { lockUser, updateUser } from '../account/userQueries';
+import { runWithUserLock, updateUser } from '../account/userQueries';
 import { revokeAppleTokens } from '../auth/appleTokens';
 import { deleteChallengesForEmail } from '../auth/challengeQueries';
 import { revokeDeletedAccountSessions } from '../auth/sessionQueries';
@@ -7,8 +7,7 @@ import { detachRider } from './detachRider';
 
 /** Ends the account and hides its content. `purgeAccountsJob` then deletes its rows and files. */
 export function deleteAccount(context: ServerContext, userId: string): Promise<void> {
-  return context.db.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+  return runWithUserLock(context.db, userId, async (transaction, user) => {
     if (user.deletedAt) return;
 
     const deletedAt = context.clock.now();

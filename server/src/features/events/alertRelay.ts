@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
 import type { JobDefinition } from '../../jobs/JobQueue';
 import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
-import { getAlertPosition, type AlertRow } from '../safety/alertQueries';
+import { getAlertPosition, isOpenAlert, type AlertRow } from '../safety/alertQueries';
 import type { Condition } from '../visibility/visibilityConditions';
 import { isLiveRide } from './eventQueries';
 import {
@@ -22,15 +22,9 @@ const RECOVERY_WINDOW_MINUTES = 10;
  */
 const MAX_NOTIFIED_ALERT_COUNT = 10;
 
-/**
- * A crash or an SOS whose countdown is over, and whose rider has not said that they are OK. A test
- * is never open, and a missed check-in concerns only the rider's own contacts.
- */
-export const isOpenAlert: Condition = (query) =>
-  query
-    .whereIn('safety_alerts.kind', ['crash', 'sos'])
-    .whereNotIn('safety_alerts.state', ['counting', 'cancelled'])
-    .whereNull('safety_alerts.resolvedAt');
+/** A missed check-in concerns only the rider's own contacts. */
+export const isOpenRideAlert: Condition = (query) =>
+  query.whereIn('safety_alerts.kind', ['crash', 'sos']).where(isOpenAlert);
 
 /** Pairs each alert with the live rides in which its rider was taking part. */
 function buildRideAlertsQuery(db: Knex, now: Date): Knex.QueryBuilder {
@@ -66,7 +60,7 @@ async function relayAlertToRide(
   const key = { type: 'ride_alert', actorId: userId, refId: eventId, sourceId: alertId } as const;
   const openAlert = await transaction<AlertRow>('safety_alerts')
     .where({ id: alertId })
-    .where(isOpenAlert)
+    .where(isOpenRideAlert)
     .first();
   if (!openAlert) {
     const recipientIds = await transaction('notifications')

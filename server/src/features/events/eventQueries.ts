@@ -11,8 +11,8 @@ import {
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
-import { ApiError } from '../../http/ApiError';
+import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
+import { createNotFoundError } from '../../http/ApiError';
 import { assertGroupReadable, findMembership, type GroupMemberKey } from '../groups/groupAccess';
 import { serializeRiderSummary } from '../riders/riderSummaries';
 import { isReadableGroup } from '../visibility/groupVisibility';
@@ -46,10 +46,6 @@ export function isLiveRide(now: Date): Condition {
   return (query) => query.where('events.state', 'live').where('events.endsAt', '>', now);
 }
 
-function createEventNotFoundError(eventId: string): ApiError {
-  return new ApiError('not_found', `event ${eventId} does not exist or is not visible`);
-}
-
 /** Every change to an event, and every join, holds this lock. */
 export async function lockReadableEvent(
   transaction: Knex.Transaction,
@@ -60,7 +56,7 @@ export async function lockReadableEvent(
     .where(isReadableGroup(userId, 'events.groupId'))
     .forNoKeyUpdate()
     .first();
-  if (!event) throw createEventNotFoundError(eventId);
+  if (!event) throw createNotFoundError('event', eventId);
   return event;
 }
 
@@ -92,7 +88,7 @@ export async function getEvent(context: ServerContext, key: ParticipantKey): Pro
     .where('events.id', eventId)
     .where(isReadableGroup(userId, 'events.groupId'))
     .first<SummaryRow | undefined>();
-  if (!row) throw createEventNotFoundError(eventId);
+  if (!row) throw createNotFoundError('event', eventId);
 
   const membership = await findMembership(db, { groupId: row.groupId, userId });
   const participants = await listVisibleParticipants(db, key);
@@ -120,7 +116,7 @@ export async function listGroupEvents(
     getCursorValues: (event) => [event.startsAt, event.id],
   };
   const page = await fetchPage(query, order, pageQuery);
-  return { ...page, items: page.items.map(serializeSummary) };
+  return mapPage(page, serializeSummary);
 }
 
 export async function listOwnEvents(db: Knex, userId: string): Promise<{ items: EventSummary[] }> {

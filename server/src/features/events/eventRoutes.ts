@@ -9,7 +9,10 @@ import { listLiveRiders, setSignal, startSharing, stopSharing } from './liveRide
 import type { ParticipantKey } from './participantQueries';
 import { joinEvent, leaveEvent } from './participantService';
 
-function getKey(input: { viewer: { id: string }; params: { eventId: string } }): ParticipantKey {
+function getParticipantKey(input: {
+  viewer: { id: string };
+  params: { eventId: string };
+}): ParticipantKey {
   return { eventId: input.params.eventId, userId: input.viewer.id };
 }
 
@@ -21,26 +24,32 @@ export const eventRoutes = [
     listGroupEvents(db, { groupId: params.groupId, userId: viewer.id }, query),
   ),
   defineRoute(endpoints.listOwn, 'signedIn', ({ db }, { viewer }) => listOwnEvents(db, viewer.id)),
-  defineRoute(endpoints.get, 'signedIn', (context, input) => getEvent(context, getKey(input))),
+  defineRoute(endpoints.get, 'signedIn', (context, input) =>
+    getEvent(context, getParticipantKey(input)),
+  ),
   defineRoute(endpoints.update, 'contributor', (context, input) =>
-    updateEvent(context, getKey(input), input.body),
+    updateEvent(context, getParticipantKey(input), input.body),
   ),
   defineRoute(endpoints.setState, 'contributor', (context, input) =>
-    setEventState(context, getKey(input), input.body.state),
+    setEventState(context, getParticipantKey(input), input.body.state),
   ),
-  defineRoute(endpoints.join, 'contributor', (context, input) => joinEvent(context, getKey(input))),
-  defineRoute(endpoints.leave, 'signedIn', (context, input) => leaveEvent(context, getKey(input))),
+  defineRoute(endpoints.join, 'contributor', (context, input) =>
+    joinEvent(context, getParticipantKey(input)),
+  ),
+  defineRoute(endpoints.leave, 'signedIn', (context, input) =>
+    leaveEvent(context, getParticipantKey(input)),
+  ),
   defineRoute(endpoints.listLiveRiders, 'signedIn', (context, input) =>
-    listLiveRiders(context, getKey(input)),
+    listLiveRiders(context, getParticipantKey(input)),
   ),
   defineRoute(endpoints.startSharing, 'contributor', (context, input) =>
-    startSharing(context, getKey(input)),
+    startSharing(context, getParticipantKey(input)),
   ),
   defineRoute(endpoints.stopSharing, 'signedIn', (context, input) =>
-    stopSharing(context, getKey(input)),
+    stopSharing(context, getParticipantKey(input)),
   ),
   defineRoute(endpoints.setSignal, 'contributor', (context, input) =>
-    setSignal(context, getKey(input), input.body.signal),
+    setSignal(context, getParticipantKey(input), input.body.signal),
   ),
 ];
 

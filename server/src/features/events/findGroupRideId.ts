@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
 
+import { hasRows } from '../../db/hasRows';
 import { isActiveMember } from '../visibility/groupVisibility';
 
 /**
@@ -12,10 +13,11 @@ export async function findGroupRideId(
   eventId: string | null | undefined,
 ): Promise<string | null> {
   if (!eventId) return null;
-  const event: unknown = await db('events')
-    .where({ id: eventId })
-    .whereNotNull('startedAt')
-    .where(isActiveMember(userId, 'events.groupId'))
-    .first('id');
-  return event ? eventId : null;
+  const isStartedRide = await hasRows(
+    db('events')
+      .where({ id: eventId })
+      .whereNotNull('startedAt')
+      .where(isActiveMember(userId, 'events.groupId')),
+  );
+  return isStartedRide ? eventId : null;
 }

@@ -8,7 +8,7 @@ import type { RateLimit } from '../../http/RateLimiter';
 import { pushToRiders } from '../notifications/notificationService';
 import { serializeRiderSummary } from '../riders/riderSummaries';
 import type { AlertRow, PositionColumns } from '../safety/alertQueries';
-import { isOpenAlert } from './alertRelay';
+import { isOpenRideAlert } from './alertRelay';
 import { isLiveRide } from './eventQueries';
 import {
   listParticipantIds,
@@ -75,7 +75,7 @@ export async function listLiveRiders(
       'userId',
       participants.map(({ rider }) => rider.id),
     )
-    .where(isOpenAlert)
+    .where(isOpenRideAlert)
     .where('dueAt', '>=', startedAt)
     .orderBy('dueAt', 'desc');
 

@@ -7,7 +7,7 @@ import {
 import type { Knex } from 'knex';
 
 import { buildNearbyZonesQuery } from '../rides/rideStartZone';
-import { isOpenAlert } from './alertRelay';
+import { isOpenRideAlert } from './alertRelay';
 import type { ParticipantKey } from './participantQueries';
 
 interface ConcealedReport extends ParticipantKey {
@@ -24,7 +24,7 @@ export async function concealReports(
   const openAlerts = db('safety_alerts')
     .where('safety_alerts.userId', db.ref('report.userId'))
     .where('safety_alerts.dueAt', '>=', db.ref('events.startedAt'))
-    .where(isOpenAlert);
+    .where(isOpenRideAlert);
   const zones = buildNearbyZonesQuery(db, db.ref('report.userId'), db.ref('report.lat'))
     .whereRaw('report."ignoresZones" is not true')
     .whereNotExists(openAlerts);

@@ -2,18 +2,13 @@ import type { Page, PageQuery, PostComment } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { createChronologicalOrder, fetchPage, mapPage } from '../../db/pagination';
 import { selectAuthoredText, serializeAuthoredText, type AuthoredTextRow } from './authoredText';
 import { isVisibleComment, isVisiblePost } from './postVisibility';
 
 type CommentRow = AuthoredTextRow & { postId: string };
 
-const NEWEST_FIRST: SortOrder<CommentRow> = {
-  columns: ['comments.createdAt', 'comments.id'],
-  direction: 'desc',
-  valueType: 'timestamp',
-  getCursorValues: (comment) => [comment.createdAt, comment.id],
-};
+const NEWEST_FIRST = createChronologicalOrder<CommentRow>('comments', 'desc');
 
 /** Selects no columns. */
 export function buildVisibleCommentsQuery(db: Knex, viewerId: string): Knex.QueryBuilder {
@@ -54,5 +49,5 @@ export async function listComments(
 ): Promise<Page<PostComment>> {
   const query = selectCommentRows(context.db, viewerId).where('comments.postId', postId);
   const page = await fetchPage(query, NEWEST_FIRST, pageQuery);
-  return { ...page, items: page.items.map((row) => serializeComment(context, row)) };
+  return mapPage(page, (row) => serializeComment(context, row));
 }

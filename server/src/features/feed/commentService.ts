@@ -2,8 +2,9 @@ import type { PostComment } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
 import { insertOnce } from '../../db/insertOnce';
-import { ApiError } from '../../http/ApiError';
+import { createNotFoundError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotRemovedFromPostGroup } from '../groups/groupAccess';
 import { notifyRiders, withdrawNotifications } from '../notifications/notificationService';
@@ -22,17 +23,13 @@ interface StoredComment {
   hidden: boolean;
 }
 
-function createCommentNotFoundError(commentId: string): ApiError {
-  return new ApiError('not_found', `comment ${commentId} is not a visible comment of the account`);
-}
-
 async function getComment(
   context: ServerContext,
   viewerId: string,
   commentId: string,
 ): Promise<PostComment> {
   const [comment] = await findComments(context, viewerId, [commentId]);
-  if (!comment) throw createCommentNotFoundError(commentId);
+  if (!comment) throw createNotFoundError('comment', commentId);
   return comment;
 }
 
@@ -46,10 +43,15 @@ async function notifyAboutComment(
   await withdrawNotifications(context, transaction, { ...source, type: 'comment' });
   await replaceMentions(context, transaction, { ...comment, commentId: comment.id });
 
-  const mentionNotification: unknown = await transaction('notifications')
-    .where({ ...source, type: 'mention', userId: postAuthorId, withdrawn: false })
-    .first('id');
-  if (comment.hidden || mentionNotification) return;
+  const isAuthorMentioned = await hasRows(
+    transaction('notifications').where({
+      ...source,
+      type: 'mention',
+      userId: postAuthorId,
+      withdrawn: false,
+    }),
+  );
+  if (comment.hidden || isAuthorMentioned) return;
   await notifyRiders(context, transaction, {
     ...source,
     type: 'comment',
@@ -85,14 +87,14 @@ export async function updateComment(
     const comment = await transaction<StoredComment>('comments')
       .where({ id: commentId, authorId })
       .first();
-    if (!comment) throw createCommentNotFoundError(commentId);
+    if (!comment) throw createNotFoundError('comment', commentId);
     // The post is locked before the comment, in the same order as by a deletion of the post.
     const post = await lockVisiblePost(transaction, authorId, comment.postId);
     await assertNotRemovedFromPostGroup(transaction, authorId, comment.postId);
     const updatedCount = await transaction('comments')
       .where({ id: commentId })
       .update({ text, isEdited: transaction.raw('"isEdited" or text <> ?', [text]) });
-    if (updatedCount === 0) throw createCommentNotFoundError(commentId);
+    if (updatedCount === 0) throw createNotFoundError('comment', commentId);
     await notifyAboutComment(context, transaction, { ...comment, text }, post.authorId);
   });
   return getComment(context, authorId, commentId);

@@ -2,8 +2,8 @@ import { extractHashtags, type LikeState, type Post, type StoredPhoto } from '@k
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import type { SortOrder } from '../../db/pagination';
-import { ApiError } from '../../http/ApiError';
+import { createChronologicalOrder } from '../../db/pagination';
+import { createNotFoundError } from '../../http/ApiError';
 import { selectGroupReference } from '../groups/groupSummaries';
 import { signPhotoUrls } from '../media/photoUrls';
 import { findVisibleRideSummaries } from '../rides/visibleRides';
@@ -17,16 +17,7 @@ export interface PostRow extends AuthoredTextRow, LikeState {
   group: Post['group'];
 }
 
-export const NEWEST_POST_FIRST: SortOrder<PostRow> = {
-  columns: ['posts.createdAt', 'posts.id'],
-  direction: 'desc',
-  valueType: 'timestamp',
-  getCursorValues: (post) => [post.createdAt, post.id],
-};
-
-export function createPostNotFoundError(postId: string): ApiError {
-  return new ApiError('not_found', `post ${postId} does not exist or is not visible`);
-}
+export const NEWEST_POST_FIRST = createChronologicalOrder<PostRow>('posts', 'desc');
 
 /** The select list that gives a `PostRow`. */
 export function selectPostColumns(db: Knex, viewerId: string): (string | Knex.Raw)[] {
@@ -63,7 +54,7 @@ export async function lockVisiblePost(
     .where(isVisiblePost(viewerId))
     .forKeyShare('posts')
     .first<{ authorId: string } | undefined>('posts.authorId');
-  if (!post) throw createPostNotFoundError(postId);
+  if (!post) throw createNotFoundError('post', postId);
   return post;
 }
 

@@ -3,17 +3,13 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
+import { createNotFoundError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertActiveMember, assertNotRemovedFromPostGroup } from '../groups/groupAccess';
 import { claimPhotos } from '../media/claimPhotos';
 import { withdrawNotifications } from '../notifications/notificationService';
 import { replaceMentions } from './mentionService';
-import {
-  buildVisiblePostsQuery,
-  createPostNotFoundError,
-  serializePosts,
-  type PostRow,
-} from './postQueries';
+import { buildVisiblePostsQuery, serializePosts, type PostRow } from './postQueries';
 import { isVisiblePost } from './postVisibility';
 import { replacePostTags } from './tagQueries';
 
@@ -43,7 +39,7 @@ export async function getPost(
 ): Promise<Post> {
   const rows: PostRow[] = await buildVisiblePostsQuery(context.db, viewerId).where({ id: postId });
   const [post] = await serializePosts(context, viewerId, rows);
-  if (!post) throw createPostNotFoundError(postId);
+  if (!post) throw createNotFoundError('post', postId);
   return post;
 }
 
@@ -83,7 +79,7 @@ export async function updatePost(
       .where(isVisiblePost(authorId))
       .update({ ...fields, photos, isEdited })
       .returning<StoredPost[]>('*');
-    if (!post) throw createPostNotFoundError(postId);
+    if (!post) throw createNotFoundError('post', postId);
     await indexPostText(context, transaction, post);
   });
   return getPost(context, authorId, postId);

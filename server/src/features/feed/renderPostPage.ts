@@ -1,5 +1,6 @@
 import type { Language } from '@kelok/core';
 
+import { html } from '../../http/html';
 import { renderAppLinkPage } from '../../http/renderAppLinkPage';
 
 const TEXTS: Record<Language, [title: string, hint: string]> = {
@@ -14,6 +15,6 @@ const TEXTS: Record<Language, [title: string, hint: string]> = {
 /** Posts are for members only, so the page shows nothing of one, not even whether it exists. */
 export function renderPostPage(postId: string, language: Language): string {
   const [title, hint] = TEXTS[language];
-  const footerHtml = `<p>${hint}</p>`;
-  return renderAppLinkPage({ language, appPath: `post/${postId}`, title, footerHtml });
+  const footer = html`<p>${hint}</p>`;
+  return renderAppLinkPage({ language, appPath: `post/${postId}`, title, footer });
 }

@@ -11,7 +11,7 @@ import {
   saveServiceEntry,
 } from './serviceLog';
 
-function getKey(input: {
+function getMotorcycleKey(input: {
   viewer: { id: string };
   params: { motorcycleId: string };
 }): OwnMotorcycleKey {
@@ -23,28 +23,33 @@ export const garageRoutes = [
     listOwnMotorcycles(context, viewer.id),
   ),
   defineRoute(endpoints.save, 'contributor', (context, input) =>
-    saveMotorcycle(context, getKey(input), input.body),
+    saveMotorcycle(context, getMotorcycleKey(input), input.body),
   ),
   defineRoute(endpoints.delete, 'signedIn', (context, input) =>
-    deleteMotorcycle(context, getKey(input)),
+    deleteMotorcycle(context, getMotorcycleKey(input)),
   ),
   defineRoute(endpoints.setOdometer, 'signedIn', (context, input) =>
-    setOdometer(context, getKey(input), input.body),
+    setOdometer(context, getMotorcycleKey(input), input.body),
   ),
   defineRoute(endpoints.listEntries, 'signedIn', ({ db }, input) =>
-    listServiceEntries(db, getKey(input), input.query),
+    listServiceEntries(db, getMotorcycleKey(input), input.query),
   ),
   defineRoute(endpoints.saveEntry, 'signedIn', (context, input) =>
-    saveServiceEntry(context, getKey(input), { ...input.body, id: input.params.entryId }),
+    saveServiceEntry(context, getMotorcycleKey(input), { ...input.body, id: input.params.entryId }),
   ),
   defineRoute(endpoints.deleteEntry, 'signedIn', (context, input) =>
-    deleteServiceLogRow(context, getKey(input), 'service_entries', input.params.entryId),
+    deleteServiceLogRow(context, getMotorcycleKey(input), 'service_entries', input.params.entryId),
   ),
   defineRoute(endpoints.saveReminder, 'signedIn', (context, input) =>
-    saveReminder(context, getKey(input), { ...input.body, id: input.params.reminderId }),
+    saveReminder(context, getMotorcycleKey(input), { ...input.body, id: input.params.reminderId }),
   ),
   defineRoute(endpoints.deleteReminder, 'signedIn', (context, input) =>
-    deleteServiceLogRow(context, getKey(input), 'service_reminders', input.params.reminderId),
+    deleteServiceLogRow(
+      context,
+      getMotorcycleKey(input),
+      'service_reminders',
+      input.params.reminderId,
+    ),
   ),
   defineRoute(endpoints.getRideMotorcycle, 'signedIn', ({ db }, { viewer, params }) =>
     getRideMotorcycle(db, { id: params.rideId, userId: viewer.id }),

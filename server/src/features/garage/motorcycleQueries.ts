@@ -2,7 +2,8 @@ import type { Motorcycle, MotorcycleFields, OwnMotorcycle, StoredPhoto } from '@
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { ApiError } from '../../http/ApiError';
+import { hasRows } from '../../db/hasRows';
+import { createNotFoundError } from '../../http/ApiError';
 import { signPhotoUrl } from '../media/photoUrls';
 
 /** Identifies a motorcycle together with its owner, so that a query cannot reach another rider's. */
@@ -29,10 +30,6 @@ const PRIVATE_COLUMNS_SQL = `
     from service_entries entry, lower(case when kind = 'other' then description end) as name
     where "motorcycleId" = motorcycles.id
     order by kind, name, date desc, "odometerKm" desc)) as "latestEntries"`;
-
-function createNotFoundError({ id }: OwnMotorcycleKey): ApiError {
-  return new ApiError('not_found', `motorcycle ${id} is not in the garage of this account`);
-}
 
 /** The last one ridden comes first. */
 export function buildGarageQuery(db: Knex, userId: string): Knex.QueryBuilder {
@@ -65,7 +62,7 @@ export async function getOwnMotorcycle(
   key: OwnMotorcycleKey,
 ): Promise<OwnMotorcycle> {
   const [motorcycle] = await fetchOwnMotorcycles(context, context.db('motorcycles').where(key));
-  if (!motorcycle) throw createNotFoundError(key);
+  if (!motorcycle) throw createNotFoundError('motorcycle', key.id);
   return motorcycle;
 }
 
@@ -83,5 +80,6 @@ export async function listPublicMotorcycles(
 }
 
 export async function assertOwnMotorcycle(db: Knex, key: OwnMotorcycleKey): Promise<void> {
-  if (!(await db('motorcycles').where(key).first('id'))) throw createNotFoundError(key);
+  if (!(await hasRows(db('motorcycles').where(key))))
+    throw createNotFoundError('motorcycle', key.id);
 }

@@ -10,7 +10,7 @@ import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
-import { lockUser } from '../account/userQueries';
+import { runWithUserLock } from '../account/userQueries';
 import { claimPhoto } from '../media/claimPhotos';
 import { getOwnMotorcycle, type OwnMotorcycleKey } from './motorcycleQueries';
 
@@ -23,10 +23,7 @@ export async function changeGarage(
   applyChange: (transaction: Knex.Transaction) => Promise<unknown>,
 ): Promise<void> {
   await rateLimiter.consume(CHANGE_LIMIT, userId);
-  await db.transaction(async (transaction) => {
-    await lockUser(transaction, userId);
-    await applyChange(transaction);
-  });
+  await runWithUserLock(db, userId, applyChange);
 }
 
 export async function saveMotorcycle(

@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
 import { isActiveRider } from '../visibility/visibilityConditions';
 import type { GroupMemberKey } from './groupAccess';
 import { buildOtherAdminsQuery } from './groupQueries';
@@ -22,8 +23,7 @@ async function ensureOtherAdmin(
   transaction: Knex,
   rider: GroupMemberKey,
 ): Promise<boolean> {
-  const otherAdmin: unknown = await buildOtherAdminsQuery(transaction, rider).first('userId');
-  if (otherAdmin) return true;
+  if (await hasRows(buildOtherAdminsQuery(transaction, rider))) return true;
 
   const successor = await transaction('group_members')
     .where({ groupId: rider.groupId, state: 'active' })

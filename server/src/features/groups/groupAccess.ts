@@ -1,16 +1,13 @@
 import type { GroupMembership } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { ApiError } from '../../http/ApiError';
+import { hasRows } from '../../db/hasRows';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { isReadableGroup } from '../visibility/groupVisibility';
 
 export interface GroupMemberKey {
   groupId: string;
   userId: string;
-}
-
-export function createGroupNotFoundError(groupId: string): ApiError {
-  return new ApiError('not_found', `group ${groupId} does not exist or is not visible`);
 }
 
 export function createRemovedError(groupId: string): ApiError {
@@ -43,11 +40,10 @@ export async function assertGroupReadable(
   db: Knex,
   { groupId, userId }: GroupMemberKey,
 ): Promise<void> {
-  const group: unknown = await db('groups')
-    .where({ id: groupId })
-    .where(isReadableGroup(userId, 'groups.id'))
-    .first('id');
-  if (!group) throw createGroupNotFoundError(groupId);
+  const isReadable = await hasRows(
+    db('groups').where({ id: groupId }).where(isReadableGroup(userId, 'groups.id')),
+  );
+  if (!isReadable) throw createNotFoundError('group', groupId);
 }
 
 /** A removed member can still read a public group, but can add no text to its posts. */

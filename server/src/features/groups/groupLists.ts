@@ -2,7 +2,7 @@ import { MAX_GROUP_COUNT, type ListedGroup, type Page, type PageQuery } from '@k
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
 import { filterBySearchText } from '../../db/textSearch';
 import { isActiveMember } from '../visibility/groupVisibility';
 import { assertRiderVisible } from '../visibility/riderVisibility';
@@ -25,13 +25,7 @@ async function fetchGroupPage(
   pageQuery: PageQuery,
 ): Promise<Page<ListedGroup>> {
   const page = await fetchPage(query, LARGEST_FIRST, pageQuery);
-  return { ...page, items: page.items.map((row) => serializeGroup(context, row)) };
-}
-
-export function buildGroupSearchQuery(db: Knex, viewerId: string, text: string): Knex.QueryBuilder {
-  return buildListedGroupsQuery(db, viewerId)
-    .where('groups.hidden', false)
-    .modify(filterBySearchText, 'searchText', text);
+  return mapPage(page, (row) => serializeGroup(context, row));
 }
 
 export function searchGroups(
@@ -39,7 +33,10 @@ export function searchGroups(
   viewerId: string,
   { text, ...pageQuery }: PageQuery & { text: string },
 ): Promise<Page<ListedGroup>> {
-  return fetchGroupPage(context, buildGroupSearchQuery(context.db, viewerId, text), pageQuery);
+  const query = buildListedGroupsQuery(context.db, viewerId)
+    .where('groups.hidden', false)
+    .modify(filterBySearchText, 'searchText', text);
+  return fetchGroupPage(context, query, pageQuery);
 }
 
 export async function listRiderGroups(

@@ -1,5 +1,4 @@
 import type { GroupPostFilter, Page, PageQuery, Post } from '@kelok/core';
-import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { fetchPostPage } from '../feed/postLists';
@@ -7,22 +6,17 @@ import { buildVisiblePostsQuery } from '../feed/postQueries';
 import { deletePost } from '../feed/postService';
 import { assertGroupAdmin, assertGroupReadable, type GroupMemberKey } from './groupAccess';
 
-export function buildGroupPostsQuery(
-  db: Knex,
-  { groupId, userId }: GroupMemberKey,
-  filter: GroupPostFilter,
-): Knex.QueryBuilder {
-  const query = buildVisiblePostsQuery(db, userId).where('posts.groupId', groupId);
-  return filter === 'photos' ? query.whereRaw(`posts.photos <> '[]'`) : query;
-}
-
 export async function listGroupPosts(
   context: ServerContext,
   viewer: GroupMemberKey,
   { filter, ...pageQuery }: PageQuery & { filter: GroupPostFilter },
 ): Promise<Page<Post>> {
   await assertGroupReadable(context.db, viewer);
-  const query = buildGroupPostsQuery(context.db, viewer, filter);
+  const query = buildVisiblePostsQuery(context.db, viewer.userId).where(
+    'posts.groupId',
+    viewer.groupId,
+  );
+  if (filter === 'photos') query.whereRaw(`posts.photos <> '[]'`);
   return fetchPostPage(context, viewer.userId, query, pageQuery);
 }
 

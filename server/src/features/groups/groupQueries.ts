@@ -2,8 +2,9 @@ import { buildEndpointPath, inviteCodeEndpoints, type Group, type ListedGroup } 
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { createNotFoundError } from '../../http/ApiError';
 import { isActiveRider, isVisibleRider } from '../visibility/visibilityConditions';
-import { createGroupNotFoundError, type GroupMemberKey } from './groupAccess';
+import type { GroupMemberKey } from './groupAccess';
 import { GROUP_SUMMARY_COLUMNS, serializeGroup, type GroupSummaryRow } from './groupSummaries';
 
 export type ListedGroupRow = GroupSummaryRow & Pick<ListedGroup, 'description' | 'membership'>;
@@ -64,7 +65,7 @@ export async function getGroup(context: ServerContext, viewer: GroupMemberKey): 
       db.raw('?::int as "requestCount"', [requestCount]),
       db.raw('exists ? as "hasOtherAdmin"', [buildOtherAdminsQuery(db, viewer)]),
     );
-  if (!row) throw createGroupNotFoundError(groupId);
+  if (!row) throw createNotFoundError('group', groupId);
 
   const { inviteCode: code, hasOtherAdmin, ...group } = serializeGroup(context, row);
   const isMember = group.membership?.state === 'active';

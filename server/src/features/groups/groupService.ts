@@ -2,6 +2,7 @@ import type { GroupUpdate, NewGroup } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
 import { insertOnce } from '../../db/insertOnce';
 import { ApiError } from '../../http/ApiError';
 import { hasOpenState } from '../events/eventQueries';
@@ -117,8 +118,7 @@ export async function eraseGroup(
 
 export function deleteGroup(context: ServerContext, admin: GroupMemberKey): Promise<void> {
   return runWithGroupLock(context.db, admin.groupId, async (transaction) => {
-    const group: unknown = await transaction('groups').where({ id: admin.groupId }).first('id');
-    if (!group) return;
+    if (!(await hasRows(transaction('groups').where({ id: admin.groupId })))) return;
     await assertGroupAdmin(transaction, admin);
     await eraseGroup(context, transaction, admin.groupId);
   });

@@ -1,7 +1,7 @@
 import type { GroupRider, MembershipState, Page, PageQuery } from '@kelok/core';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
 import { buildRiderSearchQuery } from '../riders/riderSearch';
 import { serializeRiderSummary, type RiderSummaryRow } from '../riders/riderSummaries';
 import { isActiveRider, isVisibleRider } from '../visibility/visibilityConditions';
@@ -45,7 +45,7 @@ export async function listMembers(
     .select('users.id', 'username', 'avatar', 'locationText', 'stateChangedAt')
     .select(selectMembership(db, viewer.groupId, db.ref('users.id')));
   const page = await fetchPage(query, OLDEST_FIRST, pageQuery);
-  return { ...page, items: page.items.map((row) => serializeGroupRider(context, row)) };
+  return mapPage(page, (row) => serializeGroupRider(context, row));
 }
 
 export async function searchInvitees(

@@ -6,11 +6,11 @@ import {
 } from '@kelok/core';
 
 import type { ServerContext } from '../../context';
-import { ApiError } from '../../http/ApiError';
-import { assertRiderVisible, createRiderNotFoundError } from '../visibility/riderVisibility';
+import { hasRows } from '../../db/hasRows';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
+import { assertRiderVisible } from '../visibility/riderVisibility';
 import {
   assertGroupAdmin,
-  createGroupNotFoundError,
   createRemovedError,
   findMembership,
   type GroupMemberKey,
@@ -31,7 +31,7 @@ export function joinGroup(
     const group = await transaction('groups')
       .where({ id: groupId })
       .first<Pick<GroupFields, 'visibility'> | undefined>('visibility');
-    if (!group) throw createGroupNotFoundError(groupId);
+    if (!group) throw createNotFoundError('group', groupId);
     const currentState = (await findMembership(transaction, rider))?.state;
     if (currentState === 'active') return;
     if (currentState === 'removed') throw createRemovedError(groupId);
@@ -75,8 +75,8 @@ export async function changeMember(
   }
   await runWithGroupLock(context.db, groupId, async (transaction) => {
     await assertGroupAdmin(transaction, { groupId, userId: adminId });
-    const user: unknown = await transaction('users').where({ id: userId }).first('id');
-    if (!user) throw createRiderNotFoundError(userId);
+    const isKnownUser = await hasRows(transaction('users').where({ id: userId }));
+    if (!isKnownUser) throw createNotFoundError('rider', userId);
     if (action === 'invite') await assertRiderVisible(transaction, adminId, userId);
 
     const current = (await findMembership(transaction, rider)) ?? null;

@@ -1,5 +1,6 @@
 import { formatInviteCode, type Language } from '@kelok/core';
 
+import { html } from '../../http/html';
 import { renderAppLinkPage } from '../../http/renderAppLinkPage';
 
 const TEXTS: Record<Language, [title: string, hint: string]> = {
@@ -11,9 +12,9 @@ const TEXTS: Record<Language, [title: string, hint: string]> = {
   ms: ['Anda dijemput ke kumpulan', 'Atau masukkan kod ini di tab Kumpulan aplikasi Kelok.'],
 };
 
-/** `code` has passed `inviteCodeSchema`, and so holds letters and digits only. */
 export function renderInvitePage(code: string, language: Language): string {
   const [title, hint] = TEXTS[language];
-  const footerHtml = `<p>${hint}</p><code>${formatInviteCode(code)}</code>`;
-  return renderAppLinkPage({ language, appPath: `invite/${code}`, title, footerHtml });
+  const footer = html`<p>${hint}</p>
+    <code>${formatInviteCode(code)}</code>`;
+  return renderAppLinkPage({ language, appPath: `invite/${code}`, title, footer });
 }

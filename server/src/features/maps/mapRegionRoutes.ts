@@ -15,6 +15,6 @@ export const mapRegionRoutes = [
       ({ region }) => region.id === id && region.checksum === checksum,
     );
     if (!regionFile) throw new ApiError('not_found', `region ${id} has no version ${checksum}`);
-    await sendFile(response, regionFile.path, 'application/vnd.pmtiles');
+    await sendFile(response, regionFile.path, mapRegionEndpoints.download.rawResponse.contentType);
   }),
 ];

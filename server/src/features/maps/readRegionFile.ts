@@ -4,6 +4,8 @@ import { parse } from 'node:path';
 
 import { CHECKSUM_BLOCK_BYTE_COUNT, mapRegionSchema, type MapRegion } from '@kelok/core';
 
+import { calculateSha256 } from '../../cryptography';
+
 /** The layout of a PMTiles version 3 header. */
 const HEADER = {
   byteCount: 127,
@@ -45,7 +47,7 @@ async function calculateChecksum(file: FileHandle, byteCount: number): Promise<s
   const block = Buffer.alloc(CHECKSUM_BLOCK_BYTE_COUNT);
   for (let position = 0; position < byteCount; position += block.length) {
     const { bytesRead } = await file.read(block, { position });
-    hash.update(createHash('sha256').update(block.subarray(0, bytesRead)).digest());
+    hash.update(calculateSha256(block.subarray(0, bytesRead)));
   }
   return hash.digest('hex');
 }
@@ -57,7 +59,7 @@ export async function readRegionFile(path: string): Promise<MapRegion> {
   try {
     const { size: byteCount } = await file.stat();
     return mapRegionSchema.parse({
-      id: createHash('sha256').update(name).digest('hex').slice(0, 16),
+      id: calculateSha256(name).toString('hex').slice(0, 16),
       name,
       byteCount,
       bounds: await readBounds(file, byteCount),

@@ -62,12 +62,11 @@ function filterByAreaAndPrice(db: Knex, query: Knex.QueryBuilder, search: Listin
   return distanceM;
 }
 
-/** The arguments of `fetchNearestPage` for a search. */
-export function buildBrowseQuery(
+export function fetchBrowsePage(
   db: Knex,
   viewerId: string,
   search: ListingSearch,
-): { query: Knex.QueryBuilder; distance: Knex.Raw } {
+): Promise<Page<ListingSummaryRow>> {
   const { text, category, condition, currency, sort } = search;
   const query = selectListingSummaries(db, viewerId)
     // Literals, because the partial indexes have this predicate.
@@ -77,19 +76,6 @@ export function buildBrowseQuery(
   if (condition) query.where({ condition });
   const applyBounds = sort === 'nearest' && !currency ? filterByArea : filterByAreaAndPrice;
   const distanceM = applyBounds(db, query, search);
-  return { query, distance: sort === 'nearest' ? distanceM : db.raw(AXIS_ORDERS[sort]) };
-}
-
-export function fetchBrowsePage(
-  db: Knex,
-  viewerId: string,
-  search: ListingSearch,
-): Promise<Page<ListingSummaryRow>> {
-  const { query, distance } = buildBrowseQuery(db, viewerId, search);
-  return fetchNearestPage<ListingSummaryRow>(
-    db,
-    query,
-    { distance, idColumn: 'listings.id' },
-    search,
-  );
+  const distance = sort === 'nearest' ? distanceM : db.raw(AXIS_ORDERS[sort]);
+  return fetchNearestPage(db, query, { distance, idColumn: 'listings.id' }, search);
 }

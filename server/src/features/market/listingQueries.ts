@@ -7,7 +7,7 @@ import {
 } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { createChronologicalOrder, fetchPage, type SortOrder } from '../../db/pagination';
 import { selectRiderSummary, type RiderSummaryRow } from '../riders/riderSummaries';
 import { isVisibleContent } from '../visibility/visibilityConditions';
 
@@ -31,12 +31,7 @@ const SUMMARY_COLUMNS = Object.keys(listingSummarySchema.omit({ photoUrls: true 
   .concat('photos')
   .map((name) => `listings.${name}`);
 
-const NEWEST_FIRST: SortOrder<ListingSummaryRow> = {
-  columns: ['listings.createdAt', 'listings.id'],
-  direction: 'desc',
-  valueType: 'timestamp',
-  getCursorValues: (listing) => [listing.createdAt, listing.id],
-};
+const NEWEST_FIRST = createChronologicalOrder<ListingSummaryRow>('listings', 'desc');
 
 const LAST_SAVED_FIRST: SortOrder<SavedListingRow> = {
   columns: ['saved.savedAt', 'saved.listingId'],

@@ -9,13 +9,14 @@ import { subDays } from 'date-fns';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
+import { createNotFoundError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
 import { endOffers, transitionOffers } from '../chat/offerStates';
 import { claimPhotos } from '../media/claimPhotos';
 import { findVisibleListing } from './listingQueries';
-import { createListingNotFoundError, lockOwnListing } from './lockedListing';
+import { lockOwnListing } from './lockedListing';
 import { publishListingChange } from './publishListingChange';
 import { serializeListing } from './serializeListing';
 
@@ -41,7 +42,7 @@ export async function getListing(
   listingId: string,
 ): Promise<Listing> {
   const listing = await findVisibleListing(context.db, viewerId, listingId);
-  if (!listing) throw createListingNotFoundError(listingId);
+  if (!listing) throw createNotFoundError('listing', listingId);
   return serializeListing(context, listing);
 }
 
@@ -108,7 +109,7 @@ export async function saveListing(
 ): Promise<void> {
   await context.rateLimiter.consume(SAVE_LIMIT, userId);
   const listing = await findVisibleListing(context.db, userId, listingId);
-  if (!listing) throw createListingNotFoundError(listingId);
+  if (!listing) throw createNotFoundError('listing', listingId);
   await context
     .db('saved_listings')
     .insert({ userId, listingId, savedAt: context.clock.now() })

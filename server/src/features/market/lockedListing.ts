@@ -1,7 +1,7 @@
 import type { Currency, ListingState, OfferTerms } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { ApiError } from '../../http/ApiError';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 
 export interface LockedListing {
   id: string;
@@ -11,10 +11,6 @@ export interface LockedListing {
   state: ListingState;
   hidden: boolean;
   createdAt: Date;
-}
-
-export function createListingNotFoundError(listingId: string | null): ApiError {
-  return new ApiError('not_found', `listing ${listingId} does not exist or is not visible`);
 }
 
 /** Every change to a listing or its offers takes this lock, and takes it before any thread's. */
@@ -34,7 +30,7 @@ export async function lockListing(
       'hidden',
       'createdAt',
     );
-  if (!listing) throw createListingNotFoundError(listingId);
+  if (!listing) throw createNotFoundError('listing', listingId);
   return listing;
 }
 
@@ -59,6 +55,6 @@ export async function lockOwnListing(
   id: string,
 ): Promise<LockedListing> {
   const listing = await lockListing(transaction, id);
-  if (listing.sellerId !== sellerId) throw createListingNotFoundError(id);
+  if (listing.sellerId !== sellerId) throw createNotFoundError('listing', id);
   return listing;
 }

@@ -1,6 +1,7 @@
 import type { Listing, ListingSummary, Page } from '@kelok/core';
 
 import type { ServerContext } from '../../context';
+import { mapPage } from '../../db/pagination';
 import { signPhotoUrls } from '../media/photoUrls';
 import { serializeRiderSummary } from '../riders/riderSummaries';
 import type { ListingRow, ListingSummaryRow } from './listingQueries';
@@ -25,9 +26,9 @@ function serializeSummary(context: ServerContext, row: ListingSummaryRow): Listi
 
 export function serializeListingPage(
   context: ServerContext,
-  { items, nextCursor }: Page<ListingSummaryRow>,
+  page: Page<ListingSummaryRow>,
 ): Page<ListingSummary> {
-  return { items: items.map((row) => serializeSummary(context, row)), nextCursor };
+  return mapPage(page, (row) => serializeSummary(context, row));
 }
 
 export function serializeListing(context: ServerContext, row: ListingRow): Listing {

@@ -2,7 +2,7 @@ import { PHOTO_SIZES, type PhotoSize, type StoredPhoto } from '@kelok/core';
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { ProcessedImage } from './processImage';
 
 export function getObjectKey(mediaId: string, size: PhotoSize): string {
@@ -41,6 +41,6 @@ export async function readPhoto(
   size: PhotoSize,
 ): Promise<Buffer> {
   const content = await mediaStorage.readObject(getObjectKey(mediaId, size));
-  if (!content) throw new ApiError('not_found', `photo ${mediaId} does not exist`);
+  if (!content) throw createNotFoundError('photo', mediaId);
   return content;
 }

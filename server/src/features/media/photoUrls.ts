@@ -1,8 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import { formatPhotoUrl, type StoredPhoto } from '@kelok/core';
 
+import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
+import { createSignature, isSameSignature } from '../../cryptography';
 import { ApiError } from '../../http/ApiError';
 
 /** A URL is the same throughout one window, so a refetch reloads no image. It lasts one more. */
@@ -12,10 +12,9 @@ const SIGNATURE_LENGTH = 22;
 
 type SigningContext = Pick<ServerContext, 'config' | 'clock'>;
 
-function createSignature(secretKey: string, mediaId: string, expires: number): string {
-  return createHmac('sha256', secretKey)
-    .update(`media:${mediaId}:${expires}`)
-    .digest('base64url')
+function createUrlSignature(config: Config, mediaId: string, expires: number): string {
+  return createSignature(config, `media:${mediaId}:${expires}`)
+    .toString('base64url')
     .slice(0, SIGNATURE_LENGTH);
 }
 
@@ -29,7 +28,7 @@ export function signPhotoUrl(
   if (!photo) return null;
   const windowIndex = Math.floor(clock.now().getTime() / 1000 / URL_WINDOW_S);
   const expires = (windowIndex + 2) * URL_WINDOW_S;
-  const signature = createSignature(config.SECRET_KEY, photo.id, expires);
+  const signature = createUrlSignature(config, photo.id, expires);
   return formatPhotoUrl(config.PUBLIC_URL, photo, { expires, signature });
 }
 
@@ -42,9 +41,8 @@ export function assertValidSignature(
   mediaId: string,
   { expires, signature }: { expires: number; signature: string },
 ): void {
-  const expected = Buffer.from(createSignature(config.SECRET_KEY, mediaId, expires));
-  const actual = Buffer.from(signature);
-  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) {
+  const expected = Buffer.from(createUrlSignature(config, mediaId, expires));
+  if (!isSameSignature(Buffer.from(signature), expected)) {
     throw new ApiError('forbidden', 'signature does not match mediaId and expires');
   }
   if (expires * 1000 <= clock.now().getTime()) {

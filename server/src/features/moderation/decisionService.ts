@@ -11,7 +11,8 @@ import { addHours } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { ApiError } from '../../http/ApiError';
+import { hasRows } from '../../db/hasRows';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { lockUser, updateUser, type UserRow } from '../account/userQueries';
 import { deleteUserSessions } from '../auth/sessionQueries';
 import { appointSuccessors } from '../groups/adminSuccession';
@@ -70,10 +71,10 @@ export function decideCase(
   return runWithCase(context.db, moderatorId, caseId, async (transaction, reportCase) => {
     const action = { ...decision, caseId, moderatorId, userId: reportCase.authorId };
     if (reportCase.state !== 'open') {
-      const sameAction: unknown = await transaction('moderation_actions')
-        .where({ ...action, liftedAt: null })
-        .first('id');
-      if (sameAction) return;
+      const isRepeated = await hasRows(
+        transaction('moderation_actions').where({ ...action, liftedAt: null }),
+      );
+      if (isRepeated) return;
       throw new ApiError('case_closed', `the state of case ${caseId} is ${reportCase.state}`);
     }
 
@@ -95,12 +96,13 @@ async function reopenCase(
   transaction: Knex.Transaction,
   reportCase: CaseRow,
 ): Promise<void> {
-  const supersedingCase: unknown = await transaction('report_cases')
-    .where({ targetType: reportCase.targetType, targetId: reportCase.targetId })
-    // Removed content has nothing left to review, but a sanctioned rider can have.
-    .whereIn('state', canHideTarget(reportCase) ? ['open', 'actioned'] : ['open'])
-    .first('id');
-  if (supersedingCase) return;
+  const isSuperseded = await hasRows(
+    transaction('report_cases')
+      .where({ targetType: reportCase.targetType, targetId: reportCase.targetId })
+      // Removed content has nothing left to review, but a sanctioned rider can have.
+      .whereIn('state', canHideTarget(reportCase) ? ['open', 'actioned'] : ['open']),
+  );
+  if (isSuperseded) return;
   await saveCase(transaction, { ...reportCase, state: 'open' });
   await setTargetHidden(context, transaction, reportCase, reportCase.isAutoHidden);
 }
@@ -135,7 +137,7 @@ export async function liftAction(
   const action = await db('moderation_actions')
     .where({ id: actionId })
     .first<ActionRow | undefined>();
-  if (!action) throw new ApiError('not_found', `action ${actionId} does not exist`);
+  if (!action) throw createNotFoundError('action', actionId);
 
   await runWithCase(db, moderatorId, action.caseId, async (transaction, reportCase) => {
     const liftedCount = await transaction('moderation_actions')

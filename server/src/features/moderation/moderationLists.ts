@@ -2,7 +2,7 @@ import type { LoggedModerationAction, Page, PageQuery, ReportCase } from '@kelok
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, type SortOrder } from '../../db/pagination';
+import { createChronologicalOrder, fetchPage, mapPage } from '../../db/pagination';
 import {
   selectReportedContent,
   serializeReportedContent,
@@ -12,18 +12,6 @@ import {
 const HISTORY_LENGTH = 5;
 
 type ListedRow<Item> = RowWithContent<Omit<Item, 'createdAt'>> & { createdAt: Date };
-
-function createTimeOrder<Row extends { id: string; createdAt: Date }>(
-  tableName: string,
-  direction: 'asc' | 'desc',
-): SortOrder<Row> {
-  return {
-    columns: [`${tableName}.createdAt`, `${tableName}.id`],
-    direction,
-    valueType: 'timestamp',
-    getCursorValues: (row) => [row.createdAt, row.id],
-  };
-}
 
 function selectActionSummaries(db: Knex): Knex.QueryBuilder {
   return db('moderation_actions as action')
@@ -61,9 +49,9 @@ export async function listQueue(
     .select(db.raw('to_json(array(select item from ? item)) as reasons', [reasons]))
     .select(db.raw('to_json(array(select item from ? item)) as "authorHistory"', [history]));
 
-  const order = createTimeOrder<ListedRow<ReportCase>>('report_cases', 'asc');
+  const order = createChronologicalOrder<ListedRow<ReportCase>>('report_cases', 'asc');
   const page = await fetchPage(query, order, pageQuery);
-  const items = page.items.map((row) => ({
+  return mapPage(page, (row) => ({
     ...row,
     ...serializeReportedContent(context, row),
     createdAt: row.createdAt.toISOString(),
@@ -72,7 +60,6 @@ export async function listQueue(
       createdAt: new Date(action.createdAt).toISOString(),
     })),
   }));
-  return { ...page, items };
 }
 
 export async function listActions(
@@ -88,12 +75,11 @@ export async function listActions(
     .select(selectReportedContent(context.db))
     .select('moderator.username as moderatorUsername', 'lifter.username as liftedByUsername');
 
-  const order = createTimeOrder<ListedRow<LoggedModerationAction>>('action', 'desc');
+  const order = createChronologicalOrder<ListedRow<LoggedModerationAction>>('action', 'desc');
   const page = await fetchPage(query, order, pageQuery);
-  const items = page.items.map((row) => ({
+  return mapPage(page, (row) => ({
     ...row,
     ...serializeReportedContent(context, row),
     createdAt: row.createdAt.toISOString(),
   }));
-  return { ...page, items };
 }

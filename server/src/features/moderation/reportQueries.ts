@@ -2,7 +2,7 @@ import type { Report, ReportTarget } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
-import { ApiError } from '../../http/ApiError';
+import { createNotFoundError } from '../../http/ApiError';
 import type { Snapshot } from './reportTargets';
 
 export interface CaseRow extends ReportTarget {
@@ -28,7 +28,7 @@ export function runWithTargetLock<Result>(
 
 export async function getCase(db: Knex, caseId: string): Promise<CaseRow> {
   const reportCase = await db<CaseRow>('report_cases').where({ id: caseId }).first();
-  if (!reportCase) throw new ApiError('not_found', `case ${caseId} does not exist`);
+  if (!reportCase) throw createNotFoundError('case', caseId);
   return reportCase;
 }
 

@@ -5,7 +5,7 @@ import { AUTO_HIDE_REPORTER_COUNT, type NewReport, type Report } from '@kelok/co
 
 import type { ServerContext } from '../../context';
 import { insertOnce } from '../../db/insertOnce';
-import { ApiError } from '../../http/ApiError';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import {
   countCaseReports,
@@ -48,9 +48,7 @@ export async function fileReport(
     if (previous?.state === 'open' || previous?.id === id) return serializeReport(previous);
 
     const content = await findReportedContent(transaction, reporterId, target);
-    if (!content) {
-      throw new ApiError('not_found', `targetId ${target.targetId} is not a visible target`);
-    }
+    if (!content) throw createNotFoundError(target.targetType, target.targetId);
     const { authorId, snapshot } = content;
     if (authorId === reporterId)
       throw new ApiError('forbidden', 'targetId belongs to the reporter');

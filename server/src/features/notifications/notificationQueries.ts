@@ -7,8 +7,8 @@ import type { Knex } from 'knex';
 
 import { isActiveRider, isVisibleRider, type Condition } from '../visibility/visibilityConditions';
 
-/** Identifies an event. A recipient gets one notification for each key. */
-export interface EventKey {
+/** A recipient gets one notification for each key. */
+export interface NotificationKey {
   type: NotificationType;
   /** The rider who caused it, or null when none did, as for an achievement. */
   actorId: string | null;
@@ -33,7 +33,7 @@ export function isRecipient(
 /** Returns the ids of the recipients who had no notification of `event` yet. */
 export async function insertNotifications(
   db: Knex,
-  event: EventKey & { detail: string; createdAt: Date },
+  event: NotificationKey & { detail: string; createdAt: Date },
   userIds: string[],
 ): Promise<string[]> {
   // One array parameter, because a large group would exceed the limit on bound values.
@@ -51,7 +51,7 @@ export async function insertNotifications(
 /** Returns those of `userIds` whose notification had been withdrawn. */
 export async function restoreNotifications(
   db: Knex,
-  key: EventKey,
+  key: NotificationKey,
   detail: string,
   userIds: string[],
 ): Promise<string[]> {

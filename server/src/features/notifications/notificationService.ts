@@ -3,18 +3,18 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import type { Condition } from '../visibility/visibilityConditions';
-import { selectPushJob, type PendingPush } from './notificationJobs';
 import {
   insertNotifications,
   isRecipient,
   restoreNotifications,
-  type EventKey,
+  type NotificationKey,
 } from './notificationQueries';
+import { selectPushJob, type PendingPush } from './pushJobs';
 import { buildPushDevicesQuery } from './pushTokenQueries';
 
 const MAX_DETAIL_LENGTH = 140;
 
-export interface NotificationEvent extends Omit<EventKey, 'sourceId'> {
+export interface NotificationEvent extends Omit<NotificationKey, 'sourceId'> {
   /** A comment or message id, or an achievement code. Defaults to `refId`. */
   sourceId?: string;
   /**
@@ -97,7 +97,7 @@ export async function pushToRiders(
 export function withdrawNotifications(
   context: ServerContext,
   transaction: Knex,
-  filter: Pick<EventKey, 'refId'> & Partial<EventKey & { userId: string }>,
+  filter: Pick<NotificationKey, 'refId'> & Partial<NotificationKey & { userId: string }>,
 ): Promise<void> {
   return withdrawNotificationsWhere(context, transaction, (query) => query.where(filter));
 }

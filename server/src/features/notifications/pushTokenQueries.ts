@@ -1,10 +1,13 @@
 import { getNotificationDefinition, type PushDevice } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { isRecipient, type EventKey } from './notificationQueries';
+import { isRecipient, type NotificationKey } from './notificationQueries';
 
 /** Joins `push_tokens`, `sessions` and `users` for the riders who accept a push of the event. */
-export function buildPushDevicesQuery(db: Knex, { type, actorId }: EventKey): Knex.QueryBuilder {
+export function buildPushDevicesQuery(
+  db: Knex,
+  { type, actorId }: NotificationKey,
+): Knex.QueryBuilder {
   return db('push_tokens')
     .join('sessions', 'sessions.id', 'push_tokens.sessionId')
     .join('users', 'users.id', 'sessions.userId')

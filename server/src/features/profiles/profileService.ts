@@ -2,6 +2,7 @@ import type { Profile } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { createNotFoundError } from '../../http/ApiError';
 import { listPublicMotorcycles } from '../garage/motorcycleQueries';
 import { buildRelationshipQuery, type Relationship } from '../relationships/relationshipLists';
 import {
@@ -10,7 +11,6 @@ import {
   serializeListedRider,
   type ListedRiderRow,
 } from '../riders/listedRiders';
-import { createRiderNotFoundError } from '../visibility/riderVisibility';
 import { acceptsMessagesFrom, isVisibleRider } from '../visibility/visibilityConditions';
 import { listAwards } from './achievementService';
 import { calculateRiderMetrics, type ProfileKey } from './riderStatistics';
@@ -40,7 +40,7 @@ function buildProfileQuery(db: Knex, { viewerId, userId }: ProfileKey): Knex.Que
 export async function getProfile(context: ServerContext, key: ProfileKey): Promise<Profile> {
   const { db } = context;
   const row: ProfileRow | undefined = await buildProfileQuery(db, key).first();
-  if (!row) throw createRiderNotFoundError(key.userId);
+  if (!row) throw createNotFoundError('rider', key.userId);
   const isOwn = key.viewerId === key.userId;
   return {
     ...serializeListedRider(context, row),

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
 import type { RateLimit } from '../../http/RateLimiter';
 import { changeRelationship, deleteFollowAndRequest } from './followService';
 
@@ -16,7 +17,7 @@ export async function blockRider(context: ServerContext, block: Block): Promise<
   const { blockerId, blockedId } = block;
   await context.rateLimiter.consume(CHANGE_LIMIT, blockerId);
   return changeRelationship(context.db, [blockerId, blockedId], async (transaction) => {
-    if (!(await transaction('users').where({ id: blockedId }).first('id'))) return;
+    if (!(await hasRows(transaction('users').where({ id: blockedId })))) return;
     const insertedRows = await transaction('blocks')
       .insert({ ...block, createdAt: context.clock.now() })
       .onConflict()

@@ -2,6 +2,7 @@ import type { FollowState } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { getUser } from '../account/userQueries';
@@ -54,7 +55,7 @@ export async function followRider(context: ServerContext, follow: Follow): Promi
   await context.rateLimiter.consume(FOLLOW_LIMIT, followerId);
   return changeRelationship(context.db, [followerId, followeeId], async (transaction) => {
     await assertRiderVisible(transaction, followerId, followeeId);
-    if (await transaction('follows').where(follow).first()) return 'following';
+    if (await hasRows(transaction('follows').where(follow))) return 'following';
 
     const { approveFollowers } = (await getUser(transaction, followeeId)).privacy;
     // A request can remain from the time when the followee approved followers.

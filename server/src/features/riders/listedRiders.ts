@@ -2,6 +2,7 @@ import type { ListedRider, Page } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { mapPage } from '../../db/pagination';
 import { serializeRiderSummary, type RiderSummaryRow } from './riderSummaries';
 
 export type ListedRiderRow = Omit<ListedRider, 'avatarUrl'> & RiderSummaryRow;
@@ -37,7 +38,7 @@ export function serializeListedRider(context: ServerContext, row: ListedRiderRow
 
 export function serializeRiderPage(
   context: ServerContext,
-  { items, nextCursor }: Page<ListedRiderRow>,
+  page: Page<ListedRiderRow>,
 ): Page<ListedRider> {
-  return { items: items.map((row) => serializeListedRider(context, row)), nextCursor };
+  return mapPage(page, (row) => serializeListedRider(context, row));
 }

@@ -15,6 +15,7 @@ import {
   fetchNearestPage,
   filterWithinRadius,
 } from '../../db/nearestSearch';
+import { mapPage } from '../../db/pagination';
 import type { Viewer } from '../auth/sessionQueries';
 import {
   selectRiderSummary,
@@ -58,11 +59,7 @@ function applyFilters(query: Knex.QueryBuilder, filters: DiscoverFilters): void 
 }
 
 /** It reads only shared columns, so no radius, order or filter can locate a hidden start. */
-export function buildDiscoverQuery(
-  db: Knex,
-  viewerId: string,
-  search: DiscoverSearch,
-): Knex.QueryBuilder {
+function buildDiscoverQuery(db: Knex, viewerId: string, search: DiscoverSearch): Knex.QueryBuilder {
   const area = { lat: search.lat, lng: search.lng, radiusM: search.radiusKm * 1000 };
   // One opaque condition. Separate ones multiply to an estimate of a single row, for which the
   // planner sorts every ride in the radius and does not read the index in order of distance.
@@ -93,10 +90,9 @@ export async function discoverRides(
     { distance: createDistanceExpression(db, createStartPoint(db), query), idColumn: 'rides.id' },
     query,
   );
-  const items = page.items.map(({ sortDistance, rider, ...ride }) => ({
+  return mapPage(page, ({ sortDistance, rider, ...ride }) => ({
     ...serializeRideTimes(ride),
     rider: serializeRiderSummary(context, rider),
     startDistanceM: Math.round(sortDistance),
   }));
-  return { ...page, items };
 }

@@ -16,7 +16,7 @@ import { insertOnce } from '../../db/insertOnce';
 import { createSharedColumnValues, serializeRideTimes, type RowOf } from './rideColumns';
 
 /** Identifies a ride together with its owner, so that a query cannot reach another rider's. */
-interface OwnRideKey {
+export interface OwnRideKey {
   id: string;
   userId: string;
 }

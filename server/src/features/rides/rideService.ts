@@ -12,7 +12,8 @@ import {
 } from '@kelok/core';
 
 import type { ServerContext } from '../../context';
-import { ApiError } from '../../http/ApiError';
+import { mapPage } from '../../db/pagination';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { RateLimit } from '../../http/RateLimiter';
 import { assertNotSuspended, getSuspensionEnd } from '../account/accountStatus';
 import type { Viewer } from '../auth/sessionQueries';
@@ -33,7 +34,7 @@ export async function getRide(
   rideId: string,
 ): Promise<Ride> {
   const ride = await findVisibleRide(context.db, viewer.id, rideId);
-  if (!ride) throw new ApiError('not_found', `ride ${rideId} does not exist or is not visible`);
+  if (!ride) throw createNotFoundError('ride', rideId);
   return {
     ...serializeRideTimes(ride),
     rider: serializeRiderSummary(context, ride.rider),
@@ -71,7 +72,7 @@ export async function listRiderRides(
   pageQuery: PageQuery,
 ): Promise<Page<RideSummary>> {
   const page = await fetchRiderRidePage(db, viewer.id, userId, pageQuery);
-  return { ...page, items: page.items.map(serializeRideTimes) };
+  return mapPage(page, serializeRideTimes);
 }
 
 export async function updateRide(

@@ -2,8 +2,9 @@ import type { AlertPosition, AlertRequest, Page, PageQuery, SafetyAlert } from '
 import type { Knex } from 'knex';
 
 import { insertOnce } from '../../db/insertOnce';
-import { fetchPage, type SortOrder } from '../../db/pagination';
-import { ApiError } from '../../http/ApiError';
+import { createChronologicalOrder, fetchPage } from '../../db/pagination';
+import { createNotFoundError } from '../../http/ApiError';
+import type { Condition } from '../visibility/visibilityConditions';
 
 export interface PositionColumns {
   lat: number | null;
@@ -30,12 +31,7 @@ export interface SafetyAlertRow extends NewAlert {
 /** An alert that a phone raised. */
 export type AlertRow = SafetyAlertRow & Pick<AlertRequest, 'kind'>;
 
-const NEWEST_FIRST: SortOrder<SafetyAlertRow> = {
-  columns: ['createdAt', 'id'],
-  direction: 'desc',
-  valueType: 'timestamp',
-  getCursorValues: (alert) => [alert.createdAt, alert.id],
-};
+const NEWEST_FIRST = createChronologicalOrder<SafetyAlertRow>('safety_alerts', 'desc');
 
 export function getAlertPosition({ lat, lng, locatedAt }: PositionColumns): AlertPosition | null {
   if (lat === null || lng === null || locatedAt === null) return null;
@@ -54,7 +50,7 @@ export async function insertAlert(db: Knex, alert: NewAlert): Promise<void> {
 
 export async function getAlert(db: Knex, alertId: string): Promise<SafetyAlertRow> {
   const alert = await db<SafetyAlertRow>('safety_alerts').where({ id: alertId }).first();
-  if (!alert) throw new ApiError('not_found', `alert ${alertId} does not exist`);
+  if (!alert) throw createNotFoundError('alert', alertId);
   return alert;
 }
 
@@ -79,15 +75,20 @@ export async function deleteAlert(db: Knex, alertId: string): Promise<void> {
   await db('safety_alerts').where({ id: alertId }).delete();
 }
 
-/** Lists the alerts that are past their countdown and that the rider has not called off. */
+/** The alert's countdown is over, and the rider has not cancelled it. A test is never open. */
+export const isOpenAlert: Condition = (query) =>
+  query
+    .whereNotIn('safety_alerts.state', ['counting', 'cancelled'])
+    .whereNull('safety_alerts.resolvedAt');
+
 export async function listOpenAlerts(
   db: Knex,
   userId: string,
   since: Date,
 ): Promise<SafetyAlertRow[]> {
   return db<SafetyAlertRow>('safety_alerts')
-    .where({ userId, resolvedAt: null })
-    .whereNotIn('state', ['counting', 'cancelled'])
+    .where({ userId })
+    .where(isOpenAlert)
     .where('createdAt', '>', since);
 }
 

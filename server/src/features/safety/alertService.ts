@@ -11,6 +11,8 @@ import { addMilliseconds, subMilliseconds } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { hasRows } from '../../db/hasRows';
+import { mapPage } from '../../db/pagination';
 import type { RateLimit } from '../../http/RateLimiter';
 import { listAlertMessages, type AlertMessageRow } from './alertMessageQueries';
 import {
@@ -107,7 +109,7 @@ async function consumeAlertLimit(
   { id, test, state }: AlertRequest,
 ): Promise<void> {
   if (!test && state !== 'cancelled') return;
-  if (await db('safety_alerts').where({ id }).first('id')) return;
+  if (await hasRows(db('safety_alerts').where({ id }))) return;
   await rateLimiter.consume(test ? TEST_LIMIT : CANCELLED_LIMIT, userId);
 }
 
@@ -141,5 +143,5 @@ export async function listAlerts(
   const page = await fetchAlertPage(db, userId, pageQuery);
   const alertIds = page.items.map(({ id }) => id);
   const messages = await listAlertMessages(db, alertIds);
-  return { ...page, items: page.items.map((alert) => serializeAlert(alert, messages)) };
+  return mapPage(page, (alert) => serializeAlert(alert, messages));
 }

@@ -2,7 +2,7 @@ import { MAX_EMERGENCY_CONTACT_COUNT, type EmergencyContact } from '@kelok/core'
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
-import { lockUser } from '../account/userQueries';
+import { runWithUserLock } from '../account/userQueries';
 import { listContacts, upsertContact } from './contactQueries';
 
 export function saveContact(
@@ -10,8 +10,7 @@ export function saveContact(
   userId: string,
   contact: EmergencyContact,
 ): Promise<EmergencyContact> {
-  return db.transaction(async (transaction) => {
-    await lockUser(transaction, userId);
+  return runWithUserLock(db, userId, async (transaction) => {
     const contacts = await listContacts(transaction, userId);
     const otherContacts = contacts.filter(({ id }) => id !== contact.id);
     if (otherContacts.length >= MAX_EMERGENCY_CONTACT_COUNT) {

@@ -1,5 +1,3 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import {
   buildEndpointPath,
   createUrlNumberSchema,
@@ -12,6 +10,7 @@ import { z } from 'zod';
 import { KANNEL_REPORT_STATES } from '../../adapters/KannelSmsSender';
 import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
+import { createSignature, isSameSignature } from '../../cryptography';
 import { ApiError } from '../../http/ApiError';
 import { recordAttemptResult, type Attempt } from './attemptResults';
 
@@ -29,9 +28,7 @@ export const deliveryReportEndpoint = {
 } satisfies Endpoint;
 
 function signAttempt(config: Config, { alertId, messageId, attemptNumber }: Attempt): Buffer {
-  return createHmac('sha256', config.SECRET_KEY)
-    .update(`sms-report:${alertId}:${messageId}:${attemptNumber}`)
-    .digest();
+  return createSignature(config, `sms-report:${alertId}:${messageId}:${attemptNumber}`);
 }
 
 export function createReportUrl(config: Config, attempt: Attempt): string {
@@ -43,7 +40,7 @@ export async function receiveDeliveryReport(
   context: ServerContext,
   { params, query }: EndpointRequest<typeof deliveryReportEndpoint>,
 ): Promise<void> {
-  if (!timingSafeEqual(Buffer.from(query.signature, 'hex'), signAttempt(context.config, params))) {
+  if (!isSameSignature(Buffer.from(query.signature, 'hex'), signAttempt(context.config, params))) {
     throw new ApiError('forbidden', 'signature does not match the report address');
   }
   const state = KANNEL_REPORT_STATES[query.status];

@@ -81,16 +81,16 @@ export function acceptsMessagesFrom(senderId: ViewerId, riderColumn: string): Co
 }
 
 /** The viewer owns the ride, or the stricter of its visibility and `ridesVisibility` includes them. */
-export function isVisibleRide(viewerId: ViewerId, rideTable = 'rides'): Condition {
-  const ownerColumn = `${rideTable}.userId`;
-  const visibilityColumn = `${rideTable}.visibility`;
+export function isVisibleRide(viewerId: ViewerId): Condition {
+  const ownerColumn = 'rides.userId';
+
   const isPublic: Condition = (query) =>
     query
-      .where(visibilityColumn, 'public')
+      .where('rides.visibility', 'public')
       .where(hasPrivacySetting(ownerColumn, 'ridesVisibility', 'public'));
   const isSharedWithViewer: Condition = (query) =>
     query
-      .whereNot(visibilityColumn, 'private')
+      .whereNot('rides.visibility', 'private')
       .whereNot(hasPrivacySetting(ownerColumn, 'ridesVisibility', 'private'))
       .where(isVisibleRider(viewerId, ownerColumn))
       .where((audience) => audience.where(isPublic).orWhere(isFollowedBy(viewerId, ownerColumn)));

@@ -8,7 +8,7 @@ import {
   type ScreenPoint,
 } from '@kelok/core';
 
-import { html, type Markup } from './html';
+import { html, type Markup } from '../../../http/html';
 import type { PageTexts } from './pageTexts';
 
 const WIDTH = 350;

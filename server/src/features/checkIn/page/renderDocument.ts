@@ -1,14 +1,13 @@
-import { createHash } from 'node:crypto';
-
 import { LANGUAGES, type Language } from '@kelok/core';
 
-import { html, type Markup } from './html';
+import { calculateSha256 } from '../../../cryptography';
+import { html, type Markup } from '../../../http/html';
 import { PAGE_STYLES } from './pageStyles';
 import { PAGE_TEXTS } from './pageTexts';
 
 const REFRESH_INTERVAL_S = 60;
 const STYLE_ELEMENT: Markup = { source: `<style>${PAGE_STYLES}</style>` };
-const STYLE_HASH = createHash('sha256').update(PAGE_STYLES).digest('base64');
+const STYLE_HASH = calculateSha256(PAGE_STYLES).toString('base64');
 
 export const PAGE_HEADERS = {
   'Content-Security-Policy': `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; img-src data:; base-uri 'none'; frame-ancestors 'none'`,

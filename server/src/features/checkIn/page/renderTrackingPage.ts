@@ -8,8 +8,8 @@ import {
   type Language,
 } from '@kelok/core';
 
+import { html, type Markup } from '../../../http/html';
 import type { RiderState, TrackingDetails, TrackingView } from '../findTrackingView';
-import { html, type Markup } from './html';
 import { PAGE_TEXTS, type PageTexts } from './pageTexts';
 import { ARRIVAL_PICTURE, LOGO, NO_TRAIL_PICTURE, renderTrail } from './pictures';
 import { renderDocument } from './renderDocument';

@@ -6,8 +6,8 @@ import { describe, expect, test } from 'vitest';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
-import { purgeNotificationsJob } from '../notificationJobs';
 import { notifyRiders, pushToRiders, withdrawNotifications } from '../notificationService';
+import { purgeNotificationsJob } from '../purgeNotificationsJob';
 
 const { callApi, context, fakes } = await startTestServer();
 const { db } = context;

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import {
   ACTOR_PLACEHOLDER,
   getNotificationDefinition,
@@ -7,20 +5,17 @@ import {
   type Language,
   type PushDevice,
 } from '@kelok/core';
-import { subDays } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { PushMessage } from '../../adapters/PushGateway';
+import { calculateSha256 } from '../../cryptography';
 import type { JobDefinition } from '../../jobs/JobQueue';
 import { isActiveRider } from '../visibility/visibilityConditions';
-import type { EventKey } from './notificationQueries';
+import type { NotificationKey } from './notificationQueries';
 import { buildPushDevicesQuery, deletePushTokens } from './pushTokenQueries';
 
-const RETENTION_DAYS = 90;
-const WITHDRAWN_RETENTION_DAYS = 1;
-
 export interface PendingPush {
-  key: EventKey;
+  key: NotificationKey;
   detail: string;
   /** True when the push announces a row of `notifications`. */
   isStored: boolean;
@@ -67,9 +62,7 @@ function createPushMessage({ key, detail }: PendingPush, target: PushTarget): Pu
     platform,
     ...(detail ? { title: sentence, body: detail } : { title: 'Kelok', body: sentence }),
     channel: getNotificationDefinition(type).channel,
-    collapseId: createHash('sha256')
-      .update(`${type} ${refId} ${sourceId} ${actorId}`)
-      .digest('base64url'),
+    collapseId: calculateSha256(`${type} ${refId} ${sourceId} ${actorId}`).toString('base64url'),
     payload: { userId, type, refId },
   };
 }
@@ -101,25 +94,10 @@ const sendEmergencyPushJob: JobDefinition<PendingPush> = {
 };
 
 /** Emergency pushes have a queue of their own, so that no backlog of others delays them. */
-export function selectPushJob({ type }: EventKey): JobDefinition<PendingPush> {
+export function selectPushJob({ type }: NotificationKey): JobDefinition<PendingPush> {
   return getNotificationDefinition(type).channel === 'emergency'
     ? sendEmergencyPushJob
     : sendPushJob;
 }
 
-export const purgeNotificationsJob: JobDefinition = {
-  name: 'purge-notifications',
-  cron: '41 * * * *',
-  async handleJob({ db, clock }) {
-    await db('notifications')
-      .where('withdrawn', true)
-      .where('createdAt', '<', subDays(clock.now(), WITHDRAWN_RETENTION_DAYS))
-      .delete();
-    await db('notifications')
-      .where('withdrawn', false)
-      .where('createdAt', '<', subDays(clock.now(), RETENTION_DAYS))
-      .delete();
-  },
-};
-
-export const notificationJobs = [sendPushJob, sendEmergencyPushJob, purgeNotificationsJob];
+export const pushJobs = [sendPushJob, sendEmergencyPushJob];
