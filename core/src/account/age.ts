@@ -1,10 +1,5 @@
 export const MIN_AGE_YEARS = 18;
 
-/** Returns the `YYYY-MM-DD` date at `timeMs` in a zone `utcOffsetMinutes` ahead of UTC. */
-export function getCalendarDate(timeMs: number, utcOffsetMinutes: number): string {
-  return new Date(timeMs + utcOffsetMinutes * 60_000).toISOString().slice(0, 10);
-}
-
 /**
  * Both parameters are `YYYY-MM-DD`. They are compared as text, so no time zone applies, and a
  * 29 February birthday falls on 1 March in a common year.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { idSchema, isStorableText } from '../contract/primitives';
+import { idSchema, isStorableText, utcOffsetMinutesSchema } from '../contract/primitives';
 import { accountSchema } from './accountContract';
 import { languageSchema } from './language';
 
@@ -30,7 +30,7 @@ const emailCodeSchema = z
 export const consentSchema = z.object({
   birthDate: z.iso.date().refine((date) => date >= '1900', 'is before the year 1900'),
   /** The phone's offset, which decides the rider's current calendar date. */
-  utcOffsetMinutes: z.int().min(-720).max(840).default(0),
+  utcOffsetMinutes: utcOffsetMinutesSchema.default(0),
   legalAccepted: z.literal(true),
   language: languageSchema,
 });

@@ -1,14 +1,14 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
 
-const MINUTE_MS = 60_000;
-const EXTENSION_MS = 30 * MINUTE_MS;
+const EXTENSION_MS = 30 * millisecondsInMinute;
 
-export const REMINDER_LEAD_MS = 15 * MINUTE_MS;
+export const REMINDER_LEAD_MS = 15 * millisecondsInMinute;
 /** From the arrival time to the text that tells the contacts. */
-export const OVERDUE_DELAY_MS = 15 * MINUTE_MS;
-export const MAX_CHECK_IN_DURATION_MS = 24 * 60 * MINUTE_MS;
+export const OVERDUE_DELAY_MS = 15 * millisecondsInMinute;
+export const MAX_CHECK_IN_DURATION_MS = millisecondsInDay;
 
 /** Counts from now once the arrival time has passed, so that a late rider gets the full 30 minutes. */
 export function extendArrivalTime(arriveByMs: number, nowMs: number): number {

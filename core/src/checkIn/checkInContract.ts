@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { idSchema, timestampSchema } from '../contract/primitives';
-import { alertRequestSchema, safetyAlertSchema } from '../safety/alertContract';
+import { idSchema, timestampSchema, utcOffsetMinutesSchema } from '../contract/primitives';
+import { safetyAlertSchema } from '../safety/alertContract';
 import { MAX_CHECK_IN_DURATION_MS } from './arrivalTime';
 
 export const checkInSchema = z.object({
@@ -21,7 +21,7 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 const checkInRequestSchema = checkInSchema.omit({ alert: true }).extend({
   /** The time until `arriveBy`. It sets the deadline, which a wrong clock therefore cannot move. */
   remainingMs: z.number().min(-MAX_CHECK_IN_DURATION_MS).max(MAX_CHECK_IN_DURATION_MS),
-  utcOffsetMinutes: alertRequestSchema.shape.utcOffsetMinutes,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 export type CheckInRequest = z.infer<typeof checkInRequestSchema>;
 

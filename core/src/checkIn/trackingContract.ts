@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
 import { idSchema, latitudeSchema, longitudeSchema } from '../contract/primitives';
+import { SUPPORTED_COUNTRIES } from '../geo/countries';
 import { alertRequestSchema } from '../safety/alertContract';
-import { SUPPORTED_COUNTRIES } from '../safety/countries';
 import { checkInSchema } from './checkInContract';
 
 /** By the phone's time zone. It selects the ambulance number. */

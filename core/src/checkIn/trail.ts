@@ -1,5 +1,4 @@
-import { calculateDistanceM, type LatLng } from '../geo/distance';
-import { ZONE_RADIUS_M } from '../rides/privacyZones';
+import { calculateDistanceM } from '../geo/distance';
 import type { AlertPosition } from '../safety/alertText';
 
 /** Two hours of riding, at one report a minute. */
@@ -15,8 +14,4 @@ export function extendTrail(
   if (!position || (last && position.locatedAtMs <= last.locatedAtMs)) return trail;
   const isStationary = !!last && calculateDistanceM(last, position) < MIN_TRAIL_STEP_M;
   return [...(isStationary ? trail.slice(0, -1) : trail), position].slice(-MAX_TRAIL_LENGTH);
-}
-
-export function isInsidePrivacyZone(position: LatLng, zoneCenters: readonly LatLng[]): boolean {
-  return zoneCenters.some((center) => calculateDistanceM(center, position) <= ZONE_RADIUS_M);
 }

@@ -64,6 +64,8 @@ export const timestampSchema = z.iso
   .max(MAX_TIMESTAMP_LENGTH)
   .refine((timestamp) => timestamp >= '1900', 'is before the year 1900');
 
+export const utcOffsetMinutesSchema = z.int().min(-720).max(840);
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(300).optional(),
   limit: createUrlNumberSchema(z.int().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
 import { createPageSchema, idSchema, pageQuerySchema } from '../contract/primitives';
+import { groupParamsSchema } from '../groups/groupSchemas';
 import {
   EVENT_PERIODS,
   eventFieldsSchema,
@@ -30,7 +31,7 @@ export const eventEndpoints = {
     path: '/groups/:groupId/events',
     summary:
       "List a group's planned and live events, earliest first, or its past ones, latest first",
-    params: z.object({ groupId: idSchema }),
+    params: groupParamsSchema,
     query: pageQuerySchema.extend({ period: z.enum(EVENT_PERIODS).default('upcoming') }),
     response: createPageSchema(eventSummarySchema),
   },

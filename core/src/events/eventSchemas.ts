@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import {
@@ -7,11 +8,12 @@ import {
   longitudeSchema,
   timestampSchema,
 } from '../contract/primitives';
+import { groupRoleSchema } from '../groups/groupSchemas';
 import { riderSummarySchema } from '../riders/riderContract';
 
 export const MAX_PARTICIPANT_COUNT = 100;
 /** A ride ends this long after an admin starts it; any other event, this long after `startsAt`. */
-export const MAX_EVENT_DURATION_MS = 12 * 3_600_000;
+export const MAX_EVENT_DURATION_MS = 12 * millisecondsInHour;
 
 export const EVENT_PERIODS = ['upcoming', 'past'] as const;
 export type EventPeriod = (typeof EVENT_PERIODS)[number];
@@ -50,7 +52,7 @@ export type EventSummary = z.infer<typeof eventSummarySchema>;
 
 export const groupEventSchema = eventSummarySchema.extend({
   /** The viewer's role in the group; null for a visitor to a public group. */
-  viewerRole: z.enum(['admin', 'member']).nullable(),
+  viewerRole: groupRoleSchema.nullable(),
   /** The viewer has chosen to share their position. */
   isSharing: z.boolean(),
   participants: z.array(riderSummarySchema),

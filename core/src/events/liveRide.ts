@@ -1,5 +1,5 @@
-import { isInsidePrivacyZone } from '../checkIn/trail';
 import { calculateDistanceM, type LatLng } from '../geo/distance';
+import { isInsidePrivacyZone } from '../rides/privacyZones';
 import type { PositionPrecision } from './eventSchemas';
 
 export const POSITION_INTERVAL_MS = 10_000;

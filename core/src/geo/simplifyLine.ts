@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 
+import { runSteps, type Steps } from '../concurrency/steps';
 import { calculateDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE, type LatLng } from './distance';
-import { runSteps, type Steps } from './steps';
 
 const INITIAL_TOLERANCE_M = 1;
 const MIN_TOLERANCE_GROWTH_FACTOR = 1.5;

@@ -1,10 +1,11 @@
 import type { Language } from '../account/language';
+import type { SupportedCountry } from './countries';
 import { calculateDistanceM, type LatLng } from './distance';
 import { TOWNS, type Town } from './towns';
 
 /** Beyond this distance a town's name no longer describes a position. */
 const MAX_TOWN_DISTANCE_M = 35_000;
-const LOCAL_LANGUAGES: Partial<Record<Town['country'], Language>> = {
+const LOCAL_LANGUAGES: Partial<Record<SupportedCountry, Language>> = {
   PH: 'fil',
   TH: 'th',
   VN: 'vi',
@@ -39,7 +40,7 @@ export function findNamedTown(text: string): Town | undefined {
 }
 
 /** For null, returns the largest town of all. */
-export function getLargestTown(countryCode: Town['country'] | null): Town {
+export function getLargestTown(countryCode: SupportedCountry | null): Town {
   return TOWNS.find(({ country }) => country === countryCode) ?? TOWNS[0];
 }
 

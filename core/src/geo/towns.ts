@@ -1,4 +1,4 @@
-import type { SupportedCountry } from '../safety/countries';
+import type { SupportedCountry } from './countries';
 import type { LatLng } from './distance';
 
 export interface Town extends LatLng {

@@ -13,8 +13,10 @@ export const MAX_GROUP_COUNT = 100;
 export const GROUP_VISIBILITIES = ['public', 'private'] as const;
 const groupVisibilitySchema = z.enum(GROUP_VISIBILITIES);
 
+export const groupRoleSchema = z.enum(['admin', 'member']);
+
 const membershipSchema = z.object({
-  role: z.enum(['admin', 'member']),
+  role: groupRoleSchema,
   state: z.enum(['invited', 'requested', 'active', 'removed']),
 });
 export type GroupMembership = z.infer<typeof membershipSchema>;

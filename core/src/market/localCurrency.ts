@@ -1,9 +1,9 @@
+import type { SupportedCountry } from '../geo/countries';
 import type { LatLng } from '../geo/distance';
-import type { Town } from '../geo/towns';
 import { findNearestTown } from '../geo/townSearch';
 import type { Currency } from './money';
 
-const CURRENCY_BY_COUNTRY: Record<Town['country'], Currency> = {
+const CURRENCY_BY_COUNTRY: Record<SupportedCountry, Currency> = {
   ID: 'IDR',
   MY: 'MYR',
   PH: 'PHP',

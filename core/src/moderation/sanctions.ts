@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { Account } from '../account/accountContract';
 
 export const SUSPENSION_DAYS = 7;
@@ -43,5 +45,5 @@ export function calculateStanding(sanctions: readonly Sanction[], now: Date): St
 }
 
 export function isReviewOverdue(filedAt: string, nowMs: number): boolean {
-  return nowMs - Date.parse(filedAt) > REVIEW_TARGET_HOURS * 3_600_000;
+  return nowMs - Date.parse(filedAt) > REVIEW_TARGET_HOURS * millisecondsInHour;
 }

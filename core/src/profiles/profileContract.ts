@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import type { Endpoint } from '../contract/endpoint';
-import { createUrlNumberSchema, timestampSchema } from '../contract/primitives';
+import {
+  createUrlNumberSchema,
+  timestampSchema,
+  utcOffsetMinutesSchema,
+} from '../contract/primitives';
 import { motorcycleSchema } from '../garage/garageContract';
 import { followStateSchema, listedRiderSchema, riderParamsSchema } from '../riders/riderContract';
 import { achievementCodeSchema, riderMetricsSchema } from './achievements';
@@ -46,7 +50,7 @@ export const profileEndpoints = {
     path: '/riders/:userId/monthly-totals',
     summary: `Sum a rider's visible rides for each of the last ${STATISTICS_MONTH_COUNT} months, oldest first`,
     params: riderParamsSchema,
-    query: z.object({ utcOffsetMinutes: createUrlNumberSchema(z.int().min(-720).max(840)) }),
+    query: z.object({ utcOffsetMinutes: createUrlNumberSchema(utcOffsetMinutesSchema) }),
     response: z.array(monthlyTotalsSchema),
   },
 } satisfies Record<string, Endpoint>;

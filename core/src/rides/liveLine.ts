@@ -1,6 +1,6 @@
+import { runSteps } from '../concurrency/steps';
 import type { LatLng } from '../geo/distance';
 import { countVertices, limitVertexCountInSteps, simplifyLine } from '../geo/simplifyLine';
-import { runSteps } from '../geo/steps';
 import type { RidePoint } from './locationFix';
 
 export const MAX_LIVE_VERTEX_COUNT = 1000;

@@ -23,6 +23,10 @@ export function createZoneCenter(position: LatLng, getRandom: () => number): Lat
   return offsetPosition(position, offsetM * Math.sin(bearing), offsetM * Math.cos(bearing));
 }
 
+export function isInsidePrivacyZone(position: LatLng, zoneCenters: readonly LatLng[]): boolean {
+  return zoneCenters.some((center) => calculateDistanceM(center, position) <= ZONE_RADIUS_M);
+}
+
 /** True when `position` is at least `MIN_HIDDEN_RADIUS_M` inside one of the zones. */
 export function isProtected(position: LatLng, zoneCenters: readonly LatLng[]): boolean {
   return zoneCenters.some((center) => calculateDistanceM(center, position) <= MAX_CENTER_OFFSET_M);

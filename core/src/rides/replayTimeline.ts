@@ -1,4 +1,5 @@
 import { calculateDistanceM, type LatLng } from '../geo/distance';
+import { interpolateNumber, interpolatePosition } from './interpolation';
 import { MIN_MOVING_SPEED_MS } from './locationFix';
 import type { TrackVertex } from './rideTrack';
 
@@ -38,15 +39,9 @@ export function interpolateReplayFrame(
   if (!next || !previous) return next ?? null;
 
   const fraction = (value - previous[axis]) / (next[axis] - previous[axis]);
-  const interpolateValue = (from: number, to: number): number => from + (to - from) * fraction;
   return {
-    lat: interpolateValue(previous.lat, next.lat),
-    lng: interpolateValue(previous.lng, next.lng),
-    distanceM: interpolateValue(previous.distanceM, next.distanceM),
-    timeS: interpolateValue(previous.timeS, next.timeS),
-    elevationM:
-      previous.elevationM === null || next.elevationM === null
-        ? null
-        : interpolateValue(previous.elevationM, next.elevationM),
+    ...interpolatePosition(previous, next, fraction),
+    distanceM: interpolateNumber(previous.distanceM, next.distanceM, fraction),
+    timeS: interpolateNumber(previous.timeS, next.timeS, fraction),
   };
 }

@@ -1,3 +1,4 @@
+import { runSteps, type Steps } from '../concurrency/steps';
 import { calculateDistanceM } from '../geo/distance';
 import {
   countVertices,
@@ -5,7 +6,6 @@ import {
   selectVerticesInSteps,
   simplifyLine,
 } from '../geo/simplifyLine';
-import { runSteps, type Steps } from '../geo/steps';
 import { filterFix, INITIAL_FIX_FILTER_STATE } from './fixFilter';
 import { MIN_MOVING_SPEED_MS, type LocationFix, type RidePoint } from './locationFix';
 import type { RideStats } from './rideContract';

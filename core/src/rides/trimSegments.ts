@@ -1,5 +1,6 @@
 import { calculateBounds, isWithinBounds } from '../geo/bounds';
 import { calculateOffset, METERS_PER_DEGREE, type LatLng } from '../geo/distance';
+import { interpolateNumber, interpolatePosition } from './interpolation';
 import { ZONE_RADIUS_M } from './privacyZones';
 import type { TrackVertex } from './rideTrack';
 
@@ -48,15 +49,9 @@ function listVisibleIntervals(from: LatLng, to: LatLng, centers: readonly LatLng
 function interpolateVertex(from: TrackVertex, to: TrackVertex, fraction: number): TrackVertex {
   if (fraction === 0) return from;
   if (fraction === 1) return to;
-  const interpolateValue = (start: number, end: number): number => start + (end - start) * fraction;
   return {
-    lat: interpolateValue(from.lat, to.lat),
-    lng: interpolateValue(from.lng, to.lng),
-    timeOffsetS: interpolateValue(from.timeOffsetS, to.timeOffsetS),
-    elevationM:
-      from.elevationM === null || to.elevationM === null
-        ? null
-        : interpolateValue(from.elevationM, to.elevationM),
+    ...interpolatePosition(from, to, fraction),
+    timeOffsetS: interpolateNumber(from.timeOffsetS, to.timeOffsetS, fraction),
   };
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { languageSchema } from '../account/language';
@@ -9,10 +10,11 @@ import {
   longitudeSchema,
   pageQuerySchema,
   timestampSchema,
+  utcOffsetMinutesSchema,
 } from '../contract/primitives';
 
 export const COUNTDOWN_DURATION_MS = 120_000;
-export const MAX_ALERT_AGE_MS = 365 * 24 * 60 * 60_000;
+export const MAX_ALERT_AGE_MS = 365 * millisecondsInDay;
 
 /** Times travel as ages, so that a phone with a wrong clock cannot move the server's deadline. */
 const ageSchema = z.number().min(0).max(MAX_ALERT_AGE_MS);
@@ -27,7 +29,7 @@ export const alertRequestSchema = z.object({
   state: z.enum(['counting', 'sending', 'cancelled']),
   ageMs: ageSchema,
   position: z.object({ lat: latitudeSchema, lng: longitudeSchema, ageMs: ageSchema }).nullable(),
-  utcOffsetMinutes: z.int().min(-720).max(840),
+  utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 export type AlertRequest = z.infer<typeof alertRequestSchema>;
 

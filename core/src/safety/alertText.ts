@@ -1,9 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Language } from '../account/language';
 import type { LatLng } from '../geo';
+import { formatLocalTime } from '../time/localTime';
 import { ALERT_TEMPLATES } from './alertTemplates';
-import { formatLocalTime } from './localTime';
 
-const MINUTE_MS = 60_000;
 const MAX_AGE_IN_MINUTES = 120;
 
 export interface AlertPosition extends LatLng {
@@ -30,7 +31,7 @@ interface TextOptions {
 }
 
 export function isFreshPosition(position: AlertPosition | null, timeMs: number): boolean {
-  return position !== null && timeMs - position.locatedAtMs < MINUTE_MS;
+  return position !== null && timeMs - position.locatedAtMs < millisecondsInMinute;
 }
 
 export function formatCoordinates({ lat, lng }: LatLng, separator = ', '): string {
@@ -43,7 +44,7 @@ export function createMapLink(position: LatLng): string {
 
 /** Rounds to at least one minute, and to hours from two hours. */
 export function roundAge(ageMs: number): { count: number; unit: 'minute' | 'hour' } {
-  const minuteCount = Math.max(1, Math.round(ageMs / MINUTE_MS));
+  const minuteCount = Math.max(1, Math.round(ageMs / millisecondsInMinute));
   return minuteCount < MAX_AGE_IN_MINUTES
     ? { count: minuteCount, unit: 'minute' }
     : { count: Math.round(minuteCount / 60), unit: 'hour' };

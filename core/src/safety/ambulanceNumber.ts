@@ -1,6 +1,6 @@
+import type { SupportedCountry } from '../geo/countries';
 import { calculateDistanceM, type LatLng } from '../geo/distance';
 import { TOWNS } from '../geo/towns';
-import type { SupportedCountry } from './countries';
 
 const AMBULANCE_NUMBERS: Record<SupportedCountry, string> = {
   ID: '119',

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../geo/distance';
 import { estimateGravity, selectWindows, type MotionWindow, type Windows } from './motionWindow';
 import {
   addVectors,
@@ -19,9 +20,9 @@ const FALL_DURATION_MS = 2000;
 const MIN_TILT_DEG = 45;
 const TUMBLE_DURATION_MS = 1000;
 /** More than steering to full lock in a U-turn produces in that time. */
-const MIN_TUMBLE_RAD = (120 * Math.PI) / 180;
+const MIN_TUMBLE_RAD = 120 * RADIANS_PER_DEGREE;
 /** Per window. A walker's thigh swings about twice as fast. */
-const MIN_STRIDE_RAD = (10 * Math.PI) / 180;
+const MIN_STRIDE_RAD = 10 * RADIANS_PER_DEGREE;
 const ORIENTATION_DURATION_MS = 10_000;
 const VIBRATION_DURATION_MS = 60_000;
 /** One or two earlier peaks are potholes, and say nothing of the mount. */

@@ -12,7 +12,7 @@ export interface Route {
   handleRequest(context: ServerContext, request: Request, response: Response): Promise<void>;
 }
 
-type RouteInput<E extends Endpoint, A extends Access> = EndpointRequest<E> & {
+export type RouteInput<E extends Endpoint, A extends Access> = EndpointRequest<E> & {
   viewer: A extends 'public' ? null : Viewer;
   ipAddress: string;
   /** With `response`, only for a handler that reads or sends something other than JSON. */

@@ -1,7 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 export const AUTHENTICATION_TIMEOUT_MS = 10_000;
 export const HEARTBEAT_INTERVAL_MS = 30_000;
 /** Ends the socket of a revoked session even if the revoking process died before announcing it. */
-export const MAX_SOCKET_AGE_MS = 3_600_000;
+export const MAX_SOCKET_AGE_MS = millisecondsInHour;
 export const MAX_FRAME_BYTES = 4096;
 export const MAX_FRAME_COUNT_PER_WINDOW = 60;
 export const FRAME_WINDOW_MS = 10_000;

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { getCalendarDate, isAdult } from '../age';
+import { formatCalendarDate } from '../../time/localTime';
+import { isAdult } from '../age';
 
 test.each([
   ['2008-06-15', '2026-06-14', false],
@@ -12,6 +13,6 @@ test.each([
   expect(isAdult(birthDate, currentDate)).toBe(expected);
 });
 
-test('getCalendarDate applies utcOffsetMinutes', () => {
-  expect(getCalendarDate(Date.parse('2026-06-14T17:00:00Z'), 420)).toBe('2026-06-15');
+test('formatCalendarDate applies utcOffsetMinutes', () => {
+  expect(formatCalendarDate(Date.parse('2026-06-14T17:00:00Z'), 420)).toBe('2026-06-15');
 });

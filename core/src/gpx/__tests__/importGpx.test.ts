@@ -4,7 +4,7 @@ import { createRideUpload } from '../../../../dev/seed/factories/rides';
 import { createByteSource } from '../../../../test/fakes/createByteSource';
 import { createGpx } from '../../../../test/fakes/createGpx';
 import { createWindingFixes } from '../../../../test/fakes/locationFixes';
-import { runSteps } from '../../geo/steps';
+import { runSteps } from '../../concurrency/steps';
 import { rideUploadSchema } from '../../rides/rideContract';
 import { formatGpx } from '../formatGpx';
 import { importGpx } from '../importGpx';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { findCountryByTimeZone } from '../../geo/countries';
 import { getAmbulanceNumber } from '../ambulanceNumber';
-import { findCountryByTimeZone } from '../countries';
 
 test.each([
   ['an unknown position', 'Asia/Bangkok', '1669', null],

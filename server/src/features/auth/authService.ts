@@ -1,4 +1,10 @@
-import { getCalendarDate, isAdult, MIN_AGE_YEARS, type Consent, type Session } from '@kelok/core';
+import {
+  formatCalendarDate,
+  isAdult,
+  MIN_AGE_YEARS,
+  type Consent,
+  type Session,
+} from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
@@ -24,7 +30,7 @@ interface Credentials {
 }
 
 export function assertAdult({ birthDate, utcOffsetMinutes }: Consent, now: Date): void {
-  const currentDate = getCalendarDate(now.getTime(), utcOffsetMinutes);
+  const currentDate = formatCalendarDate(now.getTime(), utcOffsetMinutes);
   if (!isAdult(birthDate, currentDate)) {
     throw new ApiError(
       'underage',

@@ -7,22 +7,17 @@ import { defineRoute } from '../../http/defineRoute';
 import { parseInput } from '../../http/parseInput';
 import { buildAppReturnUrl, createAppleChallenge } from './appleChallenges';
 import { getAppleTokenClient } from './appleTokens';
-import { ADDRESS_LIMIT } from './authLimits';
+import { defineAuthRoute } from './defineAuthRoute';
 import { signInWithPlatform } from './platformAuthService';
 
 const readFormBody = promisify(express.urlencoded({ limit: '16kb' }));
 
 export const platformAuthRoutes = [
-  defineRoute(
-    platformAuthEndpoints.createAppleChallenge,
-    'public',
-    async (context, { ipAddress }) => {
-      await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
-      // Refuses now if the provider is off, and not after the rider has been through Apple's screens.
-      getAppleTokenClient(context);
-      return createAppleChallenge(context);
-    },
-  ),
+  defineAuthRoute(platformAuthEndpoints.createAppleChallenge, (context) => {
+    // Refuses now if the provider is off, and not after the rider has been through Apple's screens.
+    getAppleTokenClient(context);
+    return createAppleChallenge(context);
+  }),
   defineRoute(
     platformAuthEndpoints.receiveAppleCallback,
     'public',
@@ -32,8 +27,7 @@ export const platformAuthRoutes = [
       response.redirect(303, buildAppReturnUrl(config, form));
     },
   ),
-  defineRoute(platformAuthEndpoints.signIn, 'public', async (context, { body, ipAddress }) => {
-    await context.rateLimiter.consume(ADDRESS_LIMIT, ipAddress);
-    return signInWithPlatform(context, body);
-  }),
+  defineAuthRoute(platformAuthEndpoints.signIn, (context, { body }) =>
+    signInWithPlatform(context, body),
+  ),
 ];

@@ -7,6 +7,7 @@ import {
   type MapCamera,
   type ScreenPoint,
 } from '@kelok/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { html, type Markup } from '../../../http/html';
 import type { PageTexts } from './pageTexts';
@@ -17,7 +18,7 @@ const PADDING = 32;
 const GRID_SIZE = 35;
 const MAX_ZOOM = 15;
 /** Between positions further apart in time than this, the route is unknown and drawn dotted. */
-const MAX_STEP_DURATION_MS = 5 * 60_000;
+const MAX_STEP_DURATION_MS = 5 * millisecondsInMinute;
 
 export const LOGO = html`<svg width="32" height="32" viewBox="0 0 1024 1024" aria-hidden="true">
   <rect width="1024" height="1024" rx="256" fill="#12202F" />

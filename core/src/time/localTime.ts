@@ -1,7 +1,14 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 // These avoid Intl, whose output can hold a Buddhist year or a space outside the GSM alphabet.
 
 function createLocalTimestamp(timeMs: number, utcOffsetMinutes: number): string {
-  return new Date(timeMs + utcOffsetMinutes * 60_000).toISOString();
+  return new Date(timeMs + utcOffsetMinutes * millisecondsInMinute).toISOString();
+}
+
+/** For example `2026-03-02`. */
+export function formatCalendarDate(timeMs: number, utcOffsetMinutes: number): string {
+  return createLocalTimestamp(timeMs, utcOffsetMinutes).slice(0, 10);
 }
 
 /** For example `18:00`. */
@@ -19,7 +26,7 @@ export function formatUtcOffset(utcOffsetMinutes: number): string {
 
 /** For example `2026-03-02 18:00 (UTC+7)`. */
 export function formatLocalTime(timeMs: number, utcOffsetMinutes: number): string {
-  const date = createLocalTimestamp(timeMs, utcOffsetMinutes).slice(0, 10);
+  const date = formatCalendarDate(timeMs, utcOffsetMinutes);
   const time = formatClockTime(timeMs, utcOffsetMinutes);
   return `${date} ${time} (${formatUtcOffset(utcOffsetMinutes)})`;
 }
