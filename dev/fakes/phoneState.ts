@@ -4,10 +4,8 @@ import type { DeviceStatus } from '@/device/DeviceServices';
 import type { NotificationAccess, NotificationResponse } from '@/device/LocalNotifier';
 import type { LocationAccess } from '@/device/LocationProvider';
 
-import { INITIAL_PHOTO_STATE, type FakePhotoState } from './photoState';
-
 /** The conditions of the fake phone, which the panel and tests set and the fakes obey. */
-export interface PhoneState extends DeviceStatus, FakePhotoState {
+export interface PhoneState extends DeviceStatus {
   accelerometerRangeG: number;
   batteryPercent: number;
   clockOffsetMs: number;
@@ -19,6 +17,12 @@ export interface PhoneState extends DeviceStatus, FakePhotoState {
   locationAccess: LocationAccess;
   notificationAccess: NotificationAccess;
   lastNotificationResponse: NotificationResponse | null;
+  isCameraDenied: boolean;
+  isPhotoLibraryDenied: boolean;
+  /** How many photos the rider selects; 0 cancels. Like an old Android picker, it obeys no limit. */
+  pickedPhotoCount: number;
+  /** Picks files from the computer in place of sample pictures. */
+  isPickingOwnPhotos: boolean;
   /** The address of the phone's Apple and Google accounts. */
   platformEmail: string;
   platformDialogOutcome: 'approved' | 'cancelled' | 'unavailable';
@@ -29,7 +33,6 @@ export interface PhoneState extends DeviceStatus, FakePhotoState {
 export type PhoneStateStore = StoreApi<PhoneState>;
 
 export const INITIAL_PHONE_STATE: PhoneState = {
-  ...INITIAL_PHOTO_STATE,
   isOnline: true,
   isForeground: true,
   accelerometerRangeG: 16,
@@ -43,6 +46,10 @@ export const INITIAL_PHONE_STATE: PhoneState = {
   locationAccess: 'granted',
   notificationAccess: 'granted',
   lastNotificationResponse: null,
+  isCameraDenied: false,
+  isPhotoLibraryDenied: false,
+  pickedPhotoCount: 1,
+  isPickingOwnPhotos: false,
   platformEmail: 'new.rider@kelok.test',
   platformDialogOutcome: 'approved',
   pushToken: null,

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { LocationAccess } from '@/device/LocationProvider';
 
 import type { PhoneStateStore } from '../fakes/phoneState';
+import { PanelSelect } from './PanelSelect';
 import { PanelToggle } from './PanelToggle';
 
 const LOCATION_ACCESS_OPTIONS: LocationAccess[] = [
@@ -46,19 +47,12 @@ export function PhoneSection({
         isOn={isStorageFull}
         onChange={(isOn) => state.setState({ isStorageFull: isOn })}
       />
-      <label>
-        Location permission
-        <select
-          value={locationAccess}
-          onChange={(event) =>
-            state.setState({ locationAccess: event.target.value as LocationAccess })
-          }
-        >
-          {LOCATION_ACCESS_OPTIONS.map((option) => (
-            <option key={option}>{option}</option>
-          ))}
-        </select>
-      </label>
+      <PanelSelect
+        label="Location permission"
+        options={LOCATION_ACCESS_OPTIONS}
+        value={locationAccess}
+        onChange={(access) => state.setState({ locationAccess: access })}
+      />
       <button onClick={onKill}>Kill and reopen the app</button>
       {clockOffsetMs > 0 && (
         <button onClick={() => state.setState({ clockOffsetMs: 0 })}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { PhoneStateStore } from '../fakes/phoneState';
+import { PanelSelect } from './PanelSelect';
 import { PanelToggle } from './PanelToggle';
 
 export function PhotoSection({ state }: { state: PhoneStateStore }): ReactNode {
@@ -25,17 +26,12 @@ export function PhotoSection({ state }: { state: PhoneStateStore }): ReactNode {
         isOn={isPickingOwnPhotos}
         onChange={(isOn) => state.setState({ isPickingOwnPhotos: isOn })}
       />
-      <label>
-        Sample pictures per pick
-        <select
-          value={pickedPhotoCount}
-          onChange={(event) => state.setState({ pickedPhotoCount: Number(event.target.value) })}
-        >
-          {[0, 1, 2, 3, 4, 5, 6].map((count) => (
-            <option key={count}>{count}</option>
-          ))}
-        </select>
-      </label>
+      <PanelSelect
+        label="Sample pictures per pick"
+        options={[0, 1, 2, 3, 4, 5, 6]}
+        value={pickedPhotoCount}
+        onChange={(count) => state.setState({ pickedPhotoCount: count })}
+      />
     </section>
   );
 }

@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { PhoneState, PhoneStateStore } from '../fakes/phoneState';
+import { PanelSelect } from './PanelSelect';
 
-type DialogOutcome = PhoneState['platformDialogOutcome'];
-const DIALOG_OUTCOMES: DialogOutcome[] = ['approved', 'cancelled', 'unavailable'];
+const DIALOG_OUTCOMES: PhoneState['platformDialogOutcome'][] = [
+  'approved',
+  'cancelled',
+  'unavailable',
+];
 
 export function PlatformAccountSection({ state }: { state: PhoneStateStore }): ReactNode {
   const { platformEmail, platformDialogOutcome } = useStore(state);
@@ -18,19 +22,12 @@ export function PlatformAccountSection({ state }: { state: PhoneStateStore }): R
           onChange={(event) => state.setState({ platformEmail: event.target.value })}
         />
       </label>
-      <label>
-        Sign-in dialog
-        <select
-          value={platformDialogOutcome}
-          onChange={(event) =>
-            state.setState({ platformDialogOutcome: event.target.value as DialogOutcome })
-          }
-        >
-          {DIALOG_OUTCOMES.map((option) => (
-            <option key={option}>{option}</option>
-          ))}
-        </select>
-      </label>
+      <PanelSelect
+        label="Sign-in dialog"
+        options={DIALOG_OUTCOMES}
+        value={platformDialogOutcome}
+        onChange={(outcome) => state.setState({ platformDialogOutcome: outcome })}
+      />
     </section>
   );
 }

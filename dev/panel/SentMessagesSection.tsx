@@ -1,26 +1,36 @@
-import { QueryClient, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import axios from 'axios';
 import type { ReactNode } from 'react';
 
 const MAX_MESSAGE_COUNT = 5;
-const queryClient = new QueryClient();
 
-interface SentMessage {
-  to: string;
-  text: string;
+interface SentMessagesSectionProps<Message> {
+  title: string;
+  url: string;
+  renderMessage: (message: Message) => ReactNode;
+}
+
+export function renderTextMessage({ to, text }: { to: string; text: string }): ReactNode {
+  return (
+    <>
+      <b>{to}</b>
+      {`\n${text}`}
+    </>
+  );
 }
 
 /** The newest messages that one of the server's fake gateways has received. */
-export function SentMessagesSection({ title, url }: { title: string; url: string }): ReactNode {
-  const { data: messages = [], error } = useQuery(
-    {
-      queryKey: [url],
-      queryFn: async () => (await axios.get<SentMessage[]>(url)).data,
-      refetchInterval: 1500,
-      networkMode: 'always',
-    },
-    queryClient,
-  );
+export function SentMessagesSection<Message>({
+  title,
+  url,
+  renderMessage,
+}: SentMessagesSectionProps<Message>): ReactNode {
+  const { data: messages = [], error } = useQuery({
+    queryKey: [url],
+    queryFn: async () => (await axios.get<Message[]>(url)).data,
+    refetchInterval: 1500,
+    networkMode: 'always',
+  });
   return (
     <section>
       <h2>{title}</h2>
@@ -29,11 +39,8 @@ export function SentMessagesSection({ title, url }: { title: string; url: string
       {messages
         .slice(-MAX_MESSAGE_COUNT)
         .reverse()
-        .map(({ to, text }, index) => (
-          <p key={index}>
-            <b>{to}</b>
-            {`\n${text}`}
-          </p>
+        .map((message, index) => (
+          <p key={index}>{renderMessage(message)}</p>
         ))}
     </section>
   );

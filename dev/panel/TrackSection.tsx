@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { TrackPlayer } from '../fakes/TrackPlayer';
 import { createRoadFixes } from '../tracks/createRoadFixes';
 import { ROADS } from '../tracks/roads';
+import { PanelSelect } from './PanelSelect';
 
 const SPEED_FACTORS = [1, 5, 20, 50, 100];
 const GPX_OPTION = 'GPX file…';
@@ -31,15 +32,12 @@ export function TrackSection({ trackPlayer }: { trackPlayer: TrackPlayer }): Rea
   return (
     <section>
       <h2>Ride a track</h2>
-      <label>
-        Track
-        <select value={trackName} onChange={(event) => setTrackName(event.target.value)}>
-          {Object.values(ROADS).map(({ name }) => (
-            <option key={name}>{name}</option>
-          ))}
-          <option>{GPX_OPTION}</option>
-        </select>
-      </label>
+      <PanelSelect
+        label="Track"
+        options={[...Object.values(ROADS).map(({ name }) => name), GPX_OPTION]}
+        value={trackName}
+        onChange={setTrackName}
+      />
       {trackName === GPX_OPTION && (
         <input
           type="file"
@@ -47,19 +45,12 @@ export function TrackSection({ trackPlayer }: { trackPlayer: TrackPlayer }): Rea
           onChange={(event) => setFile(event.target.files?.[0])}
         />
       )}
-      <label>
-        Speed
-        <select
-          value={speedFactor}
-          onChange={(event) => setSpeedFactor(Number(event.target.value))}
-        >
-          {SPEED_FACTORS.map((factor) => (
-            <option key={factor} value={factor}>
-              {factor}x
-            </option>
-          ))}
-        </select>
-      </label>
+      <PanelSelect
+        label="Speed factor"
+        options={SPEED_FACTORS}
+        value={speedFactor}
+        onChange={setSpeedFactor}
+      />
       {progress === null ? (
         <button onClick={() => playTrack().catch(setError)}>Play track</button>
       ) : (

@@ -1,5 +1,6 @@
 import './panel.css';
 
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 
 import type { PreviewPhone } from '../preview/startPreviewPhone';
@@ -11,10 +12,12 @@ import { PhotoSection } from './PhotoSection';
 import { PlatformAccountSection } from './PlatformAccountSection';
 import { PushSection } from './PushSection';
 import { SafetySection } from './SafetySection';
-import { SentMessagesSection } from './SentMessagesSection';
+import { renderTextMessage, SentMessagesSection } from './SentMessagesSection';
 import { SharedItemsSection } from './SharedItemsSection';
 import { SmsSection } from './SmsSection';
 import { TrackSection } from './TrackSection';
+
+const queryClient = new QueryClient();
 
 export function Workbench(): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -41,7 +44,7 @@ export function Workbench(): ReactNode {
           </p>
         </section>
         {phone && (
-          <>
+          <QueryClientProvider client={queryClient}>
             <TrackSection trackPlayer={phone.trackPlayer} />
             <PhoneSection
               state={phone.services.status}
@@ -51,6 +54,11 @@ export function Workbench(): ReactNode {
             <GroupRideSection phone={phone} />
             <LocalNotificationsSection notifier={phone.services.notifier} />
             <SmsSection apiUrl={phone.services.http.baseURL} />
+            <SentMessagesSection
+              title="Sent SMS"
+              url={`${phone.services.http.baseURL}/dev/sms`}
+              renderMessage={renderTextMessage}
+            />
             <PhotoSection state={phone.services.status} />
             <SharedItemsSection
               shareSheet={phone.services.shareSheet}
@@ -61,8 +69,9 @@ export function Workbench(): ReactNode {
             <SentMessagesSection
               title="Sent e-mail"
               url={`${phone.services.http.baseURL}/dev/mail`}
+              renderMessage={renderTextMessage}
             />
-          </>
+          </QueryClientProvider>
         )}
       </aside>
     </div>

@@ -1,14 +1,14 @@
 import type { OfferAnswer } from '@kelok/core';
 
 import type { PictureSubject } from './pictures/pictureSubjects';
-import type { SeededRiders } from './seedRiders';
+import type { SeededUsername } from './seedRiders';
 
 export type SampleContent =
   string | { picture: PictureSubject } | { amountMinor: number; answer?: OfferAnswer };
 
 /** A thread between the first test login, `self`, and `peer`. */
 export interface SampleChat {
-  peer: keyof SeededRiders;
+  peer: SeededUsername;
   listingTitle?: string;
   /** How many of the last messages `self` has not read. */
   unreadCount?: number;

@@ -2,19 +2,17 @@ import type { GroupFields } from '@kelok/core';
 
 import type { PictureSubject } from './pictures/pictureSubjects';
 import type { SamplePost } from './samplePosts';
-import type { SeededRiders } from './seedRiders';
-
-type Username = keyof SeededRiders;
+import type { SeededUsername } from './seedRiders';
 
 export interface SampleGroup {
   fields: GroupFields;
   cover?: PictureSubject;
-  founder: Username;
-  members: Username[];
-  invitees?: Username[];
-  requesters?: Username[];
+  founder: SeededUsername;
+  members: SeededUsername[];
+  invitees?: SeededUsername[];
+  requesters?: SeededUsername[];
   posts: SamplePost[];
-  messages?: [ageHours: number, sender: Username, body: string][];
+  messages?: [ageHours: number, sender: SeededUsername, body: string][];
 }
 
 export const SAMPLE_GROUPS: SampleGroup[] = [

@@ -2,7 +2,7 @@ import type { Currency } from '@kelok/core';
 
 import type { TestListing } from './factories/listings';
 import type { PictureSubject } from './pictures/pictureSubjects';
-import type { SeededRiders } from './seedRiders';
+import type { SeededUsername } from './seedRiders';
 
 export const SAMPLE_PLACES = {
   'Hải Châu, Đà Nẵng': { lat: 16.05, lng: 108.22, currency: 'VND' },
@@ -32,7 +32,7 @@ type SampleListing = [
 ];
 
 // prettier-ignore
-export const SAMPLE_LISTINGS: Partial<Record<keyof SeededRiders, SampleListing[]>> = {
+export const SAMPLE_LISTINGS: Partial<Record<SeededUsername, SampleListing[]>> = {
   minh_cb500: [
     ['KTM RC 390, 2019', '98.000.000', 'Hải Châu, Đà Nẵng', ['bike_white_orange_sport', 'part_fork_brake_disc', 'part_exhaust'], '18,400 km, one owner, papers in my name. New pads and front disc in November. One scratch on the left fairing. Test rides welcome with your licence.'],
     ['Chain and sprocket kit, 520', '1.150.000', 'Sơn Trà, Đà Nẵng', ['part_chain_sprockets'], 'Nhông sên dĩa 15/41 còn nguyên hộp, mua nhầm cỡ.', { condition: 'new' }],

@@ -1,17 +1,15 @@
 import type { PictureSubject } from './pictures/pictureSubjects';
-import type { SeededRiders } from './seedRiders';
-
-type Username = keyof SeededRiders;
+import type { SeededUsername } from './seedRiders';
 
 export interface SamplePost {
-  author: Username;
+  author: SeededUsername;
   ageHours: number;
   text: string;
   pictures: PictureSubject[];
   /** Attaches the author's newest ride. */
   hasRide?: boolean;
   likeCount: number;
-  comments?: [author: Username, text: string][];
+  comments?: [author: SeededUsername, text: string][];
 }
 
 export const SAMPLE_POSTS: SamplePost[] = [

@@ -3,8 +3,8 @@ import type { ServerContext } from '@kelok/server/context';
 import { setThreadMuted } from '@kelok/server/features/chat/memberQueries';
 import { answerOffer } from '@kelok/server/features/chat/offerService';
 import { markThreadRead } from '@kelok/server/features/chat/threadService';
-import { subMinutes } from 'date-fns';
 
+import { createPastContext } from './createPastContext';
 import type { TestListing } from './factories/listings';
 import { createSeedPhoto } from './factories/photos';
 import { createDirectThread, createListingThread, createMessage } from './factories/threads';
@@ -50,10 +50,7 @@ async function seedChat(
 
   for (const [index, [ageMinutes, senderRole, content]] of messages.entries()) {
     const [sender, recipient] = senderRole === 'self' ? [self, peer] : [peer, self];
-    const pastContext = {
-      ...context,
-      clock: { now: () => subMinutes(context.clock.now(), ageMinutes) },
-    };
+    const pastContext = createPastContext(context, ageMinutes / 60);
     const message = await createMessage(
       pastContext,
       sender,

@@ -6,9 +6,7 @@ import { addDays, differenceInHours, roundToNearestHours } from 'date-fns';
 
 import { createPastContext } from './createPastContext';
 import { createLiveRide, createPlannedEvent } from './factories/events';
-import type { SeededRiders } from './seedRiders';
-
-type Username = keyof SeededRiders;
+import type { SeededRiders, SeededUsername } from './seedRiders';
 
 const ANNOUNCEMENT_AGE_HOURS = 30;
 
@@ -17,7 +15,7 @@ interface SampleEvent extends Omit<EventFields, 'startsAt'> {
   leadDays: number;
   /** At UTC+7, the offset of every sample town. */
   time: string;
-  usernames: [admin: Username, ...participants: Username[]];
+  usernames: [admin: SeededUsername, ...participants: SeededUsername[]];
 }
 
 const SAMPLE_EVENTS: SampleEvent[] = [

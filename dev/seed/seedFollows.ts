@@ -1,11 +1,9 @@
 import type { ServerContext } from '@kelok/server/context';
 
 import { createFollow, createFollowRequest, setPrivacy } from './factories/relationships';
-import type { SeededRiders } from './seedRiders';
+import type { SeededRiders, SeededUsername } from './seedRiders';
 
-type Username = keyof SeededRiders;
-
-const FOLLOWS: [follower: Username, followees: Username[]][] = [
+const FOLLOWS: [follower: SeededUsername, followees: SeededUsername[]][] = [
   ['an_tren_deo', ['linh_danang', 'minh_cb500', 'ploy_cnx', 'budi_minang']],
   ['linh_danang', ['an_tren_deo', 'minh_cb500', 'ploy_cnx', 'sari_vespa']],
   ['minh_cb500', ['an_tren_deo', 'linh_danang', 'jun_rizal']],

@@ -5,10 +5,10 @@ import { formatISO, subDays } from 'date-fns';
 import { createMotorcycle, createReminder, createServiceEntry } from './factories/motorcycles';
 import { createSeedPhoto } from './factories/photos';
 import type { PictureSubject } from './pictures/pictureSubjects';
-import type { SeededRiders } from './seedRiders';
+import type { SeededRiders, SeededUsername } from './seedRiders';
 
 type SeedMotorcycle = [
-  rider: keyof SeededRiders,
+  rider: SeededUsername,
   make: string,
   model: string,
   year: number,

@@ -7,7 +7,7 @@ import { createListing, type TestListing } from './factories/listings';
 import { createSeedPhoto } from './factories/photos';
 import type { PictureSubject } from './pictures/pictureSubjects';
 import { SAMPLE_LISTINGS, SAMPLE_PLACES } from './sampleListings';
-import type { SeededRiders } from './seedRiders';
+import type { SeededRiders, SeededUsername } from './seedRiders';
 
 const SAVED_TITLES = ['KTM RC 390, 2019', 'Honda CB500X, 2021', 'Thùng sau nhôm 45 lít'];
 
@@ -22,7 +22,7 @@ export async function seedListings(
 ): Promise<TestListing[]> {
   const listings: TestListing[] = [];
   for (const [username, samples] of Object.entries(SAMPLE_LISTINGS)) {
-    const seller = riders[username as keyof SeededRiders];
+    const seller = riders[username as SeededUsername];
     for (const [index, sample] of samples.entries()) {
       const [title, priceText, placeName, pictures, description, overrides] = sample;
       const place = SAMPLE_PLACES[placeName];

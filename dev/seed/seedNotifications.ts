@@ -4,21 +4,23 @@ import { notifyRiders } from '@kelok/server/features/notifications/notificationS
 import { subDays, subHours } from 'date-fns';
 
 import { createPastContext } from './createPastContext';
-import type { SeededRiders } from './seedRiders';
-
-type Username = keyof SeededRiders;
+import type { SeededRiders, SeededUsername } from './seedRiders';
 
 const MAX_UNREAD_AGE_HOURS = 3;
 
-const FOLLOW_EVENTS: [NotificationType, actor: Username, recipient: Username, ageHours: number][] =
-  [
-    ['follow', 'sari_vespa', 'an_tren_deo', 1],
-    ['follow', 'budi_minang', 'an_tren_deo', 52],
-    ['follow', 'ploy_cnx', 'linh_danang', 7],
-    ['follow_accepted', 'sari_vespa', 'linh_danang', 30],
-    ['follow_request', 'jun_rizal', 'sari_vespa', 1],
-    ['follow_request', 'aina_kl', 'sari_vespa', 20],
-  ];
+const FOLLOW_EVENTS: [
+  NotificationType,
+  actor: SeededUsername,
+  recipient: SeededUsername,
+  ageHours: number,
+][] = [
+  ['follow', 'sari_vespa', 'an_tren_deo', 1],
+  ['follow', 'budi_minang', 'an_tren_deo', 52],
+  ['follow', 'ploy_cnx', 'linh_danang', 7],
+  ['follow_accepted', 'sari_vespa', 'linh_danang', 30],
+  ['follow_request', 'jun_rizal', 'sari_vespa', 1],
+  ['follow_request', 'aina_kl', 'sari_vespa', 20],
+];
 
 /** Runs last: the other seeds notify through their services, and this marks the older ones read. */
 export async function seedNotifications(

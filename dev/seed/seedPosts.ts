@@ -1,6 +1,5 @@
 import type { ServerContext } from '@kelok/server/context';
 import { setPostLiked } from '@kelok/server/features/feed/likeService';
-import { subDays } from 'date-fns';
 
 import { createPastContext } from './createPastContext';
 import { createSeedPhoto } from './factories/photos';
@@ -43,9 +42,4 @@ export async function seedPost(
 
 export async function seedPosts(context: ServerContext, riders: SeededRiders): Promise<void> {
   for (const sample of SAMPLE_POSTS) await seedPost(context, riders, sample);
-  await context
-    .db('notifications')
-    .whereIn('type', ['like', 'comment', 'mention'])
-    .where('createdAt', '<', subDays(context.clock.now(), 1))
-    .update({ read: true });
 }

@@ -34,7 +34,8 @@ const PROFILES = {
   aina_kl: { language: 'ms', locationText: 'Kuala Lumpur', bio: 'Konvoi santai, teh tarik wajib.' },
 } satisfies Record<string, Omit<ProfileFields, 'username'>>;
 
-export type SeededRiders = Record<keyof typeof PROFILES, TestUser>;
+export type SeededUsername = keyof typeof PROFILES;
+export type SeededRiders = Record<SeededUsername, TestUser>;
 
 export async function seedRiders(context: ServerContext): Promise<SeededRiders> {
   const riders: Record<string, TestUser> = {};

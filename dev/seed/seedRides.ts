@@ -9,14 +9,9 @@ import { subHours } from 'date-fns';
 import { createRoadFixes } from '../tracks/createRoadFixes';
 import { ROADS, type Road } from '../tracks/roads';
 import { createRideUpload } from './factories/rides';
-import type { SeededRiders } from './seedRiders';
+import type { SeededRiders, SeededUsername } from './seedRiders';
 
-type SeedRide = [
-  rider: keyof SeededRiders,
-  road: Road,
-  ageDays: number,
-  fields: Partial<RideFields>,
-];
+type SeedRide = [rider: SeededUsername, road: Road, ageDays: number, fields: Partial<RideFields>];
 
 const RIDES: SeedRide[] = [
   ['an_tren_deo', ROADS.haiVan, 0, {}],

@@ -17,10 +17,10 @@ async function seedResolvedAlert(
   { db, clock }: ServerContext,
   userId: string,
   contacts: readonly EmergencyContact[],
-  { kind, ageInDays }: { kind: 'sos' | 'overdue'; ageInDays: number },
+  { kind, ageDays }: { kind: 'sos' | 'overdue'; ageDays: number },
 ): Promise<void> {
   const alertId = randomUUID();
-  const createdAt = subDays(clock.now(), ageInDays);
+  const createdAt = subDays(clock.now(), ageDays);
   await insertAlert(db, {
     id: alertId,
     userId,
@@ -57,8 +57,8 @@ export async function seedSafety(context: ServerContext, riders: SeededRiders): 
       phoneE164: '+60123456789',
     }),
   ];
-  await seedResolvedAlert(context, rider.id, contacts, { kind: 'sos', ageInDays: 41 });
-  await seedResolvedAlert(context, rider.id, contacts, { kind: 'overdue', ageInDays: 20 });
+  await seedResolvedAlert(context, rider.id, contacts, { kind: 'sos', ageDays: 41 });
+  await seedResolvedAlert(context, rider.id, contacts, { kind: 'overdue', ageDays: 20 });
   for (const request of [
     createAlertRequest({ test: true, ageMs: milliseconds({ days: 90, minutes: 200 }) }),
     createAlertRequest({

@@ -1,3 +1,5 @@
+import { notificationEndpoints } from '@kelok/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { afterAll, afterEach, inject } from 'vitest';
 
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases';
@@ -18,9 +20,18 @@ export async function startTestServer(environment = {}, overrides = {}) {
     await server.close();
     await dropDatabase(databaseUrl);
   });
+  const callApi = (user, endpoint, input) => callEndpoint(server.url, user, endpoint, input);
+  const listItems = async (user, endpoint, input) =>
+    (await callApi(user, endpoint, input)).body.items;
+  const listNotifications = (user) => listItems(user, notificationEndpoints.list);
   return {
     ...server,
     databaseUrl,
-    callApi: (user, endpoint, input) => callEndpoint(server.url, user, endpoint, input),
+    callApi,
+    listIds: async (user, endpoint, input) =>
+      (await listItems(user, endpoint, input)).map(({ id }) => id),
+    listNotifications,
+    listNotificationTypes: async (user) => (await listNotifications(user)).map(({ type }) => type),
+    advanceMinutes: (count) => server.fakes.clock.advanceTime(count * millisecondsInMinute),
   };
 }

@@ -8,10 +8,7 @@ import { joinEvent } from '@kelok/server/features/events/participantService';
 import { addDays } from 'date-fns';
 
 import { createGroup } from './groups';
-
-interface Rider {
-  id: string;
-}
+import type { Rider } from './users';
 
 type EventOptions = Partial<NewEvent> & { participants?: readonly Rider[] };
 

@@ -5,9 +5,7 @@ import type { ServerContext } from '@kelok/server/context';
 import { insertGroup } from '@kelok/server/features/groups/groupService';
 import { startMembership } from '@kelok/server/features/groups/membershipChanges';
 
-interface Rider {
-  id: string;
-}
+import type { Rider } from './users';
 
 export interface TestGroup extends GroupFields {
   id: string;

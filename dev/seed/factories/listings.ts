@@ -4,6 +4,7 @@ import type { ListingFields, ListingState, StoredPhoto } from '@kelok/core';
 import type { ServerContext } from '@kelok/server/context';
 
 import { createPhoto } from './photos';
+import type { Rider } from './users';
 
 export interface TestListing extends ListingFields {
   id: string;
@@ -29,7 +30,7 @@ export const LISTING_FIELDS: ListingFields = {
 /** Inserts an active listing in Da Nang, with one photo. */
 export async function createListing(
   context: ServerContext,
-  seller: { id: string },
+  seller: Rider,
   overrides: Partial<TestListing> = {},
 ): Promise<TestListing> {
   const listing: TestListing = {

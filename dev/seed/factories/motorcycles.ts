@@ -4,6 +4,8 @@ import type { MotorcycleFields, Reminder, ServiceEntry, StoredPhoto } from '@kel
 import type { ServerContext } from '@kelok/server/context';
 import { formatISO } from 'date-fns';
 
+import type { Rider } from './users';
+
 interface MotorcycleOverrides extends Partial<MotorcycleFields> {
   photo?: StoredPhoto;
   odometerReadingKm?: number;
@@ -12,7 +14,7 @@ interface MotorcycleOverrides extends Partial<MotorcycleFields> {
 
 export async function createMotorcycle(
   { db, clock }: ServerContext,
-  owner: { id: string },
+  owner: Rider,
   overrides: MotorcycleOverrides = {},
 ): Promise<{ id: string }> {
   const id = randomUUID();

@@ -8,6 +8,7 @@ import sharp, { type Sharp } from 'sharp';
 
 import { loadPicture } from '../pictures/loadPicture';
 import type { PictureSubject } from '../pictures/pictureSubjects';
+import type { Rider } from './users';
 
 let plainImage: Promise<ProcessedImage> | undefined;
 
@@ -16,10 +17,7 @@ export function createPlainImage(width = 64, height = 48): Sharp {
 }
 
 /** Stores a tiny, unattached upload. Send its `id` to the API, or write it to a photo column. */
-export async function createPhoto(
-  context: ServerContext,
-  owner: { id: string },
-): Promise<StoredPhoto> {
+export async function createPhoto(context: ServerContext, owner: Rider): Promise<StoredPhoto> {
   plainImage ??= createPlainImage().jpeg().toBuffer().then(processImage);
   return storePhoto(context, { id: randomUUID(), userId: owner.id }, await plainImage);
 }
@@ -27,7 +25,7 @@ export async function createPhoto(
 /** Like `createPhoto`, with a picture of `subject`; for the seed and for screenshots. */
 export async function createSeedPhoto(
   context: ServerContext,
-  owner: { id: string },
+  owner: Rider,
   subject: PictureSubject,
 ): Promise<StoredPhoto> {
   return storePhoto(context, { id: randomUUID(), userId: owner.id }, await loadPicture(subject));

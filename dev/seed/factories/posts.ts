@@ -5,9 +5,11 @@ import type { ServerContext } from '@kelok/server/context';
 import { publishComment } from '@kelok/server/features/feed/commentService';
 import { publishPost } from '@kelok/server/features/feed/postService';
 
+import type { Rider } from './users';
+
 export function createPost(
   context: ServerContext,
-  author: { id: string },
+  author: Rider,
   overrides: Partial<NewPost> = {},
 ): Promise<Post> {
   const defaults = { id: randomUUID(), text: 'Good roads today.', photoIds: [], rideId: null };
@@ -16,7 +18,7 @@ export function createPost(
 
 export function createComment(
   context: ServerContext,
-  author: { id: string },
+  author: Rider,
   post: { id: string },
   text = 'Looks great.',
 ): Promise<PostComment> {

@@ -2,9 +2,7 @@ import type { Privacy } from '@kelok/core';
 import type { ServerContext } from '@kelok/server/context';
 import { getUser, updateUser } from '@kelok/server/features/account/userQueries';
 
-interface Rider {
-  id: string;
-}
+import type { Rider } from './users';
 
 export async function createFollow(
   { db, clock }: ServerContext,

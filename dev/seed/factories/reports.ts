@@ -6,9 +6,11 @@ import { decideCase } from '@kelok/server/features/moderation/decisionService';
 import { findOpenCase } from '@kelok/server/features/moderation/reportQueries';
 import { fileReport } from '@kelok/server/features/moderation/reportService';
 
+import type { Rider } from './users';
+
 export function createReport(
   context: ServerContext,
-  reporter: { id: string },
+  reporter: Rider,
   target: ReportTarget,
   reason: ReportReason = 'spam',
 ): Promise<Report> {
@@ -18,7 +20,7 @@ export function createReport(
 /** Decides the open case of `target`. */
 export async function createDecision(
   context: ServerContext,
-  moderator: { id: string },
+  moderator: Rider,
   target: ReportTarget,
   decision: ModerationDecision,
 ): Promise<void> {

@@ -4,10 +4,12 @@ import type { AlertRequest, EmergencyContact } from '@kelok/core';
 import type { ServerContext } from '@kelok/server/context';
 import { saveContact } from '@kelok/server/features/safety/contactService';
 
+import type { Rider } from './users';
+
 /** Saves a contact with a random Thai mobile number. */
 export function createEmergencyContact(
   context: ServerContext,
-  user: { id: string },
+  user: Rider,
   overrides: Partial<EmergencyContact> = {},
 ): Promise<EmergencyContact> {
   return saveContact(context, user.id, {

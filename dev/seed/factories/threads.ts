@@ -7,10 +7,7 @@ import { createPairKey, createPairThread } from '@kelok/server/features/chat/ope
 
 import { createGroup } from './groups';
 import type { TestListing } from './listings';
-
-interface Rider {
-  id: string;
-}
+import type { Rider } from './users';
 
 /** Returns the thread's id, as the other thread factories do. */
 export function createDirectThread(

@@ -11,6 +11,7 @@ import { insertSession, type Viewer } from '@kelok/server/features/auth/sessionQ
 
 import { TEST_PASSWORD } from '../testLogins';
 
+export type Rider = Pick<UserRow, 'id'>;
 export type TestUser = UserRow & Viewer & { token: string };
 
 const passwordHash = hashPassword(TEST_PASSWORD);
@@ -39,4 +40,8 @@ export async function createUser(
   const token = await insertSession(db, id, now);
   const session = await db('sessions').where({ userId: id }).first<{ id: string }>('id');
   return { ...(await getUser(db, id)), token, sessionId: session.id };
+}
+
+export function createUsers(context: ServerContext, count: number): Promise<TestUser[]> {
+  return Promise.all(Array.from({ length: count }, () => createUser(context)));
 }

@@ -15,7 +15,7 @@ import { createDecision, createReport } from '../../../dev/seed/factories/report
 import { createAlertRequest } from '../../../dev/seed/factories/safety';
 import { createPublicRide } from '../../../dev/seed/factories/storedRides';
 import { createDirectThread, createMessage } from '../../../dev/seed/factories/threads';
-import { createUser } from '../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../dev/seed/factories/users';
 import { QueryRecorder } from '../../../dev/server/QueryRecorder';
 import { FIX_ORIGIN } from '../../../test/fakes/locationFixes';
 import { startTestServer } from '../../test/startTestServer';
@@ -33,7 +33,7 @@ const post = await createPost(context, viewer);
 const motorcycle = await createMotorcycle(context, viewer);
 
 async function addItemToEveryList() {
-  const [friend, stranger] = [await createUser(context), await createUser(context)];
+  const [friend, stranger] = await createUsers(context, 2);
   await createFollow(context, viewer, friend);
   await createFollow(context, friend, viewer);
   await createFollowRequest(context, stranger, viewer);

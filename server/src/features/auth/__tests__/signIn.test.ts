@@ -1,7 +1,7 @@
 import { accountEndpoints, authEndpoints } from '@kelok/core';
 import { describe, expect, test } from 'vitest';
 
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
 import { waitForCode } from '../../../../test/emailCodes';
 import { startTestServer } from '../../../../test/startTestServer';
@@ -46,7 +46,7 @@ test('returns 429 after 10 incorrect passwords', async () => {
 });
 
 test('signs in 60 riders from one IP address', async () => {
-  const users = await Promise.all(Array.from({ length: 60 }, () => createUser(context)));
+  const users = await createUsers(context, 60);
 
   const responses = await Promise.all(users.map((user) => signIn(user)));
 

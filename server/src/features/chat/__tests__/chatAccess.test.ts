@@ -15,7 +15,7 @@ import {
   createListingThread,
   createMessage,
 } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { updateUser } from '../../account/userQueries';
 import { startChatServer } from './startChatServer';
@@ -26,7 +26,7 @@ const { url, callApi, context, createPair, sendMessage, syncThread, listThreads 
 const SUSPENSION = { status: 'suspended', suspendedUntil: addDays(new Date(), 7) };
 
 async function createListingPair() {
-  const [buyer, seller] = [await createUser(context), await createUser(context)];
+  const [buyer, seller] = await createUsers(context, 2);
   const threadId = await createListingThread(context, buyer, await createListing(context, seller));
   return { buyer, seller, threadId };
 }
@@ -137,7 +137,7 @@ test.each([
 });
 
 test('returns 404 for a new thread across a block', async () => {
-  const [blocker, blocked] = [await createUser(context), await createUser(context)];
+  const [blocker, blocked] = await createUsers(context, 2);
   await createBlock(context, blocker, blocked);
 
   const { status } = await callApi(blocked, chatEndpoints.openDirectThread, {
@@ -177,7 +177,7 @@ test.each([
   ['blocks the sender', (member, sender) => createBlock(context, member, sender)],
   ['is removed', (member) => context.db('thread_members').where({ userId: member.id }).delete()],
 ])('sends no group message to the open socket of a member who %s', async (_name, excludeMember) => {
-  const [sender, member] = [await createUser(context), await createUser(context)];
+  const [sender, member] = await createUsers(context, 2);
   const threadId = await createGroupThread(context, [sender, member]);
   const socket = await openTestSocket(url, member);
   await excludeMember(member, sender);

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createListing } from '../../../../../dev/seed/factories/listings';
 import { createMessage } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { offer, startOfferServer } from './startOfferServer';
 
@@ -16,7 +16,7 @@ function updateListing({ id }, changes) {
 }
 
 test("delivers an offer to the seller's socket", async () => {
-  const [buyer, seller] = [await createUser(context), await createUser(context)];
+  const [buyer, seller] = await createUsers(context, 2);
   const params = { listingId: (await createListing(context, seller)).id };
   const socket = await openTestSocket(url, seller);
   const { body: thread } = await callApi(buyer, chatEndpoints.openListingThread, { params });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { chatEndpoints } from '@kelok/core';
 
 import { createDirectThread } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 
 /** A test server with the chat calls that the suites share. */
@@ -13,7 +13,7 @@ export async function startChatServer() {
   return {
     ...server,
     async createPair() {
-      const [sender, recipient] = [await createUser(context), await createUser(context)];
+      const [sender, recipient] = await createUsers(context, 2);
       return { sender, recipient, threadId: await createDirectThread(context, sender, recipient) };
     },
     sendMessage: (user, threadId, content = { body: 'Hello' }) =>

@@ -6,7 +6,7 @@ import {
   createGroupThread,
   createMessage,
 } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startChatServer } from './startChatServer';
 
@@ -22,7 +22,7 @@ async function countUnreadThreads(user) {
 }
 
 test('gives two riders who open a chat with each other at once the same thread', async () => {
-  const [sari, minh] = [await createUser(context), await createUser(context)];
+  const [sari, minh] = await createUsers(context, 2);
 
   const [first, second] = await Promise.all([
     openDirectThread(sari, minh),
@@ -126,7 +126,7 @@ test('names both riders in memberIds of a direct thread', async () => {
 });
 
 test('keeps a read position for each member of a group, and never moves it back', async () => {
-  const [sari, minh, ploy] = await Promise.all([1, 2, 3].map(() => createUser(context)));
+  const [sari, minh, ploy] = await createUsers(context, 3);
   const threadId = await createGroupThread(context, [sari, minh, ploy]);
   await createMessage(context, sari, threadId);
   await createMessage(context, sari, threadId);

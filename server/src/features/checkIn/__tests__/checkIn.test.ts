@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { alertEndpoints, trackingEndpoints } from '@kelok/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 
 import { waitForDispatcher } from '../../../../test/alertScenario';
@@ -8,11 +9,9 @@ import { createCheckInScenario } from '../../../../test/checkInScenario';
 import { startTestServer } from '../../../../test/startTestServer';
 
 const server = await startTestServer();
-const MINUTE_MS = 60_000;
+const { advanceMinutes } = server;
 const OVERDUE_TEXT = expect.stringContaining('is overdue');
 const RESOLUTION_TEXT = expect.stringContaining('is OK');
-
-const advanceMinutes = (count) => server.fakes.clock.advanceTime(count * MINUTE_MS);
 
 async function createArmedScenario() {
   const scenario = await createCheckInScenario(server);
@@ -31,7 +30,7 @@ async function createOverdueScenario() {
 async function listMinutesUntilAlerts({ user }) {
   const { db, clock } = server.context;
   const alerts = await db('safety_alerts').where({ userId: user.id, state: 'counting' });
-  return alerts.map(({ dueAt }) => Math.round((dueAt - clock.now()) / MINUTE_MS));
+  return alerts.map(({ dueAt }) => Math.round((dueAt - clock.now()) / millisecondsInMinute));
 }
 
 describe('an armed check-in', () => {
@@ -60,7 +59,7 @@ describe('an armed check-in', () => {
 
   test('keeps an extension when the first request is repeated', async () => {
     const scenario = await createArmedScenario();
-    await scenario.submitCheckIn({ revision: 2, remainingMs: 90 * MINUTE_MS });
+    await scenario.submitCheckIn({ revision: 2, remainingMs: 90 * millisecondsInMinute });
 
     await scenario.submitCheckIn();
 
@@ -70,7 +69,7 @@ describe('an armed check-in', () => {
   test('is replaced by a new one', async () => {
     const scenario = await createArmedScenario();
 
-    await scenario.submitCheckIn({ id: randomUUID(), remainingMs: 120 * MINUTE_MS });
+    await scenario.submitCheckIn({ id: randomUUID(), remainingMs: 120 * millisecondsInMinute });
 
     expect(await listMinutesUntilAlerts(scenario)).toEqual([135]);
   });
@@ -88,7 +87,9 @@ describe('an armed check-in', () => {
 test('a first request that arrives after the arrival time arms nothing', async () => {
   const { submitCheckIn } = await createCheckInScenario(server);
 
-  expect(await submitCheckIn({ remainingMs: -MINUTE_MS })).toMatchObject({ state: 'cancelled' });
+  expect(await submitCheckIn({ remainingMs: -millisecondsInMinute })).toMatchObject({
+    state: 'cancelled',
+  });
 });
 
 describe('an arrival', () => {
@@ -145,7 +146,7 @@ describe('an overdue check-in', () => {
   test('counts down again after a late extension', async () => {
     const scenario = await createOverdueScenario();
 
-    await scenario.submitCheckIn({ revision: 2, remainingMs: 30 * MINUTE_MS });
+    await scenario.submitCheckIn({ revision: 2, remainingMs: 30 * millisecondsInMinute });
 
     expect(await listMinutesUntilAlerts(scenario)).toEqual([45]);
   });
@@ -153,7 +154,7 @@ describe('an overdue check-in', () => {
   test('stays overdue after an extension that has itself run out', async () => {
     const { submitCheckIn } = await createOverdueScenario();
 
-    const { alert } = await submitCheckIn({ revision: 2, remainingMs: -20 * MINUTE_MS });
+    const { alert } = await submitCheckIn({ revision: 2, remainingMs: -20 * millisecondsInMinute });
 
     expect(alert).toMatchObject({ resolvedAt: null });
   });

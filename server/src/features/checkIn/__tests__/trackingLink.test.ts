@@ -9,11 +9,10 @@ import { renderTrackingPage } from '../page/renderTrackingPage';
 import { purgeTrackingJob } from '../purgeTrackingJob';
 
 const server = await startTestServer();
-const { context } = server;
+const { context, advanceMinutes } = server;
 const POSITION = { lat: 16.1875, lng: 108.1311 };
 const MAP_LINK = 'https://maps.google.com/?q=16.18750,108.13110';
 
-const advanceMinutes = (count) => server.fakes.clock.advanceTime(count * 60_000);
 const fetchText = async (url, headers) => (await fetch(url, { headers })).text();
 const fetchUnknownPage = () => fetchText(`${server.url}/t/unknown`);
 

@@ -7,7 +7,7 @@ import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createPublicRide } from '../../../../../dev/seed/factories/storedRides';
 import { createDirectThread, createMessage } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { readZipEntries } from '../../../../../test/fakes/readZipEntries';
 import { startTestServer } from '../../../../test/startTestServer';
 import { getObjectKey } from '../../media/mediaService';
@@ -90,7 +90,7 @@ describe('the archive', () => {
   });
 
   test("holds both sides of a chat, without the peer's hidden message", async () => {
-    const [user, peer] = [await createUser(context), await createUser(context)];
+    const [user, peer] = await createUsers(context, 2);
     const threadId = await createDirectThread(context, user, peer);
     await createMessage(context, user, threadId, { body: 'ไปปายไหม' });
     await createMessage(context, peer, threadId, { body: 'Yes' });
@@ -106,7 +106,7 @@ describe('the archive', () => {
   });
 
   test('holds neither the block nor the messages of a rider who blocked its owner', async () => {
-    const [user, peer] = [await createUser(context), await createUser(context)];
+    const [user, peer] = await createUsers(context, 2);
     await createMessage(context, peer, await createDirectThread(context, user, peer));
     await createBlock(context, peer, user);
 

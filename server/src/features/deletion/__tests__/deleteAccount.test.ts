@@ -23,7 +23,7 @@ import {
   createListingThread,
   createMessage,
 } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
 import { createAlertScenario, waitForDispatcher } from '../../../../test/alertScenario';
 import { createCheckInScenario } from '../../../../test/checkInScenario';
@@ -37,10 +37,6 @@ const { db } = context;
 
 async function deleteAccount(user) {
   expect((await callApi(user, accountEndpoints.delete)).status).toBe(204);
-}
-
-function createUsers(count) {
-  return Promise.all(Array.from({ length: count }, () => createUser(context)));
 }
 
 async function signInWithApple(sub) {
@@ -111,7 +107,7 @@ describe('the account', () => {
   });
 
   test('frees its username', async () => {
-    const [user, other] = await createUsers(2);
+    const [user, other] = await createUsers(context, 2);
 
     await deleteAccount(user);
 
@@ -181,7 +177,7 @@ describe('safety', () => {
   });
 
   test('the rider leaves a live group ride', async () => {
-    const [admin, user] = await createUsers(2);
+    const [admin, user] = await createUsers(context, 2);
     await createLiveRide(context, admin, { participants: [user] });
 
     await deleteAccount(user);
@@ -192,7 +188,7 @@ describe('safety', () => {
 
 describe('other riders', () => {
   test("get 404 for the rider's post", async () => {
-    const [user, other] = await createUsers(2);
+    const [user, other] = await createUsers(context, 2);
     const params = { postId: (await createPost(context, user)).id };
 
     await deleteAccount(user);
@@ -201,7 +197,7 @@ describe('other riders', () => {
   });
 
   test("no longer count the rider's like and comment", async () => {
-    const [user, author] = await createUsers(2);
+    const [user, author] = await createUsers(context, 2);
     const post = await createPost(context, author);
     const params = { postId: post.id };
     await callApi(user, postEndpoints.like, { params });
@@ -216,7 +212,7 @@ describe('other riders', () => {
   });
 
   test('no longer count the rider as a follower', async () => {
-    const [user, followee] = await createUsers(2);
+    const [user, followee] = await createUsers(context, 2);
     await createFollow(context, user, followee);
 
     await deleteAccount(user);
@@ -226,7 +222,7 @@ describe('other riders', () => {
   });
 
   test("lose a notification that leads to the rider's post", async () => {
-    const [user, commenter, mentioned] = await createUsers(3);
+    const [user, commenter, mentioned] = await createUsers(context, 3);
     await createComment(
       context,
       commenter,
@@ -240,7 +236,7 @@ describe('other riders', () => {
   });
 
   test('lose the unread badge of a direct thread while connected', async () => {
-    const [user, peer] = await createUsers(2);
+    const [user, peer] = await createUsers(context, 2);
     const threadId = await createDirectThread(context, user, peer);
     await createMessage(context, user, threadId);
     const socket = await openTestSocket(url, peer);
@@ -252,7 +248,7 @@ describe('other riders', () => {
   });
 
   test('take over the group of its last admin', async () => {
-    const [admin, member] = await createUsers(2);
+    const [admin, member] = await createUsers(context, 2);
     const { id: groupId } = await createGroup(context, admin, { members: [member] });
 
     await deleteAccount(admin);
@@ -269,7 +265,7 @@ describe('other riders', () => {
   ])(
     'keep a correct reservation after the deletion of %s',
     async (_buyer, buyerIndex, expectedState) => {
-      const [seller, ...buyers] = await createUsers(3);
+      const [seller, ...buyers] = await createUsers(context, 3);
       const listing = await createListing(context, seller);
       const offer = await createOffer(buyers[0], listing);
       await createOffer(buyers[1], listing);

@@ -8,7 +8,7 @@ import { createComment, createPost } from '../../../../../dev/seed/factories/pos
 import { createReport } from '../../../../../dev/seed/factories/reports';
 import { createPublicRide } from '../../../../../dev/seed/factories/storedRides';
 import { createMessage } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { startExport } from '../../dataExport/dataExportService';
 import { getObjectKey } from '../../media/mediaService';
@@ -38,7 +38,7 @@ async function listTablesMatching(pattern) {
 }
 
 test("leaves no row with the rider's id, username or e-mail address", async () => {
-  const [user, other] = [await createUser(context), await createUser(context)];
+  const [user, other] = await createUsers(context, 2);
   const group = await createGroup(context, user, { members: [other] });
   const listing = await createListing(context, user);
   await createMessage(context, user, group.threadId);
@@ -75,7 +75,7 @@ test("deletes the files of the rider's archive", async () => {
 });
 
 test("keeps the other members' messages in a group chat", async () => {
-  const [user, member] = [await createUser(context), await createUser(context)];
+  const [user, member] = await createUsers(context, 2);
   const { threadId } = await createGroup(context, user, { members: [member] });
   await createMessage(context, member, threadId);
   await createMessage(context, user, threadId);

@@ -28,7 +28,7 @@ async function createScenario() {
     callEvent: (user, name, body) =>
       callApi(user, eventEndpoints[name], { params: { eventId: ride.id }, body }),
     listPushes: () => fakes.push.listMessages(admin.id),
-    listNotifications: async () => (await callApi(admin, notificationEndpoints.list)).body.items,
+    listNotifications: () => server.listNotifications(admin),
     async submitAndRelay(fields) {
       const { id } = await scenario.submitAlert(fields);
       await relayAlertJob.handleJob(context, { alertId: id });

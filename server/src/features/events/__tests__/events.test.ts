@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { eventEndpoints, MAX_PARTICIPANT_COUNT, notificationEndpoints } from '@kelok/core';
+import { eventEndpoints, MAX_PARTICIPANT_COUNT } from '@kelok/core';
 import { addDays, hoursToMilliseconds, subDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 
@@ -11,18 +11,16 @@ import {
 } from '../../../../../dev/seed/factories/events';
 import { addGroupMember, createGroup } from '../../../../../dev/seed/factories/groups';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { endMembership } from '../../groups/membershipChanges';
 import { endExpiredEventsJob, sendEventRemindersJob } from '../eventJobs';
 
-const { context, callApi, fakes } = await startTestServer();
+const { context, callApi, fakes, listNotificationTypes } = await startTestServer();
 
 /** `participant` has joined the event; `member` has joined only its group. */
 async function createScenario({ visibility = 'public', ...fields } = {}) {
-  const [admin, participant, member, stranger] = await Promise.all(
-    Array.from({ length: 4 }, () => createUser(context)),
-  );
+  const [admin, participant, member, stranger] = await createUsers(context, 4);
   const group = await createGroup(context, admin, { visibility, members: [participant, member] });
   const event = await createPlannedEvent(context, admin, {
     groupId: group.id,
@@ -32,11 +30,6 @@ async function createScenario({ visibility = 'public', ...fields } = {}) {
   const params = { eventId: event.id, groupId: group.id };
   const callEvent = (user, name, body) => callApi(user, eventEndpoints[name], { params, body });
   return { admin, participant, member, stranger, group, event, callEvent };
-}
-
-async function listNotificationTypes(user) {
-  const { body } = await callApi(user, notificationEndpoints.list);
-  return body.items.map(({ type }) => type);
 }
 
 describe('planning', () => {
@@ -201,9 +194,7 @@ describe('participation', () => {
   test('admits one of two riders who take the last slot at once', async () => {
     const { member, stranger, group, event, callEvent } = await createScenario();
     await addGroupMember(context, group, stranger);
-    const others = await Promise.all(
-      Array.from({ length: MAX_PARTICIPANT_COUNT - 3 }, () => createUser(context)),
-    );
+    const others = await createUsers(context, MAX_PARTICIPANT_COUNT - 3);
     await context
       .db('participants')
       .insert(others.map(({ id }) => ({ eventId: event.id, userId: id, joinedAt: new Date() })));

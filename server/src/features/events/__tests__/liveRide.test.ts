@@ -6,7 +6,7 @@ import { addGroupMember } from '../../../../../dev/seed/factories/groups';
 import { createPushToken } from '../../../../../dev/seed/factories/pushTokens';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { endMembership } from '../../groups/membershipChanges';
@@ -17,7 +17,7 @@ const { context, callApi, fakes, url } = await startTestServer();
 
 /** `sender` is sharing, and `viewer`, the admin, only watches. */
 async function createScenario() {
-  const [viewer, sender] = [await createUser(context), await createUser(context)];
+  const [viewer, sender] = await createUsers(context, 2);
   const ride = await createLiveRide(context, viewer, { participants: [sender] });
   const position = { type: 'position', eventId: ride.id, lat: 16.15, lng: 108.13, ageMs: 0 };
   const callEvent = (user, name, body) =>

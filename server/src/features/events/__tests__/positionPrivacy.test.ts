@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { createLiveRide } from '../../../../../dev/seed/factories/events';
 import { createAlertRequest } from '../../../../../dev/seed/factories/safety';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUsers } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { insertPrivacyZone, listZoneCenters } from '../../rides/privacyZoneQueries';
@@ -24,7 +24,7 @@ function createPosition(northM) {
 
 /** `sender` is sharing and has a zone at `ZONE_CENTER`; `viewer` only watches. */
 async function createScenario(meetingPoint = createPosition(5000)) {
-  const [viewer, sender] = [await createUser(context), await createUser(context)];
+  const [viewer, sender] = await createUsers(context, 2);
   const zone = { id: randomUUID(), userId: sender.id, name: null, ...HOME, createdAt: new Date() };
   await insertPrivacyZone(context.db, zone, ZONE_CENTER);
   const { id: eventId } = await createLiveRide(context, viewer, {

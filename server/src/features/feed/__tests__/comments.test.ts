@@ -5,13 +5,13 @@ import { expect, test } from 'vitest';
 
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 
 const { callApi, context } = await startTestServer();
 
 async function createCommentedPost() {
-  const [author, commenter] = [await createUser(context), await createUser(context)];
+  const [author, commenter] = await createUsers(context, 2);
   const post = await createPost(context, author);
   const comment = await createComment(context, commenter, post);
   return { author, commenter, comment, params: { postId: post.id, commentId: comment.id } };

@@ -1,32 +1,22 @@
-import {
-  accountEndpoints,
-  commentEndpoints,
-  notificationEndpoints,
-  postEndpoints,
-  postListEndpoints,
-} from '@kelok/core';
+import { accountEndpoints, commentEndpoints, postEndpoints, postListEndpoints } from '@kelok/core';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 
-const { callApi, context } = await startTestServer();
+const { callApi, context, listNotifications } = await startTestServer();
 
 let author, commenter, rider, text;
 beforeEach(async () => {
-  [author, commenter, rider] = await Promise.all([1, 2, 3].map(() => createUser(context)));
+  [author, commenter, rider] = await createUsers(context, 3);
   text = `Hi @${rider.username}`;
 });
 
 async function listMentions(user) {
   const params = { userId: user.id };
   return (await callApi(user, postListEndpoints.listByMention, { params })).body.items;
-}
-
-async function listNotifications(user) {
-  return (await callApi(user, notificationEndpoints.list, {})).body.items;
 }
 
 function editPost(post, newText) {

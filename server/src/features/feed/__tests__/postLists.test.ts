@@ -7,7 +7,7 @@ import { createGroup } from '../../../../../dev/seed/factories/groups';
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createBlock, createFollow } from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { createRide } from '../../rides/rideService';
 import { listFeed } from '../postLists';
@@ -39,7 +39,7 @@ async function searchTags(viewer, text) {
 }
 
 async function createViewerAndAuthor() {
-  const [viewer, author] = [await createUser(context), await createUser(context)];
+  const [viewer, author] = await createUsers(context, 2);
   await createFollow(context, viewer, author);
   return { viewer, author };
 }
@@ -146,4 +146,14 @@ test.each([
   await createPost(context, author, { text: `#${tag}` });
 
   expect(await searchTags(viewer, text)).toEqual([{ tag, postCount: 2 }]);
+});
+
+test('pages mentions by the time of the mention, and not of its post', async () => {
+  const { viewer, author } = await createViewerAndAuthor();
+  const postIds = await insertPosts(author, 5);
+  for (const id of postIds) await createComment(context, author, { id }, `@${viewer.username}`);
+
+  const ids = await listAllIds(viewer, postListEndpoints.listByMention, { userId: viewer.id });
+
+  expect(ids.sort()).toEqual(postIds.sort());
 });

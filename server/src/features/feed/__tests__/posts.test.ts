@@ -7,7 +7,7 @@ import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createPost } from '../../../../../dev/seed/factories/posts';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { createRide } from '../../rides/rideService';
 
@@ -135,7 +135,7 @@ test('a deleted post returns 404', async () => {
 
 test('concurrent and repeated likes count once per rider', async () => {
   const post = await createPost(context, author);
-  const riders = await Promise.all(Array.from({ length: 6 }, () => createUser(context)));
+  const riders = await createUsers(context, 6);
 
   const responses = await Promise.all(
     [...riders, ...riders].map((rider) => callOnPost(rider, 'like', post)),

@@ -7,7 +7,7 @@ import { createPlannedEvent } from '../../../../../dev/seed/factories/events';
 import { addGroupMember, createGroup } from '../../../../../dev/seed/factories/groups';
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createPost } from '../../../../../dev/seed/factories/posts';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { appointSuccessors, leaveAllGroups } from '../adminSuccession';
 import { startGroupServer } from './startGroupServer';
 
@@ -59,7 +59,7 @@ test('a private group cannot become public', async () => {
 });
 
 async function createGroupWithCover() {
-  const [founder, otherAdmin] = [await createUser(context), await createUser(context)];
+  const [founder, otherAdmin] = await createUsers(context, 2);
   const coverId = (await createPhoto(context, founder)).id;
   const group = await createGroup(context, founder, { coverId });
   await addGroupMember(context, group, otherAdmin, 'admin');

@@ -1,4 +1,4 @@
-import { groupEndpoints, membershipEndpoints, notificationEndpoints } from '@kelok/core';
+import { groupEndpoints, membershipEndpoints } from '@kelok/core';
 
 import { createGroup } from '../../../../../dev/seed/factories/groups';
 import { createUser } from '../../../../../dev/seed/factories/users';
@@ -26,14 +26,6 @@ export async function startGroupServer() {
     changeMember(admin, group, rider, action) {
       const params = { groupId: group.id, userId: rider.id };
       return callApi(admin, membershipEndpoints.changeMember, { params, body: { action } });
-    },
-
-    async listIds(viewer, endpoint, input) {
-      return (await callApi(viewer, endpoint, input)).body.items.map(({ id }) => id);
-    },
-
-    async listNotifications(user) {
-      return (await callApi(user, notificationEndpoints.list)).body.items;
     },
   };
 }

@@ -11,7 +11,7 @@ import { createUser } from '../../../../../dev/seed/factories/users';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 
-const { callApi, context, url } = await startTestServer();
+const { callApi, context, url, listIds } = await startTestServer();
 const EXACT_POSITION = { lat: 16.067812, lng: 108.220834 };
 
 async function createInput(seller, overrides = {}) {
@@ -31,10 +31,6 @@ function setState(user, params, state) {
 
 function getStoredPosition(id) {
   return context.db('listings').where({ id }).first('lat', 'lng');
-}
-
-async function listIds(user, endpoint) {
-  return (await callApi(user, endpoint)).body.items.map(({ id }) => id);
 }
 
 test('returns a price above 32 bits unchanged', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInHour } from 'date-fns/constants';
 import { expect, test, vi } from 'vitest';
 
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
@@ -9,8 +10,6 @@ import { addPhotoColumn, addPhotoListColumn } from '../../../db/migrations/photo
 import { claimPhotos } from '../claimPhotos';
 import { purgeMediaJob } from '../mediaJobs';
 import { signPhotoUrl } from '../photoUrls';
-
-const HOUR_MS = 3_600_000;
 
 const { context, fakes } = await startTestServer();
 const { db } = context;
@@ -55,14 +54,14 @@ test.each([
 ])('after %i hours an unattached upload exists: %s', async (hours, expected) => {
   const photo = await createPhoto(context, rider);
 
-  await runPurgeAfter(hours * HOUR_MS);
+  await runPurgeAfter(hours * millisecondsInHour);
 
   expect(await isDownloadable(photo)).toBe(expected);
 });
 
 test('keeps an old upload that was claimed just before the purge', async () => {
   const photo = await createPhoto(context, rider);
-  fakes.clock.advanceTime(25 * HOUR_MS);
+  fakes.clock.advanceTime(25 * millisecondsInHour);
   await claimPhotos(context, rider.id, [photo.id]);
 
   await runPurgeAfter(0);
@@ -77,7 +76,7 @@ test('keeps a photo while one of two rows still refers to it', async () => {
     .where(await createAlbum([photo]))
     .delete();
 
-  await runPurgeAfter(25 * HOUR_MS);
+  await runPurgeAfter(25 * millisecondsInHour);
 
   expect(await isDownloadable(photo)).toBe(true);
 });
@@ -90,7 +89,7 @@ test('purges only the photo that an edit removed', async () => {
     .where(album)
     .update({ photos: JSON.stringify([kept]) });
 
-  await runPurgeAfter(25 * HOUR_MS);
+  await runPurgeAfter(25 * millisecondsInHour);
 
   expect(await isDownloadable(kept)).toBe(true);
   expect(await isDownloadable(removed)).toBe(false);
@@ -102,7 +101,7 @@ test('purges the photo of a deleted row', async () => {
     .where(await createAlbum([], photo))
     .delete();
 
-  await runPurgeAfter(25 * HOUR_MS);
+  await runPurgeAfter(25 * millisecondsInHour);
 
   expect(await isDownloadable(photo)).toBe(false);
 });
@@ -122,7 +121,7 @@ test('retries a deletion that the storage refused', async () => {
   const deletion = vi
     .spyOn(context.mediaStorage, 'deleteObject')
     .mockRejectedValue(new Error('timeout'));
-  await expect(runPurgeAfter(25 * HOUR_MS)).rejects.toThrow('timeout');
+  await expect(runPurgeAfter(25 * millisecondsInHour)).rejects.toThrow('timeout');
   deletion.mockRestore();
 
   await runPurgeAfter(0);

@@ -10,25 +10,25 @@ import {
   reportEndpoints,
   SANCTION_TYPES,
 } from '@kelok/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createPost } from '../../../../../dev/seed/factories/posts';
 import { createReport } from '../../../../../dev/seed/factories/reports';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { findOpenCase } from '../reportQueries';
 import { setRole } from '../setRole';
 
-const DAY_MS = 24 * 3_600_000;
 const { callApi, context, fakes, url } = await startTestServer();
 const moderator = await createUser(context, { role: 'moderator' });
 
 let author, reporter;
 beforeEach(async () => {
   await context.db('report_cases').delete();
-  [author, reporter] = [await createUser(context), await createUser(context)];
+  [author, reporter] = await createUsers(context, 2);
 });
 
 async function createCase() {
@@ -145,8 +145,8 @@ test('a warning is listed with its reason until it is acknowledged', async () =>
 });
 
 test.each([
-  [403, 7 * DAY_MS - 60_000],
-  [200, 7 * DAY_MS],
+  [403, 7 * millisecondsInDay - 60_000],
+  [200, 7 * millisecondsInDay],
 ])('a post returns %i at %i ms after a suspension', async (expected, elapsedMs) => {
   await sendDecision(await createCase(), 'suspend');
 

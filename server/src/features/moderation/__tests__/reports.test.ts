@@ -9,7 +9,7 @@ import { createComment, createPost } from '../../../../../dev/seed/factories/pos
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createDecision } from '../../../../../dev/seed/factories/reports';
 import { createGroupThread, createMessage } from '../../../../../dev/seed/factories/threads';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { purgeMediaJob } from '../../media/mediaJobs';
 import { findOpenCase } from '../reportQueries';
@@ -19,7 +19,7 @@ const moderator = await createUser(context, { role: 'moderator' });
 
 let author, reporters;
 beforeEach(async () => {
-  [author, ...reporters] = await Promise.all([1, 2, 3, 4].map(() => createUser(context)));
+  [author, ...reporters] = await createUsers(context, 4);
 });
 
 const CONTENT_FACTORIES = {

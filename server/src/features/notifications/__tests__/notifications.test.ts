@@ -4,16 +4,16 @@ import { notificationEndpoints } from '@kelok/core';
 import { describe, expect, test } from 'vitest';
 
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 import { notifyRiders, pushToRiders, withdrawNotifications } from '../notificationService';
 import { purgeNotificationsJob } from '../purgeNotificationsJob';
 
-const { callApi, context, fakes } = await startTestServer();
+const { callApi, context, fakes, listNotifications } = await startTestServer();
 const { db } = context;
 
 async function createEvent(overrides = {}) {
-  const [actor, recipient] = [await createUser(context), await createUser(context)];
+  const [actor, recipient] = await createUsers(context, 2);
   const event = {
     type: 'like',
     actorId: actor.id,
@@ -22,10 +22,6 @@ async function createEvent(overrides = {}) {
     ...overrides,
   };
   return { actor, recipient, event };
-}
-
-async function listNotifications(user) {
-  return (await callApi(user, notificationEndpoints.list)).body.items;
 }
 
 async function countUnread(user) {

@@ -1,4 +1,4 @@
-import { notificationEndpoints, relationshipEndpoints as endpoints } from '@kelok/core';
+import { relationshipEndpoints as endpoints } from '@kelok/core';
 import { beforeEach, expect, test } from 'vitest';
 
 import {
@@ -7,10 +7,10 @@ import {
   createFollowRequest,
   setPrivacy,
 } from '../../../../../dev/seed/factories/relationships';
-import { createUser } from '../../../../../dev/seed/factories/users';
+import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
 
-const { callApi, context } = await startTestServer();
+const { callApi, context, listNotificationTypes } = await startTestServer();
 
 let sari, budi;
 beforeEach(async () => {
@@ -24,10 +24,6 @@ function callForRider(user, endpoint, rider, query) {
 
 async function listIds(user, endpoint, rider = user) {
   return (await callForRider(user, endpoint, rider)).body.items.map(({ id }) => id);
-}
-
-async function listNotificationTypes(user) {
-  return (await callApi(user, notificationEndpoints.list)).body.items.map(({ type }) => type);
 }
 
 test('a follow appears in the lists of both riders', async () => {
@@ -112,7 +108,7 @@ test('follows and requests do not return after a block is lifted', async () => {
 });
 
 test('no follow outlives a concurrent block', async () => {
-  const followers = await Promise.all([1, 2, 3, 4].map(() => createUser(context)));
+  const followers = await createUsers(context, 4);
 
   await Promise.all(
     followers.flatMap((follower) => [
