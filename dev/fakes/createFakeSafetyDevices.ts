@@ -11,7 +11,7 @@ const ADDRESS_BOOK_ENTRY: AddressBookEntry = {
 };
 
 /** What the app has asked of the phone. */
-export interface SafetyOutputs {
+interface SafetyOutputs {
   isAlarmOn: boolean;
   composedSms: { to: string; text: string } | null;
   dialedNumber: string | null;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { FakeServices } from '../fakes/createFakeServices';
+import { SentMessagesSection } from './SentMessagesSection';
 
 interface SentPush {
   token: string;

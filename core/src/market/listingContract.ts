@@ -19,7 +19,7 @@ import { currencySchema, MAX_PRICE_MINOR, priceMinorSchema } from './money';
 export const LISTING_CATEGORIES = ['motorcycles', 'gear', 'parts'] as const;
 export type ListingCategory = (typeof LISTING_CATEGORIES)[number];
 export const LISTING_CONDITIONS = ['used', 'new'] as const;
-export type ListingCondition = (typeof LISTING_CONDITIONS)[number];
+
 export const LISTING_SORTS = ['nearest', 'newest', 'lowestPrice', 'highestPrice'] as const;
 export type ListingSort = (typeof LISTING_SORTS)[number];
 export const MAX_LISTING_RADIUS_KM = 500;

@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { Account } from '../account/accountContract';
 
 export const SUSPENSION_DAYS = 7;
-export const REVIEW_TARGET_HOURS = 24;
+const REVIEW_TARGET_HOURS = 24;
 
 /** Ordered from the lightest to the heaviest. */
 export const SANCTION_TYPES = ['warn', 'suspend', 'ban'] as const;

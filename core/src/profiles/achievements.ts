@@ -16,7 +16,7 @@ export const riderMetricsSchema = z.object({
 export type RiderMetrics = z.infer<typeof riderMetricsSchema>;
 
 export const ACHIEVEMENT_CATEGORIES = ['distance', 'climbing', 'regularity', 'together'] as const;
-export type AchievementCategory = (typeof ACHIEVEMENT_CATEGORIES)[number];
+type AchievementCategory = (typeof ACHIEVEMENT_CATEGORIES)[number];
 
 interface AchievementDefinition {
   category: AchievementCategory;

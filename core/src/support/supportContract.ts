@@ -4,7 +4,7 @@ import type { Endpoint } from '../contract/endpoint';
 import { createTextSchema, idSchema } from '../contract/primitives';
 
 export const SUPPORT_TOPICS = ['problem', 'question', 'idea'] as const;
-export const MAX_SUPPORT_MESSAGE_LENGTH = 4000;
+const MAX_SUPPORT_MESSAGE_LENGTH = 4000;
 
 export const supportFieldsSchema = z.object({
   topic: z.enum(SUPPORT_TOPICS),
