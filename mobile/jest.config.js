@@ -1,9 +1,6 @@
-const { availableParallelism } = require('node:os');
-
 // Ahead of UTC, so that code that confuses the local day with the UTC day fails.
 process.env.TZ = 'Asia/Jakarta';
 
-const MAX_WORKER_COUNT = 4;
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -37,6 +34,6 @@ module.exports = {
     createProject('ios', ['src/components', 'src/device', 'src/hooks']),
   ],
   // Jest's default leaves one core idle, which on two cores doubles the duration.
-  maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
