@@ -8,6 +8,7 @@ import { migrateDatabase } from './db/migrateDatabase';
 import { eventHandlers, jobDefinitions, routes } from './features';
 import { POSITION_BATCH_INTERVAL_MS, relayPositions } from './features/events/relayPositions';
 import { ALERT_DATABASE_TIMEOUT_MS, AlertDispatcher } from './features/safety/AlertDispatcher';
+import { AlertPriority } from './features/safety/AlertPriority';
 import { createApp } from './http/createApp';
 import { RateLimiter } from './http/RateLimiter';
 import { JobQueue } from './jobs/JobQueue';
@@ -57,6 +58,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     ...dependencies,
     db,
     alertDb: await connectDatabase(config.DATABASE_URL, ALERT_POOL_SIZE, ALERT_DATABASE_TIMEOUT_MS),
+    alertPriority: new AlertPriority(),
     jobs,
     realtime,
     rateLimiter: new RateLimiter(db),

@@ -1,5 +1,10 @@
 import type { Knex } from 'knex';
 
+/** The lock lasts until `transaction` ends. */
+export async function acquireAdvisoryLock(transaction: Knex.Transaction, lockName: string): Promise<void> {
+  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [lockName]);
+}
+
 /** Runs `callback` in a transaction that excludes all others with the same `lockName`. */
 export function runWithAdvisoryLock<Result>(
   db: Knex,
@@ -7,7 +12,7 @@ export function runWithAdvisoryLock<Result>(
   callback: (transaction: Knex.Transaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (transaction) => {
-    await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [lockName]);
+    await acquireAdvisoryLock(transaction, lockName);
     return callback(transaction);
   });
 }

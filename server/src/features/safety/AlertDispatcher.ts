@@ -54,12 +54,14 @@ export class AlertDispatcher {
   }
 
   private async startDueTasks(): Promise<void> {
-    const { db, clock } = this.context;
+    const { db, clock, alertPriority } = this.context;
+    for (const message of await claimDueMessages(db, clock.now())) {
+      this.trackTask(
+        alertPriority.runWithPriority(message.alertId, () => sendAlertMessage(this.context, message)),
+      );
+    }
     for (const alertId of await listDueAlertIds(db, clock.now())) {
       this.trackTask(dispatchDueAlert(this.context, alertId));
-    }
-    for (const message of await claimDueMessages(db, clock.now())) {
-      this.trackTask(sendAlertMessage(this.context, message));
     }
   }
 

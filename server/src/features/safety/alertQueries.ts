@@ -48,19 +48,22 @@ export async function insertAlert(db: Knex, alert: NewAlert): Promise<void> {
   await insertOnce(db, 'safety_alerts', alert, 'userId');
 }
 
-export async function getAlert(db: Knex, alertId: string): Promise<SafetyAlertRow> {
-  const alert = await db<SafetyAlertRow>('safety_alerts').where({ id: alertId }).first();
+async function fetchAlert(alerts: Knex.QueryBuilder, alertId: string): Promise<SafetyAlertRow> {
+  const alert = await alerts.where({ id: alertId }).first<SafetyAlertRow | undefined>();
   if (!alert) throw createNotFoundError('alert', alertId);
   return alert;
 }
 
+export function getAlert(db: Knex, alertId: string): Promise<SafetyAlertRow> {
+  return fetchAlert(db('safety_alerts'), alertId);
+}
+
 /** Every change to an alert, or to the result of one of its messages, holds this lock. */
-export async function lockAlert(
+export function lockAlert(
   transaction: Knex.Transaction,
   alertId: string,
 ): Promise<SafetyAlertRow> {
-  await transaction('safety_alerts').where({ id: alertId }).forNoKeyUpdate().select('id');
-  return getAlert(transaction, alertId);
+  return fetchAlert(transaction('safety_alerts').forNoKeyUpdate(), alertId);
 }
 
 export async function updateAlert(

@@ -3,7 +3,7 @@ import { max, subHours, subMinutes } from 'date-fns';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { runWithAdvisoryLock } from '../../db/runWithAdvisoryLock';
+import { acquireAdvisoryLock } from '../../db/runWithAdvisoryLock';
 import { relayAlertJob } from '../events/alertRelay';
 import {
   insertAlertMessages,
@@ -41,16 +41,15 @@ function mayHaveReachedContact({ purpose, attemptCount }: AlertMessageRow): bool
   return purpose === 'alert' && attemptCount > 0;
 }
 
-function hasReachedDailyLimit(
+async function hasReachedDailyLimit(
   { db, clock }: LockedAlertContext,
   alert: SafetyAlertRow,
 ): Promise<boolean> {
-  // The lock lasts until the outer transaction ends, so concurrent alerts count each other.
-  return runWithAdvisoryLock(db, `alert-limit:${alert.userId}`, async (transaction) => {
-    const states = await listDispatchedStates(transaction, alert, subHours(clock.now(), 24));
-    const sentCount = states.filter((state) => state !== 'failed').length;
-    return sentCount >= MAX_DAILY_ALERT_COUNT || states.length >= MAX_DAILY_DISPATCH_COUNT;
-  });
+  // Concurrent alerts must count each other.
+  await acquireAdvisoryLock(db, `alert-limit:${alert.userId}`);
+  const states = await listDispatchedStates(db, alert, subHours(clock.now(), 24));
+  const sentCount = states.filter((state) => state !== 'failed').length;
+  return sentCount >= MAX_DAILY_ALERT_COUNT || states.length >= MAX_DAILY_DISPATCH_COUNT;
 }
 
 function deriveAlertState(firstMessages: readonly AlertMessageRow[]): SafetyAlertRow['state'] {

@@ -1,0 +1,80 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import {
+  AlertPriority,
+  MAX_PRIORITY_COUNT_PER_MINUTE,
+  MAX_PRIORITY_DURATION_MS,
+} from '../AlertPriority';
+
+let priority;
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  priority = new AlertPriority();
+});
+afterEach(() => vi.useRealTimers());
+
+async function startAlert(limitKey, durationMs) {
+  priority.runWithPriority(
+    limitKey,
+    () => new Promise((resolve) => setTimeout(resolve, durationMs)),
+  );
+  await vi.advanceTimersByTimeAsync(0);
+}
+
+async function measureWaitMs() {
+  const startMs = Date.now();
+  const waitMs = priority.waitForAlerts().then(() => Date.now() - startMs);
+  await vi.advanceTimersByTimeAsync(10_000);
+  return waitMs;
+}
+
+async function exhaustLimit(limitKey) {
+  for (let count = 0; count < MAX_PRIORITY_COUNT_PER_MINUTE; count++) await startAlert(limitKey, 0);
+}
+
+test('other work waits until an alert finishes', async () => {
+  await startAlert('rider', 40);
+
+  expect(await measureWaitMs()).toBe(40);
+});
+
+test('a stalled alert delays other work by the maximum duration only', async () => {
+  await startAlert('rider', 5000);
+
+  expect(await measureWaitMs()).toBe(MAX_PRIORITY_DURATION_MS);
+});
+
+test('a later alert does not extend a wait', async () => {
+  await startAlert('rider', 40);
+  setTimeout(() => priority.runWithPriority('other', () => new Promise(() => {})), 20);
+
+  expect(await measureWaitMs()).toBe(40);
+});
+
+test('a failed alert rejects for its caller only', async () => {
+  const result = priority.runWithPriority('rider', () => Promise.reject(new Error('failed')));
+
+  await expect(result).rejects.toThrow('failed');
+  expect(await measureWaitMs()).toBe(0);
+});
+
+test('an alert past the limit still runs', async () => {
+  await exhaustLimit('rider');
+
+  expect(await priority.runWithPriority('rider', async () => 'sent')).toBe('sent');
+});
+
+test('an alert past the limit delays nothing', async () => {
+  await exhaustLimit('rider');
+  await startAlert('rider', 40);
+
+  expect(await measureWaitMs()).toBe(0);
+});
+
+test('the limit of one rider leaves the priority of another', async () => {
+  await exhaustLimit('rider');
+  await startAlert('other', 40);
+
+  expect(await measureWaitMs()).toBe(40);
+});
