@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_M, type LatLng, type Page, type PageQuery } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { fetchPage, filterAfterCursor, type SortOrder } from './pagination';
+import { fetchPage, filterAfterCursor, parsePageBounds, type SortOrder } from './pagination';
 
 export interface SearchArea extends LatLng {
   radiusM: number;
@@ -53,12 +53,13 @@ export async function fetchNearestPage<Row extends { id: string }>(
     valueType: 'number',
     getCursorValues: (row) => [row.sortDistance, row.id],
   };
-  filterAfterCursor(query, { ...order, columns: [distance, idColumn] }, cursor);
+  const { after, rowCount } = parsePageBounds(order, { cursor, limit });
+  filterAfterCursor(query, { ...order, columns: [distance, idColumn] }, after);
   // `cube` has no statistics, so the planner expects a city to hold about one page of rows and would
   // sort them all. With the count in a subquery, it chooses the plan that starts fastest.
   const candidates = db.raw('(? fetch first (select ?::int) rows with ties) as candidates', [
     query.select({ sortDistance: distance }).orderBy('sortDistance'),
-    limit + 1,
+    rowCount,
   ]);
   return fetchPage(db.from(candidates), order, { limit });
 }

@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { z } from 'zod';
 
 import { ApiError } from '../http/ApiError';
+import { createQueryTemplate, type Placeholders } from './createQueryTemplate';
 
 /** A total order for keyset pagination. Time columns are `timestamptz(3)`, a Date's precision. */
 export interface SortOrder<Row> {
@@ -11,6 +12,14 @@ export interface SortOrder<Row> {
   direction: 'asc' | 'desc';
   valueType: 'timestamp' | 'number' | 'int32';
   getCursorValues(row: Row): [value: Date | number, id: string];
+}
+
+/** The rows that a page's query reads. */
+export interface PageBounds {
+  /** The sort values of the previous page's last row. */
+  after: [value: string | number, id: string] | undefined;
+  /** One more than the page's limit, which shows whether another page follows. */
+  rowCount: number;
 }
 
 export function createChronologicalOrder<Row extends { id: string; createdAt: Date }>(
@@ -42,33 +51,68 @@ function decodeCursor<Row>(cursor: string, order: SortOrder<Row>): [string | num
   }
 }
 
+export function parsePageBounds<Row>(order: SortOrder<Row>, { cursor, limit }: PageQuery): PageBounds {
+  return { after: cursor ? decodeCursor(cursor, order) : undefined, rowCount: limit + 1 };
+}
+
 export function filterAfterCursor<Row>(
   query: Knex.QueryBuilder,
   order: SortOrder<Row>,
-  cursor: string | undefined,
+  after: PageBounds['after'],
 ): void {
-  if (!cursor) return;
+  if (!after) return;
   const operator = order.direction === 'desc' ? '<' : '>';
-  query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...order.columns, ...decodeCursor(cursor, order)]);
+  query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...order.columns, ...after]);
 }
 
-export async function fetchPage<Row>(
+export function applyPageBounds<Row>(
   query: Knex.QueryBuilder,
   order: SortOrder<Row>,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Row>> {
+  { after, rowCount }: PageBounds,
+): Knex.QueryBuilder {
   const { columns, direction } = order;
-  filterAfterCursor(query, order, cursor);
-  const rows: Row[] = await query
-    .orderByRaw(`?? ${direction}, ?? ${direction}`, columns)
-    .limit(limit + 1);
+  filterAfterCursor(query, order, after);
+  return query.orderByRaw(`?? ${direction}, ?? ${direction}`, columns).limit(rowCount);
+}
 
+function createPage<Row>(rows: Row[], order: SortOrder<Row>, limit: number): Page<Row> {
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
     nextCursor: lastRow
       ? Buffer.from(JSON.stringify(order.getCursorValues(lastRow))).toString('base64url')
       : null,
+  };
+}
+
+export async function fetchPage<Row>(
+  query: Knex.QueryBuilder,
+  order: SortOrder<Row>,
+  pageQuery: PageQuery,
+): Promise<Page<Row>> {
+  const rows: Row[] = await applyPageBounds(query, order, parsePageBounds(order, pageQuery));
+  return createPage(rows, order, pageQuery.limit);
+}
+
+/** Like `fetchPage`, through a `createQueryTemplate`. */
+export function createPageTemplate<Values extends object, Row>(
+  order: SortOrder<Row>,
+  buildQuery: (db: Knex, placeholders: Placeholders<Values>, bounds: PageBounds) => Knex.QueryBuilder,
+): (db: Knex, values: Values, pageQuery: PageQuery) => Promise<Page<Row>> {
+  type PageValues = Values & Record<'afterValue' | 'afterId', unknown>;
+  const fetchRows = createQueryTemplate<PageValues, Row, { hasCursor: boolean; rowCount: number }>(
+    (db, placeholders, { hasCursor, rowCount }) => {
+      const { afterValue, afterId } = placeholders;
+      const bounds: PageBounds = { after: hasCursor ? [afterValue, afterId] : undefined, rowCount };
+      return applyPageBounds(buildQuery(db, placeholders, bounds), order, bounds);
+    },
+  );
+  return async (db, values, pageQuery) => {
+    const { after, rowCount } = parsePageBounds(order, pageQuery);
+    const [afterValue, afterId] = after ?? [];
+    const variant = { hasCursor: after !== undefined, rowCount };
+    const rows = await fetchRows(db, { ...values, afterValue, afterId }, variant);
+    return createPage(rows, order, pageQuery.limit);
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 
 import { calculateSha256, generateToken } from '../../cryptography';
+import { createQueryTemplate } from '../../db/createQueryTemplate';
 import { hasRows } from '../../db/hasRows';
 import type { UserRow } from '../account/userQueries';
 
@@ -16,14 +17,16 @@ export async function insertSession(db: Knex, userId: string, now: Date): Promis
   return token;
 }
 
-export async function findViewerByToken(db: Knex, token: string): Promise<Viewer | undefined> {
-  return db('sessions')
+const fetchViewers = createQueryTemplate<{ tokenHash: Buffer }, Viewer>((db, { tokenHash }) =>
+  db('sessions')
     .join('users', 'users.id', 'sessions.userId')
-    .where('sessions.tokenHash', calculateSha256(token))
-    .first<Viewer | undefined>(
-      'sessions.id as sessionId',
-      ...VIEWER_COLUMNS.map((column) => `users.${column}`),
-    );
+    .where('sessions.tokenHash', tokenHash)
+    .select('sessions.id as sessionId', ...VIEWER_COLUMNS.map((column) => `users.${column}`)),
+);
+
+export async function findViewerByToken(db: Knex, token: string): Promise<Viewer | undefined> {
+  const [viewer] = await fetchViewers(db, { tokenHash: calculateSha256(token) });
+  return viewer;
 }
 
 export function buildOtherSessionsQuery(db: Knex, viewer: Viewer): Knex.QueryBuilder {

@@ -1,6 +1,7 @@
 import type { GroupReference, ReadReceipt, SendRestriction } from '@kelok/core';
 import type { Knex } from 'knex';
 
+import { createQueryTemplate } from '../../db/createQueryTemplate';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { selectGroupReference } from '../groups/groupSummaries';
 import {
@@ -74,15 +75,14 @@ export async function getMembership(
   return membership;
 }
 
+const fetchRevisions = createQueryTemplate<MemberKey, { revision: number }>((db, { threadId, userId }) =>
+  buildMemberThreadsQuery(db, userId).where('member.threadId', threadId).select('revision'),
+);
+
 /** Like `getMembership`, for a reader, who needs none of the rules for sending. */
-export async function getThreadRevision(
-  db: Knex,
-  { threadId, userId }: MemberKey,
-): Promise<number> {
-  const thread = await buildMemberThreadsQuery(db, userId)
-    .where('member.threadId', threadId)
-    .first<{ revision: number } | undefined>('revision');
-  if (!thread) throw createNotFoundError('thread', threadId);
+export async function getThreadRevision(db: Knex, member: MemberKey): Promise<number> {
+  const [thread] = await fetchRevisions(db, member);
+  if (!thread) throw createNotFoundError('thread', member.threadId);
   return thread.revision;
 }
 
@@ -127,13 +127,13 @@ export async function recordDelivery(
     .returning<Recipient[]>(['userId', 'isMuted']);
 }
 
-export async function listReadReceipts(db: Knex, viewer: MemberKey): Promise<ReadReceipt[]> {
-  return buildAudienceQuery(db, viewer)
+export const listReadReceipts = createQueryTemplate<MemberKey, ReadReceipt>((db, viewer) =>
+  buildAudienceQuery(db, viewer)
     .where('readSequence', '>', 0)
     .orderByRaw('"userId" = ? desc, "readSequence" desc, "userId"', [viewer.userId])
     .limit(MAX_READ_RECEIPT_COUNT)
-    .select<ReadReceipt[]>('userId', 'readSequence as sequence');
-}
+    .select('userId', 'readSequence as sequence'),
+);
 
 /** Returns false when the member had already read that far. */
 export async function advanceReadSequence(

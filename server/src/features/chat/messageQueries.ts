@@ -2,7 +2,7 @@ import type { Message, Page, PageQuery, StoredPhoto } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
+import { createPageTemplate, mapPage, type SortOrder } from '../../db/pagination';
 import { signPhotoUrl } from '../media/photoUrls';
 import {
   selectRiderSummary,
@@ -74,16 +74,14 @@ function buildMessageHistoryQuery(db: Knex, { threadId, userId }: MemberKey): Kn
   return buildVisibleMessagesQuery(db, userId, threadId).select(listMessageColumns(db));
 }
 
+const fetchMessageRowPage = createPageTemplate<MemberKey, MessageRow>(NEWEST_FIRST, buildMessageHistoryQuery);
+
 export async function fetchMessagePage(
   context: ServerContext,
   viewer: MemberKey,
   pageQuery: PageQuery,
 ): Promise<Page<Message>> {
-  const page = await fetchPage(
-    buildMessageHistoryQuery(context.db, viewer),
-    NEWEST_FIRST,
-    pageQuery,
-  );
+  const page = await fetchMessageRowPage(context.db, viewer, pageQuery);
   return mapPage(page, (row) => serializeMessage(context, row));
 }
 

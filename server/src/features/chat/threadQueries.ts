@@ -9,7 +9,7 @@ import {
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
-import { fetchPage, mapPage, type SortOrder } from '../../db/pagination';
+import { createPageTemplate, mapPage, type SortOrder } from '../../db/pagination';
 import { createNotFoundError } from '../../http/ApiError';
 import { selectGroupSummary, serializeGroup, type GroupSummaryRow } from '../groups/groupSummaries';
 import { buildVisibleListingsQuery } from '../market/listingQueries';
@@ -95,13 +95,16 @@ function buildThreadsQuery(db: Knex, userId: string): Knex.QueryBuilder {
   );
 }
 
+const fetchThreadRowPage = createPageTemplate(NEWEST_FIRST, (db, { userId }: { userId: string }) =>
+  buildThreadsQuery(db, userId).whereNotNull('member.lastMessageAt'),
+);
+
 export async function fetchThreadPage(
   context: ServerContext,
   userId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Thread>> {
-  const query = buildThreadsQuery(context.db, userId).whereNotNull('member.lastMessageAt');
-  const page = await fetchPage(query, NEWEST_FIRST, pageQuery);
+  const page = await fetchThreadRowPage(context.db, { userId }, pageQuery);
   return mapPage(page, (row) => serializeThread(context, row));
 }
 

@@ -1,35 +1,29 @@
-import type { PageQuery } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { filterAfterCursor } from '../../db/pagination';
-import { NEWEST_POST_FIRST, selectPostColumns } from './postQueries';
+import { applyPageBounds, createPageTemplate, type PageBounds } from '../../db/pagination';
+import { NEWEST_POST_FIRST, selectPostColumns, type PostRow } from './postQueries';
 import { isVisiblePost } from './postVisibility';
 
 /** Enough to fill a page for a rider whose followed authors write 1% of all posts. */
 const SCANNED_POST_COUNT = 3000;
 
-function selectNewestPosts(db: Knex, cursor: string | undefined, count: number): Knex.QueryBuilder {
-  return db('posts')
-    .modify(filterAfterCursor, NEWEST_POST_FIRST, cursor)
-    .orderByRaw('posts."createdAt" desc, posts.id desc')
-    .limit(count)
+function selectNewestPosts(db: Knex, bounds: PageBounds): Knex.QueryBuilder {
+  return applyPageBounds(db('posts'), NEWEST_POST_FIRST, bounds)
     .select('posts.id', 'posts.createdAt', 'posts.authorId', 'posts.groupId');
 }
 
 /**
- * Gives the `PostRow`s of one feed page, for `fetchPostPage`. A rider who follows many fills the page
+ * Gives the `PostRow`s of one feed page. A rider who follows many fills the page
  * from a bounded scan of everyone's newest posts. Only if that falls short is each followed author
  * and group looked up, which is cheap for a rider who follows few. Neither plan depends on statistics.
  */
-export function buildFeedQuery(
+function buildFeedQuery(
   db: Knex,
   viewerId: string,
-  { cursor, limit }: PageQuery,
+  { after, rowCount }: PageBounds,
 ): Knex.QueryBuilder {
-  // fetchPage reads one more row than it returns.
-  const rowCount = limit + 1;
   const selectCandidates = (): Knex.QueryBuilder =>
-    selectNewestPosts(db, cursor, rowCount).where(isVisiblePost(viewerId));
+    selectNewestPosts(db, { after, rowCount }).where(isVisiblePost(viewerId));
 
   const authors = db.raw(
     'select "followeeId" as id from follows where "followerId" = ? union all select ?::uuid',
@@ -39,7 +33,7 @@ export function buildFeedQuery(
     .where({ userId: viewerId, state: 'active' })
     .select('groupId as id');
   const scannedIds = db
-    .from(selectNewestPosts(db, cursor, SCANNED_POST_COUNT).as('newest'))
+    .from(selectNewestPosts(db, { after, rowCount: SCANNED_POST_COUNT }).as('newest'))
     // `is true` makes this a hashed filter, which keeps the index order and stops at the limit.
     .whereRaw(
       '(newest."authorId" in (select id from authors) or newest."groupId" in (select id from own_groups)) is true',
@@ -72,3 +66,8 @@ export function buildFeedQuery(
     .whereRaw('posts.id = any(array?)', [pageIds])
     .select(selectPostColumns(db, viewerId));
 }
+
+export const fetchFeedPage = createPageTemplate<{ viewerId: string }, PostRow>(
+  NEWEST_POST_FIRST,
+  (db, { viewerId }, bounds) => buildFeedQuery(db, viewerId, bounds),
+);

@@ -4,7 +4,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { fetchPage, type SortOrder } from '../../db/pagination';
 import { assertRiderVisible } from '../visibility/riderVisibility';
-import { buildFeedQuery } from './feedQuery';
+import { fetchFeedPage } from './feedQuery';
 import {
   buildVisiblePostsQuery,
   NEWEST_POST_FIRST,
@@ -28,13 +28,13 @@ export async function fetchPostPage(
   return { ...page, items: await serializePosts(context, viewerId, page.items) };
 }
 
-export function listFeed(
+export async function listFeed(
   context: ServerContext,
   viewerId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Post>> {
-  const query = buildFeedQuery(context.db, viewerId, pageQuery);
-  return fetchPostPage(context, viewerId, query, pageQuery);
+  const page = await fetchFeedPage(context.db, { viewerId }, pageQuery);
+  return { ...page, items: await serializePosts(context, viewerId, page.items) };
 }
 
 export async function listRiderPosts(

@@ -1,6 +1,7 @@
 import type { Page, PageQuery, Ride, RideSummary, RideView } from '@kelok/core';
 import type { Knex } from 'knex';
 
+import { createQueryTemplate } from '../../db/createQueryTemplate';
 import { fetchPage, type SortOrder } from '../../db/pagination';
 import { selectRiderSummary, type RiderSummaryRow } from '../riders/riderSummaries';
 import { isVisibleRide } from '../visibility/visibilityConditions';
@@ -18,6 +19,16 @@ import {
 
 type RideRow = RowOf<Omit<Ride, 'rider' | 'sharedView'>> & { rider: RiderSummaryRow };
 
+const fetchVisibleSummaries = createQueryTemplate<
+  { viewerId: string; rideIds: readonly string[] },
+  RowOf<RideSummary>
+>((db, { viewerId, rideIds }) =>
+  db('rides')
+    .whereRaw('rides.id = any(?)', [rideIds])
+    .where(isVisibleRide(viewerId))
+    .select(selectFieldsForViewer(db, viewerId, SUMMARY_FIELDS)),
+);
+
 /** Returns, by id and in one query, those of `rideIds` that the viewer may see. */
 export async function findVisibleRideSummaries(
   db: Knex,
@@ -25,10 +36,7 @@ export async function findVisibleRideSummaries(
   rideIds: readonly string[],
 ): Promise<Map<string, RideSummary>> {
   if (rideIds.length === 0) return new Map();
-  const rows: RowOf<RideSummary>[] = await db('rides')
-    .whereIn('rides.id', rideIds)
-    .where(isVisibleRide(viewerId))
-    .select(selectFieldsForViewer(db, viewerId, SUMMARY_FIELDS));
+  const rows = await fetchVisibleSummaries(db, { viewerId, rideIds });
   return new Map(rows.map((row) => [row.id, serializeRideTimes(row)]));
 }
 
