@@ -1,3 +1,5 @@
+import { destination } from 'pino';
+
 import { createMediaStorage } from './adapters/createMediaStorage';
 import { GorushPushGateway, gorushSettingsSchema } from './adapters/GorushPushGateway';
 import { createIdentityProviders } from './adapters/IdentityProviders';
@@ -9,9 +11,12 @@ import { restrictImageDecoders } from './features/media/processImage';
 import { createLogger } from './logger';
 import { runCommand } from './runCommand';
 
+/** One write for many lines. Pino flushes at exit; a killed process loses its last second. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 1000 };
+
 runCommand(async () => {
   const config = parseConfig(process.env);
-  const logger = createLogger(config.LOG_LEVEL);
+  const logger = createLogger(config.LOG_LEVEL, destination(LOG_BUFFER_OPTIONS));
   // pg-boss does not await the query that stores a job's result, so without this handler a database
   // outage ends every process that is running a job. The job is repeated after it expires.
   process.on('unhandledRejection', (error) =>

@@ -51,7 +51,10 @@ function decodeCursor<Row>(cursor: string, order: SortOrder<Row>): [string | num
   }
 }
 
-export function parsePageBounds<Row>(order: SortOrder<Row>, { cursor, limit }: PageQuery): PageBounds {
+export function parsePageBounds<Row>(
+  order: SortOrder<Row>,
+  { cursor, limit }: PageQuery,
+): PageBounds {
   return { after: cursor ? decodeCursor(cursor, order) : undefined, rowCount: limit + 1 };
 }
 
@@ -97,7 +100,11 @@ export async function fetchPage<Row>(
 /** Like `fetchPage`, through a `createQueryTemplate`. */
 export function createPageTemplate<Values extends object, Row>(
   order: SortOrder<Row>,
-  buildQuery: (db: Knex, placeholders: Placeholders<Values>, bounds: PageBounds) => Knex.QueryBuilder,
+  buildQuery: (
+    db: Knex,
+    placeholders: Placeholders<Values>,
+    bounds: PageBounds,
+  ) => Knex.QueryBuilder,
 ): (db: Knex, values: Values, pageQuery: PageQuery) => Promise<Page<Row>> {
   type PageValues = Values & Record<'afterValue' | 'afterId', unknown>;
   const fetchRows = createQueryTemplate<PageValues, Row, { hasCursor: boolean; rowCount: number }>(

@@ -1,7 +1,10 @@
 import type { Knex } from 'knex';
 
 /** The lock lasts until `transaction` ends. */
-export async function acquireAdvisoryLock(transaction: Knex.Transaction, lockName: string): Promise<void> {
+export async function acquireAdvisoryLock(
+  transaction: Knex.Transaction,
+  lockName: string,
+): Promise<void> {
   await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [lockName]);
 }
 

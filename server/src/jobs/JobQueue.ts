@@ -72,7 +72,9 @@ export class JobQueue {
     for (const definition of definitions) {
       const { name, batchSize = DEFAULT_BATCH_SIZE } = definition;
       const options = { batchSize, pollingIntervalSeconds: POLLING_INTERVAL_S };
-      await this.boss.work<object>(name, options, (jobs) => this.runBatch(definition, jobs, context));
+      await this.boss.work<object>(name, options, (jobs) =>
+        this.runBatch(definition, jobs, context),
+      );
     }
   }
 

@@ -29,5 +29,7 @@ test('builds the query once for each variant', async () => {
 test('keeps SQL syntax in a value as text', async () => {
   const text = `'?$1`;
 
-  expect(await createQueryTemplate(buildQuery)(db, { text }, '')).toEqual([{ result: text + text }]);
+  expect(await createQueryTemplate(buildQuery)(db, { text }, '')).toEqual([
+    { result: text + text },
+  ]);
 });

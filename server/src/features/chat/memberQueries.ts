@@ -75,8 +75,9 @@ export async function getMembership(
   return membership;
 }
 
-const fetchRevisions = createQueryTemplate<MemberKey, { revision: number }>((db, { threadId, userId }) =>
-  buildMemberThreadsQuery(db, userId).where('member.threadId', threadId).select('revision'),
+const fetchRevisions = createQueryTemplate<MemberKey, { revision: number }>(
+  (db, { threadId, userId }) =>
+    buildMemberThreadsQuery(db, userId).where('member.threadId', threadId).select('revision'),
 );
 
 /** Like `getMembership`, for a reader, who needs none of the rules for sending. */

@@ -74,7 +74,10 @@ function buildMessageHistoryQuery(db: Knex, { threadId, userId }: MemberKey): Kn
   return buildVisibleMessagesQuery(db, userId, threadId).select(listMessageColumns(db));
 }
 
-const fetchMessageRowPage = createPageTemplate<MemberKey, MessageRow>(NEWEST_FIRST, buildMessageHistoryQuery);
+const fetchMessageRowPage = createPageTemplate<MemberKey, MessageRow>(
+  NEWEST_FIRST,
+  buildMessageHistoryQuery,
+);
 
 export async function fetchMessagePage(
   context: ServerContext,

@@ -8,8 +8,12 @@ import { isVisiblePost } from './postVisibility';
 const SCANNED_POST_COUNT = 3000;
 
 function selectNewestPosts(db: Knex, bounds: PageBounds): Knex.QueryBuilder {
-  return applyPageBounds(db('posts'), NEWEST_POST_FIRST, bounds)
-    .select('posts.id', 'posts.createdAt', 'posts.authorId', 'posts.groupId');
+  return applyPageBounds(db('posts'), NEWEST_POST_FIRST, bounds).select(
+    'posts.id',
+    'posts.createdAt',
+    'posts.authorId',
+    'posts.groupId',
+  );
 }
 
 /**

@@ -57,7 +57,9 @@ export class AlertDispatcher {
     const { db, clock, alertPriority } = this.context;
     for (const message of await claimDueMessages(db, clock.now())) {
       this.trackTask(
-        alertPriority.runWithPriority(message.alertId, () => sendAlertMessage(this.context, message)),
+        alertPriority.runWithPriority(message.alertId, () =>
+          sendAlertMessage(this.context, message),
+        ),
       );
     }
     for (const alertId of await listDueAlertIds(db, clock.now())) {

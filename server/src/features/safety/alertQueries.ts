@@ -59,10 +59,7 @@ export function getAlert(db: Knex, alertId: string): Promise<SafetyAlertRow> {
 }
 
 /** Every change to an alert, or to the result of one of its messages, holds this lock. */
-export function lockAlert(
-  transaction: Knex.Transaction,
-  alertId: string,
-): Promise<SafetyAlertRow> {
+export function lockAlert(transaction: Knex.Transaction, alertId: string): Promise<SafetyAlertRow> {
   return fetchAlert(transaction('safety_alerts').forNoKeyUpdate(), alertId);
 }
 
