@@ -1,6 +1,6 @@
 import { createPersistedStore } from './createPersistedStore';
 
-export interface PendingChallenge {
+interface PendingChallenge {
   purpose: 'signUp' | 'passwordReset';
   challengeId: string;
   email: string;
