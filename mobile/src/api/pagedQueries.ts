@@ -1,12 +1,6 @@
 import type { Page } from '@kelok/core';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
-/** Spread into `useInfiniteQuery` for a keyset-paginated endpoint. */
-export const CURSOR_PAGINATION = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: <Item>(lastPage: Page<Item>): string | null => lastPage.nextCursor,
-};
-
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }

@@ -16,7 +16,7 @@ import { Toast } from '@/components/ui/Toast';
 import { useAppRuntime, useSessionState } from '@/hooks/useAppRuntime';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
-export { RootErrorBoundary as ErrorBoundary } from '@/components/safety/RootErrorBoundary';
+export { RootErrorBoundary as ErrorBoundary } from '@/components/shell/RootErrorBoundary';
 
 void SplashScreen.preventAutoHideAsync();
 

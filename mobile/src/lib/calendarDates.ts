@@ -10,3 +10,7 @@ export function createLocalDate(calendarDate: string): Date {
 export function formatCalendarDate(time: Date | number | string): string {
   return formatISO(time, { representation: 'date' });
 }
+
+export function getUtcOffsetMinutes(timeMs: number): number {
+  return -new Date(timeMs).getTimezoneOffset();
+}

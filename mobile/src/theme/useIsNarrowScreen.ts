@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { NARROW_SCREEN_WIDTH } from './metrics';
+const NARROW_SCREEN_WIDTH = 360;
 
 /** True where layouts use their compact form. */
 export function useIsNarrowScreen(): boolean {

@@ -2,8 +2,8 @@ import type { DataExport } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { useArchiveDownload } from '@/hooks/queries/useDataExport';

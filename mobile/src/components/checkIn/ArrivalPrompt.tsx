@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StatusCard } from '@/components/safety/StatusCard';
+import { StatusCard } from '@/components/ui/StatusCard';
 import { useCheckIn } from '@/hooks/queries/useCheckIn';
 import { useFormatter } from '@/hooks/useFormatter';
 import { GUTTER, SPACE } from '@/theme/metrics';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StatusIcon } from '@/components/safety/StatusCard';
 import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/Notice';
+import { StatusIcon } from '@/components/ui/StatusCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useCheckIn } from '@/hooks/queries/useCheckIn';

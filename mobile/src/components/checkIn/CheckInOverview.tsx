@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { DeliveryRow } from '@/components/safety/DeliveryRow';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
 import type { CurrentCheckIn } from '@/hooks/queries/useCheckIn';
 import { useAccountRuntime } from '@/hooks/useAccount';

@@ -2,14 +2,14 @@ import { createCheckInEndText, createExtensionText, type EmergencyContact } from
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusCard } from '@/components/safety/StatusCard';
 import { TextContactButton } from '@/components/safety/TextContactButton';
+import { StatusCard } from '@/components/ui/StatusCard';
 import type { CurrentCheckIn } from '@/hooks/queries/useCheckIn';
 import { useEmergencyContacts } from '@/hooks/queries/useEmergencyContacts';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getUtcOffsetMinutes } from '@/lib/safety/localAlert';
+import { getUtcOffsetMinutes } from '@/lib/calendarDates';
 
 import { CHECK_IN_APPEARANCES } from './statusAppearances';
 

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StatusCard } from '@/components/safety/StatusCard';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
+import { StatusCard } from '@/components/ui/StatusCard';
 import { Typography } from '@/components/ui/Typography';
 import { useShareLinkMutation, useTrackingLink } from '@/hooks/queries/useCheckIn';
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { useErrorText } from '@/hooks/useErrorText';
 import { getLinkStatus } from '@/lib/checkIn/TrackingLinkManager';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -26,7 +25,6 @@ const FACTS = [
 export function LiveLinkPage(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const getErrorText = useErrorText();
   const { tracking } = useAccountRuntime();
   const link = useTrackingLink();
   const sharing = useShareLinkMutation();
@@ -34,9 +32,7 @@ export function LiveLinkPage(): ReactNode {
 
   const footer = status !== 'ending' && (
     <>
-      {sharing.error && (
-        <Notice tone="error" icon="alert-circle" message={getErrorText(sharing.error)} />
-      )}
+      {sharing.error && <ErrorNotice error={sharing.error} />}
       <View style={styles.buttons}>
         <ActionButton
           label={t('checkIn.link.share')}

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SosButton } from '@/components/safety/SosButton';
 import { Page } from '@/components/ui/Page';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { GUTTER, SPACE } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
 
 /** Opposite actions replace each other in the footer, and a glove often taps twice. */
 const DOUBLE_TAP_TIMEOUT_MS = 600;
@@ -20,7 +20,6 @@ interface TrackingPageProps {
 
 export function TrackingPage({ title, footer, children }: TrackingPageProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [acceptsTaps, setAcceptsTaps] = useState(false);
   useEffect(() => {
     const timeout = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_TIMEOUT_MS);
@@ -31,19 +30,12 @@ export function TrackingPage({ title, footer, children }: TrackingPageProps): Re
     <Page>
       <PageHeader eyebrow={t('safety.title')} title={title} actions={<SosButton />} />
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-      {!!footer && <View style={[styles.footer, !acceptsTaps && styles.inert]}>{footer}</View>}
+      {!!footer && <PageFooter style={!acceptsTaps && styles.inert}>{footer}</PageFooter>}
     </Page>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
   inert: { pointerEvents: 'none' },
-  footer: {
-    gap: SPACE.x3,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));
+});

@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { StatusIcon, type StatusAppearance } from '@/components/safety/StatusCard';
 import { TONES } from '@/components/ui/Notice';
+import { StatusIcon, type StatusAppearance } from '@/components/ui/StatusCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useCheckIn, useTrackingLink } from '@/hooks/queries/useCheckIn';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getLinkStatus } from '@/lib/checkIn/TrackingLinkManager';
-import { GUTTER, NARROW_SCREEN_WIDTH, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { CHECK_IN_APPEARANCES, LINK_APPEARANCES } from './statusAppearances';
@@ -24,7 +25,7 @@ interface TileProps extends StatusAppearance {
 function Tile({ icon, tone, label, value, onPress }: TileProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { surface, content } = TONES[tone];
   const tint = tone !== 'neutral' && { backgroundColor: colors[surface] };
   return (

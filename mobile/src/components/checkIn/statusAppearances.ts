@@ -1,4 +1,4 @@
-import type { StatusAppearance } from '@/components/safety/StatusCard';
+import type { StatusAppearance } from '@/components/ui/StatusCard';
 import type { CheckInStatus } from '@/lib/checkIn/localCheckIn';
 import type { LinkStatus } from '@/lib/checkIn/TrackingLinkManager';
 

@@ -3,20 +3,20 @@ import { FlashList } from '@shopify/flash-list';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
 import { RiderRow } from '@/components/riders/RiderRow';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAccount } from '@/hooks/useAccount';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import { eventQueryKeys } from '@/lib/events/eventQueryKeys';
 import { GUTTER, SPACE } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
 
 import { EventMainButton } from './EventMainButton';
 import { EventMenuButton } from './EventMenuButton';
@@ -24,7 +24,6 @@ import { EventOverview } from './EventOverview';
 
 export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const account = useAccount();
   const queryClient = useQueryClient();
   const entry = useFirstOutboxEntry(event.id);
@@ -73,24 +72,18 @@ export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
         }
       />
       {(isOpen || !!entry?.failure) && (
-        <View style={styles.footer}>
+        <PageFooter>
           {entry?.failure ? (
             <OutboxFailureNotice entry={entry} />
           ) : (
             <EventMainButton event={event} />
           )}
-        </View>
+        </PageFooter>
       )}
     </Page>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   section: { gap: SPACE.x4, paddingHorizontal: GUTTER, paddingTop: SPACE.x4 },
-  footer: {
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));
+});

@@ -1,19 +1,17 @@
 import { isOpenEvent, type GroupEvent } from '@kelok/core';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import type { ListRowProps } from '@/components/ui/ListRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MenuButton } from '@/components/ui/MenuButton';
 
 import { useEventActions, type EventAction } from './useEventActions';
 
 export function EventMenuButton({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const runAction = useEventActions(event);
-  const [isOpen, setIsOpen] = useState(false);
   const isAdmin = event.viewerRole === 'admin';
 
   function createItem(action: EventAction, icon: IconName): ListRowProps {
@@ -44,14 +42,5 @@ export function EventMenuButton({ event }: { event: GroupEvent }): ReactNode {
   if (isAdmin && event.state === 'live') items.push(createItem('end', 'flag'));
   if (event.isParticipant && isOpenEvent(event)) items.push(createItem('leave', 'log-out'));
 
-  return (
-    <>
-      <IconButton
-        icon="more-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <MenuSheet title={event.title} items={items} onClose={() => setIsOpen(false)} />}
-    </>
-  );
+  return <MenuButton title={event.title} items={items} />;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
@@ -82,15 +83,7 @@ export function EventRow({ event, showsGroupName = false }: EventRowProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), paddingHorizontal: GUTTER },
   tile: {
     width: DATE_TILE_SIZE,
     height: DATE_TILE_SIZE,

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SosButton } from '@/components/safety/SosButton';
-import { IconButton } from '@/components/ui/IconButton';
+import { BackButton } from '@/components/ui/BackButton';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { navigateBack } from '@/lib/navigateBack';
 import { SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -32,7 +31,7 @@ export function LiveRideHeader({
 
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t('common.back')} size="glove" onPress={navigateBack} />
+      <BackButton size="glove" />
       <View style={styles.titles}>
         <Typography
           variant="eyebrow"

@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LocationProblemNotice } from '@/components/location/LocationProblemNotice';
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
-import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useSharedEventId, useTrackedRidersQuery } from '@/hooks/queries/useLiveRide';

@@ -8,7 +8,7 @@ import { MapPinPicker } from '@/components/location/MapPinPicker';
 import { PickerField } from '@/components/ui/PickerField';
 import { useMapOrigin } from '@/hooks/usePlace';
 import type { EventDraft } from '@/lib/events/eventForm';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { CORNER } from '@/theme/metrics';
 
 import { MeetingPointMap } from './MeetingPointMap';
@@ -19,7 +19,7 @@ export function MeetingPinField({
   control: Control<EventDraft, unknown, EventFields>;
 }): ReactNode {
   const { t } = useTranslation();
-  const language = useSettingsStore((settings) => settings.language);
+  const language = useLanguage();
   const origin = useMapOrigin();
   const {
     field: { value: position, onChange },

@@ -12,7 +12,7 @@ import { changeMembershipOperation, updateGroupOperation } from '@/lib/groups/gr
 import type { GroupDetail } from '@/lib/groups/pendingGroups';
 import { SPACE } from '@/theme/metrics';
 
-import { InvitationButtons } from './AnswerButtons';
+import { InvitationButtons } from './MembershipButtons';
 import { UnsentChangeNotice } from './UnsentChangeNotice';
 
 function MemberActions({ group }: { group: GroupDetail }): ReactNode {

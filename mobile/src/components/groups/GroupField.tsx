@@ -1,10 +1,9 @@
 import type { GroupReference } from '@kelok/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListRowProps } from '@/components/ui/ListRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
-import { PickerField } from '@/components/ui/PickerField';
+import { MenuField } from '@/components/ui/MenuField';
 import { useOwnGroups } from '@/hooks/queries/useGroups';
 
 import { GROUP_VISIBILITY_ICONS } from './groupIcons';
@@ -17,7 +16,6 @@ interface GroupFieldProps {
 /** Chooses the group of a new post. It renders nothing for a rider with no group. */
 export function GroupField({ group, onChange }: GroupFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   // The server would refuse a post to a group whose creation is still in the outbox.
   const storedGroups = useOwnGroups().query.data ?? [];
   const groupItems = storedGroups
@@ -38,20 +36,10 @@ export function GroupField({ group, onChange }: GroupFieldProps): ReactNode {
     onPress: () => onChange(null),
   };
   return (
-    <>
-      <PickerField
-        label={t('groups.picker.label')}
-        value={group?.name ?? profileItem.label}
-        icon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={t('groups.picker.label')}
-          items={[profileItem, ...groupItems]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <MenuField
+      label={t('groups.picker.label')}
+      value={group?.name ?? profileItem.label}
+      items={[profileItem, ...groupItems]}
+    />
   );
 }

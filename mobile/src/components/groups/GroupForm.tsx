@@ -2,10 +2,10 @@ import { GROUP_VISIBILITIES } from '@kelok/core';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PhotosField } from '@/components/media/PhotosField';
+import { FormPhotosField } from '@/components/media/FormPhotosField';
 import { FormChoiceField } from '@/components/ui/FormChoiceField';
 import { FormPage } from '@/components/ui/FormPage';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -67,18 +67,12 @@ export function GroupForm({ group }: { group?: GroupItem }): ReactNode {
         label={t('groups.form.description')}
         placeholder={t('groups.form.descriptionPlaceholder')}
       />
-      <Controller
+      <FormPhotosField
         control={control}
         name="photos"
-        render={({ field }) => (
-          <PhotosField
-            label={t('groups.form.cover')}
-            hint={t('groups.form.coverHint')}
-            maxCount={1}
-            photos={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('groups.form.cover')}
+        hint={t('groups.form.coverHint')}
+        maxCount={1}
       />
       {group?.visibility === 'private' ? (
         <Notice tone="neutral" icon="lock" message={t('groups.form.visibilityHint.private')} />

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportSheet } from '@/components/reports/ReportSheet';
-import { IconButton } from '@/components/ui/IconButton';
 import type { ListRowProps } from '@/components/ui/ListRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useOutboxMutation } from '@/hooks/useOutboxMutation';
 import { changeMembershipOperation, deleteGroupOperation } from '@/lib/groups/groupOperations';
 import type { GroupDetail } from '@/lib/groups/pendingGroups';
@@ -16,8 +15,7 @@ import { showToast } from '@/store/toastStore';
 export function GroupMenuButton({ group }: { group: GroupDetail }): ReactNode {
   const { id: groupId, name, visibility, membership, isLastAdmin } = group;
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isReporting, setIsReporting] = useState(false);
   const { mutate: changeMembership } = useOutboxMutation(changeMembershipOperation, groupId);
   const { mutate: deleteGroup } = useOutboxMutation(deleteGroupOperation, groupId);
 
@@ -53,7 +51,7 @@ export function GroupMenuButton({ group }: { group: GroupDetail }): ReactNode {
   const reportItem: ListRowProps = {
     icon: 'flag',
     label: t('reports.action'),
-    onPress: () => setOpenSheet('report'),
+    onPress: () => setIsReporting(true),
   };
   const riderItems = membership?.state === 'active' ? [reportItem, leaveItem] : [reportItem];
   const adminItems: ListRowProps[] = [
@@ -78,20 +76,9 @@ export function GroupMenuButton({ group }: { group: GroupDetail }): ReactNode {
   ];
   return (
     <>
-      <IconButton
-        icon="more-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={name}
-          items={membership?.role === 'admin' ? adminItems : riderItems}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'report' && (
-        <ReportSheet targetType="group" targetId={groupId} onClose={closeSheet} />
+      <MenuButton title={name} items={membership?.role === 'admin' ? adminItems : riderItems} />
+      {isReporting && (
+        <ReportSheet targetType="group" targetId={groupId} onClose={() => setIsReporting(false)} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import type { RiderNotification } from '@kelok/core';
 import type { ReactNode } from 'react';
 
-import { InvitationButtons, JoinRequestButtons } from './AnswerButtons';
+import { InvitationButtons, JoinRequestButtons } from './MembershipButtons';
 
 /** Either answer makes the server withdraw the notification. */
 export function GroupNotificationActions({

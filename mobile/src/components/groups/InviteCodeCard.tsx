@@ -30,7 +30,7 @@ export function InviteCodeCard({ group }: { group: GroupDetail }): ReactNode {
       message: t('groups.code.regenerateMessage'),
       confirmLabel: t('groups.code.regenerate'),
     });
-    if (isConfirmed) regeneration.mutate(undefined, { onError: (error) => showError(error) });
+    if (isConfirmed) regeneration.mutate(undefined, { onError: showError });
   }
 
   return (

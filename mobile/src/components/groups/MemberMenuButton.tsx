@@ -1,11 +1,9 @@
 import type { GroupRider, MemberAction } from '@kelok/core';
-import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
 import type { ListRowProps } from '@/components/ui/ListRow';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useAccount } from '@/hooks/useAccount';
 import { requestConfirmation } from '@/store/confirmationStore';
 import { showToast } from '@/store/toastStore';
@@ -25,7 +23,6 @@ export function MemberMenuButton({
   const { id, username, membership } = member;
   const { t } = useTranslation();
   const isOwn = useAccount().id === id;
-  const [isOpen, setIsOpen] = useRecyclingState(false, [id]);
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,19 +62,12 @@ export function MemberMenuButton({
     },
   ];
   return (
-    <>
-      <IconButton
-        icon="more-horizontal"
-        label={t('groups.members.manage', { username })}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={username}
-          items={isOwn ? ownItems : otherItems}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <MenuButton
+      // The key closes the menu of a recycled list row.
+      key={id}
+      label={t('groups.members.manage', { username })}
+      title={username}
+      items={isOwn ? ownItems : otherItems}
+    />
   );
 }

@@ -14,8 +14,8 @@ import { useOwnGroups } from '@/hooks/queries/useGroups';
 import type { GroupItem } from '@/lib/groups/pendingGroups';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-import { InvitationButtons } from './AnswerButtons';
 import { GROUP_PICTURE_SIZE, GroupRow } from './GroupRow';
+import { InvitationButtons } from './MembershipButtons';
 
 function isInvitation({ membership }: GroupItem): boolean {
   return membership?.state === 'invited';

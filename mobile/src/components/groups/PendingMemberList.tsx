@@ -2,9 +2,9 @@ import type { GroupRider, MemberAction } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestButtons } from '@/components/riders/RequestButtons';
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -40,19 +40,10 @@ export function PendingMemberList({
       );
     }
     return (
-      <>
-        <IconButton
-          icon="x"
-          label={`${t('common.decline')} ${rider.username}`}
-          onPress={() => changeMember('decline')}
-        />
-        <IconButton
-          icon="check"
-          appearance="filled"
-          label={`${t('common.approve')} ${rider.username}`}
-          onPress={() => changeMember('approve')}
-        />
-      </>
+      <RequestButtons
+        username={rider.username}
+        onAnswer={(isApproved) => changeMember(isApproved ? 'approve' : 'decline')}
+      />
     );
   }
 

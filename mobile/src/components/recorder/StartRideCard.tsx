@@ -17,7 +17,7 @@ function ProtectionCaption(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { safety, emergencyContacts } = useAccountRuntime();
-  const count = useStore(emergencyContacts.store, ({ contacts }) => contacts?.length ?? 0);
+  const count = useStore(emergencyContacts.store, ({ value }) => value?.length ?? 0);
   const isSupported = useStore(safety.crashMonitor.store, ({ phase }) => phase !== 'unsupported');
   const isProtected = isSupported && count > 0;
   return (

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StatusCard, type StatusAppearance } from '@/components/ui/StatusCard';
 import type { AlertStatus } from '@/lib/safety/alertStatus';
-
-import { StatusCard, type StatusAppearance } from './StatusCard';
 
 const APPEARANCES: Record<AlertStatus, StatusAppearance> = {
   sending: { icon: null, tone: 'info' },

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Page } from '@/components/ui/Page';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useEmergencyContacts } from '@/hooks/queries/useEmergencyContacts';
@@ -15,7 +16,6 @@ import { useNow } from '@/hooks/useNow';
 import { getAlertStatus, listRecipientStatuses } from '@/lib/safety/alertStatus';
 import type { LocalAlert } from '@/lib/safety/localAlert';
 import { GUTTER, SPACE } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
 
 import { AlertStatusHeader } from './AlertStatusHeader';
 import { AmbulanceButton } from './AmbulanceButton';
@@ -26,7 +26,6 @@ import { PositionFigure } from './PositionFigure';
 export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const styles = useStyles();
   const { alerts } = useAccountRuntime().safety;
   const nowMs = useNow(1000);
   const recipients = listRecipientStatuses(alert, useEmergencyContacts() ?? [], nowMs);
@@ -68,7 +67,7 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
         </View>
         {!isCancelled && alert.position && <PositionFigure position={alert.position} />}
       </ScrollView>
-      <View style={styles.actions}>
+      <PageFooter>
         {isCancelled && (
           <ActionButton
             label={t('common.done')}
@@ -106,18 +105,11 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
             />
           </>
         )}
-      </View>
+      </PageFooter>
     </Page>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
-  actions: {
-    gap: SPACE.x3,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.x3,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-}));
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { KeepAwake } from '@/components/recorder/KeepAwake';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useEmergencyContacts } from '@/hooks/queries/useEmergencyContacts';

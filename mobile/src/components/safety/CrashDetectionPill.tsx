@@ -28,7 +28,7 @@ function useProtectionStatus(): keyof typeof APPEARANCES {
   const { safety, emergencyContacts } = useAccountRuntime();
   const nowMs = useNow(1000);
   const health = useStore(safety.crashMonitor.store, (sensor) => getSensorHealth(sensor, nowMs));
-  const hasSavedContact = useStore(emergencyContacts.store, ({ contacts }) => !!contacts?.length);
+  const hasSavedContact = useStore(emergencyContacts.store, ({ value }) => !!value?.length);
   const hasContact = !!useEmergencyContacts()?.length;
   const isOnline = useIsOnline();
 

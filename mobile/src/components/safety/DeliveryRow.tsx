@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Typography } from '@/components/ui/Typography';
-import { SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 const BADGES = {
@@ -40,13 +40,6 @@ export function DeliveryRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: createRowStyle(colors),
   text: { flex: 1 },
 }));

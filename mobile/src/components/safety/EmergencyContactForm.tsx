@@ -21,7 +21,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { navigateBack } from '@/lib/navigateBack';
 import { contactFormSchema, parseContactNumber } from '@/lib/safety/contactForm';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 
 import { DeleteContactButton } from './DeleteContactButton';
 import { ImportContactButton } from './ImportContactButton';
@@ -35,7 +35,7 @@ export function EmergencyContactForm({
   const { t } = useTranslation();
   const [id] = useState(() => contact?.id ?? randomUUID());
   const otherContacts = (useEmergencyContacts() ?? []).filter((other) => other.id !== id);
-  const ownLanguage = useSettingsStore((settings) => settings.language);
+  const ownLanguage = useLanguage();
   const [{ regionCode }] = useLocales();
   const homeCountry = SUPPORTED_COUNTRIES.find((code) => code === regionCode);
   const currentCountry = useCurrentCountry();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Notice } from '@/components/ui/Notice';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import type { AddressBookEntry } from '@/device/SafetyDevices';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useErrorToast } from '@/hooks/useErrorText';
@@ -41,12 +42,7 @@ export function ImportContactButton({ onImport }: ImportContactButtonProps): Rea
       />
       {isDenied && (
         <Notice tone="warning" icon="lock" message={t('safety.form.importDenied')}>
-          <ActionButton
-            label={t('common.openSettings')}
-            appearance="link"
-            size="compact"
-            onPress={() => services.openAppSettings().catch(showError)}
-          />
+          <OpenSettingsButton />
         </Notice>
       )}
       {ambiguousEntry && (

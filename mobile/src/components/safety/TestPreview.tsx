@@ -8,7 +8,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useEmergencyContacts } from '@/hooks/queries/useEmergencyContacts';
 import { useAccount } from '@/hooks/useAccount';
 import { createAlertFacts, type LocalAlert } from '@/lib/safety/localAlert';
-import { useSettingsStore } from '@/store/settingsStore';
+import { useLanguage } from '@/store/settingsStore';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -17,7 +17,7 @@ export function TestPreview({ alert }: { alert: LocalAlert }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const username = useAccount().username ?? '';
-  const ownLanguage = useSettingsStore((settings) => settings.language);
+  const ownLanguage = useLanguage();
   const contacts = useEmergencyContacts();
   const recipients = contacts?.length
     ? contacts

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/ApiClient';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { getUtcOffsetMinutes } from '@/lib/calendarDates';
 import { requestStatusScreen } from '@/store/accountStatusStore';
 import { useSettingsStore } from '@/store/settingsStore';
 import { useSignUpStore } from '@/store/signUpStore';
@@ -17,7 +18,7 @@ interface Credentials {
 export function createConsent(birthDate: string): Consent {
   return {
     birthDate,
-    utcOffsetMinutes: -new Date().getTimezoneOffset(),
+    utcOffsetMinutes: getUtcOffsetMinutes(Date.now()),
     legalAccepted: true,
     language: useSettingsStore.getState().language,
   };

@@ -18,7 +18,7 @@ import { safetyQueryKeys } from '@/lib/safety/safetyQueryKeys';
 
 /** Includes unsent changes, and needs no session. Null until the list has been loaded once. */
 export function useEmergencyContacts(): EmergencyContact[] | null {
-  const { contacts } = useStore(useAccountRuntime().emergencyContacts.store);
+  const { value: contacts } = useStore(useAccountRuntime().emergencyContacts.store);
   const currentContacts = applyPendingContactChanges(contacts ?? [], useOutboxEntries());
   return contacts === null && currentContacts.length === 0 ? null : currentContacts;
 }

@@ -6,7 +6,6 @@ import {
   type GroupEvent,
 } from '@kelok/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -14,13 +13,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
+import { getAvailableData } from '@/api/getAvailableData';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useOwnRiderSummary } from '@/hooks/useOwnRiderSummary';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { eventQueryKeys } from '@/lib/events/eventQueryKeys';
-import { applyPendingWrites, listPendingEvents } from '@/lib/events/pendingEvents';
+import { applyPendingEventChanges, listPendingEvents } from '@/lib/events/pendingEvents';
+import { indexById } from '@/lib/indexById';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
 export function useGroupEvents(
@@ -29,23 +29,19 @@ export function useGroupEvents(
 ): { events: EventSummary[]; query: UseInfiniteQueryResult } {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: eventQueryKeys.groupList(groupId, period),
     queryFn: ({ pageParam }) =>
       api.call(eventEndpoints.listByGroup, {
         params: { groupId },
         query: { period, cursor: pageParam },
       }),
-    select: flattenPages<EventSummary>,
     staleTime: 0,
   });
   const isUpcoming = period === 'upcoming';
-  const eventById = new Map(
-    [...listPendingEvents(entries), ...(query.data ?? [])].map((event) => [event.id, event]),
-  );
+  const eventById = indexById([...listPendingEvents(entries), ...(query.data ?? [])]);
   const events = [...eventById.values()]
-    .map((event) => applyPendingWrites(event, entries))
+    .map((event) => applyPendingEventChanges(event, entries))
     .filter((event) => event.groupId === groupId && isOpenEvent(event) === isUpcoming)
     .sort((a, b) => (Date.parse(a.startsAt) - Date.parse(b.startsAt)) * (isUpcoming ? 1 : -1));
   return { events, query };
@@ -61,7 +57,7 @@ export function useOwnEvents(): EventSummary[] {
     staleTime: 0,
   });
   return (data?.items ?? [])
-    .map((event) => applyPendingWrites(event, entries))
+    .map((event) => applyPendingEventChanges(event, entries))
     .filter((event) => event.isParticipant && isOpenEvent(event));
 }
 
@@ -79,11 +75,10 @@ export function useGroupEvent(eventId: string): {
     enabled: !pendingEvent,
     staleTime: 0,
   });
-  const storedEvent =
-    pendingEvent ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
+  const storedEvent = pendingEvent ?? getAvailableData(query);
   if (!storedEvent) return { event: undefined, query };
 
-  const event = applyPendingWrites(storedEvent, entries);
+  const event = applyPendingEventChanges(storedEvent, entries);
   const others = event.participants.filter(({ id }) => id !== ownRider.id);
   return {
     event: { ...event, participants: event.isParticipant ? [ownRider, ...others] : others },

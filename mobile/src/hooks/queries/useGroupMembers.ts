@@ -4,16 +4,12 @@ import {
   type MemberAction,
   type MembershipState,
 } from '@kelok/core';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
 import { useAccountRuntime } from '@/hooks/useAccount';
+import { useErrorToast } from '@/hooks/useErrorText';
 import { useFirstOutboxEntry, useOutboxEntries } from '@/hooks/useOutboxEntries';
-import { useOutboxMutation } from '@/hooks/useOutboxMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { changeMemberOperation } from '@/lib/groups/groupOperations';
 import { groupQueryKeys } from '@/lib/groups/groupQueryKeys';
 import { applyPendingMemberChanges } from '@/lib/groups/pendingGroups';
@@ -27,12 +23,10 @@ interface GroupRiderListState {
 
 export function useGroupMembers(groupId: string, state: MembershipState): GroupRiderListState {
   const { api } = useAccountRuntime();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: groupQueryKeys.members(groupId, state),
     queryFn: ({ pageParam: cursor }) =>
       api.call(membershipEndpoints.listMembers, { params: { groupId }, query: { state, cursor } }),
-    select: flattenPages<GroupRider>,
     staleTime: 0,
   });
   const riders = applyPendingMemberChanges(groupId, query.data ?? [], useOutboxEntries());
@@ -42,12 +36,10 @@ export function useGroupMembers(groupId: string, state: MembershipState): GroupR
 /** Empty `text` gives the followed riders. */
 export function useInviteeSearch(groupId: string, text: string): GroupRiderListState {
   const { api } = useAccountRuntime();
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey: groupQueryKeys.invitees(groupId, text),
     queryFn: () =>
       api.call(membershipEndpoints.searchInvitees, { params: { groupId }, query: { text } }),
-    select: flattenPages<GroupRider>,
     placeholderData: keepPreviousData,
     staleTime: 0,
     meta: { isTransient: text !== '' },
@@ -62,9 +54,14 @@ export function useMemberChange(
   userId: string,
 ): { entry: OutboxEntry | undefined; changeMember: (action: MemberAction) => void } {
   const resourceId = `member:${groupId}:${userId}`;
-  const { mutate } = useOutboxMutation(changeMemberOperation, resourceId);
+  const { outbox } = useAccountRuntime();
+  const showError = useErrorToast();
   return {
     entry: useFirstOutboxEntry(resourceId),
-    changeMember: (action) => mutate({ groupId, userId, action }),
+    // A mutation would take the resource of the row's current rider, which recycling can change.
+    changeMember: (action) =>
+      outbox
+        .enqueue(changeMemberOperation, resourceId, { groupId, userId, action })
+        .catch(showError),
   };
 }

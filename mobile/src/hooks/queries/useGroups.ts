@@ -1,21 +1,20 @@
 import { groupEndpoints, type GroupPostFilter, type ListedGroup, type Page } from '@kelok/core';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages } from '@/api/pagedQueries';
-import { hasErrorCode } from '@/api/RequestError';
+import { getAvailableData } from '@/api/getAvailableData';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { groupQueryKeys } from '@/lib/groups/groupQueryKeys';
 import {
   applyPendingGroupChanges,
-  listUnsentGroups,
+  listPendingGroups,
   type GroupDetail,
   type GroupItem,
 } from '@/lib/groups/pendingGroups';
@@ -33,11 +32,9 @@ function useGroupList(
   fetchPage: (cursor: string | undefined) => Promise<Page<ListedGroup>>,
   meta = { isTransient: false },
 ): GroupListState {
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+  const query = usePagedQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
-    select: flattenPages<ListedGroup>,
     placeholderData: keepPreviousData,
     staleTime: 0,
     meta,
@@ -53,7 +50,7 @@ export function useOwnGroups(): GroupListState {
   const { groups, query } = useGroupList(groupQueryKeys.own, () =>
     api.call(groupEndpoints.listOwn, {}),
   );
-  const allGroups = applyPendingGroupChanges([...listUnsentGroups(entries), ...groups], entries);
+  const allGroups = applyPendingGroupChanges([...listPendingGroups(entries), ...groups], entries);
   return { groups: allGroups, query };
 }
 
@@ -84,14 +81,14 @@ interface GroupState {
 export function useGroup(groupId: string): GroupState {
   const { api } = useAccountRuntime();
   const entries = useOutboxEntries();
-  const unsentGroup = listUnsentGroups(entries).find(({ id }) => id === groupId);
+  const unsentGroup = listPendingGroups(entries).find(({ id }) => id === groupId);
   const query = useQuery({
     queryKey: groupQueryKeys.group(groupId),
     queryFn: () => api.call(groupEndpoints.get, { params: { groupId } }),
     enabled: !unsentGroup,
     staleTime: 0,
   });
-  const group = unsentGroup ?? (hasErrorCode(query.error, 'not_found') ? undefined : query.data);
+  const group = unsentGroup ?? getAvailableData(query);
   return {
     group: group && applyPendingGroupChanges([group], entries)[0],
     isUnsent: unsentGroup !== undefined,

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getAvailableData } from '@/api/getAvailableData';
 import { useAccountRuntime } from '@/hooks/useAccount';
+import { getUtcOffsetMinutes } from '@/lib/calendarDates';
 import { setBlockedOperation } from '@/lib/riders/relationshipOperations';
 import { riderQueryKeys } from '@/lib/riders/riderQueryKeys';
 
@@ -30,7 +31,7 @@ export function useMonthlyTotalsQuery(userId: string): UseQueryResult<MonthlyTot
     queryFn: () =>
       api.call(profileEndpoints.listMonthlyTotals, {
         params: { userId },
-        query: { utcOffsetMinutes: -new Date(services.clock.now()).getTimezoneOffset() },
+        query: { utcOffsetMinutes: getUtcOffsetMinutes(services.clock.now()) },
       }),
   });
 }

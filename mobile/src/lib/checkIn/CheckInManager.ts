@@ -17,9 +17,9 @@ import {
 import type { RepeatedRequest } from './RequestRepeater';
 
 /** The rider's one check-in. */
-export class CheckInManager extends FileBackedStore<LocalCheckIn> {
+export class CheckInManager extends FileBackedStore<LocalCheckIn | null> {
   constructor(private readonly context: SafetyContext) {
-    super(context.files, 'check-in.json', localCheckInSchema);
+    super(context.files, 'check-in.json', localCheckInSchema.nullable(), null);
   }
 
   armCheckIn(arriveByMs: number): void {

@@ -37,9 +37,9 @@ export function getCurrentCountry(): SupportedCountry | null {
 }
 
 /** The rider's one tracking link. */
-export class TrackingLinkManager extends FileBackedStore<LocalLink> {
+export class TrackingLinkManager extends FileBackedStore<LocalLink | null> {
   constructor(private readonly context: SafetyContext) {
-    super(context.files, 'tracking-link.json', localLinkSchema);
+    super(context.files, 'tracking-link.json', localLinkSchema.nullable(), null);
   }
 
   /** Returns the address to share. Only the server can make one, so this fails with no signal. */

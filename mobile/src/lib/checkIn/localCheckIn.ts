@@ -7,7 +7,7 @@ import {
 } from '@kelok/core';
 import { z } from 'zod';
 
-import { getUtcOffsetMinutes } from '@/lib/safety/localAlert';
+import { getUtcOffsetMinutes } from '@/lib/calendarDates';
 
 /** What the rider asked for, beside what the server has confirmed. */
 export const localCheckInSchema = checkInSchema

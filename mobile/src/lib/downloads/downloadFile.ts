@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointInput } from '@kelok/core';
 
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { StorageError } from '@/storage/AccountFileStore';
 
 /** The most that a dropped connection can waste. */
@@ -25,7 +25,7 @@ interface FileDownload<E extends Endpoint> {
  * with a `StorageError` when the rest does not fit, and otherwise with a `RequestError`.
  */
 export async function downloadFile<E extends Endpoint>(
-  { api, files }: Pick<OutboxContext, 'api' | 'files'>,
+  { api, files }: Pick<RuntimeContext, 'api' | 'files'>,
   { endpoint, input, byteCount, path, signal, onProgress }: FileDownload<E>,
 ): Promise<void> {
   let offset = await files.getByteCount(path);

@@ -13,9 +13,10 @@ import { hasErrorCode, RequestError } from '@/api/RequestError';
 import { i18n } from '@/i18n/i18n';
 import { logError } from '@/lib/logError';
 import type { Outbox } from '@/lib/outbox/Outbox';
-import { selectEntries, type OutboxContext } from '@/lib/outbox/outboxEntry';
+import { selectEntries } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import { isTracking, type RideRecorder } from '@/lib/recorder/RideRecorder';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { JsonFile } from '@/storage/JsonFile';
 
 import { getSharingResourceId, setSharingOperation } from './eventOperations';
@@ -28,7 +29,7 @@ const MAX_SHARED_ACCURACY_M = 200;
 
 const storedSharingSchema = z.object({ version: z.literal(1), eventId: idSchema });
 
-type SharingContext = OutboxContext & {
+type SharingContext = RuntimeContext & {
   outbox: Outbox;
   realtime: RealtimeClient;
   recorder: RideRecorder;

@@ -1,7 +1,7 @@
 import type { TimedPosition } from '@kelok/core';
 
 import { i18n } from '@/i18n/i18n';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 import { listSeparations } from './listSeparations';
 import { showRideNotification } from './showRideNotification';
@@ -14,7 +14,7 @@ const REARM_DELAY_MS = 5 * 60_000;
 export class SeparationNotifier {
   private readonly lastSeparatedAtMsByRiderId = new Map<string, number>();
 
-  constructor(private readonly context: OutboxContext) {}
+  constructor(private readonly context: RuntimeContext) {}
 
   checkRiders(eventId: string, ownPosition: TimedPosition): void {
     const { queryClient, services, accountId } = this.context;

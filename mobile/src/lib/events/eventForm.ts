@@ -1,7 +1,7 @@
 import { eventFieldsSchema, type EventFields, type LatLng } from '@kelok/core';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { isSameMinute } from 'date-fns/isSameMinute';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
@@ -32,7 +32,7 @@ export function getStartTime({ date, time }: Pick<EventDraft, 'date' | 'time'>):
 }
 
 export function formatDraftTime(time: Date | string): string {
-  return format(time, 'HH:mm');
+  return lightFormat(time, 'HH:mm');
 }
 
 export function createEmptyDraft(nowMs: number): EventDraft {

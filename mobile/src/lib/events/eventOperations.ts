@@ -1,14 +1,13 @@
 import {
   eventEndpoints,
   type EventFields,
-  type EventSummary,
   type GroupEvent,
   type RideSignal,
   type SettableEventState,
 } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { prependCachedItem, replaceCachedItem } from '@/api/pagedQueries';
 import { ignoreNotFound } from '@/api/RequestError';
 import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
 
@@ -18,9 +17,7 @@ import { updateTrackedRider } from './trackedRiders';
 /** Writes to the cache directly, so that the change stays if the signal drops again. */
 function cacheEvent(queryClient: QueryClient, event: GroupEvent | null): void {
   if (event) {
-    updateCachedPages<EventSummary>(queryClient, eventQueryKeys.groupLists, (items) =>
-      items.map((item) => (item.id === event.id ? event : item)),
-    );
+    replaceCachedItem(queryClient, eventQueryKeys.groupLists, event);
     queryClient.setQueryData(eventQueryKeys.detail(event.id), event);
   }
   void queryClient.invalidateQueries({ queryKey: eventQueryKeys.all });
@@ -37,11 +34,7 @@ export const createEventOperation: OutboxOperation<{
     const event = await api.call(eventEndpoints.create, {
       body: { ...fields, id: eventId, groupId },
     });
-    updateCachedPages<EventSummary>(
-      queryClient,
-      eventQueryKeys.groupList(groupId, 'upcoming'),
-      (items, pageIndex) => (pageIndex === 0 ? [event, ...items] : items),
-    );
+    prependCachedItem(queryClient, eventQueryKeys.groupList(groupId, 'upcoming'), event);
     cacheEvent(queryClient, event);
   },
 };

@@ -27,7 +27,7 @@ export function listPendingEvents(entries: readonly OutboxEntry[]): GroupEvent[]
 }
 
 /** Applies the unsent writes to `event`. A write that the server refused is rolled back. */
-export function applyPendingWrites<Event extends EventSummary>(
+export function applyPendingEventChanges<Event extends EventSummary>(
   event: Event,
   allEntries: readonly OutboxEntry[],
 ): Event {

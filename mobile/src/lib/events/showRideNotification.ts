@@ -3,11 +3,11 @@ import type { PushPayload } from '@kelok/core';
 import type { LocalNotification } from '@/device/LocalNotifier';
 import { i18n } from '@/i18n/i18n';
 import { logError } from '@/lib/logError';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 /** It carries the payload of the ride's push, so that a tap opens the live map. */
 export function showRideNotification(
-  { services, accountId }: OutboxContext,
+  { services, accountId }: RuntimeContext,
   eventId: string,
   content: Pick<LocalNotification, 'id' | 'title' | 'body'>,
 ): void {

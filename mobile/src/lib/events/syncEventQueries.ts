@@ -1,8 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import { refetchActiveQueries } from '@/lib/chat/refetchActiveQueries';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 import { eventQueryKeys } from './eventQueryKeys';
 import { convertToTimedPosition, updateTrackedRider } from './trackedRiders';
@@ -12,7 +12,7 @@ export function syncEventQueries({
   realtime,
   queryClient,
   services,
-}: OutboxContext & { realtime: RealtimeClient }): (() => void)[] {
+}: RuntimeContext & { realtime: RealtimeClient }): (() => void)[] {
   function refreshRiders(queryKey: QueryKey): void {
     queryClient.removeQueries({ queryKey, type: 'inactive' });
     refetchActiveQueries(queryClient, queryKey);

@@ -1,7 +1,7 @@
 import { eventEndpoints, type AgedPosition, type LiveRider, type TimedPosition } from '@kelok/core';
 import type { FetchQueryOptions, QueryClient } from '@tanstack/react-query';
 
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 import { eventQueryKeys } from './eventQueryKeys';
 
@@ -46,7 +46,7 @@ function createTrackedRider(
 
 /** Other riders' positions are never written to the phone's storage. */
 export function createRidersQueryOptions(
-  { api, queryClient, services }: OutboxContext,
+  { api, queryClient, services }: RuntimeContext,
   eventId: string,
 ): FetchQueryOptions<TrackedRider[]> {
   const queryKey = eventQueryKeys.riders(eventId);

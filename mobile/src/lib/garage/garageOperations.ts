@@ -2,7 +2,8 @@ import { garageEndpoints, type OwnMotorcycle, type ServiceEntry } from '@kelok/c
 
 import { updateCachedPages } from '@/api/pagedQueries';
 import { sendWithPhotos } from '@/lib/media/sendWithPhotos';
-import type { OutboxContext, OutboxOperation } from '@/lib/outbox/outboxEntry';
+import type { OutboxOperation } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 import { applyChangeToEntries, replaceItem, type GarageChange } from './garageChanges';
 import { garageQueryKeys } from './garageQueryKeys';
@@ -15,7 +16,7 @@ interface GaragePayload {
 /** Returns the motorcycle after the change; undefined after its deletion. */
 async function sendChange(
   { motorcycleId, change }: GaragePayload,
-  context: OutboxContext,
+  context: RuntimeContext,
 ): Promise<OwnMotorcycle | undefined> {
   const { api } = context;
   const params = { motorcycleId };

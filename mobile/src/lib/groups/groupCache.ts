@@ -1,7 +1,7 @@
 import type { Group, ListedGroup } from '@kelok/core';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { updateCachedPages } from '@/api/pagedQueries';
+import { removeCachedItem, replaceCachedItem, updateCachedPages } from '@/api/pagedQueries';
 import { notificationQueryKeys } from '@/lib/notifications/notificationQueryKeys';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 
@@ -15,9 +15,7 @@ function refreshAllQueries(queryClient: QueryClient): void {
 /** Writes to the cache directly, so that the result stays on screen if the signal drops again. */
 export function cacheGroup(queryClient: QueryClient, group: Group): void {
   queryClient.setQueryData(groupQueryKeys.group(group.id), group);
-  updateCachedPages<ListedGroup>(queryClient, groupQueryKeys.lists, (groups) =>
-    groups.map((cachedGroup) => (cachedGroup.id === group.id ? group : cachedGroup)),
-  );
+  replaceCachedItem(queryClient, groupQueryKeys.lists, group);
   updateCachedPages<ListedGroup>(queryClient, groupQueryKeys.own, (groups) => {
     if (!group.membership) return groups.filter(({ id }) => id !== group.id);
     return groups.some(({ id }) => id === group.id) ? groups : [group, ...groups];
@@ -26,9 +24,7 @@ export function cacheGroup(queryClient: QueryClient, group: Group): void {
 }
 
 export function removeCachedGroup(queryClient: QueryClient, groupId: string): void {
-  updateCachedPages<ListedGroup>(queryClient, groupQueryKeys.lists, (groups) =>
-    groups.filter(({ id }) => id !== groupId),
-  );
+  removeCachedItem(queryClient, groupQueryKeys.lists, groupId);
   refreshAllQueries(queryClient);
 }
 

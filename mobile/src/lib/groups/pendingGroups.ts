@@ -1,5 +1,6 @@
 import { applyMemberAction, type Group, type GroupRider, type ListedGroup } from '@kelok/core';
 
+import { indexById } from '@/lib/indexById';
 import type { Photo } from '@/lib/media/photo';
 import { selectEntries, type OutboxEntry } from '@/lib/outbox/outboxEntry';
 
@@ -24,7 +25,7 @@ function convertDraft({
 }
 
 /** Returns the groups whose creation is waiting to be sent, newest first. */
-export function listUnsentGroups(entries: readonly OutboxEntry[]): GroupDetail[] {
+export function listPendingGroups(entries: readonly OutboxEntry[]): GroupDetail[] {
   return selectEntries(entries, createGroupOperation)
     .map(({ payload }): GroupDetail => ({
       ...convertDraft(payload.draft),
@@ -45,7 +46,7 @@ export function applyPendingGroupChanges<Item extends GroupItem>(
   groups: readonly Item[],
   entries: readonly OutboxEntry[],
 ): Item[] {
-  const groupById = new Map(groups.map((group) => [group.id, group]));
+  const groupById = indexById(groups);
   for (const { payload } of selectEntries(entries, updateGroupOperation)) {
     const group = groupById.get(payload.groupId);
     if (group) groupById.set(group.id, { ...group, ...convertDraft(payload.draft) });
@@ -62,7 +63,7 @@ export function applyPendingMemberChanges(
   riders: readonly GroupRider[],
   entries: readonly OutboxEntry[],
 ): GroupRider[] {
-  const riderById = new Map(riders.map((rider) => [rider.id, rider]));
+  const riderById = indexById(riders);
   for (const { payload, failure } of selectEntries(entries, changeMemberOperation)) {
     const rider = riderById.get(payload.userId);
     if (!rider || failure || payload.groupId !== groupId) continue;

@@ -2,7 +2,7 @@ import type { MapRegion } from '@kelok/core';
 import { createStore } from 'zustand';
 
 import { calculateChecksum } from '@/lib/downloads/calculateChecksum';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { JsonFile } from '@/storage/JsonFile';
 
 import { classifyDownloadError, downloadRegion } from './downloadRegion';
@@ -26,7 +26,7 @@ export class OfflineMaps {
   private readonly transferById = new Map<string, Transfer>();
   private readonly indexFile;
 
-  constructor(private readonly context: OutboxContext) {
+  constructor(private readonly context: RuntimeContext) {
     this.indexFile = new JsonFile(context.files, 'map-regions.json', regionIndexSchema);
   }
 

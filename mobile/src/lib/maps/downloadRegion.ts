@@ -6,7 +6,7 @@ import { calculateChecksum } from '@/lib/downloads/calculateChecksum';
 import { downloadFile } from '@/lib/downloads/downloadFile';
 import { waitForRetry } from '@/lib/downloads/waitForRetry';
 import { logError } from '@/lib/logError';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { StorageError } from '@/storage/AccountFileStore';
 
 import { getRegionPath, type DownloadFailure, type RegionDownload } from './regionState';
@@ -16,7 +16,7 @@ class ChecksumError extends Error {}
 type ProgressListener = (changes: Partial<RegionDownload>) => void;
 
 async function downloadWithRetries(
-  context: OutboxContext,
+  context: RuntimeContext,
   region: MapRegion,
   signal: AbortSignal,
   onProgress: ProgressListener,
@@ -45,7 +45,7 @@ async function downloadWithRetries(
 
 /** Completes and verifies the region's file, waiting out any loss of signal. */
 export async function downloadRegion(
-  context: OutboxContext,
+  context: RuntimeContext,
   region: MapRegion,
   signal: AbortSignal,
   onProgress: ProgressListener,

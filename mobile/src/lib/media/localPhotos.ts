@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { ImageFile } from '@/device/PhotoService';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 import type { LocalPhoto } from './photo';
 
@@ -9,7 +9,7 @@ const PHOTO_DIRECTORY = 'photos';
 /** How long a photo that is in neither the outbox nor a draft is kept. */
 const UNSENT_PHOTO_TTL_MS = 30 * 24 * 3_600_000;
 
-type PhotoContext = Pick<OutboxContext, 'services' | 'files'>;
+type PhotoContext = Pick<RuntimeContext, 'services' | 'files'>;
 
 /** Moves `image` out of the system's cache, into the account's own files. */
 export async function storeLocalPhoto(

@@ -1,7 +1,7 @@
 import { mediaEndpoints } from '@kelok/core';
 
 import { hasErrorCode } from '@/api/RequestError';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { clearUploadProgress, isUploadComplete, setUploadProgress } from '@/store/photoUploadStore';
 
 import { getPhotoId, isLocalPhoto, type LocalPhoto, type Photo } from './photo';
@@ -11,7 +11,7 @@ const UPLOAD_TIMEOUT_MS = 600_000;
 /** The rest of the progress stands for the server's reply. */
 const MAX_TRANSFER_PROGRESS = 0.95;
 
-type UploadContext = Pick<OutboxContext, 'api' | 'files'>;
+type UploadContext = Pick<RuntimeContext, 'api' | 'files'>;
 
 async function uploadPhoto({ api, files }: UploadContext, { id, path }: LocalPhoto): Promise<void> {
   if (isUploadComplete(id)) return;
@@ -43,7 +43,7 @@ async function uploadPhoto({ api, files }: UploadContext, { id, path }: LocalPho
 
 /** For an operation's `discard`. It ignores photos that are on the server. */
 export async function discardPhotos(
-  { files }: Pick<OutboxContext, 'files'>,
+  { files }: Pick<RuntimeContext, 'files'>,
   photos: readonly Photo[],
 ): Promise<void> {
   clearUploadProgress(photos.map(getPhotoId));

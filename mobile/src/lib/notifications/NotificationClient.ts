@@ -7,14 +7,14 @@ import {
 } from '@kelok/core';
 
 import { RequestError } from '@/api/RequestError';
-import type { OutboxContext } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { subscribeToReconnection } from '@/lib/subscribeToReconnection';
 
 import { notificationQueryKeys } from './notificationQueryKeys';
 import { releasePushToken } from './releasePushToken';
 
-type NotificationContext = OutboxContext & { realtime: RealtimeClient };
+type NotificationContext = RuntimeContext & { realtime: RealtimeClient };
 
 /** While the rider is signed in, keeps the push token registered and the list current. */
 export class NotificationClient {

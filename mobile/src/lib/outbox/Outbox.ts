@@ -4,9 +4,10 @@ import { hasErrorCode, isTransientError, RequestError } from '@/api/RequestError
 import { calculateBackoffMs } from '@/lib/calculateBackoffMs';
 import { describeError } from '@/lib/describeError';
 import { logError } from '@/lib/logError';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { OutboxStorage } from '@/storage/OutboxStorage';
 
-import type { OutboxContext, OutboxEntry, OutboxOperation } from './outboxEntry';
+import type { OutboxEntry, OutboxOperation } from './outboxEntry';
 
 interface Backoff {
   failureCount: number;
@@ -24,7 +25,7 @@ export class Outbox {
   private isEnabled = false;
 
   constructor(
-    private readonly context: OutboxContext,
+    private readonly context: RuntimeContext,
     private readonly operations: readonly OutboxOperation[],
   ) {
     this.storage = new OutboxStorage(context.files);

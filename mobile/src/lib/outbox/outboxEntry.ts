@@ -1,11 +1,6 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import type { ApiClient } from '@/api/ApiClient';
-import type { DeviceServices } from '@/device/DeviceServices';
-import type { ChatSync } from '@/lib/chat/ChatSync';
-import type { EmergencyContactCache } from '@/lib/safety/EmergencyContactCache';
-import type { AccountFileStore } from '@/storage/AccountFileStore';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 export const outboxEntrySchema = z.object({
   version: z.literal(1),
@@ -25,23 +20,13 @@ export type OutboxEntry<Payload = unknown> = z.infer<typeof outboxEntrySchema> &
   payload: Payload;
 };
 
-export interface OutboxContext {
-  accountId: string;
-  services: DeviceServices;
-  api: ApiClient;
-  queryClient: QueryClient;
-  files: AccountFileStore;
-  emergencyContacts: EmergencyContactCache;
-  chat: ChatSync;
-}
-
 /** One kind of write. `type` and the shape of `Payload` are stored, so later releases must read them. */
 export interface OutboxOperation<Payload = unknown> {
   type: string;
   /** Sends the write and puts its result in the query cache. It can run more than once. */
-  send(payload: Payload, context: OutboxContext): Promise<void>;
+  send(payload: Payload, context: RuntimeContext): Promise<void>;
   /** Deletes the files of an entry that will never be sent. */
-  discard?(payload: Payload, context: OutboxContext): Promise<void>;
+  discard?(payload: Payload, context: RuntimeContext): Promise<void>;
 }
 
 export function selectEntries<Payload>(

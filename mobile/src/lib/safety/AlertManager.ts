@@ -1,11 +1,9 @@
 import type { AlertPosition, LocationFix, SafetyAlert } from '@kelok/core';
 import { z } from 'zod';
-import { createStore } from 'zustand';
 
 import type { Clock } from '@/device/Clock';
 import type { FileStore } from '@/device/FileStore';
-import { logError } from '@/lib/logError';
-import { JsonFile } from '@/storage/JsonFile';
+import { FileBackedStore } from '@/storage/FileBackedStore';
 
 import {
   convertFixToPosition,
@@ -18,34 +16,31 @@ import {
 /** How long a confirmed alert stays on the phone, where it offers "I'm OK now". */
 const RETENTION_MS = 24 * 60 * 60_000;
 
-const fileSchema = z.object({ version: z.literal(1), alerts: z.array(localAlertSchema) });
-
 /**
  * The phone's open alerts. There can be several, because an unconfirmed cancel must outlast the
  * next crash. A change takes effect before it is stored, so a full disk stops no alert.
  */
-export class AlertManager {
-  readonly store = createStore<{ alerts: LocalAlert[] }>(() => ({ alerts: [] }));
-  private readonly file: JsonFile<z.infer<typeof fileSchema>>;
+export class AlertManager extends FileBackedStore<LocalAlert[]> {
   private latestPosition: AlertPosition | null = null;
 
   constructor(
     private readonly clock: Clock,
     files: FileStore,
   ) {
-    this.file = new JsonFile(files, 'alerts.json', fileSchema);
+    super(files, 'alerts.json', z.array(localAlertSchema), []);
   }
 
-  async restore(): Promise<void> {
+  override async restore(): Promise<void> {
+    await super.restore();
     const nowMs = this.clock.now();
-    const alerts = ((await this.file.tryRead())?.alerts ?? []).filter(
+    const alerts = this.listAlerts().filter(
       ({ confirmedAtMs }) => nowMs - (confirmedAtMs ?? nowMs) < RETENTION_MS,
     );
-    this.store.setState({ alerts });
+    this.store.setState({ value: alerts });
   }
 
   listAlerts(): LocalAlert[] {
-    return this.store.getState().alerts;
+    return this.getValue();
   }
 
   findAlert(alertId: string): LocalAlert | undefined {
@@ -108,7 +103,7 @@ export class AlertManager {
     const { id, position } = submitted;
     if (!report) return this.updateAlert(id, { position, hasRequestFailed: true });
     if (report.state === 'cancelled' && alert.composedNumbers.length === 0) {
-      return this.replaceAlerts(this.listAlerts().filter((other) => other !== alert));
+      return this.setValue(this.listAlerts().filter((other) => other !== alert));
     }
     const confirmedAtMs = alert.confirmedAtMs ?? this.clock.now();
     // A delivery report can turn `sent` into `failed`, which the rider must see.
@@ -120,7 +115,7 @@ export class AlertManager {
   }
 
   private addAlert(kind: LocalAlert['kind']): void {
-    this.replaceAlerts([...this.listAlerts(), this.createAlert(kind)]);
+    this.setValue([...this.listAlerts(), this.createAlert(kind)]);
   }
 
   private changeState(alertId: string, state: LocalAlert['state']): void {
@@ -128,16 +123,8 @@ export class AlertManager {
   }
 
   private updateAlert(alertId: string, changes: Partial<LocalAlert>): void {
-    this.replaceAlerts(
+    this.setValue(
       this.listAlerts().map((alert) => (alert.id === alertId ? { ...alert, ...changes } : alert)),
     );
-  }
-
-  private replaceAlerts(alerts: LocalAlert[]): void {
-    // Queued before subscribers run, because one of them can make the next change.
-    this.file
-      .write({ version: 1, alerts })
-      .catch((error: unknown) => logError('cannot store the open alerts', error));
-    this.store.setState({ alerts });
   }
 }

@@ -13,6 +13,8 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+import { getUtcOffsetMinutes } from '@/lib/calendarDates';
+
 const RETRY_INTERVAL_MS = 5000;
 const COUNTING_INTERVAL_MS = 15_000;
 const POLLING_PHASES = [
@@ -69,10 +71,6 @@ export function getDeadlineMs({ createdAtMs }: LocalAlert): number {
 export function needsPosition({ state, report, position, createdAtMs }: LocalAlert): boolean {
   if (state === 'cancelled') return false;
   return report?.state !== 'sent' || !isFreshPosition(position, createdAtMs);
-}
-
-export function getUtcOffsetMinutes(timeMs: number): number {
-  return -new Date(timeMs).getTimezoneOffset();
 }
 
 /** Clamped, because a wrong clock must not make the server refuse an alert. */

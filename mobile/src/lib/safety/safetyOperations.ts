@@ -1,22 +1,18 @@
 import { alertEndpoints, emergencyContactEndpoints, type EmergencyContact } from '@kelok/core';
 
-import {
-  selectEntries,
-  type OutboxContext,
-  type OutboxEntry,
-  type OutboxOperation,
-} from '@/lib/outbox/outboxEntry';
+import { indexById } from '@/lib/indexById';
+import { selectEntries, type OutboxEntry, type OutboxOperation } from '@/lib/outbox/outboxEntry';
+import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
 import { createAlertRequest, type LocalAlert } from './localAlert';
 import { safetyQueryKeys } from './safetyQueryKeys';
 
-/** A repeated id keeps its first position and takes its last value. */
 function deduplicateContacts(contacts: readonly EmergencyContact[]): EmergencyContact[] {
-  return [...new Map(contacts.map((contact) => [contact.id, contact])).values()];
+  return [...indexById(contacts).values()];
 }
 
 async function cacheContacts(
-  { queryClient, emergencyContacts }: OutboxContext,
+  { queryClient, emergencyContacts }: RuntimeContext,
   update: (contacts: EmergencyContact[]) => EmergencyContact[],
 ): Promise<void> {
   // A list that was requested before the write would undo it.

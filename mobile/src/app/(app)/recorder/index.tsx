@@ -4,10 +4,10 @@ import { ScrollView, View } from 'react-native';
 
 import { GroupRideBanner } from '@/components/events/GroupRideBanner';
 import { LocationProblemNotice } from '@/components/location/LocationProblemNotice';
-import { KeepAwake } from '@/components/recorder/KeepAwake';
 import { LiveFigures } from '@/components/recorder/LiveFigures';
 import { RecorderControls } from '@/components/recorder/RecorderControls';
 import { RecorderMap } from '@/components/recorder/RecorderMap';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useActiveRide } from '@/hooks/useActiveRide';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { alertEndpoints, checkInEndpoints, trackingEndpoints } from '@kelok/core';
-import { startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { endSafetyActivity } from '@/lib/safety/safetyActivity';
 

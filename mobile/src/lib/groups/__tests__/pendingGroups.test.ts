@@ -3,7 +3,7 @@ import { expect, test } from '@jest/globals';
 import {
   applyPendingGroupChanges,
   applyPendingMemberChanges,
-  listUnsentGroups,
+  listPendingGroups,
 } from '../pendingGroups';
 
 const REFUSAL = { code: 'not_group_admin', details: {} };
@@ -18,7 +18,7 @@ function createEntry(type, payload, failure = null) {
 test('a group is listed once while the reply to its creation is outstanding', () => {
   const entries = [createEntry('create', { groupId: 'group', draft: { photos: [] } })];
 
-  const groups = applyPendingGroupChanges([...listUnsentGroups(entries), group], entries);
+  const groups = applyPendingGroupChanges([...listPendingGroups(entries), group], entries);
 
   expect(groups).toEqual([group]);
 });

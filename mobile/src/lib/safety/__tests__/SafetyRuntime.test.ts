@@ -58,7 +58,7 @@ const getHealth = ({ accountRuntime, services }) =>
   getSensorHealth(accountRuntime.safety.crashMonitor.store.getState(), services.clock.now());
 
 function isComposerOffered(phone) {
-  const { contacts } = phone.accountRuntime.emergencyContacts.store.getState();
+  const contacts = phone.accountRuntime.emergencyContacts.getValue();
   return listRecipientStatuses(getAlert(phone), contacts, phone.services.clock.now())[0]
     .needsComposer;
 }

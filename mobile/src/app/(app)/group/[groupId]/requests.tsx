@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { GroupLoader } from '@/components/groups/GroupLoader';
 import {
@@ -11,8 +10,7 @@ import {
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { GUTTER, SPACE } from '@/theme/metrics';
+import { ViewSwitch } from '@/components/ui/ViewSwitch';
 
 export default function GroupRequestsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,22 +22,16 @@ export default function GroupRequestsScreen(): ReactNode {
         <Page>
           <PageHeader eyebrow={group.name} title={title} />
           <OfflineNotice />
-          <View style={styles.stateSwitch}>
-            <SegmentedControl
-              label={title}
-              options={PENDING_STATES}
-              getOptionLabel={(option) => t(`groups.requests.tabs.${option}`)}
-              value={state}
-              onChange={setState}
-            />
-          </View>
+          <ViewSwitch
+            label={title}
+            options={PENDING_STATES}
+            getOptionLabel={(option) => t(`groups.requests.tabs.${option}`)}
+            value={state}
+            onChange={setState}
+          />
           <PendingMemberList key={state} groupId={group.id} state={state} />
         </Page>
       )}
     </GroupLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  stateSwitch: { paddingHorizontal: GUTTER, paddingVertical: SPACE.x3 },
-});

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { TONES, type Tone } from '@/components/ui/Notice';
-import { Typography } from '@/components/ui/Typography';
+import { Icon, type IconName } from './Icon';
+import { TONES, type Tone } from './Notice';
+import { Typography } from './Typography';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 

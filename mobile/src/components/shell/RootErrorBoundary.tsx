@@ -1,11 +1,11 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AccountProvider } from '@/components/shell/AccountProvider';
-import { RenderErrorPage } from '@/components/shell/RenderErrorPage';
+import { AccountProvider } from './AccountProvider';
+import { RenderErrorPage } from './RenderErrorPage';
 import { useSessionState } from '@/hooks/useAppRuntime';
 
-import { AlertOverlay } from './AlertOverlay';
+import { AlertOverlay } from '@/components/safety/AlertOverlay';
 
 /** It replaces the root layout while detection goes on, so it shows the countdown too. */
 export function RootErrorBoundary(props: ErrorBoundaryProps): ReactNode {
