@@ -1,8 +1,9 @@
 import { CURRENCY_DEFINITIONS, formatPriceInput, type Currency } from '@kelok/core';
 import type { ReactNode } from 'react';
 
-import { TextField, type TextFieldProps } from './TextField';
 import { useFormatter } from '@/hooks/useFormatter';
+
+import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_INPUT_LENGTH = 40;
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Typography } from './Typography';
 import type { ColorRole } from '@/theme/colors';
 import { getTextStyle } from '@/theme/textStyles';
+
+import { Typography } from './Typography';
 
 /** The longest price that fits a card at full size on a 320 pt phone. */
 const MAX_FULL_SIZE_LENGTH = 13;

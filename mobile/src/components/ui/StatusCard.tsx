@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { CORNER, SPACE } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './Notice';
 import { Typography } from './Typography';
-import { CORNER, SPACE } from '@/theme/metrics';
-import { useTheme } from '@/theme/useTheme';
 
 export interface StatusAppearance {
   /** Null stands for a spinner. */
