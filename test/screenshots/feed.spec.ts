@@ -13,7 +13,8 @@ test('feed, post and tag', async ({ openSeededPhone, captureScreen, translate })
   await captureScreen(phone, 'post');
   await phone.getText('สวยมาก').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'post-comments');
-  await phone.getField(translate('feed.comment.own')).pressSequentially('See you there @');
+  await phone.getField(translate('feed.comment.own')).fill('See you there ');
+  await phone.getField(translate('feed.comment.own')).press('@');
   await captureScreen(phone, 'post-comment-mention');
   await phone.tapButton(translate('feed.post.menu'));
   await captureScreen(phone, 'post-menu');

@@ -39,7 +39,6 @@ export function MessageDetailsSheet({
       )}
       {onReport && (
         <ListRow
-          isDestructive
           icon="flag"
           trailingIcon={null}
           label={t('reports.titles.message')}

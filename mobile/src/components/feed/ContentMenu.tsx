@@ -65,7 +65,12 @@ function OtherContentMenu(props: ContentMenuProps): ReactNode {
       {extraItems.map((item) => (
         <MenuItem key={item.label} item={item} onClose={onClose} />
       ))}
-      <ListRow icon="flag" label={t('reports.action')} onPress={() => setIsReporting(true)} />
+      <ListRow
+        icon="flag"
+        trailingIcon={null}
+        label={t('reports.action')}
+        onPress={() => setIsReporting(true)}
+      />
       <MenuItem item={blockAction} onClose={onClose} />
     </Sheet>
   );

@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     gap: SPACE.x2,
     marginHorizontal: GUTTER,
     marginTop: SPACE.x3,
+    marginBottom: SPACE.x1,
     paddingHorizontal: SPACE.x3,
   },
   text: { flex: 1 },

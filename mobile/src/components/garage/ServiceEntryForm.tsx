@@ -1,11 +1,10 @@
-import { CURRENCIES } from '@kelok/core';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { Controller, FormProvider, useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CurrencyRow } from '@/components/market/CurrencyRow';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { ChipsField } from '@/components/ui/FilterChips';
 import { FormPage } from '@/components/ui/FormPage';
 import { PriceField } from '@/components/ui/PriceField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -53,27 +52,22 @@ export function ServiceEntryForm(source: ServiceEntrySource): ReactNode {
       <FormProvider {...form}>
         <ServiceFields form="entry" />
       </FormProvider>
-      <Controller
-        control={control}
-        name="costMinor"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <PriceField
-            ref={ref}
-            label={t('garage.entry.cost')}
-            currency={currency}
-            value={value}
-            onChangeText={onChange}
-            error={fieldState.error && t('garage.entry.costError')}
-          />
-        )}
-      />
-      <ChipsField
-        label={t('market.currency')}
-        options={CURRENCIES}
-        getOptionLabel={(option) => option}
-        value={currency}
-        onChange={setCurrency}
-      />
+      <CurrencyRow value={currency} onChange={setCurrency}>
+        <Controller
+          control={control}
+          name="costMinor"
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <PriceField
+              ref={ref}
+              label={t('garage.entry.cost')}
+              currency={currency}
+              value={value}
+              onChangeText={onChange}
+              error={fieldState.error && t('garage.entry.costError')}
+            />
+          )}
+        />
+      </CurrencyRow>
       <SubmitButton label={t('common.save')} mutation={mutation} onPress={submitForm} />
       {!!entryId && (
         <ActionButton

@@ -1,26 +1,24 @@
 import { LISTING_CATEGORIES, LISTING_CONDITIONS } from '@kelok/core';
 import type { ReactNode } from 'react';
-import { Controller, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormPhotosField } from '@/components/media/FormPhotosField';
 import { FormChoiceField } from '@/components/ui/FormChoiceField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { PriceField } from '@/components/ui/PriceField';
-import { SPACE } from '@/theme/metrics';
 
-import { CurrencyField } from './CurrencyField';
+import { CurrencyRow } from './CurrencyRow';
 import { ListingPlaceFields, type ListingFieldsProps } from './ListingPlaceFields';
-
-const CURRENCY_FIELD_WIDTH = 104;
 
 export function ListingFormFields({ form }: ListingFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const { control } = form;
-  const currency = useWatch({ control, name: 'currency' });
+  const { value: currency, onChange: setCurrency } = useController({
+    control,
+    name: 'currency',
+  }).field;
   const { errors } = useFormState({ control });
   return (
     <>
@@ -37,34 +35,23 @@ export function ListingFormFields({ form }: ListingFieldsProps): ReactNode {
         label={t('market.form.title')}
         placeholder={t('market.form.titlePlaceholder')}
       />
-      <View style={styles.priceRow}>
-        <View style={styles.price}>
-          <Controller
-            control={control}
-            name="priceText"
-            render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
-              <PriceField
-                ref={ref}
-                label={t('market.form.price')}
-                error={fieldState.error && t('market.form.priceInvalid')}
-                currency={currency}
-                value={value}
-                onChangeText={onChange}
-                onBlur={onBlur}
-              />
-            )}
-          />
-        </View>
-        <View style={{ width: CURRENCY_FIELD_WIDTH * Math.max(1, fontScale) }}>
-          <Controller
-            control={control}
-            name="currency"
-            render={({ field: { value, onChange } }) => (
-              <CurrencyField value={value} onChange={onChange} />
-            )}
-          />
-        </View>
-      </View>
+      <CurrencyRow value={currency} onChange={setCurrency}>
+        <Controller
+          control={control}
+          name="priceText"
+          render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
+            <PriceField
+              ref={ref}
+              label={t('market.form.price')}
+              error={fieldState.error && t('market.form.priceInvalid')}
+              currency={currency}
+              value={value}
+              onChangeText={onChange}
+              onBlur={onBlur}
+            />
+          )}
+        />
+      </CurrencyRow>
       <FormChoiceField
         control={control}
         name="category"
@@ -94,8 +81,3 @@ export function ListingFormFields({ form }: ListingFieldsProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  priceRow: { flexDirection: 'row', gap: SPACE.x2 },
-  price: { flex: 1 },
-});

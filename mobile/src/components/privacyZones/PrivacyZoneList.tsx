@@ -27,6 +27,7 @@ export function PrivacyZoneList(): ReactNode {
         data={zones}
         keyExtractor={(zone) => zone.id}
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
         renderItem={({ item }) => (
           <PrivacyZoneRow
             zone={item}
@@ -56,6 +57,7 @@ export function PrivacyZoneList(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1 },
   explanation: {
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x4,

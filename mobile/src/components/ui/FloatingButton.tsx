@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CORNER, FLOATING_SHADOW, GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
 
 import { ActionButton } from './ActionButton';
 import type { IconName } from './Icon';
@@ -17,16 +17,20 @@ interface FloatingButtonProps {
 
 /** A tab's main action, over the bottom right corner of its list. */
 export function FloatingButton(props: FloatingButtonProps): ReactNode {
+  const styles = useStyles();
   return <ActionButton {...props} style={styles.button} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   button: {
     position: 'absolute',
     right: GUTTER,
     bottom: SPACE.x4,
     paddingHorizontal: GUTTER,
+    // Sets the button apart from a card or button of the same colour that scrolls beneath it.
+    borderWidth: 2,
+    borderColor: colors.background,
     borderRadius: CORNER.pill,
     boxShadow: FLOATING_SHADOW,
   },
-});
+}));

@@ -30,6 +30,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   emptyState,
   onRefresh,
+  contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -51,6 +52,8 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}
+      contentContainerStyle={[items.length === 0 && styles.emptyContent, contentContainerStyle]}
+      ListFooterComponentStyle={styles.footerContainer}
       ListEmptyComponent={
         query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : emptyState
       }
@@ -67,5 +70,8 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  // Takes a third of an empty list's free space, which keeps its message above the keyboard.
+  footerContainer: { flexGrow: 0.5 },
   footer: { padding: SPACE.x4 },
 });

@@ -10,6 +10,7 @@ import { useGarageTexts } from '@/components/garage/useGarageTexts';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -51,22 +52,24 @@ export default function GarageScreen(): ReactNode {
             message={t('garage.emptyMessage')}
           />
         )}
-        <ActionButton
-          label={t('garage.add')}
-          icon="plus"
-          isDisabled={isFull}
-          onPress={() => router.push('/garage/new')}
-        />
         <Typography variant="caption" color="textSubtle" align="center">
           {isFull
             ? t('garage.errors.too_many_motorcycles', { maximum: MAX_MOTORCYCLE_COUNT })
             : t('garage.privacyNote')}
         </Typography>
       </ScrollView>
+      <PageFooter>
+        <ActionButton
+          label={t('garage.add')}
+          icon="plus"
+          isDisabled={isFull}
+          onPress={() => router.push('/garage/new')}
+        />
+      </PageFooter>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER, gap: SPACE.x3 },
+  content: { flexGrow: 1, padding: GUTTER, gap: SPACE.x3 },
 });
