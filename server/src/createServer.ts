@@ -51,14 +51,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
   const jobs = new JobQueue(config.DATABASE_URL, timeoutMs, logger);
   await prepareDatabase(config.DATABASE_URL, jobs);
 
-  const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, timeoutMs);
+  const alertPriority = new AlertPriority();
+  const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, timeoutMs, () =>
+    alertPriority.waitForAlerts(),
+  );
   const realtime = new RealtimeHub(config.DATABASE_URL, logger);
   await realtime.start();
   const context: ServerContext = {
     ...dependencies,
     db,
     alertDb: await connectDatabase(config.DATABASE_URL, ALERT_POOL_SIZE, ALERT_DATABASE_TIMEOUT_MS),
-    alertPriority: new AlertPriority(),
+    alertPriority,
     jobs,
     realtime,
     rateLimiter: new RateLimiter(db),

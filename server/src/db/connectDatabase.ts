@@ -22,6 +22,7 @@ export async function connectDatabase(
   databaseUrl: string,
   poolSize: number,
   timeoutMs?: number,
+  waitBeforeAcquire?: () => Promise<void>,
 ): Promise<Knex> {
   const db = knex({
     client: 'pg',
@@ -32,7 +33,14 @@ export async function connectDatabase(
       // JIT starts at an estimated cost, which includes branches that never run, as in the feed query.
       options: '-c jit=off',
     },
-    pool: { min: 0, max: poolSize },
+    pool: {
+      min: 0,
+      max: poolSize,
+      async validate() {
+        await waitBeforeAcquire?.();
+        return true;
+      },
+    },
     // Otherwise Knex writes the bound values, such as coordinates, into its error messages.
     compileSqlOnError: false,
     // Its only runtime warnings repeat connection errors that the caller also receives.

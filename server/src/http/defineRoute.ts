@@ -20,28 +20,20 @@ export type RouteInput<E extends Endpoint, A extends Access> = EndpointRequest<E
   response: Response;
 };
 
-interface RouteOptions {
-  /** The route uses `alertDb`, also for the session lookup, and waits for no other alert. */
-  isAlert?: boolean;
-}
-
 /** Binds `handler` to a contract endpoint. The caller is authorized before input is validated. */
 export function defineRoute<E extends Endpoint, A extends Access>(
   endpoint: E,
   access: A,
   handler: (context: ServerContext, input: RouteInput<E, A>) => Promise<EndpointResponse<E>>,
-  { isAlert = false }: RouteOptions = {},
 ): Route {
   const requiredAccess: Access = access;
   return {
     endpoint,
     access,
-    async handleRequest(serverContext, request, response) {
-      const context = isAlert ? { ...serverContext, db: serverContext.alertDb } : serverContext;
+    async handleRequest(context, request, response) {
       const token = request.headers.authorization?.replace(/^Bearer /i, '');
       const viewer =
         requiredAccess === 'public' ? null : await authorizeToken(context, token, requiredAccess);
-      if (!isAlert) await context.alertPriority.waitForAlerts();
       const input = {
         viewer,
         ipAddress: request.ip ?? '',

@@ -1,5 +1,3 @@
-import { setImmediate as waitForNextTurn } from 'node:timers/promises';
-
 import type { Knex } from 'knex';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -73,7 +71,7 @@ export class JobQueue {
       const { name, batchSize = DEFAULT_BATCH_SIZE } = definition;
       const options = { batchSize, pollingIntervalSeconds: POLLING_INTERVAL_S };
       await this.boss.work<object>(name, options, (jobs) =>
-        this.runBatch(definition, jobs, context),
+        Promise.all(jobs.map((job) => this.runJob(definition, job, context))),
       );
     }
   }
@@ -112,23 +110,6 @@ export class JobQueue {
     // createQueue leaves the options of an existing queue unchanged.
     await this.boss.updateQueue(name, options);
     if (cron) await this.boss.schedule(name, cron);
-  }
-
-  /** Starts one job in each turn of the event loop, so that an alert can interrupt the batch. */
-  private async runBatch(
-    definition: JobDefinition,
-    jobs: readonly PgBoss.Job[],
-    context: ServerContext,
-  ): Promise<void> {
-    let previousStart = Promise.resolve();
-    await Promise.all(
-      jobs.map((job) => {
-        previousStart = previousStart
-          .then(() => waitForNextTurn())
-          .then(() => context.alertPriority.waitForAlerts());
-        return previousStart.then(() => this.runJob(definition, job, context));
-      }),
-    );
   }
 
   /** Fails one job by id, because an error that reaches pg-boss fails the whole batch. */

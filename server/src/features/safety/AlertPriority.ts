@@ -1,35 +1,45 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-export const MAX_PRIORITY_DURATION_MS = 500;
-export const MAX_PRIORITY_COUNT_PER_MINUTE = 5;
+export const MAX_PAUSE_DURATION_MS = 500;
+export const PAUSE_COUNT_LIMIT = { points: 5, duration: 60 };
+/** In milliseconds for the whole process, so that many alerts behind a stalled gateway cannot stop it. */
+export const PAUSE_TIME_LIMIT = { points: 4000, duration: 10 };
+const PROCESS_KEY = 'process';
 
 /**
- * Keeps other requests and jobs of this process from starting while an alert is in progress. Each
- * statement of an alert waits for a turn of the event loop, and other work makes the turns long.
+ * Pauses the other database work of this process while an alert is in progress. Each statement of an
+ * alert waits for a turn of the event loop, and other requests and jobs make the turns long.
  */
 export class AlertPriority {
-  private readonly activePeriods = new Set<Promise<void>>();
-  private readonly limiter = new RateLimiterMemory({
-    points: MAX_PRIORITY_COUNT_PER_MINUTE,
-    duration: 60,
-  });
+  private readonly pauses = new Set<Promise<unknown>>();
+  private readonly countLimiter = new RateLimiterMemory(PAUSE_COUNT_LIMIT);
+  private readonly timeLimiter = new RateLimiterMemory(PAUSE_TIME_LIMIT);
 
-  /** Past the limit for `limitKey`, `task` still runs, but delays nothing else. */
+  /** Past a limit, `task` still runs, but pauses nothing. It must not use the main pool. */
   async runWithPriority<Result>(limitKey: string, task: () => Promise<Result>): Promise<Result> {
-    const { consumedPoints } = await this.limiter.penalty(limitKey);
-    if (consumedPoints > MAX_PRIORITY_COUNT_PER_MINUTE) return task();
+    if (await this.isOverLimit(limitKey)) return task();
 
     const result = task();
-    const period = new Promise<void>((resolve) => {
-      setTimeout(resolve, MAX_PRIORITY_DURATION_MS);
-      void Promise.allSettled([result]).then(() => resolve());
-    }).finally(() => this.activePeriods.delete(period));
-    this.activePeriods.add(period);
+    const startTimeMs = performance.now();
+    const pause = new Promise((resolve) => {
+      setTimeout(resolve, MAX_PAUSE_DURATION_MS);
+      result.then(resolve, resolve);
+    }).then(async () => {
+      this.pauses.delete(pause);
+      await this.timeLimiter.penalty(PROCESS_KEY, Math.ceil(performance.now() - startTimeMs));
+    });
+    this.pauses.add(pause);
     return result;
   }
 
-  /** Ignores alerts that start later, so it takes at most `MAX_PRIORITY_DURATION_MS`. */
+  /** Ignores alerts that start later, so it takes at most `MAX_PAUSE_DURATION_MS`. */
   async waitForAlerts(): Promise<void> {
-    await Promise.all(this.activePeriods);
+    await Promise.all(this.pauses);
+  }
+
+  private async isOverLimit(limitKey: string): Promise<boolean> {
+    const { consumedPoints: count } = await this.countLimiter.penalty(limitKey);
+    const pausedMs = (await this.timeLimiter.get(PROCESS_KEY))?.consumedPoints ?? 0;
+    return count > PAUSE_COUNT_LIMIT.points || pausedMs >= PAUSE_TIME_LIMIT.points;
   }
 }

@@ -121,11 +121,13 @@ export async function submitAlert(
 ): Promise<SafetyAlert> {
   const now = context.clock.now();
   await consumeAlertLimit(context, userId, request);
-  return context.db.transaction(async (db) => {
-    await insertAlert(db, createAlertRow(userId, request, now));
-    await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);
-    return getSafetyAlert(db, request.id);
-  });
+  return context.alertPriority.runWithPriority(userId, () =>
+    context.db.transaction(async (db) => {
+      await insertAlert(db, createAlertRow(userId, request, now));
+      await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);
+      return getSafetyAlert(db, request.id);
+    }),
+  );
 }
 
 export function dispatchDueAlert(context: ServerContext, alertId: string): Promise<void> {

@@ -1,18 +1,25 @@
 import { alertEndpoints, emergencyContactEndpoints } from '@kelok/core';
 
-import { defineRoute } from '../../http/defineRoute';
+import { defineRoute, type Route } from '../../http/defineRoute';
 import { listAlerts, submitAlert } from './alertService';
 import { deleteContact, listContacts } from './contactQueries';
 import { saveContact } from './contactService';
 import { deliveryReportEndpoint, receiveDeliveryReport } from './deliveryReports';
 
+/** Wraps the whole route, because the lookup of the session needs a connection too. */
+function assignAlertPool(route: Route): Route {
+  return {
+    ...route,
+    handleRequest: (context, request, response) =>
+      route.handleRequest({ ...context, db: context.alertDb }, request, response),
+  };
+}
+
 export const safetyRoutes = [
-  defineRoute(
-    alertEndpoints.submit,
-    'signedIn',
-    (context, { viewer, body }) =>
-      context.alertPriority.runWithPriority(viewer.id, () => submitAlert(context, viewer.id, body)),
-    { isAlert: true },
+  assignAlertPool(
+    defineRoute(alertEndpoints.submit, 'signedIn', (context, { viewer, body }) =>
+      submitAlert(context, viewer.id, body),
+    ),
   ),
   defineRoute(alertEndpoints.list, 'signedIn', (context, { viewer, query }) =>
     listAlerts(context, viewer.id, query),

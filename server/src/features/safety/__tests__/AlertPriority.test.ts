@@ -2,8 +2,9 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import {
   AlertPriority,
-  MAX_PRIORITY_COUNT_PER_MINUTE,
-  MAX_PRIORITY_DURATION_MS,
+  PAUSE_COUNT_LIMIT,
+  PAUSE_TIME_LIMIT,
+  MAX_PAUSE_DURATION_MS,
 } from '../AlertPriority';
 
 let priority;
@@ -30,7 +31,7 @@ async function measureWaitMs() {
 }
 
 async function exhaustLimit(limitKey) {
-  for (let count = 0; count < MAX_PRIORITY_COUNT_PER_MINUTE; count++) await startAlert(limitKey, 0);
+  for (let count = 0; count < PAUSE_COUNT_LIMIT.points; count++) await startAlert(limitKey, 0);
 }
 
 test('other work waits until an alert finishes', async () => {
@@ -42,7 +43,7 @@ test('other work waits until an alert finishes', async () => {
 test('a stalled alert delays other work by the maximum duration only', async () => {
   await startAlert('rider', 5000);
 
-  expect(await measureWaitMs()).toBe(MAX_PRIORITY_DURATION_MS);
+  expect(await measureWaitMs()).toBe(MAX_PAUSE_DURATION_MS);
 });
 
 test('a later alert does not extend a wait', async () => {
@@ -74,6 +75,28 @@ test('an alert past the limit delays nothing', async () => {
 
 test('the limit of one rider leaves the priority of another', async () => {
   await exhaustLimit('rider');
+  await startAlert('other', 40);
+
+  expect(await measureWaitMs()).toBe(40);
+});
+
+async function exhaustTimeLimit() {
+  for (let index = 0; index < PAUSE_TIME_LIMIT.points / MAX_PAUSE_DURATION_MS; index++) {
+    await startAlert(`rider-${index}`, 5000);
+  }
+  await vi.advanceTimersByTimeAsync(MAX_PAUSE_DURATION_MS);
+}
+
+test('alerts delay nothing once the process has reached its time limit', async () => {
+  await exhaustTimeLimit();
+  await startAlert('other', 40);
+
+  expect(await measureWaitMs()).toBe(0);
+});
+
+test('the time limit ends with its window', async () => {
+  await exhaustTimeLimit();
+  await vi.advanceTimersByTimeAsync(PAUSE_TIME_LIMIT.duration * 1000);
   await startAlert('other', 40);
 
   expect(await measureWaitMs()).toBe(40);

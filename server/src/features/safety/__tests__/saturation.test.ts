@@ -17,3 +17,19 @@ test('sends an SOS while other requests hold every connection of their pool', as
 
   await expect.poll(listTexts).not.toEqual([]);
 });
+
+test('runs a statement of the main pool only after the alert in progress', async () => {
+  const { db, alertPriority } = server.context;
+  const events = [];
+  let statement;
+  await db.raw('select 1');
+
+  await alertPriority.runWithPriority('rider', async () => {
+    statement = db.raw('select 1').then(() => events.push('statement'));
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    events.push('alert');
+  });
+  await statement;
+
+  expect(events).toEqual(['alert', 'statement']);
+});
