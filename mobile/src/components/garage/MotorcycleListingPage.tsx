@@ -15,7 +15,7 @@ export function MotorcycleListingPage({ motorcycle }: { motorcycle: GarageMotorc
   const name = formatMotorcycleName(motorcycle);
   const { year, photoUrl } = motorcycle;
   return (
-    <FormPage eyebrow={t('common.tabs.market')} title={t('garage.sell')}>
+    <FormPage eyebrow={t('common.tabs.market')} title={t('market.form.newTitle')}>
       <ListingComposer
         prefill={{
           title: `${name}, ${year}`,

@@ -27,8 +27,16 @@ interface SheetProps {
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      style={[props.style, styles.scrim]}
+      opacity={1}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
   );
 }
 
@@ -104,6 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
   },
+  scrim: { backgroundColor: colors.scrim },
   handle: { backgroundColor: colors.controlBorder },
   content: { paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.x3 },

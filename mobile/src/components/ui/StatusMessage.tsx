@@ -26,7 +26,7 @@ export function StatusMessage({ icon, title, message, action }: StatusMessagePro
       <Typography variant="heading" align="center" role="heading">
         {title}
       </Typography>
-      <Typography color="textSubtle" align="center">
+      <Typography color="textSubtle" align="center" style={styles.message}>
         {message}
       </Typography>
       {action && <ActionButton {...action} appearance="outlined" style={styles.action} />}
@@ -51,5 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER.card,
     backgroundColor: colors.ink,
   },
+  message: { maxWidth: 300 },
   action: { marginTop: SPACE.x4, paddingHorizontal: SPACE.x6 },
 }));
