@@ -37,7 +37,7 @@ test('returns 404 for an offer in a direct thread', async () => {
 test.each([
   ['accepted', 'reserved'],
   ['declined', 'active'],
-])('an %s offer leaves the listing %s', async (answer, expectedListingState) => {
+])('an offer that is %s leaves the listing %s', async (answer, expectedListingState) => {
   const bid = await createListingWithBid();
 
   await answerOffer(bid.seller, bid.message, answer);
