@@ -1,5 +1,4 @@
 import type { PushPayload } from '@kelok/core';
-import axios from 'axios';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
