@@ -71,7 +71,7 @@ test('data export', async ({
 });
 
 test('account deletion', async ({ openPhone, server, captureScreen, translate }) => {
-  const phone = await openPhone(await createUser(server.context), '/delete-account');
+  const phone = await openPhone(await createUser(server.context), '/settings/delete-account');
   await captureScreen(phone, 'settings-deletion');
   await phone.tapButton(translate('settings.deletion.submit'));
   await captureScreen(phone, 'settings-deletion-confirmation');
