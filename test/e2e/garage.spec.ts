@@ -47,7 +47,8 @@ test('logging the service restarts its reminder', async ({ openPhone, server }) 
   const { user, path } = await createOwnedMotorcycle(server, 13_100);
   const phone = await openPhone(user, path);
   await phone.tapButton('Log as done: Oil change');
-  await phone.getByRole('radio', 'IDR').click();
+  await phone.tapButton(/^Currency/);
+  await phone.getByRole('radio', /^IDR/).click();
   await phone.getField('Cost (optional)').fill('85rb');
 
   await phone.tapButton('Save');
