@@ -25,7 +25,7 @@ export default function SearchScreen(): ReactNode {
       />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.results}
       >
         <SearchResults text={searchText} />

@@ -82,7 +82,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
         initialNumToRender={24}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }

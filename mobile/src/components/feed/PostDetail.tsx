@@ -88,7 +88,7 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.list}
       />
       {isPublished && (

@@ -50,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
       // FlashList keeps the scroll position by default, which hides a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       onEndReached={loadNextPage}
       contentContainerStyle={[items.length === 0 && styles.emptyContent, contentContainerStyle]}
       ListFooterComponentStyle={styles.footerContainer}
