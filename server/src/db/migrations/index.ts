@@ -12,7 +12,7 @@ export * as m065_support from './065_support';
 export * as m070_ride_privacy from './070_ride_privacy';
 export * as m080_feed from './080_feed';
 export * as m090_listings from './090_listings';
-export * as m091_listingSearch from './091_listingSearch';
+export * as m091_listing_search from './091_listing_search';
 export * as m100_chat from './100_chat';
 export * as m110_moderation from './110_moderation';
 export * as m120_groups from './120_groups';
