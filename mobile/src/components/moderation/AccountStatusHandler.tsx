@@ -35,6 +35,12 @@ export function AccountStatusHandler(): null {
     [realtime, queryClient],
   );
 
+  // A sanction whose event was missed has also removed content that is still cached.
+  const sanctionCount = unacknowledgedIds.length;
+  useEffect(() => {
+    if (sanctionCount > 0) void queryClient.invalidateQueries();
+  }, [sanctionCount, queryClient]);
+
   useEffect(() => {
     const newIds = unacknowledgedIds.filter((id) => !shownIdsRef.current.has(id));
     if (newIds.length === 0 && !isSuspensionScreenDue) return;
