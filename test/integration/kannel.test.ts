@@ -26,16 +26,12 @@ test('an English alert reaches the carrier as one part', async () => {
 
   await submitAlert();
 
-  await expect
-    .poll(listParts)
-    .toEqual([
-      {
-        to: contact.phoneE164,
-        text: expect.stringMatching(
-          /^\[Emergency] rider_.+\?q=16\.18750,108\.13110.+\(UTC\+7\)\.$/,
-        ),
-      },
-    ]);
+  await expect.poll(listParts).toEqual([
+    {
+      to: contact.phoneE164,
+      text: expect.stringMatching(/^\[Emergency] rider_.+\?q=16\.18750,108\.13110.+\(UTC\+7\)\.$/),
+    },
+  ]);
 });
 
 test('a Thai alert reaches the carrier whole, in several parts', async () => {
