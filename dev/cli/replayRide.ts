@@ -15,20 +15,15 @@ runCommand(() => {
   if (!path) throw new Error('usage: npm run -s replay:ride -- FILE.gpx');
 
   const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', path));
-  const { name, hasTimes, measurements } = runSteps(importGpx(createByteSource(bytes)));
+  const { hasTimes, measurements } = runSteps(importGpx(createByteSource(bytes)));
   const ride = createFullView(measurements);
   console.log(
     JSON.stringify({
-      name,
-      startedAt: hasTimes ? ride.startedAt : null,
-      segmentCount: ride.segmentStartIndexes.length,
       distanceM: roundFigure(ride.distanceM),
       movingTimeS: hasTimes ? ride.movingTimeS : null,
       maxSpeedKmh: hasTimes ? roundFigure(ride.maxSpeedKmh) : null,
       avgSpeedKmh: hasTimes ? roundFigure(ride.avgSpeedKmh) : null,
       elevGainM: roundFigure(ride.elevGainM),
-      curvatureScore: ride.curvatureScore,
-      bendCount: ride.bendCount,
     }),
   );
 });
