@@ -10,7 +10,7 @@ const REVEALED_RADIUS_M = 100;
 
 /** Supplies the fields of a `position` event by which the server applies privacy zones. */
 export class ZoneFieldTracker {
-  private rideStart: LatLng | undefined;
+  private firstPosition: LatLng | undefined;
   /** Kept in memory only, so that a restart hides the rider again. */
   private revealedPosition: LatLng | null = null;
 
@@ -23,8 +23,9 @@ export class ZoneFieldTracker {
     position: LatLng,
     firstPoint: LatLng | undefined,
   ): Pick<PositionReport, 'rideStart' | 'ignoresZones'> {
-    this.rideStart ??= firstPoint ?? position;
-    const { rideStart, revealedPosition } = this;
+    this.firstPosition ??= position;
+    const rideStart = firstPoint ?? this.firstPosition;
+    const { revealedPosition } = this;
     if (revealedPosition && calculateDistanceM(revealedPosition, position) > REVEALED_RADIUS_M)
       this.revealedPosition = null;
 
