@@ -11,6 +11,7 @@ export default defineConfig({
     maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     // A worker loads the server's modules once, so a test must restore any global that it replaces.
     isolate: false,
+    execArgv: ['--expose-gc'],
     setupFiles: ['test/setupPropertyTests.ts'],
     testTimeout: 30_000,
     projects: [

@@ -5,8 +5,6 @@ import { baseUrlSchema } from '../config';
 import type { MediaStorage } from './MediaStorage';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-/** The library's default of 10 retries would outlast the phone's own request. */
-const RETRY_COUNT = 2;
 
 export const s3SettingsSchema = z.object({
   /** In path style or virtual-host style, with or without a key prefix. */
@@ -16,6 +14,7 @@ export const s3SettingsSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string(),
 });
 
+/** Sends each request once. The phone's outbox and the job queue repeat a failed one. */
 export class S3MediaStorage implements MediaStorage {
   private readonly client: AwsClient;
 
@@ -25,7 +24,6 @@ export class S3MediaStorage implements MediaStorage {
       region: settings.S3_REGION,
       accessKeyId: settings.S3_ACCESS_KEY_ID,
       secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-      retries: RETRY_COUNT,
     });
   }
 
@@ -43,11 +41,13 @@ export class S3MediaStorage implements MediaStorage {
 
   /** Returns the response body, or null when `key` does not exist. A missing bucket is an error. */
   private async sendRequest(method: string, key: string, content?: Buffer): Promise<Buffer | null> {
-    const response = await this.client.fetch(`${this.settings.S3_BUCKET_URL}/${key}`, {
+    const request = await this.client.sign(`${this.settings.S3_BUCKET_URL}/${key}`, {
       method,
       body: content && new Uint8Array(content),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
+    // `AwsClient.fetch` would put `signal` on a temporary Request, which Node.js references only
+    // weakly: after a garbage collection, the timeout would abort nothing.
+    const response = await fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
     const body = Buffer.from(await response.arrayBuffer());
     if (response.ok) return body;
 

@@ -1,8 +1,10 @@
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { FakeS3Server } from '../../../../test/fakes/FakeS3Server';
 import { createMediaStorage } from '../createMediaStorage';
@@ -55,6 +57,24 @@ test('reports a missing bucket as an error and not as a missing object', async (
   const storage = createMediaStorage({ ...s3Settings, S3_BUCKET_URL: `${s3Url}/other` });
 
   await expect(storage.readObject('first.webp')).rejects.toThrow('status 404 (NoSuchBucket)');
+});
+
+test('an unanswered S3 request still times out after a garbage collection', async () => {
+  const stalledServer = createServer().listen(0, '127.0.0.1');
+  await once(stalledServer, 'listening');
+  onTestFinished(() => stalledServer.close().closeAllConnections());
+  const timeout = new AbortController();
+  const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
+  onTestFinished(() => timeoutSpy.mockRestore());
+  const bucketUrl = `http://127.0.0.1:${stalledServer.address().port}/photos`;
+  const storage = createMediaStorage({ ...s3Settings, S3_BUCKET_URL: bucketUrl });
+  const write = storage.writeObject('first.webp', CONTENT);
+  await once(stalledServer, 'request');
+
+  globalThis.gc();
+  timeout.abort(new Error('request timed out'));
+
+  await expect(write).rejects.toThrow('request timed out');
 });
 
 test('names MEDIA_DIRECTORY when no storage is configured', () => {
