@@ -5,8 +5,19 @@ import { insertSession } from '@kelok/server/features/auth/sessionQueries';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { test as base } from '../e2e/support/fixtures';
 import { ActivityMonitor } from './ActivityMonitor';
+import { emulateLargeText } from './emulateLargeText';
 
 export const test = base.extend({
+  hasLargeText: [false, { option: true }],
+
+  openPhone: async ({ openPhone, hasLargeText }, provide) => {
+    await provide(async (...parameters) => {
+      const phone = await openPhone(...parameters);
+      if (hasLargeText) await emulateLargeText(phone.page);
+      return phone;
+    });
+  },
+
   /** Returns the text of a translation key in the project's language. */
   translate: async ({ locale }, provide) => {
     await provide((key) => {

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@kelok/core';
 import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
@@ -8,7 +9,7 @@ const VIEWPORTS = [
 ];
 
 /** One project per variant, named like `th-dark-320`. */
-const projects = ['en', 'th', 'vi'].flatMap((locale) =>
+const defaultTextProjects = ['en', 'th', 'vi'].flatMap((locale) =>
   ['light', 'dark'].flatMap((colorScheme) =>
     VIEWPORTS.map((viewport) => ({
       name: `${locale}-${colorScheme}-${viewport.width}`,
@@ -17,8 +18,14 @@ const projects = ['en', 'th', 'vi'].flatMap((locale) =>
   ),
 );
 
+/** Chromium applies `text-size-adjust` only while it emulates a phone. */
+const largeTextProjects = LANGUAGES.map((locale) => ({
+  name: `${locale}-large-text`,
+  use: { locale, viewport: VIEWPORTS[1], isMobile: true, hasLargeText: true },
+}));
+
 export default defineConfig(baseConfig, {
   testDir: '.',
   outputDir: '../../test-results',
-  projects,
+  projects: [...defaultTextProjects, ...largeTextProjects],
 });
