@@ -36,8 +36,11 @@ export const test = base.extend({
 
   captureScreen: async ({ activityMonitor }, provide, { project }) => {
     await provide(async ({ page }, name) => {
-      await activityMonitor.waitUntilIdle(page);
-      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      for (const colorScheme of ['dark', 'light']) {
+        await page.emulateMedia({ colorScheme });
+        await activityMonitor.waitUntilIdle(page);
+        await page.screenshot({ path: `screenshots/${project.name}-${colorScheme}/${name}.png` });
+      }
     });
   },
 

@@ -3,25 +3,20 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-];
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 640 };
 
-/** One project per variant, named like `th-dark-320`. */
 const defaultTextProjects = ['en', 'th', 'vi'].flatMap((locale) =>
-  ['light', 'dark'].flatMap((colorScheme) =>
-    VIEWPORTS.map((viewport) => ({
-      name: `${locale}-${colorScheme}-${viewport.width}`,
-      use: { locale, colorScheme, viewport },
-    })),
-  ),
+  [REGULAR_VIEWPORT, SMALL_VIEWPORT].map((viewport) => ({
+    name: `${locale}-${viewport.width}`,
+    use: { locale, viewport },
+  })),
 );
 
 /** Chromium applies `text-size-adjust` only while it emulates a phone. */
 const largeTextProjects = LANGUAGES.map((locale) => ({
   name: `${locale}-large-text`,
-  use: { locale, viewport: VIEWPORTS[1], isMobile: true, hasLargeText: true },
+  use: { locale, viewport: SMALL_VIEWPORT, isMobile: true, hasLargeText: true },
 }));
 
 export default defineConfig(baseConfig, {
