@@ -8,8 +8,8 @@ export type Script = 'latin' | 'thai';
 interface TextVariantDefinition {
   font: FontRole;
   size: number;
-  /** Upper case with letter spacing, in scripts that have case. */
-  isCaps?: boolean;
+  /** Sets the text in upper case with this letter spacing, in scripts that have case. */
+  capsSpacing?: number;
 }
 
 const FONT_FAMILIES: Record<Script, Record<FontRole, keyof typeof FONT_ASSETS>> = {
@@ -36,15 +36,17 @@ const TEXT_VARIANTS = {
   figure: { font: 'condensed', size: 30 },
   heading: { font: 'condensed', size: 26 },
   smallFigure: { font: 'condensed', size: 23 },
+  smallHeading: { font: 'condensed', size: 22 },
   subheading: { font: 'condensed', size: 19 },
-  eyebrow: { font: 'condensed', size: 12, isCaps: true },
+  eyebrow: { font: 'condensed', size: 12, capsSpacing: 1.2 },
   largeStrong: { font: 'strong', size: 18 },
   input: { font: 'regular', size: 16 },
   body: { font: 'regular', size: 15 },
   bodyStrong: { font: 'strong', size: 15 },
   caption: { font: 'regular', size: 13 },
   captionStrong: { font: 'strong', size: 13 },
-  label: { font: 'regular', size: 11, isCaps: true },
+  label: { font: 'regular', size: 11, capsSpacing: 1.1 },
+  condensedLabel: { font: 'condensed', size: 11, capsSpacing: 0.5 },
   tab: { font: 'strong', size: 11 },
 } satisfies Record<string, TextVariantDefinition>;
 
@@ -55,9 +57,9 @@ export function detectScript(text: string): Script {
   return /[\u0E01-\u0E3A\u0E40-\u0E5B]/.test(text) ? 'thai' : 'latin';
 }
 
-function getFontSize({ font, size, isCaps }: TextVariantDefinition, script: Script): number {
+function getFontSize({ font, size, capsSpacing }: TextVariantDefinition, script: Script): number {
   if (script === 'latin') return size;
-  if (isCaps) return size + 1;
+  if (capsSpacing) return size + 1;
   return font === 'condensed' ? Math.round(size * THAI_TITLE_SCALE) : size;
 }
 
@@ -68,8 +70,8 @@ export function getTextStyle(variant: TextVariant, script: Script): TextStyle {
     fontFamily: FONT_FAMILIES[script][definition.font],
     fontSize,
     lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIOS[script]),
-    ...(definition.isCaps &&
-      script === 'latin' && { textTransform: 'uppercase', letterSpacing: fontSize / 10 }),
+    ...(definition.capsSpacing !== undefined &&
+      script === 'latin' && { textTransform: 'uppercase', letterSpacing: definition.capsSpacing }),
   };
 }
 

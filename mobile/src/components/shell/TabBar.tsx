@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
               <Icon name={icon} color={color} />
-              <Typography variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <Typography variant="tab" color={color} align="center" style={styles.label}>
                 {t(labelKey)}
               </Typography>
               <CountBadge count={unreadCount} style={styles.badge} />
@@ -65,7 +65,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 3, paddingTop: SPACE.x1, paddingBottom: SPACE.x2 },
+  // Tabs are equally wide until large text makes a label wider than this.
+  label: { minWidth: 54 },
   indicator: { width: 18, height: 2, borderRadius: CORNER.pill },
   badge: { position: 'absolute', top: 6, left: '50%', marginLeft: SPACE.x2 },
   selectedIndicator: { backgroundColor: colors.accent },

@@ -13,7 +13,7 @@ export interface AnswerButtonsProps {
   isDisabled?: boolean;
 }
 
-/** Decline and accept, side by side. */
+/** Decline and accept, side by side, or stacked if their labels do not fit in one row. */
 export function AnswerButtons({
   acceptLabel,
   onAnswer,
@@ -37,6 +37,6 @@ export function AnswerButtons({
 }
 
 const styles = StyleSheet.create({
-  buttons: { width: '100%', flexDirection: 'row', gap: SPACE.x2 },
-  button: { flex: 1, paddingHorizontal: 0 },
+  buttons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACE.x2 },
 });

@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'info', icon }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: colors[surface] }]}>
       {icon && <Icon name={icon} size={13} color={content} />}
-      <Typography variant="captionStrong" color={content}>
+      <Typography variant="captionStrong" color={content} style={styles.label}>
         {label}
       </Typography>
     </View>
@@ -32,8 +32,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.x1,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: SPACE.x1,
     borderRadius: CORNER.pill,
   },
+  label: { flexShrink: 1 },
 });

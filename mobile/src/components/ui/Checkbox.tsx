@@ -40,6 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.x3,
     minHeight: 52,
+    paddingVertical: SPACE.x1,
   },
   box: {
     width: 26,

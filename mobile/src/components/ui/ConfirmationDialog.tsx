@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 
 import { answerConfirmation, useConfirmationStore } from '@/store/confirmationStore';
-import { CORNER, SPACE } from '@/theme/metrics';
+import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ActionButton } from './ActionButton';
+import { Heading } from './Heading';
 import { Typography } from './Typography';
 
 /** Mounted once at the root; `requestConfirmation` opens it. */
@@ -25,9 +26,7 @@ export function ConfirmationDialog(): ReactNode {
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
         <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
-          <Typography variant="heading" role="heading">
-            {request.title}
-          </Typography>
+          <Heading>{request.title}</Heading>
           <Typography color="textSubtle" style={styles.message}>
             {request.message}
           </Typography>
@@ -49,7 +48,7 @@ export function ConfirmationDialog(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACE.x6 },
+  content: { flexGrow: 1, justifyContent: 'center', padding: GUTTER },
   dialog: {
     gap: SPACE.x2,
     padding: SPACE.x6,

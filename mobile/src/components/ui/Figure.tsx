@@ -20,7 +20,7 @@ export function Figure({
   isOnInk = false,
 }: FigureProps): ReactNode {
   return (
-    <View style={styles.figure}>
+    <View style={[styles.figure, variant !== 'hero' && styles.wrapping]}>
       <Typography
         variant={variant}
         color={isOnInk ? 'onInk' : 'text'}
@@ -44,7 +44,9 @@ export function Figure({
 }
 
 const styles = StyleSheet.create({
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  figure: { flexDirection: 'row', alignItems: 'baseline', columnGap: 3 },
+  // The hero figure changes every second, so it shrinks instead and keeps its height.
+  wrapping: { flexWrap: 'wrap' },
   value: { flexShrink: 1 },
   unit: { flexShrink: 0 },
 });

@@ -2,16 +2,25 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, SPACE } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/textStyles';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { Figure } from './Figure';
 import { Typography } from './Typography';
 
+const MAX_FULL_SIZE_LENGTH = 6;
+
 export interface FigureColumn {
   label: string;
   value: string;
   unit?: string;
+}
+
+function getFigureVariant(value: string, isNarrow: boolean): TextVariant {
+  const isLong = value.length > MAX_FULL_SIZE_LENGTH;
+  if (isNarrow) return isLong ? 'subheading' : 'smallFigure';
+  return isLong ? 'smallFigure' : 'figure';
 }
 
 /** One edge-to-edge row of labelled figures, with rules between and beneath them. */
@@ -28,14 +37,10 @@ export function FigureColumns({ columns }: { columns: readonly FigureColumn[] })
           aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
           style={[styles.column, index > 0 && styles.ruled, index > 0 && isNarrow && styles.narrow]}
         >
-          <Typography variant="label" color="textSubtle">
+          <Typography variant={isNarrow ? 'condensedLabel' : 'label'} color="textSubtle">
             {label}
           </Typography>
-          <Figure
-            value={value}
-            unit={unit}
-            variant={isNarrow || value.length > 6 ? 'smallFigure' : 'figure'}
-          />
+          <Figure value={value} unit={unit} variant={getFigureVariant(value, isNarrow)} />
         </View>
       ))}
     </View>
@@ -48,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     justifyContent: 'space-between',
     paddingLeft: GUTTER,
+    paddingRight: 2,
     paddingTop: SPACE.x3,
     paddingBottom: SPACE.x2,
   },

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, SPACE } from '@/theme/metrics';
-import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { BackButton } from './BackButton';
+import { Heading } from './Heading';
 import { Typography } from './Typography';
 
 export interface PageHeaderProps {
@@ -23,18 +23,32 @@ export function PageHeader({
   actions,
 }: PageHeaderProps): ReactNode {
   const styles = useStyles();
-  // On a narrow screen, the large title would wrap beside a tab's three actions.
-  const hasLargeTitle = !useIsNarrowScreen() && isRoot;
+  const eyebrowText = (
+    <Typography variant="eyebrow" color="accent" numberOfLines={2}>
+      {eyebrow}
+    </Typography>
+  );
+
+  if (isRoot) {
+    // The eyebrow runs above the actions, because a tab's three would leave it half of the width.
+    return (
+      <View style={[styles.header, styles.rootHeader]}>
+        {eyebrowText}
+        <View style={styles.row}>
+          <Heading variant="title" style={styles.text}>
+            {title}
+          </Heading>
+          {actions}
+        </View>
+      </View>
+    );
+  }
   return (
-    <View style={[styles.header, isRoot && styles.rootHeader]}>
-      {!isRoot && <BackButton />}
-      <View style={styles.titles}>
-        <Typography variant="eyebrow" color="accent" numberOfLines={1}>
-          {eyebrow}
-        </Typography>
-        <Typography variant={hasLargeTitle ? 'title' : 'heading'} role="heading" numberOfLines={2}>
-          {title}
-        </Typography>
+    <View style={[styles.header, styles.row]}>
+      <BackButton />
+      <View style={styles.text}>
+        {eyebrowText}
+        <Heading>{title}</Heading>
       </View>
       {actions}
     </View>
@@ -43,9 +57,6 @@ export function PageHeader({
 
 const useStyles = createThemedStyles((colors) => ({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x1,
     paddingLeft: SPACE.x2,
     paddingRight: SPACE.x3,
     paddingTop: SPACE.x3,
@@ -53,6 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 2,
     borderBottomColor: colors.divider,
   },
-  rootHeader: { paddingLeft: GUTTER },
-  titles: { flex: 1 },
+  rootHeader: { paddingLeft: GUTTER, paddingBottom: SPACE.x1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
+  text: { flex: 1 },
 }));

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { ColorRole } from '@/theme/colors';
 import { getTextStyle } from '@/theme/textStyles';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { Typography } from './Typography';
 
-/** The longest price that fits a card at full size on a 320 pt phone. */
-const MAX_FULL_SIZE_LENGTH = 13;
+/** The longest price that fits a card at full size, in characters. */
+const MAX_FULL_SIZE_LENGTH = { regular: 13, narrow: 11 };
 
 interface PriceTextProps {
   price: string;
@@ -17,7 +18,8 @@ interface PriceTextProps {
 /** A longer price shrinks within the same line height, so that cards in a row stay aligned. */
 export function PriceText({ price, variant, color }: PriceTextProps): ReactNode {
   const { fontSize = 0 } = getTextStyle(variant, 'latin');
-  const scale = Math.min(1, MAX_FULL_SIZE_LENGTH / price.length);
+  const maxLength = MAX_FULL_SIZE_LENGTH[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const scale = Math.min(1, maxLength / price.length);
   return (
     <Typography
       variant={variant}

@@ -51,11 +51,12 @@ export function SegmentedControl<Option extends string | number>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: CORNER.control,
     backgroundColor: colors.control,
   },
-  // Segments start from the width of their text, so that a long translation gets more room.
+  // A segment is at least as wide as its label, and moves to a second row if that does not fit.
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -84,7 +84,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           ]}
         >
           <View style={styles.header}>
-            <Typography variant="subheading" role="heading" numberOfLines={2} style={styles.title}>
+            <Typography variant="subheading" role="heading" style={styles.title}>
               {title}
             </Typography>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
+import { Heading } from './Heading';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './Notice';
 import { Typography } from './Typography';
@@ -33,9 +34,7 @@ export function StatusCard({ icon, tone, title, message }: StatusCardProps): Rea
     <View aria-live="assertive" style={[styles.card, { backgroundColor }]}>
       <View style={styles.titleRow}>
         <StatusIcon icon={icon} tone={tone} size={28} />
-        <Typography variant="heading" role="heading" style={styles.title}>
-          {title}
-        </Typography>
+        <Heading style={styles.title}>{title}</Heading>
       </View>
       <Typography>{message}</Typography>
     </View>

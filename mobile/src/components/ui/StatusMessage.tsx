@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CORNER, SPACE } from '@/theme/metrics';
+import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ActionButton } from './ActionButton';
+import { Heading } from './Heading';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 
@@ -23,9 +24,7 @@ export function StatusMessage({ icon, title, message, action }: StatusMessagePro
       <View style={styles.iconTile}>
         <Icon name={icon} size={26} color="highlight" />
       </View>
-      <Typography variant="heading" align="center" role="heading">
-        {title}
-      </Typography>
+      <Heading align="center">{title}</Heading>
       <Typography color="textSubtle" align="center" style={styles.message}>
         {message}
       </Typography>
@@ -40,7 +39,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.x1,
-    padding: SPACE.x8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x8,
   },
   iconTile: {
     width: 64,
