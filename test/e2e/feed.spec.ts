@@ -1,6 +1,7 @@
 import { createRide } from '@kelok/server/features/rides/rideService';
 
-import { createPost } from '../../dev/seed/factories/posts';
+import { createGroup } from '../../dev/seed/factories/groups';
+import { createComment, createPost } from '../../dev/seed/factories/posts';
 import { createFollow } from '../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../dev/seed/factories/rides';
 import { createUser } from '../../dev/seed/factories/users';
@@ -109,6 +110,45 @@ test('a rider adds, edits and deletes a comment', async ({ openPhone, server }) 
   await phone.tapButton('Delete comment');
   await phone.tapDialogButton('Delete');
   await expect(phone.getButton('0 comments')).toBeVisible();
+});
+
+test('deleting a comment ends its edit', async ({ openPhone, server }) => {
+  const { viewer, post } = await createFollowedPost(server);
+  await createComment(server.context, viewer, post);
+  const phone = await openPhone(viewer, `/post/${post.id}`);
+  await phone.tapButton('Comment options');
+  await phone.tapButton('Edit comment');
+
+  await phone.tapButton('Comment options');
+  await phone.tapButton('Delete comment');
+  await phone.tapDialogButton('Delete');
+
+  await expect(phone.getField('Your comment')).toHaveValue('');
+});
+
+test('an unsent post has no comments section', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server.context), '/compose');
+  await phone.getField('Your post').fill('No signal on the pass');
+  await phone.setState({ isOnline: false });
+  await phone.tapButton('Post');
+
+  await phone.page.getByRole('article').getByText('No signal on the pass').click();
+
+  await expect(phone.getByRole('heading', 'Post')).toBeVisible();
+  await expect(phone.getByRole('heading', 'Comments')).toBeHidden();
+});
+
+test("discarding a draft keeps the group's audience", async ({ openPhone, server }) => {
+  const author = await createUser(server.context);
+  const group = await createGroup(server.context, author, { visibility: 'private' });
+  const phone = await openPhone(author, `/group/${group.id}/compose`);
+  await phone.getField('Your post').fill('Meet at my house');
+
+  await phone.tapButton('Discard draft');
+  await phone.tapDialogButton('Discard');
+
+  await expect(phone.getField('Your post')).toHaveValue('');
+  await expect(phone.getButton(`Post to: ${group.name}`)).toBeVisible();
 });
 
 test('a rider edits and deletes an own post', async ({ openPhone, server }) => {

@@ -45,7 +45,7 @@ export function CommentBar(props: CommentBarProps): ReactNode {
   );
   const validText = commentTextSchema.safeParse(text).data;
   const excessCount = countCharacters(text.trim()) - MAX_COMMENT_LENGTH;
-  useDiscardGuard(text.trim() !== '');
+  useDiscardGuard(edit !== null || newText.trim() !== '');
 
   function handleSaved(): void {
     if (edit) return onEditChange(null);

@@ -51,7 +51,7 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    setDraft(EMPTY_POST_DRAFT);
+    setDraft({ ...EMPTY_POST_DRAFT, ...initialFields });
     await discardPhotos(runtime, draft.photos);
   }
 

@@ -34,6 +34,7 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
   const listRef = useRef<FlashListRef<PostComment>>(null);
   const inputRef = useRef<TextInput>(null);
   const [edit, setEdit] = useState<CommentEdit | null>(null);
+  const activeEdit = comments.some(({ id }) => id === edit?.id) ? edit : null;
   const refreshProps = usePullToRefresh(postQuery, query.refetch);
   const animated = !useReducedMotion();
 
@@ -46,24 +47,21 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
     focusInput();
   }
 
-  const header = (
-    <>
-      <PostCard post={post} onFocusComment={focusInput} />
-      <View style={styles.heading}>
-        <Typography variant="subheading" role="heading">
-          {t('feed.comment.heading')}
-        </Typography>
-        {query.hasNextPage && (
-          <ActionButton
-            label={t('feed.comment.loadEarlier')}
-            appearance="link"
-            size="compact"
-            isBusy={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
-      </View>
-    </>
+  const commentsHeading = (
+    <View style={styles.heading}>
+      <Typography variant="subheading" role="heading">
+        {t('feed.comment.heading')}
+      </Typography>
+      {query.hasNextPage && (
+        <ActionButton
+          label={t('feed.comment.loadEarlier')}
+          appearance="link"
+          size="compact"
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </View>
   );
   const emptyState = query.data ? (
     <Typography color="textSubtle" style={styles.empty}>
@@ -84,8 +82,13 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
         data={comments}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CommentRow comment={item} onEdit={startEdit} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          <>
+            <PostCard post={post} onFocusComment={focusInput} />
+            {isPublished && commentsHeading}
+          </>
+        }
+        ListEmptyComponent={isPublished ? emptyState : null}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -95,7 +98,7 @@ export function PostDetail({ post, postQuery }: PostDetailProps): ReactNode {
         <CommentBar
           postId={post.id}
           inputRef={inputRef}
-          edit={edit}
+          edit={activeEdit}
           onEditChange={setEdit}
           onAdded={() => listRef.current?.scrollToEnd({ animated })}
         />

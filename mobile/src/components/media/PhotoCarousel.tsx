@@ -76,10 +76,10 @@ export function PhotoCarousel(pageProps: PhotoCarouselProps): ReactNode {
       // A covered screen can report no width, which must not reset the page.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      {/* The key returns a recycled list row to its first photo. */}
+      {/* The key returns a recycled or edited row to its first photo. */}
       {width > 0 && (
         <CarouselPages
-          key={getPhotoId(firstPhoto)}
+          key={pageProps.photos.map(getPhotoId).join()}
           {...pageProps}
           width={width}
           aspectRatio={aspectRatio}
