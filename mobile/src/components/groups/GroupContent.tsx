@@ -5,9 +5,9 @@ import { ScrollView } from 'react-native';
 
 import { useGroupEventsTab } from '@/components/events/useGroupEventsTab';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
-import { PagedList } from '@/components/ui/PagedList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { TabbedList } from '@/components/ui/TabbedList';
 import type { GroupDetail } from '@/lib/groups/pendingGroups';
 
 import { GroupActions } from './GroupActions';
@@ -27,20 +27,17 @@ function GroupTabs({ group, onRefresh }: GroupTabsProps): ReactNode {
   const isAdmin = group.membership?.role === 'admin';
   const { periodFilter, ...events } = useGroupEventsTab(group.id, isAdmin);
   const tabs = { ...useGroupTabs(group), events };
-  const { rows, ...listProps } = tabs[tabName];
   const canPlan = isAdmin && tabName === 'events';
   const eventParams = { groupId: group.id, groupName: group.name };
 
   return (
     <>
-      <PagedList
-        {...listProps}
-        items={rows}
-        renderItem={({ item }) => item.element}
-        getItemType={() => tabName}
+      <TabbedList
+        tabs={tabs}
+        tabName={tabName}
         onRefresh={onRefresh}
         contentContainerStyle={{ paddingBottom: canPlan ? FLOATING_BUTTON_CLEARANCE : 0 }}
-        ListHeaderComponent={
+        header={
           <>
             <GroupHeader group={group}>
               <GroupActions group={group} />

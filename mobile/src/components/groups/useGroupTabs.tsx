@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PostCard } from '@/components/feed/PostCard';
-import { PostSkeleton } from '@/components/feed/PostSkeleton';
-import { createPostGridRows, PostGridSkeleton } from '@/components/profile/PostGridRow';
+import { createPostGridTab, createPostListTab } from '@/components/feed/postTabs';
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { Badge } from '@/components/ui/Badge';
 import type { ListTab } from '@/components/ui/ListTab';
@@ -19,41 +17,31 @@ import { MemberRow } from './MemberRow';
 
 function usePostsTab({ id, membership }: GroupDetail): ListTab {
   const { t } = useTranslation();
-  const { posts, query } = useGroupPosts(id, 'all');
   const action = {
     label: t('profile.tabs.posts.action'),
     onPress: () => router.push(`/group/${id}/compose`),
   };
-  return {
-    query,
-    rows: posts.map((post) => ({ id: post.id, element: <PostCard post={post} /> })),
-    skeleton: <PostSkeleton />,
-    emptyState: (
-      <StatusMessage
-        icon="edit-3"
-        title={t('profile.tabs.posts.emptyTitle')}
-        message={t('groups.posts.emptyMessage')}
-        action={membership?.state === 'active' ? action : undefined}
-      />
-    ),
-  };
+  return createPostListTab(
+    useGroupPosts(id, 'all'),
+    <StatusMessage
+      icon="edit-3"
+      title={t('profile.tabs.posts.emptyTitle')}
+      message={t('groups.posts.emptyMessage')}
+      action={membership?.state === 'active' ? action : undefined}
+    />,
+  );
 }
 
 function usePhotosTab({ id }: GroupDetail): ListTab {
   const { t } = useTranslation();
-  const { posts, query } = useGroupPosts(id, 'photos');
-  return {
-    query,
-    rows: createPostGridRows(posts),
-    skeleton: <PostGridSkeleton />,
-    emptyState: (
-      <StatusMessage
-        icon="camera"
-        title={t('groups.photos.emptyTitle')}
-        message={t('groups.photos.emptyMessage')}
-      />
-    ),
-  };
+  return createPostGridTab(
+    useGroupPosts(id, 'photos'),
+    <StatusMessage
+      icon="camera"
+      title={t('groups.photos.emptyTitle')}
+      message={t('groups.photos.emptyMessage')}
+    />,
+  );
 }
 
 function useMembersTab({ id, membership, isLastAdmin }: GroupDetail): ListTab {

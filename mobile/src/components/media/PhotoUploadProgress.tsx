@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Typography } from '@/components/ui/Typography';
 import { isLocalPhoto, type Photo } from '@/lib/media/photo';
 import { usePhotoUploadStore } from '@/store/photoUploadStore';
-import { SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
-
-import { PhotoPill } from './PhotoPill';
 
 /** Lies along the bottom edge of its parent while any of `photos` is being uploaded. */
 export function PhotoUploadProgress({ photos }: { photos: readonly Photo[] }): ReactNode {
@@ -23,29 +23,25 @@ export function PhotoUploadProgress({ photos }: { photos: readonly Photo[] }): R
 
   const label = t('media.uploading', { percent });
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <PhotoPill text={label} style={styles.label} />
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+    <View style={styles.overlay}>
+      <Typography aria-hidden variant="captionStrong" color="onInk">
+        {label}
+      </Typography>
+      <ProgressBar label={label} progress={percent / 100} isOnInk />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: {
+  overlay: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
+    gap: SPACE.x1,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.x2,
+    paddingBottom: SPACE.x3,
     backgroundColor: colors.photoOverlay,
   },
-  fill: { height: SPACE.x1, backgroundColor: colors.highlight },
-  label: { left: SPACE.x3, bottom: SPACE.x4 },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList } from '@/components/ui/PagedList';
+import { TabbedList } from '@/components/ui/TabbedList';
 import { ViewSwitch } from '@/components/ui/ViewSwitch';
 
 import { ProfileHeader, type ProfileProps } from './ProfileHeader';
@@ -13,15 +13,13 @@ export function ProfileContent({
 }: ProfileProps & { onRefresh: () => void }): ReactNode {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<ProfileTabName>('posts');
-  const { rows, ...listProps } = useProfileTabs(profileProps)[tabName];
+  const tabs = useProfileTabs(profileProps);
   return (
-    <PagedList
-      {...listProps}
-      items={rows}
-      renderItem={({ item }) => item.element}
-      getItemType={() => tabName}
+    <TabbedList
+      tabs={tabs}
+      tabName={tabName}
       onRefresh={onRefresh}
-      ListHeaderComponent={
+      header={
         <>
           <ProfileHeader {...profileProps} />
           <ViewSwitch

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { PostCard } from '@/components/feed/PostCard';
-import { PostSkeleton } from '@/components/feed/PostSkeleton';
+import { createPostGridTab, createPostListTab } from '@/components/feed/postTabs';
 import { useProfileGroupsTab } from '@/components/groups/useProfileGroupsTab';
 import { RideRow } from '@/components/rides/RideRow';
 import { RIDE_OUTLINE_SIZE } from '@/components/rides/RouteRow';
@@ -12,7 +11,6 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useMentioningPosts, useRiderPosts } from '@/hooks/queries/usePostLists';
 import { useRiderRidesQuery } from '@/hooks/queries/useRides';
 
-import { createPostGridRows, PostGridSkeleton } from './PostGridRow';
 import type { ProfileProps } from './ProfileHeader';
 
 export const PROFILE_TAB_NAMES = ['posts', 'rides', 'groups', 'mentions'] as const;
@@ -20,21 +18,16 @@ export type ProfileTabName = (typeof PROFILE_TAB_NAMES)[number];
 
 function usePostsTab({ profile: { id, username }, isOwn }: ProfileProps): ListTab {
   const { t } = useTranslation();
-  const { posts, query } = useRiderPosts(id);
   const action = { label: t('profile.tabs.posts.action'), onPress: () => router.push('/compose') };
-  return {
-    query,
-    rows: createPostGridRows(posts),
-    skeleton: <PostGridSkeleton />,
-    emptyState: (
-      <StatusMessage
-        icon="camera"
-        title={t('profile.tabs.posts.emptyTitle')}
-        message={t(`profile.tabs.posts.${isOwn ? 'emptyOwn' : 'emptyOther'}`, { username })}
-        action={isOwn ? action : undefined}
-      />
-    ),
-  };
+  return createPostGridTab(
+    useRiderPosts(id),
+    <StatusMessage
+      icon="camera"
+      title={t('profile.tabs.posts.emptyTitle')}
+      message={t(`profile.tabs.posts.${isOwn ? 'emptyOwn' : 'emptyOther'}`, { username })}
+      action={isOwn ? action : undefined}
+    />,
+  );
 }
 
 function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): ListTab {
@@ -58,19 +51,14 @@ function useRidesTab({ profile: { id, username }, isOwn }: ProfileProps): ListTa
 
 function useMentionsTab({ profile: { id, username } }: ProfileProps): ListTab {
   const { t } = useTranslation();
-  const { posts, query } = useMentioningPosts(id);
-  return {
-    query,
-    rows: posts.map((post) => ({ id: post.id, element: <PostCard post={post} /> })),
-    skeleton: <PostSkeleton />,
-    emptyState: (
-      <StatusMessage
-        icon="at-sign"
-        title={t('profile.tabs.mentions.emptyTitle')}
-        message={t('profile.tabs.mentions.empty', { username })}
-      />
-    ),
-  };
+  return createPostListTab(
+    useMentioningPosts(id),
+    <StatusMessage
+      icon="at-sign"
+      title={t('profile.tabs.mentions.emptyTitle')}
+      message={t('profile.tabs.mentions.empty', { username })}
+    />,
+  );
 }
 
 export function useProfileTabs(props: ProfileProps): Record<ProfileTabName, ListTab> {

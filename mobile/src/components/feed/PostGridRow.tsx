@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useContentCaption } from '@/components/feed/useContentCaption';
 import { PhotoImage } from '@/components/media/PhotoImage';
 import { RouteOutline } from '@/components/rides/RouteOutline';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import type { ListTab } from '@/components/ui/ListTab';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
@@ -16,7 +14,9 @@ import type { OutboxEntry } from '@/lib/outbox/outboxEntry';
 import { CORNER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-const POST_GRID_COLUMN_COUNT = 3;
+import { useContentCaption } from './useContentCaption';
+
+export const POST_GRID_COLUMN_COUNT = 3;
 const GAP = 2;
 const MAX_TEXT_LINE_COUNT = 4;
 
@@ -69,7 +69,7 @@ function PostTile({ post }: { post: ListedPost }): ReactNode {
   );
 }
 
-function PostGridRow({ posts }: { posts: readonly ListedPost[] }): ReactNode {
+export function PostGridRow({ posts }: { posts: readonly ListedPost[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -78,14 +78,6 @@ function PostGridRow({ posts }: { posts: readonly ListedPost[] }): ReactNode {
       ))}
     </View>
   );
-}
-
-export function createPostGridRows(posts: readonly ListedPost[]): ListTab['rows'] {
-  return posts.flatMap((post, index) => {
-    if (index % POST_GRID_COLUMN_COUNT !== 0) return [];
-    const rowPosts = posts.slice(index, index + POST_GRID_COLUMN_COUNT);
-    return { id: `grid:${post.id}`, element: <PostGridRow posts={rowPosts} /> };
-  });
 }
 
 export function PostGridSkeleton(): ReactNode {
