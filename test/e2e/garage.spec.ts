@@ -93,7 +93,7 @@ test('a motorcycle and a reminder added offline are sent after a restart', async
 test('a corrected odometer moves the reminders', async ({ openPhone, server }) => {
   const { user, path } = await createOwnedMotorcycle(server, 10_500);
   const phone = await openPhone(user, path);
-  await phone.tapButton('Correct');
+  await phone.tapButton('Correct the odometer');
   await phone.getField('Odometer now (km)').fill('12,580');
 
   await phone.tapButton('Save');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createPost } from '../../dev/seed/factories/posts';
+import { createComment, createPost } from '../../dev/seed/factories/posts';
 import { createUser } from '../../dev/seed/factories/users';
 import { test } from './fixtures';
 
@@ -33,12 +33,14 @@ test('feed states', async ({ openSeededPhone, server, captureScreen, captureQuer
   const phone = await openSeededPhone('/', rider.username);
   await captureScreen(phone, 'feed-empty');
   await captureQueryStates(phone, '/', 'feed');
+});
 
+test('post under review', async ({ openPhone, server, captureScreen }) => {
+  const rider = await createUser(server.context);
   const text = 'Three days, two ferries and one flat tyre on the way north. '.repeat(20);
   const post = await createPost(server.context, rider, { text });
   await server.context.db('posts').where({ id: post.id }).update({ hidden: true });
-  await phone.restartApp();
-  await captureScreen(phone, 'feed-under-review');
+  await captureScreen(await openPhone(rider), 'feed-under-review');
 });
 
 test('own post', async ({ openPhone, server, captureScreen, captureQueryStates }) => {
@@ -46,7 +48,22 @@ test('own post', async ({ openPhone, server, captureScreen, captureQueryStates }
   const post = await createPost(server.context, rider, { text: 'Dry roads at last. #touring' });
   const phone = await openPhone(rider, `/post/${post.id}/edit`);
   await captureScreen(phone, 'post-edit');
+  await phone.restartApp(`/post/${post.id}`);
+  await captureScreen(phone, 'post-no-comments');
   await captureQueryStates(phone, `/post/${post.id}`, 'post');
+});
+
+test('own comment', async ({ openPhone, server, captureScreen, translate }) => {
+  const rider = await createUser(server.context);
+  const post = await createPost(server.context, rider);
+  await createComment(server.context, rider, post);
+  const phone = await openPhone(rider, `/post/${post.id}`);
+  await phone.tapButton(translate('feed.comment.menu'));
+  await captureScreen(phone, 'post-comment-menu');
+  await phone.tapButton(translate('feed.comment.edit'));
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.getField(translate('feed.comment.own')).fill('One more bend. '.repeat(35));
+  await captureScreen(phone, 'post-comment-edit');
 });
 
 test('composer', async ({ openSeededPhone, captureScreen, translate }) => {

@@ -7,7 +7,7 @@ test('service log', async ({ openSeededPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'garage');
   await phone.tapButton(/Kawasaki/);
   await captureScreen(phone, 'garage-motorcycle');
-  await phone.tapButton(translate('garage.correct'));
+  await phone.tapButton(translate('garage.correctOdometer'));
   await captureScreen(phone, 'garage-odometer');
   await phone.tapButton(translate('common.close'));
   await phone.tapButton(translate('garage.reminder.add'));
@@ -36,7 +36,7 @@ test('motorcycle of a ride', async ({ openSeededPhone, captureScreen, translate 
   await captureScreen(phone, 'garage-picker');
 });
 
-test('due reminder', async ({ openPhone, server, captureScreen }) => {
+test('due reminder', async ({ openPhone, server, captureScreen, translate }) => {
   const user = await createUser(server.context);
   await createReminder(
     server.context,
@@ -46,6 +46,10 @@ test('due reminder', async ({ openPhone, server, captureScreen }) => {
   await captureScreen(phone, 'garage-due');
   await phone.tapButton(/Honda/);
   await captureScreen(phone, 'garage-motorcycle-due');
+  await phone.tapButton(translate('common.moreActions'));
+  await captureScreen(phone, 'garage-menu');
+  await phone.restartApp(`/rider/${user.id}`);
+  await captureScreen(phone, 'garage-profile-due');
 });
 
 test('garage states', async ({

@@ -1,7 +1,14 @@
+import { subHours } from 'date-fns';
+
 import { createUser } from '../../dev/seed/factories/users';
 import { test } from './fixtures';
 
-test('the list', async ({ openSeededPhone, captureScreen, captureQueryStates }) => {
+test('the list', async ({ openSeededPhone, server, captureScreen, captureQueryStates }) => {
+  const { db, clock } = server.context;
+  // An earlier test of this worker can have opened the list, which marks it as read.
+  await db('notifications')
+    .where('createdAt', '>', subHours(clock.now(), 2))
+    .update({ read: false });
   const phone = await openSeededPhone('/rides');
   await captureScreen(phone, 'notifications-bell');
   await phone.restartApp('/notifications');

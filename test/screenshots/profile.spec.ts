@@ -1,5 +1,8 @@
+import { createRide } from '@kelok/server/features/rides/rideService';
+
 import { createMotorcycle } from '../../dev/seed/factories/motorcycles';
-import { createBlock } from '../../dev/seed/factories/relationships';
+import { createBlock, createFollow } from '../../dev/seed/factories/relationships';
+import { createRideUpload } from '../../dev/seed/factories/rides';
 import { createUser } from '../../dev/seed/factories/users';
 import { test } from './fixtures';
 
@@ -14,7 +17,7 @@ test('own profile', async ({ openSeededPhone, server, captureScreen, translate }
   // The third photo, after the avatar and the motorcycle, is that of a post.
   await phone.page.locator('img[src*="/media/"]:visible').nth(2).waitFor();
   await captureScreen(phone, 'profile');
-  for (const tab of ['rides', 'mentions']) {
+  for (const tab of ['rides', 'groups', 'mentions']) {
     await phone.getByRole('radio', translate(`profile.tabs.${tab}.title`)).click();
     await phone.page.mouse.wheel(0, 150);
     await captureScreen(phone, `profile-${tab}`);
@@ -50,10 +53,16 @@ test('profile states', async ({ openPhone, server, captureScreen, captureQuerySt
   const user = await createUser(server.context);
   const phone = await openPhone(user, `/rider/${user.id}`);
   await captureScreen(phone, 'profile-empty');
+  for (const screen of ['statistics', 'follows', 'garage']) {
+    await phone.restartApp(`/rider/${user.id}/${screen}`);
+    await captureScreen(phone, `profile-${screen}-empty`);
+  }
+  await phone.restartApp('/follow-requests');
+  await captureScreen(phone, 'profile-requests-empty');
   await captureQueryStates(phone, `/rider/${user.id}`, 'profile');
 });
 
-test('long texts', async ({ openPhone, server, captureScreen }) => {
+test('long texts and figures', async ({ openPhone, server, captureScreen }) => {
   const rider = await createUser(server.context, {
     username: 'muhammad_wahyu_w1750',
     locationText: 'Kabupaten Lima Puluh Kota, Sumatera Barat, Indonesia',
@@ -63,8 +72,15 @@ test('long texts', async ({ openPhone, server, captureScreen }) => {
     make: 'Royal Enfield',
     model: 'Continental GT 650 Mr Clean',
   });
-  const phone = await openPhone(await createUser(server.context), `/rider/${rider.id}`);
+  const ride = await createRide(server.context, rider, createRideUpload({ visibility: 'public' }));
+  const totals = { distanceM: 12_480_000, movingTimeS: 990_000, elevGainM: 128_450 };
+  await server.context.db('rides').where({ id: ride.id }).update(totals);
+  const viewer = await createUser(server.context);
+  await createFollow(server.context, viewer, rider);
+  const phone = await openPhone(viewer, `/rider/${rider.id}`);
   await captureScreen(phone, 'profile-long');
+  await phone.restartApp(`/rider/${rider.id}/statistics`);
+  await captureScreen(phone, 'profile-statistics-long');
 });
 
 test('privacy and blocks', async ({ openPhone, server, captureScreen }) => {

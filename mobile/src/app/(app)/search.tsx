@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SearchResults } from '@/components/feed/SearchResults';
 import { Page } from '@/components/ui/Page';
@@ -23,18 +24,21 @@ export default function SearchScreen(): ReactNode {
         onChangeText={setText}
         style={styles.field}
       />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.results}
-      >
-        <SearchResults text={searchText} />
-      </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          contentContainerStyle={styles.results}
+        >
+          <SearchResults text={searchText} />
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: GUTTER, marginTop: SPACE.x3 },
+  content: { flex: 1 },
   results: { paddingBottom: SPACE.x4 },
 });

@@ -42,6 +42,19 @@ export function AttachedRideCard({ ride, onLongPress }: AttachedRideCardProps): 
     },
   ];
 
+  const figureRow = (
+    <View style={styles.figures}>
+      {figures.map(({ label, ...figure }) => (
+        <View key={label} style={styles.figure}>
+          <Typography variant={isNarrow ? 'condensedLabel' : 'label'} color="onInkSubtle">
+            {label}
+          </Typography>
+          <Figure {...figure} variant={isNarrow ? 'subheading' : 'smallFigure'} isOnInk />
+        </View>
+      ))}
+    </View>
+  );
+
   return (
     <Touchable
       label={[ride.title, ...figures.map(({ value, unit }) => `${value} ${unit}`)].join(', ')}
@@ -49,36 +62,23 @@ export function AttachedRideCard({ ride, onLongPress }: AttachedRideCardProps): 
       onLongPress={onLongPress}
       style={styles.card}
     >
-      <RouteOutline outline={ride.outline} size={isNarrow ? 48 : 88} />
-      <View style={styles.text}>
-        <Typography variant="subheading" color="onInk" numberOfLines={2}>
-          {ride.title}
-        </Typography>
-        <View style={styles.figures}>
-          {figures.map(({ label, ...figure }) => (
-            <View key={label} style={styles.figure}>
-              <Typography variant="label" color="onInkSubtle">
-                {label}
-              </Typography>
-              <Figure {...figure} variant={isNarrow ? 'subheading' : 'smallFigure'} isOnInk />
-            </View>
-          ))}
+      <View style={styles.row}>
+        <RouteOutline outline={ride.outline} size={isNarrow ? 48 : 88} />
+        <View style={styles.text}>
+          <Typography variant="subheading" color="onInk" numberOfLines={2}>
+            {ride.title}
+          </Typography>
+          {!isNarrow && figureRow}
         </View>
       </View>
+      {isNarrow && figureRow}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x2,
-    padding: SPACE.x3,
-    paddingLeft: SPACE.x2,
-    borderRadius: CORNER.card,
-    backgroundColor: colors.ink,
-  },
+  card: { padding: SPACE.x3, borderRadius: CORNER.card, backgroundColor: colors.ink },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2, marginLeft: -SPACE.x1 },
   text: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x2 },
   figure: { flexGrow: 1 },

@@ -92,5 +92,5 @@ export function PostForm(props: PostFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  submit: { marginRight: SPACE.x2, paddingHorizontal: SPACE.x6 },
+  submit: { minWidth: 80, marginRight: SPACE.x2 },
 });

@@ -19,8 +19,7 @@ interface PostHeaderProps {
 export function PostHeader({ post, entry, onOpenMenu }: PostHeaderProps): ReactNode {
   const { t } = useTranslation();
   const caption = useContentCaption(post, entry);
-  // A long name would hide the state of an unsent write.
-  const description = post.group && !entry ? `${post.group.name} · ${caption}` : caption;
+  const description = post.group ? `${post.group.name} · ${caption}` : caption;
   return (
     <View style={styles.header}>
       <RiderRow rider={post.author} description={description}>

@@ -51,7 +51,6 @@ export function RideField({ rideId, onChange }: RideFieldProps): ReactNode {
           label={t('feed.ride.attach')}
           icon="navigation"
           appearance="outlined"
-          size="compact"
           onPress={() => setIsPicking(true)}
         />
       )}

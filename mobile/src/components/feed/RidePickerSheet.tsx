@@ -33,7 +33,7 @@ function RideOption({ ride, onPress }: { ride: RideSummary; onPress: () => void 
     >
       <RouteOutline outline={ride.outline} size={OUTLINE_SIZE} />
       <View style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={1}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
           {ride.title}
         </Typography>
         <Typography variant="caption" color="textSubtle">

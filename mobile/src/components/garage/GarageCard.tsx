@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { Photo } from '@/lib/media/photo';
 import { CORNER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { MotorcyclePicture } from './MotorcyclePicture';
@@ -18,65 +19,76 @@ export interface GarageCardCaption {
   alertIcon?: IconName;
 }
 
-interface GarageCardProps {
+export interface GarageCardProps {
   photo: Photo | null;
   eyebrow: string;
   title: string;
   caption?: GarageCardCaption;
+  /** Puts the picture above the text, at the card's full width. */
+  isLarge?: boolean;
   onPress: () => void;
 }
 
-export function GarageCard({
-  photo,
-  eyebrow,
-  title,
-  caption,
-  onPress,
-}: GarageCardProps): ReactNode {
+function Caption({ text, alertIcon }: GarageCardCaption): ReactNode {
   const styles = useStyles();
+  if (!alertIcon) {
+    return (
+      <Typography variant="caption" color="textSubtle">
+        {text}
+      </Typography>
+    );
+  }
+  return (
+    <View style={styles.alert}>
+      <Icon name={alertIcon} size={13} color="onHighlight" />
+      <Typography variant="captionStrong" color="onHighlight" style={styles.alertText}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+export function GarageCard(props: GarageCardProps): ReactNode {
+  const { photo, eyebrow, title, caption, isLarge = false, onPress } = props;
+  const styles = useStyles();
+  const isCompact = useIsNarrowScreen() && !isLarge;
   const label = [eyebrow, title, caption?.text].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.card}>
-      <MotorcyclePicture photo={photo} style={styles.picture} />
-      <View style={styles.text}>
-        <Typography variant="label" color="textSubtle">
-          {eyebrow}
-        </Typography>
-        <Typography variant="subheading" numberOfLines={2}>
-          {title}
-        </Typography>
-        {caption && !caption.alertIcon && (
-          <Typography variant="caption" color="textSubtle">
-            {caption.text}
+      {isLarge && <MotorcyclePicture photo={photo} style={styles.topPicture} />}
+      <View style={styles.row}>
+        {!isLarge && <MotorcyclePicture photo={photo} style={styles.sidePicture} />}
+        <View style={styles.text}>
+          <Typography variant={isCompact ? 'condensedLabel' : 'label'} color="textSubtle">
+            {eyebrow}
           </Typography>
-        )}
-        {caption?.alertIcon && (
-          <View style={styles.alert}>
-            <Icon name={caption.alertIcon} size={13} color="onHighlight" />
-            <Typography variant="captionStrong" color="onHighlight" style={styles.alertText}>
-              {caption.text}
-            </Typography>
-          </View>
-        )}
+          <Typography variant="subheading" numberOfLines={2}>
+            {title}
+          </Typography>
+          {caption && <Caption {...caption} />}
+        </View>
+        {!isCompact && <Icon name="chevron-right" size={20} />}
       </View>
-      <Icon name="chevron-right" size={20} />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: GARAGE_CARD_HEIGHT,
-    paddingRight: SPACE.x3,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: CORNER.card,
     backgroundColor: colors.card,
   },
-  picture: { width: '35%', alignSelf: 'stretch' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: GARAGE_CARD_HEIGHT,
+    paddingRight: SPACE.x3,
+  },
+  topPicture: { width: '100%', aspectRatio: 16 / 9 },
+  sidePicture: { width: '35%', alignSelf: 'stretch' },
   text: { flex: 1, paddingLeft: SPACE.x3, paddingVertical: SPACE.x2 },
   alert: {
     flexDirection: 'row',

@@ -9,6 +9,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Badge } from '@/components/ui/Badge';
 import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Figure } from '@/components/ui/Figure';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Typography } from '@/components/ui/Typography';
@@ -57,11 +58,10 @@ export function MotorcycleOverview({ motorcycle }: { motorcycle: GarageMotorcycl
             unit={t('common.units.km')}
           />
         </View>
-        <ActionButton
-          label={t('garage.correct')}
+        <IconButton
           icon="edit-2"
-          appearance="outlined"
-          size="compact"
+          label={t('garage.correctOdometer')}
+          appearance="floating"
           onPress={() => setIsCorrecting(true)}
         />
       </View>

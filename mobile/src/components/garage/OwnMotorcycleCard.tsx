@@ -6,13 +6,11 @@ import { useNow } from '@/hooks/useNow';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import { formatMotorcycleName, type GarageMotorcycle } from '@/lib/garage/garageChanges';
 
-import { GarageCard, type GarageCardCaption } from './GarageCard';
+import { GarageCard, type GarageCardCaption, type GarageCardProps } from './GarageCard';
 import { useGarageTexts } from './useGarageTexts';
 
-interface OwnMotorcycleCardProps {
+interface OwnMotorcycleCardProps extends Pick<GarageCardProps, 'eyebrow' | 'isLarge' | 'onPress'> {
   motorcycle: GarageMotorcycle;
-  eyebrow: string;
-  onPress: () => void;
 }
 
 function useCaption(motorcycle: GarageMotorcycle): GarageCardCaption {

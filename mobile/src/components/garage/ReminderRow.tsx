@@ -12,6 +12,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createLocalDate } from '@/lib/calendarDates';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { SERVICE_ICONS } from './serviceIcons';
@@ -25,6 +26,7 @@ interface ReminderRowProps {
 export function ReminderRow({ motorcycleId, status }: ReminderRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const formatter = useFormatter();
   const { describeStatus, formatDistance, getWorkName } = useGarageTexts();
   const { reminder, urgency, dueOdometerKm, dueDate } = status;
@@ -41,7 +43,9 @@ export function ReminderRow({ motorcycleId, status }: ReminderRowProps): ReactNo
         onPress={() => router.push(`/garage/${motorcycleId}/reminder?reminderId=${reminder.id}`)}
         style={styles.reminder}
       >
-        <IconTile icon={SERVICE_ICONS[reminder.kind]} isHighlighted={urgency === 'due'} />
+        {!isNarrow && (
+          <IconTile icon={SERVICE_ICONS[reminder.kind]} isHighlighted={urgency === 'due'} />
+        )}
         <View style={styles.text}>
           <Typography variant="bodyStrong">{title}</Typography>
           <ProgressBar label={title} progress={Math.min(1, Math.max(0, status.elapsedFraction))} />

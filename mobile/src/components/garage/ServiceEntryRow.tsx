@@ -10,6 +10,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createLocalDate } from '@/lib/calendarDates';
 import { GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { SERVICE_ICONS } from './serviceIcons';
@@ -22,6 +23,7 @@ interface ServiceEntryRowProps {
 
 export function ServiceEntryRow({ motorcycleId, entry }: ServiceEntryRowProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const formatter = useFormatter();
   const { formatDistance, getWorkName } = useGarageTexts();
   const date = formatter.formatDate(createLocalDate(entry.date), 'shortWithYear');
@@ -35,7 +37,7 @@ export function ServiceEntryRow({ motorcycleId, entry }: ServiceEntryRowProps): 
       onPress={() => router.push(`/garage/${motorcycleId}/entry?entryId=${entry.id}`)}
       style={styles.row}
     >
-      <IconTile icon={SERVICE_ICONS[entry.kind]} />
+      {!isNarrow && <IconTile icon={SERVICE_ICONS[entry.kind]} />}
       <View style={styles.text}>
         <View style={styles.heading}>
           <Typography variant="bodyStrong">{getWorkName(entry)}</Typography>

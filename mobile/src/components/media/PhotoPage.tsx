@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Typography } from '@/components/ui/Typography';
-import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { PhotoOverlayButton } from './PhotoOverlayButton';
@@ -30,11 +30,17 @@ export function PhotoPage({ title, footer, children }: PhotoPageProps): ReactNod
       {children}
       <View style={[styles.bar, styles.header, { top: insets.top + SPACE.x3 }]}>
         <PhotoOverlayButton icon="x" label={t('common.close')} onPress={router.back} />
-        <Typography variant="subheading" color="onInk" align="center" style={styles.title}>
-          {title}
-        </Typography>
+        {title !== '' && (
+          <View style={styles.title}>
+            <Typography variant="subheading" color="onInk">
+              {title}
+            </Typography>
+          </View>
+        )}
       </View>
-      <View style={[styles.bar, { bottom: insets.bottom + SPACE.x4 }]}>{footer}</View>
+      <View style={[styles.bar, styles.footer, { bottom: insets.bottom + SPACE.x4 }]}>
+        {footer}
+      </View>
     </View>
   );
 }
@@ -45,9 +51,16 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
-    gap: SPACE.x4,
     pointerEvents: 'box-none',
   },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginRight: TARGET_SIZE.finger + SPACE.x4 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: TARGET_SIZE.finger },
+  footer: { gap: SPACE.x4 },
+  // The background keeps the title legible over a bright photo.
+  title: {
+    flexShrink: 1,
+    marginHorizontal: 'auto',
+    paddingHorizontal: SPACE.x2,
+    borderRadius: CORNER.small,
+    backgroundColor: colors.photoBackdrop,
+  },
 }));

@@ -17,6 +17,8 @@ import { Typography } from '@/components/ui/Typography';
 import { useAgeLabel } from '@/hooks/useAgeLabel';
 import { useLanguage } from '@/store/settingsStore';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { detectScript, getTextStyle } from '@/theme/textStyles';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { FollowRequestActions } from './FollowRequestActions';
@@ -46,11 +48,14 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactNode {
   const { type, actor, createdAt } = notification;
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const detail = useDetailText(notification);
   const language = useLanguage();
   const timeText = useAgeLabel(createdAt);
   const username = actor?.username ?? '';
   const [prefix, suffix = ''] = NOTIFICATION_TEXTS[type][language].split(ACTOR_PLACEHOLDER);
+  // The username's own line height would crop the marks of Thai text on its line.
+  const { lineHeight } = getTextStyle('body', detectScript(prefix + suffix));
   const Actions = ACTIONS[type];
   return (
     <View style={styles.container}>
@@ -64,7 +69,9 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         <View style={styles.lines}>
           <Typography>
             {prefix}
-            <Typography variant="bodyStrong">{username}</Typography>
+            <Typography variant="bodyStrong" style={{ lineHeight }}>
+              {username}
+            </Typography>
             {suffix}
           </Typography>
           {!!detail && (
@@ -79,7 +86,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         {isNew && <View style={styles.unreadDot} />}
       </Touchable>
       {Actions && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, !isNarrow && styles.indented]}>
           <Actions notification={notification} />
         </View>
       )}
@@ -90,12 +97,8 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginHorizontal: GUTTER, borderBottomWidth: 1, borderBottomColor: colors.divider },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.x4, paddingVertical: SPACE.x3 },
-  actions: {
-    flexDirection: 'row',
-    gap: SPACE.x2,
-    marginLeft: NOTIFICATION_PICTURE_SIZE + SPACE.x4,
-    marginBottom: SPACE.x4,
-  },
+  actions: { flexDirection: 'row', gap: SPACE.x2, marginBottom: SPACE.x4 },
+  indented: { marginLeft: NOTIFICATION_PICTURE_SIZE + SPACE.x4 },
   lines: { flex: 1, gap: 2 },
   unreadDot: {
     width: 8,

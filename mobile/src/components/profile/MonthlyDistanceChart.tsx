@@ -8,6 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { createLocalDate } from '@/lib/calendarDates';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { getTextStyle } from '@/theme/textStyles';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { useTheme } from '@/theme/useTheme';
 
 export const CHART_HEIGHT = 160;
@@ -28,7 +29,10 @@ function calculateAxisStep(maximum: number): number {
 export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotals[] }): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const plotWidth = useWindowDimensions().width - 2 * GUTTER - Y_AXIS_WIDTH;
+  const isNarrow = useIsNarrowScreen();
+  const { width, fontScale } = useWindowDimensions();
+  const axisWidth = Y_AXIS_WIDTH * fontScale;
+  const plotWidth = width - 2 * GUTTER - axisWidth;
   const slotWidth = plotWidth / months.length;
   const bars = months.map(({ distanceM }, index) => ({
     value: distanceM / 1000,
@@ -50,7 +54,7 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
         noOfSections={SECTION_COUNT}
         maxValue={stepKm * SECTION_COUNT}
         formatYLabel={(label) => formatter.formatNumber(Number(label))}
-        yAxisLabelWidth={Y_AXIS_WIDTH}
+        yAxisLabelWidth={axisWidth}
         yAxisThickness={0}
         yAxisTextStyle={{ ...getTextStyle('tab', 'latin'), color: colors.textSubtle }}
         xAxisColor={colors.controlBorder}
@@ -60,13 +64,13 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
         disablePress
         disableScroll
       />
-      <View style={[styles.labels, { marginLeft: Y_AXIS_WIDTH + slotWidth, width: plotWidth }]}>
+      <View style={[styles.labels, { marginLeft: axisWidth + slotWidth, width: plotWidth }]}>
         {months
           .filter((_totals, index) => (index + 1) % BARS_PER_LABEL === 0)
           .map(({ month }) => (
             <Typography
               key={month}
-              variant="tab"
+              variant={isNarrow ? 'condensedLabel' : 'tab'}
               color="textSubtle"
               align="center"
               style={styles.label}

@@ -69,6 +69,6 @@ export function ProfileHeader({ profile, isOwn }: ProfileProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   introduction: { paddingHorizontal: GUTTER, paddingBottom: SPACE.x4, gap: SPACE.x3 },
   figures: { borderTopWidth: 1, borderTopColor: colors.divider },
-  chevron: { position: 'absolute', top: SPACE.x3, right: SPACE.x2 },
+  chevron: { position: 'absolute', top: SPACE.x3, right: SPACE.x1 },
   garage: { paddingHorizontal: GUTTER },
 }));

@@ -16,45 +16,55 @@ export const PROFILE_AVATAR_SIZE = 84;
 const NARROW_AVATAR_SIZE = 64;
 const LONG_USERNAME_LENGTH = 15;
 
-export function ProfileIdentity({ profile }: { profile: Profile }): ReactNode {
+function FollowCounts({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrowScreen();
   const counts = { followers: profile.followerCount, following: profile.followingCount };
   return (
-    <View style={styles.identity}>
-      <RiderAvatar rider={profile} size={isNarrow ? NARROW_AVATAR_SIZE : PROFILE_AVATAR_SIZE} />
-      <View style={styles.text}>
-        <Typography variant="eyebrow" color="accent" numberOfLines={2}>
-          {profile.locationText || t('profile.rider')}
-        </Typography>
-        <Typography
-          variant={profile.username.length < LONG_USERNAME_LENGTH ? 'heading' : 'subheading'}
-          role="heading"
-        >
-          {profile.username}
-        </Typography>
-        <View style={styles.counts}>
-          {FOLLOW_LISTS.map((list) => {
-            const value = formatter.formatNumber(counts[list]);
-            const unit = t(`profile.counts.${list}`, { count: counts[list] });
-            return (
-              <Touchable
-                key={list}
-                label={`${value} ${unit}`}
-                onPress={() => router.push(`/rider/${profile.id}/follows?list=${list}`)}
-                style={styles.count}
-              >
-                <Typography variant="captionStrong">{value}</Typography>
-                <Typography variant="caption" color="textSubtle">
-                  {unit}
-                </Typography>
-              </Touchable>
-            );
-          })}
+    <View style={styles.counts}>
+      {FOLLOW_LISTS.map((list) => {
+        const value = formatter.formatNumber(counts[list]);
+        const unit = t(`profile.counts.${list}`, { count: counts[list] });
+        return (
+          <Touchable
+            key={list}
+            label={`${value} ${unit}`}
+            onPress={() => router.push(`/rider/${profile.id}/follows?list=${list}`)}
+            style={styles.count}
+          >
+            <Typography variant="captionStrong">{value}</Typography>
+            <Typography variant="caption" color="textSubtle">
+              {unit}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ProfileIdentity({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  return (
+    <>
+      <View style={styles.identity}>
+        <RiderAvatar rider={profile} size={isNarrow ? NARROW_AVATAR_SIZE : PROFILE_AVATAR_SIZE} />
+        <View style={styles.text}>
+          <Typography variant="eyebrow" color="accent">
+            {profile.locationText || t('profile.rider')}
+          </Typography>
+          <Typography
+            variant={profile.username.length < LONG_USERNAME_LENGTH ? 'heading' : 'subheading'}
+            role="heading"
+          >
+            {profile.username}
+          </Typography>
+          {!isNarrow && <FollowCounts profile={profile} />}
         </View>
       </View>
-    </View>
+      {isNarrow && <FollowCounts profile={profile} />}
+    </>
   );
 }
 

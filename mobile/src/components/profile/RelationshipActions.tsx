@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
-import { FollowButton } from '@/components/riders/FollowButton';
+import { useFollowAction } from '@/components/riders/useFollowAction';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { usePendingRelationships, useRelationshipMutation } from '@/hooks/queries/useRelationships';
@@ -18,6 +18,7 @@ import { SPACE } from '@/theme/metrics';
 export function RelationshipActions({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const { id: userId, username } = profile;
+  const followAction = useFollowAction(profile);
   const outboxEntry = useFirstOutboxEntry(userId);
   const isAnswered = usePendingRelationships(setFollowerOperation).has(userId);
   const { mutate: answerRequest } = useRelationshipMutation(setFollowerOperation);
@@ -47,7 +48,13 @@ export function RelationshipActions({ profile }: { profile: Profile }): ReactNod
       )}
       {outboxEntry && <OutboxFailureNotice entry={outboxEntry} />}
       <View style={styles.buttons}>
-        <FollowButton rider={profile} style={styles.button} />
+        <ActionButton
+          label={followAction.label}
+          appearance={followAction.appearance}
+          size="compact"
+          onPress={followAction.onPress}
+          style={styles.button}
+        />
         <ActionButton
           label={t('profile.message')}
           appearance="outlined"
@@ -61,6 +68,6 @@ export function RelationshipActions({ profile }: { profile: Profile }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.x2 },
-  button: { flex: 1, paddingHorizontal: SPACE.x2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACE.x2 },
 });

@@ -2,10 +2,11 @@ import type { RiderSummary } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '@/components/ui/ActionButton';
 import { useRelationshipMutation } from '@/hooks/queries/useRelationships';
 import { setFollowerOperation } from '@/lib/riders/relationshipOperations';
 import { requestConfirmation } from '@/store/confirmationStore';
+
+import { RiderRowButton } from './RiderRowButton';
 
 export function RemoveFollowerButton({ rider }: { rider: RiderSummary }): ReactNode {
   const { t } = useTranslation();
@@ -22,10 +23,10 @@ export function RemoveFollowerButton({ rider }: { rider: RiderSummary }): ReactN
   }
 
   return (
-    <ActionButton
+    <RiderRowButton
       label={t('riders.remove')}
       appearance="outlined"
-      size="compact"
+      icon="user-x"
       onPress={confirmRemoval}
     />
   );

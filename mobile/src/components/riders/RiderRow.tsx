@@ -13,7 +13,7 @@ export const RIDER_ROW_AVATAR_SIZE = 44;
 
 interface RiderRowProps {
   rider: RiderSummary & { locationText?: string };
-  /** The second line; the rider's location unless given. */
+  /** Replaces the rider's location, and unlike it is never shortened. */
   description?: string;
   /** Opens the rider's profile unless given. */
   onPress?: () => void;
@@ -22,16 +22,12 @@ interface RiderRowProps {
 }
 
 /** It includes the page's gutters. */
-export function RiderRow({
-  rider,
-  description = rider.locationText,
-  onPress,
-  children,
-}: RiderRowProps): ReactNode {
+export function RiderRow({ rider, description, onPress, children }: RiderRowProps): ReactNode {
+  const caption = description ?? rider.locationText;
   return (
     <View style={styles.row}>
       <Touchable
-        label={description ? `${rider.username}, ${description}` : rider.username}
+        label={caption ? `${rider.username}, ${caption}` : rider.username}
         onPress={() => (onPress ? onPress() : openRiderProfile(rider.id))}
         style={styles.rider}
       >
@@ -40,9 +36,13 @@ export function RiderRow({
           <Typography variant="bodyStrong" numberOfLines={1}>
             {rider.username}
           </Typography>
-          {!!description && (
-            <Typography variant="caption" color="textSubtle" numberOfLines={1}>
-              {description}
+          {!!caption && (
+            <Typography
+              variant="caption"
+              color="textSubtle"
+              numberOfLines={description ? undefined : 1}
+            >
+              {caption}
             </Typography>
           )}
         </View>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { GARAGE_CARD_HEIGHT } from '@/components/garage/GarageCard';
 import { OwnMotorcycleCard } from '@/components/garage/OwnMotorcycleCard';
 import { useGarageTexts } from '@/components/garage/useGarageTexts';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -34,6 +33,7 @@ export default function GarageScreen(): ReactNode {
         {motorcycles.map((motorcycle) => (
           <OwnMotorcycleCard
             key={motorcycle.id}
+            isLarge
             motorcycle={motorcycle}
             eyebrow={`${motorcycle.year} · ${formatDistance(motorcycle.odometerKm)}`}
             onPress={() => router.push(`/garage/${motorcycle.id}`)}
@@ -42,7 +42,7 @@ export default function GarageScreen(): ReactNode {
         {query.data === undefined && (
           <QueryFallback
             query={query}
-            skeleton={<Skeleton height={GARAGE_CARD_HEIGHT} borderRadius={CORNER.card} />}
+            skeleton={<Skeleton height={280} borderRadius={CORNER.card} />}
           />
         )}
         {query.data !== undefined && motorcycles.length === 0 && (
@@ -52,11 +52,13 @@ export default function GarageScreen(): ReactNode {
             message={t('garage.emptyMessage')}
           />
         )}
-        <Typography variant="caption" color="textSubtle" align="center">
-          {isFull
-            ? t('garage.errors.too_many_motorcycles', { maximum: MAX_MOTORCYCLE_COUNT })
-            : t('garage.privacyNote')}
-        </Typography>
+        {motorcycles.length > 0 && (
+          <Typography variant="caption" color="textSubtle" align="center">
+            {isFull
+              ? t('garage.errors.too_many_motorcycles', { maximum: MAX_MOTORCYCLE_COUNT })
+              : t('garage.privacyNote')}
+          </Typography>
+        )}
       </ScrollView>
       <PageFooter>
         <ActionButton

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RiderList } from '@/components/riders/RiderList';
 import { RiderRow } from '@/components/riders/RiderRow';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { RiderRowButton } from '@/components/riders/RiderRowButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -36,10 +36,10 @@ export default function BlockedRidersScreen(): ReactNode {
         riders={riders}
         renderRider={(rider) => (
           <RiderRow rider={rider} onPress={() => confirmUnblock(rider)}>
-            <ActionButton
+            <RiderRowButton
               label={t('riders.unblock')}
               appearance="outlined"
-              size="compact"
+              icon="unlock"
               onPress={() => confirmUnblock(rider)}
             />
           </RiderRow>

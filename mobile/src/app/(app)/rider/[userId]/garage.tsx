@@ -45,7 +45,7 @@ export default function RiderGarageScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER, gap: SPACE.x6 },
+  content: { flexGrow: 1, padding: GUTTER, gap: SPACE.x6 },
   picture: {
     width: '100%',
     aspectRatio: 16 / 10,
