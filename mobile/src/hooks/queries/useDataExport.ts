@@ -9,17 +9,17 @@ import { useEffect, useRef, useState } from 'react';
 
 import { hasErrorCode } from '@/api/RequestError';
 import { useAccountRuntime } from '@/hooks/useAccount';
-import { deleteArchiveFiles, shareArchive } from '@/lib/dataExport/archiveFiles';
+import { deleteArchiveFiles, fetchDataExport, shareArchive } from '@/lib/dataExport/archiveFiles';
 import { logError } from '@/lib/logError';
 
 const EXPORT_QUERY_KEY = ['dataExport'];
 const POLL_INTERVAL_MS = 2000;
 
 export function useDataExportQuery(): UseQueryResult<DataExport | null> {
-  const { api } = useAccountRuntime();
+  const runtime = useAccountRuntime();
   return useQuery({
     queryKey: EXPORT_QUERY_KEY,
-    queryFn: async () => (await api.call(dataExportEndpoints.get, {})).dataExport,
+    queryFn: () => fetchDataExport(runtime),
     staleTime: 0,
     meta: { isTransient: true },
     refetchInterval: ({ state }) => state.data?.state === 'preparing' && POLL_INTERVAL_MS,

@@ -11,6 +11,13 @@ export function deleteArchiveFiles(files: FileStore): Promise<void> {
   return files.deleteDirectory(ARCHIVE_DIRECTORY);
 }
 
+/** Also deletes what is left on the phone of an archive that can no longer be downloaded. */
+export async function fetchDataExport({ api, files }: AccountRuntime): Promise<DataExport | null> {
+  const { dataExport } = await api.call(dataExportEndpoints.get, {});
+  if (dataExport?.state !== 'ready') await deleteArchiveFiles(files);
+  return dataExport;
+}
+
 /** Downloads the part of the archive that is not on the phone yet, and opens the share sheet. */
 export async function shareArchive(
   runtime: AccountRuntime,

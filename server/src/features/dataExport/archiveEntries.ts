@@ -6,8 +6,10 @@ import { getObjectKey } from '../media/mediaService';
 import { TRACK_FIELDS } from '../rides/rideColumns';
 import type { ZipEntry } from './createZipStream';
 import { EXPORT_QUERIES } from './exportQueries';
+import { runWithRetries } from './runWithRetries';
 
-type TrackRow = RideTrack & { id: string; title: string; startedAt: Date };
+type ArchiveContext = Pick<ServerContext, 'db' | 'mediaStorage'>;
+type TrackRow = RideTrack & { title: string; startedAt: Date };
 
 async function* formatJsonArray(rows: AsyncIterable<unknown>): AsyncGenerator<string> {
   let separator = '';
@@ -19,33 +21,35 @@ async function* formatJsonArray(rows: AsyncIterable<unknown>): AsyncGenerator<st
   yield '\n]\n';
 }
 
-async function* iterateRideFiles({ db }: ServerContext, userId: string): AsyncGenerator<ZipEntry> {
-  const query = db('rides')
-    .join('ride_tracks', 'ride_tracks.rideId', 'rides.id')
-    .where({ userId })
-    .select('id', 'title', 'startedAt', ...TRACK_FIELDS);
-  for await (const ride of iterateRows<TrackRow>(db, query)) {
+async function* iterateRideFiles({ db }: ArchiveContext, userId: string): AsyncGenerator<ZipEntry> {
+  // A cursor would time out while a slow storage takes the files of one batch of rows.
+  for (const id of await db('rides').where({ userId }).pluck<string[]>('id')) {
+    const ride = await db('rides')
+      .join('ride_tracks', 'ride_tracks.rideId', 'rides.id')
+      .where({ id, userId })
+      .first<TrackRow | undefined>('title', 'startedAt', ...TRACK_FIELDS);
+    if (!ride) continue;
     const startedAt = ride.startedAt.toISOString();
     yield {
-      path: `rides/${startedAt.slice(0, 10)}-${ride.id}.gpx`,
+      path: `rides/${startedAt.slice(0, 10)}-${id}.gpx`,
       content: formatGpx(ride.title, ride, startedAt),
     };
   }
 }
 
 async function* iteratePhotoFiles(
-  { db, mediaStorage }: ServerContext,
+  { db, mediaStorage }: ArchiveContext,
   userId: string,
 ): AsyncGenerator<ZipEntry> {
   for (const id of await db('media').where({ userId }).pluck<string[]>('id')) {
     // Null for an upload that is unfinished, or was purged since the query.
-    const content = await mediaStorage.readObject(getObjectKey(id, 'full'));
+    const content = await runWithRetries(() => mediaStorage.readObject(getObjectKey(id, 'full')));
     if (content) yield { path: `photos/${id}.webp`, content };
   }
 }
 
 export async function* iterateArchiveEntries(
-  context: ServerContext,
+  context: ArchiveContext,
   userId: string,
 ): AsyncGenerator<ZipEntry> {
   const { db } = context;

@@ -1,4 +1,5 @@
 import type { MediaStorage } from '../../adapters/MediaStorage';
+import { runWithRetries } from './runWithRetries';
 
 /** An archive is stored as objects of this size, so that no process holds a whole one in memory. */
 const PART_BYTE_COUNT = 1024 * 1024;
@@ -41,7 +42,7 @@ export async function* readByteRange(
 ): AsyncGenerator<Buffer> {
   const firstOffset = start - (start % PART_BYTE_COUNT);
   for (let offset = firstOffset; offset <= end; offset += PART_BYTE_COUNT) {
-    const part = await storage.readObject(getPartKey(exportId, offset));
+    const part = await runWithRetries(() => storage.readObject(getPartKey(exportId, offset)));
     if (!part) throw new Error(`export ${exportId} has no part at offset ${offset}`);
     yield part.subarray(Math.max(0, start - offset), end + 1 - offset);
   }

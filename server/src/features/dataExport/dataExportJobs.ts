@@ -6,6 +6,7 @@ import type { JobDefinition } from '../../jobs/JobQueue';
 import { iterateArchiveEntries } from './archiveEntries';
 import { deleteParts, splitIntoParts, writePart } from './archiveParts';
 import { createZipStream } from './createZipStream';
+import { runWithRetries } from './runWithRetries';
 
 /** An export that makes no progress for this long expires, and the rider can start another. */
 export const STALL_TIMEOUT_MINUTES = 15;
@@ -45,7 +46,7 @@ export const buildExportJob: JobDefinition<{ exportId: string; userId: string }>
       let offset = 0;
       const archive = createZipStream(iterateArchiveEntries(context, userId));
       for await (const part of splitIntoParts(archive)) {
-        if (!(await appendPart(context, exportId, offset, part))) return;
+        if (!(await runWithRetries(() => appendPart(context, exportId, offset, part)))) return;
         offset += part.length;
       }
       state = 'ready';

@@ -6,6 +6,7 @@ import {
   isActiveRider,
   isVisibleContent,
   isVisibleRider,
+  type Condition,
 } from '../visibility/visibilityConditions';
 
 type ExportQuery = (db: Knex, userId: string) => Knex.QueryBuilder;
@@ -17,11 +18,16 @@ function selectUsername(db: Knex, riderColumn: string, alias: string): Knex.Raw 
   ]);
 }
 
+/** The visibility conditions hide a banned rider even from themselves. */
+function isOwnerOr(userId: string, riderColumn: string, isVisible: Condition): Condition {
+  return (query) => query.where(riderColumn, userId).orWhere(isVisible);
+}
+
 function selectFollows(db: Knex, tableName: string, userId: string): Knex.QueryBuilder {
   return db({ pair: tableName })
     .where((pair) => pair.where({ followerId: userId }).orWhere({ followeeId: userId }))
-    .where(isVisibleRider(userId, 'pair.followerId'))
-    .where(isVisibleRider(userId, 'pair.followeeId'))
+    .where(isOwnerOr(userId, 'pair.followerId', isVisibleRider(userId, 'pair.followerId')))
+    .where(isOwnerOr(userId, 'pair.followeeId', isVisibleRider(userId, 'pair.followeeId')))
     .select(selectUsername(db, 'pair.followerId', 'follower'))
     .select(selectUsername(db, 'pair.followeeId', 'followee'), 'createdAt');
 }
@@ -41,9 +47,10 @@ function selectMessages(db: Knex, userId: string): Knex.QueryBuilder {
     .where({ senderId: userId })
     .select('id')
     .union(db('messages').whereIn('threadId', pairThreadIds).select('id'));
+  const isReadable = isVisibleContent(userId, 'messages.senderId', 'messages.hidden');
   return db('messages')
     .whereIn('id', messageIds)
-    .where(isVisibleContent(userId, 'messages.senderId', 'messages.hidden'))
+    .where(isOwnerOr(userId, 'messages.senderId', isReadable))
     .select('threadId', selectUsername(db, 'messages.senderId', 'sender'))
     .select('body', 'photo', 'offer', 'sentAt')
     .orderBy(['threadId', 'sequence']);
@@ -142,10 +149,11 @@ export const EXPORT_QUERIES: Record<string, ExportQuery> = {
       .where({ userId })
       .select('eventId', 'groupId', 'title', 'startsAt', 'joinedAt')
       .select('lastLat', 'lastLng', 'lastSeenAt'),
+  // `detail` is another rider's text, or the position of their alert.
   notifications: (db, userId) =>
     buildVisibleNotificationsQuery(db, userId)
       .select('type', selectUsername(db, 'notifications.actorId', 'actor'))
-      .select('refId', 'detail', 'read', 'createdAt')
+      .select('refId', 'read', 'createdAt')
       .orderBy('createdAt'),
   reports: (db, reporterId) =>
     db('reports')

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { dataExportEndpoints } from '@kelok/core';
 
 import { createSignedInPhone } from '../../../../test/TestPhone';
-import { shareArchive } from '../archiveFiles';
+import { fetchDataExport, shareArchive } from '../archiveFiles';
 
 function shareTenByteArchive(phone) {
   phone.api.setHandler(dataExportEndpoints.download, ({ range }) => {
@@ -44,4 +44,14 @@ test('deletes the file of an earlier archive', async () => {
   await shareTenByteArchive(phone);
 
   expect(await phone.accountRuntime.files.listFileNames('exports')).toEqual(['new.zip']);
+});
+
+test('deletes the partial download of an expired archive', async () => {
+  const phone = await createSignedInPhone();
+  await phone.accountRuntime.files.appendBytes('exports/old.zip', new Uint8Array(4));
+  phone.api.setResponse(dataExportEndpoints.get, { dataExport: null });
+
+  await fetchDataExport(phone.accountRuntime);
+
+  expect(await phone.accountRuntime.files.listFileNames('exports')).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import { buildEndpointPath, dataExportEndpoints, formatGpx } from '@kelok/core';
-import { describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
+import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createPublicRide } from '../../../../../dev/seed/factories/storedRides';
 import { createDirectThread, createMessage } from '../../../../../dev/seed/factories/threads';
@@ -15,6 +16,8 @@ import { purgeExportsJob } from '../dataExportJobs';
 
 const { callApi, context, fakes, url } = await startTestServer({ LOG_LEVEL: 'silent' });
 const { db, mediaStorage } = context;
+
+afterEach(() => vi.restoreAllMocks());
 
 async function getExport(user) {
   return (await callApi(user, dataExportEndpoints.get)).body.dataExport;
@@ -105,6 +108,16 @@ describe('the archive', () => {
     ]);
   });
 
+  test("holds a notification without the other rider's text", async () => {
+    const [user, commenter] = await createUsers(context, 2);
+    await createComment(context, commenter, await createPost(context, user), 'My number is 0812');
+
+    const json = String((await downloadEntries(user)).get('data/notifications.json'));
+
+    expect(json).toContain(commenter.username);
+    expect(json).not.toContain('My number');
+  });
+
   test('holds neither the block nor the messages of a rider who blocked its owner', async () => {
     const [user, peer] = await createUsers(context, 2);
     await createMessage(context, peer, await createDirectThread(context, user, peer));
@@ -142,10 +155,23 @@ test('a new archive replaces the previous one', async () => {
   expect((await requestArchive(user, previousExport)).status).toBe(404);
 });
 
+test.each(['readObject', 'writeObject'])(
+  'one failure of %s leaves the archive complete',
+  async (methodName) => {
+    const user = await createUser(context);
+    const photo = await createLargePhoto(user);
+    vi.spyOn(mediaStorage, methodName).mockRejectedValueOnce(new Error('status 503 (SlowDown)'));
+
+    const content = (await downloadEntries(user)).get(`photos/${photo.id}.webp`);
+
+    expect(content.equals(photo.content)).toBe(true);
+  },
+);
+
 test('an unreadable photo fails the export instead of leaving it incomplete', async () => {
   const user = await createUser(context);
   await createPhoto(context, user);
-  vi.spyOn(mediaStorage, 'readObject').mockRejectedValueOnce(new Error('storage is unreachable'));
+  vi.spyOn(mediaStorage, 'readObject').mockRejectedValue(new Error('storage is unreachable'));
 
   expect((await prepareExport(user)).state).toBe('failed');
 });
