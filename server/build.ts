@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import packageJson from './package.json';
 
 await build({
-  entryPoints: ['src/main.ts', 'src/grantModerator.ts'],
+  entryPoints: ['src/main.ts', 'src/grantModerator.ts', 'src/manageAccount.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -10,6 +10,7 @@ import { eventJobs } from './events/eventJobs';
 import { eventRoutes, positionEventHandler } from './events/eventRoutes';
 import { buildExportJob, purgeExportsJob } from './dataExport/dataExportJobs';
 import { dataExportRoutes } from './dataExport/dataExportRoutes';
+import { deleteAccountJob } from './deletion/deleteAccount';
 import { deletionRoutes } from './deletion/deletionRoutes';
 import { purgeAccountsJob } from './deletion/purgeAccountsJob';
 import { checkInRoutes } from './checkIn/checkInRoutes';
@@ -71,6 +72,7 @@ export const jobDefinitions: readonly JobDefinition[] = [
   ...pushJobs,
   buildExportJob,
   purgeExportsJob,
+  deleteAccountJob,
   purgeAccountsJob,
   revokeAppleTokenJob,
   sendSupportMailJob,

@@ -17,8 +17,13 @@ export async function up(db: Knex): Promise<void> {
     table.binary('tokenHash').primary();
     addTimestamp(table, 'deletedAt').notNullable().index();
   });
+
+  // Keyed hashes of the address and the sign-in id of each banned account that was deleted.
+  await db.schema.createTable('banned_identities', (table) => {
+    table.binary('hash').primary();
+  });
 }
 
 export async function down(db: Knex): Promise<void> {
-  await db.raw('drop table deleted_account_tokens, data_exports');
+  await db.raw('drop table banned_identities, deleted_account_tokens, data_exports');
 }

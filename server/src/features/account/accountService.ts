@@ -9,7 +9,7 @@ import type { RateLimit } from '../../http/RateLimiter';
 import { claimPhoto } from '../media/claimPhotos';
 import { signPhotoUrl } from '../media/photoUrls';
 import { assertNotSuspended, getSuspensionEnd } from './accountStatus';
-import { getUser, lockUser, updateUser, type UserRow } from './userQueries';
+import { getUser, runWithUserLock, updateUser, type UserRow } from './userQueries';
 
 const CHANGE_LIMIT: RateLimit = { name: 'account-change', maxCount: 120, windowS: 3600 };
 
@@ -46,11 +46,10 @@ function assertUsernameChangeAllowed({ usernameChangedAt }: UserRow, now: Date):
 async function applyAccountChanges(
   context: ServerContext,
   transaction: Knex.Transaction,
-  userId: string,
+  user: UserRow,
   { privacy, language, ...publicChanges }: AccountChanges,
 ): Promise<void> {
   const now = context.clock.now();
-  const user = await lockUser(transaction, userId);
   if (Object.keys(publicChanges).length > 0) assertNotSuspended(user, now);
 
   const { avatarId, ...fields } = publicChanges;
@@ -65,9 +64,9 @@ async function applyAccountChanges(
     columns.usernameChangedAt = now;
   }
   if (avatarId !== undefined) {
-    columns.avatar = await claimPhoto({ ...context, db: transaction }, userId, avatarId);
+    columns.avatar = await claimPhoto({ ...context, db: transaction }, user.id, avatarId);
   }
-  await updateUser(transaction, userId, columns);
+  await updateUser(transaction, user.id, columns);
 }
 
 export async function updateProfile(
@@ -77,8 +76,8 @@ export async function updateProfile(
 ): Promise<Account> {
   await context.rateLimiter.consume(CHANGE_LIMIT, userId);
   try {
-    await context.db.transaction((transaction) =>
-      applyAccountChanges(context, transaction, userId, changes),
+    await runWithUserLock(context.db, userId, (transaction, user) =>
+      applyAccountChanges(context, transaction, user, changes),
     );
   } catch (error) {
     if (!isUniqueViolation(error, 'users_username_unique')) throw error;

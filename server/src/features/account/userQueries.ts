@@ -47,14 +47,17 @@ export async function lockUser(transaction: Knex.Transaction, userId: string): P
   return getUser(transaction, userId);
 }
 
+/** Throws `not_found` for an account that was deleted after its request was authorized. */
 export function runWithUserLock<Result>(
   db: Knex,
   userId: string,
   callback: (transaction: Knex.Transaction, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (transaction) =>
-    callback(transaction, await lockUser(transaction, userId)),
-  );
+  return db.transaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (user.deletedAt) throw createNotFoundError('user', userId);
+    return callback(transaction, user);
+  });
 }
 
 /** Returns undefined when `user.authId` already has an account. */

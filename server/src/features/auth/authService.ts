@@ -5,7 +5,6 @@ import {
   type Consent,
   type Session,
 } from '@kelok/core';
-import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
@@ -15,10 +14,11 @@ import {
   createEmailAuthId,
   findUserByAuthId,
   insertUser,
-  runWithUserLock,
+  lockUser,
   updateUser,
   type UserRow,
 } from '../account/userQueries';
+import { assertIdentityNotBanned } from '../deletion/bannedIdentities';
 import { ACCOUNT_PASSWORD_LIMIT, PASSWORD_LIMIT } from './authLimits';
 import { completeChallenge, startChallenge, type ChallengeAnswer } from './challengeService';
 import { hashPassword, verifyPassword } from './passwords';
@@ -39,18 +39,13 @@ export function assertAdult({ birthDate, utcOffsetMinutes }: Consent, now: Date)
   }
 }
 
-/** Stops a banned rider from returning with the same verified address through another provider. */
-export async function assertEmailNotBanned(db: Knex, email: string): Promise<void> {
-  const bannedUser = await db<UserRow>('users').where({ email, status: 'banned' }).first();
-  if (bannedUser) assertNotBanned(bannedUser);
-}
-
 /**
  * `user` is the row that the credentials were checked against. It is read again under a lock, so
  * that a deletion, a ban or a new password during that check cannot miss this session.
  */
 export async function startSession(context: ServerContext, user: UserRow): Promise<Session> {
-  const token = await runWithUserLock(context.db, user.id, async (transaction, currentUser) => {
+  const token = await context.db.transaction(async (transaction) => {
+    const currentUser = await lockUser(transaction, user.id);
     if (currentUser.deletedAt || currentUser.passwordHash !== user.passwordHash) {
       throw new ApiError('invalid_credentials', 'deletedAt or passwordHash changed during sign-in');
     }
@@ -83,7 +78,7 @@ export async function verifyEmail(
   answer: ChallengeAnswer,
 ): Promise<Session> {
   const { signUp: newUser } = await completeChallenge(context, 'sign_up', answer);
-  if (newUser) await assertEmailNotBanned(context.db, newUser.email);
+  if (newUser) await assertIdentityNotBanned(context, newUser);
   const user = newUser && (await insertUser(context.db, newUser, context.clock.now()));
   if (!user) throw new ApiError('email_taken', 'email already has an account');
   return startSession(context, user);

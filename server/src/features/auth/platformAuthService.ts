@@ -3,9 +3,10 @@ import type { Consent, PlatformCredential, Session } from '@kelok/core';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { findUserByAuthId, insertUser, type NewUser } from '../account/userQueries';
+import { assertIdentityNotBanned } from '../deletion/bannedIdentities';
 import { consumeAppleNonce } from './appleChallenges';
 import { exchangeAppleCode, storeAppleToken, type AppleToken } from './appleTokens';
-import { assertAdult, assertEmailNotBanned, startSession } from './authService';
+import { assertAdult, startSession } from './authService';
 import { verifyIdentityToken } from './verifyIdentityToken';
 
 async function validateNewUser(
@@ -15,7 +16,7 @@ async function validateNewUser(
   consent: Consent | undefined,
 ): Promise<NewUser> {
   if (!email) throw new ApiError('email_unverified', 'identityToken has no verified email');
-  await assertEmailNotBanned(context.db, email);
+  await assertIdentityNotBanned(context, { authId, email });
   if (!consent) throw new ApiError('consent_required', 'a new account requires consent');
   assertAdult(consent, context.clock.now());
   const { birthDate, language } = consent;

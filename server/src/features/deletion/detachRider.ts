@@ -1,9 +1,11 @@
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
+import { revokeAppleTokens } from '../auth/appleTokens';
 import { releaseReservation } from '../chat/offerService';
 import { leaveAllGroups } from '../groups/adminSuccession';
 import { withdrawNotificationsWhere } from '../notifications/notificationService';
+import { isActiveRider } from '../visibility/visibilityConditions';
 
 /** Their rows send texts, reveal a position or count on other riders' content. */
 const IMMEDIATELY_DELETED_TABLES = [
@@ -53,6 +55,20 @@ async function publishThreadChanges(
   }
 }
 
+/** A group outlives the rider, so an open case about it passes to the admin who now answers for it. */
+async function reassignGroupCases(transaction: Knex, authorId: string): Promise<void> {
+  const firstAdminId = transaction('group_members')
+    .where({ groupId: transaction.ref('report_cases.targetId'), role: 'admin' })
+    .where(isActiveRider('group_members.userId'))
+    .orderBy('stateChangedAt')
+    .limit(1)
+    .select('userId');
+  await transaction('report_cases')
+    .where({ authorId, targetType: 'group', state: 'open' })
+    .whereExists(firstAdminId)
+    .update({ authorId: firstAdminId });
+}
+
 /** Removes the effects of a deleted rider that the visibility conditions do not hide. Repeatable. */
 export async function detachRider(
   context: ServerContext,
@@ -62,9 +78,11 @@ export async function detachRider(
   for (const tableName of IMMEDIATELY_DELETED_TABLES) {
     await transaction(tableName).where({ userId }).delete();
   }
+  await revokeAppleTokens(context, transaction, userId);
   await releaseHeldReservations(context, transaction, userId);
   await publishThreadChanges(context, transaction, userId);
   await leaveAllGroups(context, transaction, userId);
+  await reassignGroupCases(transaction, userId);
   // These come from third riders, as for a mention in a comment under one of the posts.
   await withdrawNotificationsWhere(context, transaction, (query) =>
     query.whereIn('refId', transaction('posts').where({ authorId: userId }).select('id')),

@@ -3,7 +3,7 @@ import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { hasRows } from '../../db/hasRows';
 import { isActiveRider } from '../visibility/visibilityConditions';
-import type { GroupMemberKey } from './groupAccess';
+import { findMembership, type GroupMemberKey } from './groupAccess';
 import { buildOtherAdminsQuery } from './groupQueries';
 import { eraseGroup } from './groupService';
 import { runWithGroupLock } from './runWithGroupLock';
@@ -60,8 +60,9 @@ export async function leaveAllGroups(
   for (const groupId of await listGroupIds(db, { userId })) {
     const rider = { groupId, userId };
     await runWithGroupLock(db, groupId, async (transaction) => {
-      const hasOtherAdmin = await ensureOtherAdmin(context, transaction, rider);
-      if (hasOtherAdmin) await transitionMembership(context, transaction, rider, null);
+      const isAdmin = (await findMembership(transaction, rider))?.role === 'admin';
+      const canLeave = !isAdmin || (await ensureOtherAdmin(context, transaction, rider));
+      if (canLeave) await transitionMembership(context, transaction, rider, null);
       else await eraseGroup(context, transaction, groupId);
     });
   }

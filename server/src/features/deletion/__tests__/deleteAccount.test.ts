@@ -18,6 +18,7 @@ import { createListing } from '../../../../../dev/seed/factories/listings';
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createPushToken } from '../../../../../dev/seed/factories/pushTokens';
 import { createFollow } from '../../../../../dev/seed/factories/relationships';
+import { createReport } from '../../../../../dev/seed/factories/reports';
 import {
   createDirectThread,
   createListingThread,
@@ -29,7 +30,15 @@ import { createAlertScenario, waitForDispatcher } from '../../../../test/alertSc
 import { createCheckInScenario } from '../../../../test/checkInScenario';
 import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
+import { updateProfile } from '../../account/accountService';
 import { answerOffer } from '../../chat/offerService';
+import { createTrackingLink } from '../../checkIn/trackingLinkService';
+import { setMembershipState } from '../../groups/membershipChanges';
+import { runWithGroupLock } from '../../groups/runWithGroupLock';
+import { transitionMembership } from '../../groups/transitionMembership';
+import { findOpenCase } from '../../moderation/reportQueries';
+import { deleteAccountJob } from '../deleteAccount';
+import { purgeAccountsJob } from '../purgeAccountsJob';
 
 const server = await startTestServer();
 const { callApi, context, fakes, url } = server;
@@ -39,9 +48,9 @@ async function deleteAccount(user) {
   expect((await callApi(user, accountEndpoints.delete)).status).toBe(204);
 }
 
-async function signInWithApple(sub) {
+async function signInWithApple(sub, email = `${sub}@kelok.test`) {
   const { body: challenge } = await callApi(null, platformAuthEndpoints.createAppleChallenge);
-  const claims = { sub, email: `${sub}@kelok.test`, nonce: challenge.nonceHash };
+  const claims = { sub, email, nonce: challenge.nonceHash };
   const body = {
     ...(await fakes.identity.issueTokens('apple', claims)),
     provider: 'apple',
@@ -124,12 +133,62 @@ describe('the account', () => {
     expect((await signInWithApple(sub)).account.id).not.toBe(session.account.id);
   });
 
+  test.each([
+    ['subject with another address', (sub) => signInWithApple(sub, `relay.${sub}@kelok.test`)],
+    ['address with another subject', (sub) => signInWithApple(randomUUID(), `${sub}@kelok.test`)],
+  ])('leaves its ban on the same %s', async (_title, signInAgain) => {
+    const sub = randomUUID();
+    const { id } = (await signInWithApple(sub)).account;
+    await db('users').where({ id }).update({ status: 'banned' });
+
+    await deleteAccountJob.handleJob(context, { userId: id });
+    server.advanceMinutes(11);
+    await purgeAccountsJob.handleJob(context);
+    fakes.clock.resetTime();
+
+    expect((await signInAgain(sub)).code).toBe('account_banned');
+  });
+
   test('has its Apple token revoked', async () => {
     const sub = randomUUID();
 
     await deleteAccount(await signInWithApple(sub));
 
     await expect.poll(() => fakes.identity.revokedSubjects).toContain(sub);
+  });
+});
+
+describe('a request in flight', () => {
+  function listWaitingLocks() {
+    return db('pg_stat_activity')
+      .whereRaw('datname = current_database()')
+      .where({ wait_event: 'advisory' });
+  }
+
+  test.each([
+    ['create a tracking link', ({ id }) => createTrackingLink(context, id, null)],
+    ['take a username', ({ id, username }) => updateProfile(context, id, { username })],
+  ])('cannot %s after the deletion', async (_title, finishRequest) => {
+    const user = await createUser(context);
+
+    await deleteAccount(user);
+
+    await expect(finishRequest(user)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test('that notifies the rider does not deadlock with the deletion', async () => {
+    const [admin, user] = await createUsers(context, 2);
+    const { id: groupId } = await createGroup(context, admin, { members: [user] });
+    const promotion = { state: 'active', role: 'admin' };
+    let deletion;
+
+    await runWithGroupLock(db, groupId, async (transaction) => {
+      deletion = callApi(user, accountEndpoints.delete);
+      await expect.poll(listWaitingLocks).toHaveLength(1);
+      await transitionMembership(context, transaction, { groupId, userId: user.id }, promotion);
+    });
+
+    expect((await deletion).status).toBe(204);
   });
 });
 
@@ -257,6 +316,28 @@ describe('other riders', () => {
       { userId: member.id, role: 'admin' },
     ]);
     expect(await db('groups').where({ id: groupId }).pluck('memberCount')).toEqual([1]);
+  });
+
+  test('keep a group with a banned admin that the rider only asked to join', async () => {
+    const [admin, user] = await createUsers(context, 2);
+    const { id: groupId } = await createGroup(context, admin);
+    await setMembershipState(context, db, { groupId, userId: user.id }, 'requested');
+    await db('users').where({ id: admin.id }).update({ status: 'banned' });
+
+    await deleteAccount(user);
+
+    expect(await db('groups').where({ id: groupId })).toHaveLength(1);
+  });
+
+  test("keep their open report of the rider's group in the queue", async () => {
+    const [admin, member, reporter] = await createUsers(context, 3);
+    const group = await createGroup(context, admin, { members: [member] });
+    const target = { targetType: 'group', targetId: group.id };
+    await createReport(context, reporter, target);
+
+    await deleteAccount(admin);
+
+    expect((await findOpenCase(db, target)).authorId).toBe(member.id);
   });
 
   test.each([

@@ -8,6 +8,7 @@ const { context } = await startTestServer();
 /** Each with the reason why its rows do not belong to one rider. */
 const UNOWNED_TABLES = {
   apple_nonces: 'random values',
+  banned_identities: 'keyed hashes by which a ban outlasts its account',
   deleted_account_tokens: 'hashes of revoked random tokens',
   deleted_media: 'ids of files that await deletion',
   email_challenges: 'precede an account; deleteAccount deletes them by address',
