@@ -6,6 +6,7 @@ import { join } from 'node:path';
 
 import { runCommand } from '@kelok/server/runCommand';
 
+import { SAMPLE_OPERATOR } from '../fakes/sampleOperator';
 import { writeSampleRegion } from '../maps/writeSampleRegion';
 import { seedDatabase } from '../seed/seedDatabase';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
@@ -26,7 +27,14 @@ function startExpo(isPhone: boolean, port: string, apiUrl: string): ChildProcess
   return spawn(process.execPath, [expoCliPath, 'start', ...options, '--port', port], {
     // Expo's interactive menu and QR code help only with a phone.
     stdio: [isPhone ? 'inherit' : 'ignore', 'inherit', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
+    env: {
+      EXPO_PUBLIC_OPERATOR_NAME: SAMPLE_OPERATOR.name,
+      EXPO_PUBLIC_OPERATOR_ADDRESS: SAMPLE_OPERATOR.address,
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
   });
 }
 

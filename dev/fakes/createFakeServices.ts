@@ -15,6 +15,7 @@ import { FakePushReceiver } from './FakePushReceiver';
 import { FakeShareSheet, type ViewCapture } from './FakeShareSheet';
 import { FakeTokenStore } from './FakeTokenStore';
 import type { PhoneStateStore } from './phoneState';
+import { SAMPLE_OPERATOR } from './sampleOperator';
 
 /** The fakes that have controls beyond their interface. */
 export interface FakeServices extends DeviceServices {
@@ -59,6 +60,7 @@ export function createFakeServices({
       : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
   return {
     http: { baseURL: apiUrl, adapter },
+    operator: SAMPLE_OPERATOR,
     createSocket,
     ...createFakeSafetyDevices(state),
     status: state,

@@ -26,6 +26,8 @@ export interface DeviceStatus {
 /** Everything that the app needs from the phone. An entry point constructs it. */
 export interface DeviceServices extends SafetyDevices {
   http: { baseURL: string; adapter: CreateAxiosDefaults['adapter'] };
+  /** Who runs the service, as the legal texts name them. */
+  operator: { name: string; address: string };
   createSocket(url: string): ClientSocket;
   status: Omit<StoreApi<DeviceStatus>, 'setState'>;
   clock: Clock;

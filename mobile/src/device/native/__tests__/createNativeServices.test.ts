@@ -17,6 +17,8 @@ jest.mock('../nativeShareSheet', () => ({}));
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.kelok.test';
+  process.env.EXPO_PUBLIC_OPERATOR_NAME = 'Example Rides Ltd';
+  process.env.EXPO_PUBLIC_OPERATOR_ADDRESS = '1 Example Road, Singapore';
 });
 
 test('sends requests through XMLHttpRequest, which can upload a file by URI', () => {
@@ -30,8 +32,11 @@ test('has no online map in a build with no Google Maps key', () => {
   expect(createNativeServices().maps.OnlineMap).toBeNull();
 });
 
-test('throws in a build with no server address', () => {
-  delete process.env.EXPO_PUBLIC_API_URL;
+test.each(['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_OPERATOR_NAME', 'EXPO_PUBLIC_OPERATOR_ADDRESS'])(
+  'throws in a build with no %s',
+  (name) => {
+    Reflect.deleteProperty(process.env, name);
 
-  expect(createNativeServices).toThrow('EXPO_PUBLIC_API_URL');
-});
+    expect(createNativeServices).toThrow(name);
+  },
+);
