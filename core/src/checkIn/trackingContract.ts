@@ -19,8 +19,8 @@ const trackingReportSchema = z.object({
   /** `ended` lasts from Stop until the ride is saved, discarded or resumed. */
   rideState: z.enum(['riding', 'stopped', 'ended']),
   position: alertRequestSchema.shape.position,
-  /** Where the recording began. It gets a privacy zone. */
-  rideStart: z.object({ lat: latitudeSchema, lng: longitudeSchema }).optional(),
+  /** A possible home near `position`, such as the recording's start. It gets a privacy zone. */
+  sensitivePosition: z.object({ lat: latitudeSchema, lng: longitudeSchema }).optional(),
   batteryPercent: z.int().min(0).max(100).nullable(),
   country: countrySchema,
 });

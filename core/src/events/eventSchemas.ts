@@ -68,7 +68,7 @@ export const agedPositionSchema = z.object({
 export type AgedPosition = z.infer<typeof agedPositionSchema>;
 
 /** Inside a privacy zone a rider is hidden, or shown at the meeting point if the zone contains it. */
-const positionPrecisionSchema = z.enum(['exact', 'meeting_point', 'hidden']);
+export const positionPrecisionSchema = z.enum(['exact', 'approximate', 'meeting_point', 'hidden']);
 export type PositionPrecision = z.infer<typeof positionPrecisionSchema>;
 
 export const liveRiderSchema = riderSummarySchema.extend({

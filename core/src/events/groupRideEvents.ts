@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../contract/primitives';
-import { agedPositionSchema, MAX_EVENT_DURATION_MS } from './eventSchemas';
+import { agedPositionSchema, MAX_EVENT_DURATION_MS, positionPrecisionSchema } from './eventSchemas';
 
 const positionEventSchema = agedPositionSchema.extend({
   type: z.literal('position'),
@@ -10,8 +10,8 @@ const positionEventSchema = agedPositionSchema.extend({
 });
 
 const positionReportSchema = positionEventSchema.extend({
-  /** Where the recording began, sent while the rider is near it. It gets a privacy zone. */
-  rideStart: agedPositionSchema.omit({ ageMs: true }).optional(),
+  /** A possible home near the rider, such as the recording's start. It gets a privacy zone. */
+  sensitivePosition: agedPositionSchema.omit({ ageMs: true }).optional(),
   /** The rider has chosen to be shown at this place. */
   ignoresZones: z.boolean().optional(),
 });
@@ -20,7 +20,8 @@ export type PositionReport = z.infer<typeof positionReportSchema> & { userId: st
 export const groupRideClientEventSchemas = [positionReportSchema] as const;
 
 export const groupRideServerEventSchemas = [
-  positionEventSchema.extend({ userId: idSchema }),
+  // A position with no `precision` is exact.
+  positionEventSchema.extend({ userId: idSchema, precision: positionPrecisionSchema.optional() }),
   // The event's fields, state or participants changed. It also answers a refused `position`.
   z.object({ type: z.literal('event_changed'), eventId: idSchema }),
   // A rider of the live ride stopped sharing, or their precision, signal or alert changed.

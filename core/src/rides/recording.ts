@@ -8,6 +8,7 @@ import {
   type FixFilterState,
 } from './fixFilter';
 import { KMH_PER_MS, locationFixSchema, type LocationFix, type RidePoint } from './locationFix';
+import { MIN_HIDDEN_RADIUS_M } from './privacyZones';
 import { foldRidePoint, INITIAL_RIDE_STATS_STATE, type RideStatsState } from './rideStats';
 
 const FIX_TIMEOUT_MS = 10_000;
@@ -28,6 +29,8 @@ export interface Recording {
   /** Unpaused time before `resumedAtMs`. */
   previousElapsedMs: number;
   lastEventAtMs: number;
+  /** The best estimate so far of where the ride began. */
+  startFix: LocationFix | null;
   /** The latest position of any accuracy, also during a pause. */
   lastFix: LocationFix | null;
   filter: FixFilterState;
@@ -46,6 +49,7 @@ export function createRecording(startedAtMs: number): Recording {
     pausedAtMs: null,
     previousElapsedMs: 0,
     lastEventAtMs: startedAtMs,
+    startFix: null,
     lastFix: null,
     filter: INITIAL_FIX_FILTER_STATE,
     stats: INITIAL_RIDE_STATS_STATE,
@@ -58,14 +62,30 @@ export function isNewFix(recording: Recording, fix: LocationFix): boolean {
   return hasValidPosition(fix) && fix.t >= recording.startedAtMs && isAfterLastFix;
 }
 
+function selectStartFix(
+  { startFix, filter, stats }: Recording,
+  fix: LocationFix,
+  point: RidePoint | null,
+): LocationFix {
+  if (!startFix) return fix;
+  // Indoors, the first fixes come from cell towers and Wi-Fi.
+  if (!isAccurateFix(startFix)) {
+    return (fix.accuracyM ?? 0) < (startFix.accuracyM ?? 0) ? fix : startFix;
+  }
+  // A receiver's first fixes can also claim accuracy far from where the ride really starts.
+  const isRelocation = !!point?.isSegmentStart && filter.lastPoint !== null;
+  return isRelocation && stats.distanceM < MIN_HIDDEN_RADIUS_M ? fix : startFix;
+}
+
 function applyFix(recording: Recording, fix: LocationFix): RecordingUpdate {
   // The fix's own time decides, because a batch can arrive after Pause or Resume.
   const isInsidePause = fix.t < recording.resumedAtMs || fix.t > (recording.pausedAtMs ?? Infinity);
-  if (isInsidePause) return { recording: { ...recording, lastFix: fix }, point: null };
-
-  const { state: filter, point } = filterFix(recording.filter, fix);
+  const { state: filter, point } = isInsidePause
+    ? { state: recording.filter, point: null }
+    : filterFix(recording.filter, fix);
+  const startFix = selectStartFix(recording, fix, point);
   const stats = point ? foldRidePoint(recording.stats, point) : recording.stats;
-  return { recording: { ...recording, lastFix: fix, filter, stats }, point };
+  return { recording: { ...recording, startFix, lastFix: fix, filter, stats }, point };
 }
 
 function applyResume(recording: Recording, timeMs: number): Recording {

@@ -173,7 +173,7 @@ export function createSampleRequests(scenario, rider) {
     'SOCKET typing (direct)': { body: directThread },
     'SOCKET position': { body: position },
     'SOCKET position (start of a ride)': {
-      body: { ...position, rideStart: { lat: 14, lng: 101 } },
+      body: { ...position, sensitivePosition: { lat: 14, lng: 101 } },
     },
   };
 }

@@ -79,3 +79,40 @@ test('the current speed returns to 0 at a stop', () => {
 
   expect(getCurrentSpeedKmh(recording, getTimeMs(65))).toBe(0);
 });
+
+describe('startFix', () => {
+  const HOME_LAT = 13.7;
+
+  test.each([
+    ['a ride from home', [createFixEvent(1, HOME_LAT), createFixEvent(61, 13.705)]],
+    [
+      'a first fix from a cell tower',
+      [
+        createFixEvent(1, 13.71, { accuracyM: 1500 }),
+        createFixEvent(2, HOME_LAT, { accuracyM: 80 }),
+      ],
+    ],
+    [
+      'a stray first fix that claims accuracy',
+      [createFixEvent(1, 13.75), ...[2, 3, 4].map((offsetS) => createFixEvent(offsetS, HOME_LAT))],
+    ],
+    [
+      'a ride with only inaccurate fixes',
+      [
+        createFixEvent(1, HOME_LAT, { accuracyM: 80 }),
+        createFixEvent(61, 13.71, { accuracyM: 80 }),
+      ],
+    ],
+    [
+      'a departure during a pause',
+      [
+        createFixEvent(1, HOME_LAT),
+        { type: 'pause', t: getTimeMs(2) },
+        { type: 'resume', t: getTimeMs(600) },
+        createFixEvent(601, 13.75),
+      ],
+    ],
+  ])('is the home after %s', (_title, events) => {
+    expect(replayEvents(events).recording.startFix.lat).toBe(HOME_LAT);
+  });
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HomeZonePrompt } from '@/components/privacyZones/HomeZonePrompt';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconTile } from '@/components/ui/IconTile';
@@ -68,6 +69,7 @@ export function LiveLinkPage(): ReactNode {
           </Typography>
         </View>
       )}
+      <HomeZonePrompt />
       {FACTS.map(({ name, icon }) => (
         <View key={name} style={styles.fact}>
           <IconTile icon={icon} />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HomeZonePrompt } from '@/components/privacyZones/HomeZonePrompt';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Typography } from '@/components/ui/Typography';
 import { useOwnSignal } from '@/hooks/queries/useLiveRide';
@@ -71,6 +72,7 @@ export function LiveRideControls({
   if (!isSharing) {
     return (
       <View style={styles.panel}>
+        <HomeZonePrompt />
         <Typography variant="caption" color="textSubtle" align="center">
           {t('events.live.shareHint')}
         </Typography>

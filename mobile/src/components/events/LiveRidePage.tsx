@@ -77,7 +77,7 @@ export function LiveRidePage({ event }: { event: GroupEvent }): ReactNode {
           ownPosition={ownFix}
           onFollow={followRider}
         />
-        {isSharing && precision !== 'exact' && <PrivacyZoneNotice precision={precision} />}
+        {isSharing && <PrivacyZoneNotice precision={precision} />}
         {(!!problem || !!error || !!entry?.failure) && (
           <View style={styles.problems}>
             {problem && (

@@ -8,13 +8,10 @@ import { requestConfirmation } from '@/store/confirmationStore';
 import { RiderNotice } from './RiderNotice';
 
 /** Tells a sharing rider that the others do not see where they are, and offers to show it. */
-export function PrivacyZoneNotice({
-  precision,
-}: {
-  precision: Exclude<PositionPrecision, 'exact'>;
-}): ReactNode {
+export function PrivacyZoneNotice({ precision }: { precision: PositionPrecision }): ReactNode {
   const { t } = useTranslation();
   const { positionSharing } = useAccountRuntime();
+  if (precision !== 'hidden' && precision !== 'meeting_point') return null;
 
   async function confirmReveal(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -1,5 +1,7 @@
-import { trackingEndpoints, type LatLng, type TrackingReport } from '@kelok/core';
+import { trackingEndpoints, type TrackingReport } from '@kelok/core';
 
+import type { Outbox } from '@/lib/outbox/Outbox';
+import { findSensitivePosition } from '@/lib/recorder/findSensitivePosition';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
 import { convertFixToPosition, createReportedPosition } from '@/lib/safety/localAlert';
 import type { SafetyContext } from '@/lib/safety/SafetyRuntime';
@@ -21,10 +23,8 @@ function getRideState({ status, recording }: ActiveRide): TrackingReport['rideSt
 
 /** Reports the ride's position and the battery while a check-in is armed or a link is on. */
 export class PositionReporter {
-  private firstReport: { rideId: string; position: LatLng } | null = null;
-
   constructor(
-    private readonly context: SafetyContext,
+    private readonly context: SafetyContext & { outbox: Outbox },
     private readonly checkIn: CheckInManager,
     private readonly link: TrackingLinkManager,
   ) {}
@@ -49,21 +49,14 @@ export class PositionReporter {
     ];
   }
 
-  /** A recording has no point while its fixes are inaccurate, as indoors. */
-  private findRideStart({ rideId, liveLine }: ActiveRide, position: LatLng): LatLng {
-    if (this.firstReport?.rideId !== rideId) this.firstReport = { rideId, position };
-    const { lat, lng } = liveLine.history[0]?.[0] ?? this.firstReport.position;
-    return { lat, lng };
-  }
-
   private async sendReport(ride: ActiveRide): Promise<void> {
-    const { api, services } = this.context;
+    const { api, outbox, services } = this.context;
     const position = convertFixToPosition(ride.recording.lastFix);
     const body = {
       rideState: getRideState(ride),
       batteryPercent: await services.battery.getPercent(),
       position: createReportedPosition(position, services.clock.now()),
-      rideStart: position ? this.findRideStart(ride, position) : undefined,
+      sensitivePosition: findSensitivePosition(ride.recording, outbox),
       country: getCurrentCountry(),
     };
     await api.call(trackingEndpoints.report, { body });

@@ -1,5 +1,6 @@
 import { trackingEndpoints } from '@kelok/core';
 
+import type { Outbox } from '@/lib/outbox/Outbox';
 import type { SafetyContext, SafetyRuntime } from '@/lib/safety/SafetyRuntime';
 
 import { CheckInManager } from './CheckInManager';
@@ -15,7 +16,7 @@ export class TrackingRuntime {
   readonly reminders: CheckInReminders;
   private readonly repeaters: RequestRepeater[];
 
-  constructor(private readonly context: SafetyContext & { safety: SafetyRuntime }) {
+  constructor(private readonly context: SafetyContext & { safety: SafetyRuntime; outbox: Outbox }) {
     this.checkIn = new CheckInManager(context);
     this.link = new TrackingLinkManager(context);
     this.reminders = new CheckInReminders(context, this.checkIn);

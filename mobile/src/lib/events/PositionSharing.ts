@@ -1,9 +1,11 @@
 import {
+  calculateDistanceM,
   eventEndpoints,
   idSchema,
   isStalePosition,
   POSITION_INTERVAL_MS,
   SerialQueue,
+  type LatLng,
   type TimedPosition,
 } from '@kelok/core';
 import { z } from 'zod';
@@ -15,6 +17,7 @@ import { logError } from '@/lib/logError';
 import type { Outbox } from '@/lib/outbox/Outbox';
 import { selectEntries } from '@/lib/outbox/outboxEntry';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
+import { findSensitivePosition } from '@/lib/recorder/findSensitivePosition';
 import { isTracking, type RideRecorder } from '@/lib/recorder/RideRecorder';
 import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 import { JsonFile } from '@/storage/JsonFile';
@@ -22,10 +25,11 @@ import { JsonFile } from '@/storage/JsonFile';
 import { getSharingResourceId, setSharingOperation } from './eventOperations';
 import { SeparationNotifier } from './SeparationNotifier';
 import { showRideNotification } from './showRideNotification';
-import { ZoneFieldTracker } from './ZoneFieldTracker';
 
 /** A fix from a cell tower can be kilometres off, which would look like a lost rider. */
 const MAX_SHARED_ACCURACY_M = 200;
+/** Covers a fuel station or a café, and the drift of a phone at rest. */
+const REVEALED_RADIUS_M = 100;
 
 const storedSharingSchema = z.object({ version: z.literal(1), eventId: idSchema });
 
@@ -44,7 +48,8 @@ export class PositionSharing {
   private readonly queue = new SerialQueue();
   private readonly file: JsonFile<z.infer<typeof storedSharingSchema>>;
   private readonly separations: SeparationNotifier;
-  private zoneFields = new ZoneFieldTracker();
+  /** Kept in memory only, so that a restart hides the rider again. */
+  private revealedPosition: LatLng | null = null;
   private startedAtMs = 0;
   private lastSentIntervalIndex: number | null = null;
 
@@ -89,13 +94,13 @@ export class PositionSharing {
 
   /** Shows the rider inside a privacy zone, until they leave this place. */
   revealPosition(): void {
-    this.zoneFields.setRevealedPosition(this.findPosition());
+    this.revealedPosition = this.findPosition();
     this.lastSentIntervalIndex = null;
     this.sendDuePosition();
   }
 
   sendDuePosition(): void {
-    const { realtime, recorder, services } = this.context;
+    const { outbox, realtime, recorder, services } = this.context;
     const { eventId } = this.store.getState();
     const nowMs = services.clock.now();
     // Counted from the start, so that a late batch of fixes does not delay the following positions.
@@ -104,11 +109,18 @@ export class PositionSharing {
       return;
 
     const position = this.findPosition();
-    if (!position || isStalePosition(position, nowMs)) return;
+    const { ride } = recorder.store.getState();
+    if (!ride || !position || isStalePosition(position, nowMs)) return;
+    const { revealedPosition } = this;
+    if (revealedPosition && calculateDistanceM(revealedPosition, position) > REVEALED_RADIUS_M)
+      this.revealedPosition = null;
+
     const { lat, lng, seenAtMs } = position;
     const ageMs = Math.max(0, nowMs - seenAtMs);
-    const firstPoint = recorder.store.getState().ride?.liveLine.history[0]?.[0];
-    const zoneFields = this.zoneFields.createFields({ lat, lng }, firstPoint);
+    const zoneFields = {
+      sensitivePosition: findSensitivePosition(ride.recording, outbox),
+      ignoresZones: this.revealedPosition !== null,
+    };
     if (!realtime.send({ type: 'position', eventId, lat, lng, ageMs, ...zoneFields })) return;
     this.lastSentIntervalIndex = intervalIndex;
     this.separations.checkRiders(eventId, position);
@@ -124,7 +136,7 @@ export class PositionSharing {
   private setEventId(eventId: string | null): void {
     this.startedAtMs = this.context.services.clock.now();
     this.lastSentIntervalIndex = null;
-    this.zoneFields = new ZoneFieldTracker();
+    this.revealedPosition = null;
     this.store.setState({ eventId });
     this.context.realtime.setNeededInBackground(eventId !== null);
   }

@@ -32,6 +32,7 @@ export function syncEventQueries({
     realtime.subscribe('position', (event) =>
       updateTrackedRider(queryClient, event, {
         position: convertToTimedPosition(event, services.clock.now()),
+        precision: event.precision ?? 'exact',
       }),
     ),
   ];

@@ -32,6 +32,9 @@ export async function up(db: Knex): Promise<void> {
     table.double('lastLat');
     table.double('lastLng');
     addTimestamp(table, 'lastSeenAt');
+    // Where and since when the rider has stayed, as a `create_earth_point`.
+    table.specificType('stopPoint', 'cube');
+    addTimestamp(table, 'stoppedAt');
     table.enum('signal', ['fuel', 'break', 'breakdown']);
     addTimestamp(table, 'signalledAt');
     table.primary(['eventId', 'userId']);

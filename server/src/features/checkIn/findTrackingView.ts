@@ -37,7 +37,7 @@ export interface TrackingDetails {
 export interface TrackingView {
   username: string;
   state: RiderState;
-  /** Null once the ride has ended. */
+  /** Null once the rider has arrived or ended the ride. */
   details: TrackingDetails | null;
 }
 
@@ -67,10 +67,9 @@ async function getLiveView(
   const ride = isEarlierRide ? undefined : lastRide;
   const alerts = await listOpenAlerts(db, userId, subHours(createdAt, EARLIER_ALERT_WINDOW_HOURS));
   const state = deriveRiderState(link, ride, alerts, now);
-  const isEmergency = alerts.length > 0;
-  if (ride?.rideState === 'ended' && !isEmergency) return { state, details: null };
+  if (state === 'arrived' || state === 'ended') return { state, details: null };
 
-  const zoneCenters = isEmergency ? [] : await listZoneCenters(db, userId);
+  const zoneCenters = alerts.length > 0 ? [] : await listZoneCenters(db, userId);
   const isVisible = (position: LatLng): boolean => !isInsidePrivacyZone(position, zoneCenters);
   const trail = alerts.map(getAlertPosition).reduce(extendTrail, ride?.trail ?? []);
   const position = trail.at(-1) ?? null;

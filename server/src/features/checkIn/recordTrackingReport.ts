@@ -3,7 +3,7 @@ import { subMinutes } from 'date-fns';
 
 import type { ServerContext } from '../../context';
 import { runWithUserLock } from '../account/userQueries';
-import { protectRideStart } from '../rides/rideStartZone';
+import { protectPosition } from '../rides/liveZones';
 import { resolveReportedPosition } from '../safety/alertService';
 import { findArmedCheckIn } from './checkInQueries';
 import { updateOverduePosition } from './overdueAlerts';
@@ -18,12 +18,23 @@ function hasLeftAgain({ arrivedAt }: TrackingLinkRow, report: TrackingReport, no
   return arrivedAt < subMinutes(now, PARKING_DURATION_MINUTES);
 }
 
+async function isFirstAfterArrival({ db, clock }: ServerContext, userId: string): Promise<boolean> {
+  const link = await findLiveLink(db, userId, clock.now());
+  if (!link?.arrivedAt) return false;
+  const ride = await findTrackedRide(db, userId);
+  return !ride || ride.reportedAt <= link.arrivedAt;
+}
+
 export async function recordTrackingReport(
   context: ServerContext,
   userId: string,
   report: TrackingReport,
 ): Promise<void> {
-  if (report.rideStart) await protectRideStart(context, userId, report.rideStart);
+  if (report.sensitivePosition) await protectPosition(context, userId, report.sensitivePosition);
+  // Drift indoors can look like a new departure, after which the page shows positions again.
+  if (report.position && (await isFirstAfterArrival(context, userId))) {
+    await protectPosition(context, userId, report.position);
+  }
   await runWithUserLock(context.db, userId, async (db) => {
     const now = context.clock.now();
     const checkIn = await findArmedCheckIn(db, userId);

@@ -17,7 +17,11 @@ import { assertGroupReadable, findMembership, type GroupMemberKey } from '../gro
 import { serializeRiderSummary } from '../riders/riderSummaries';
 import { isReadableGroup } from '../visibility/groupVisibility';
 import { isVisibleRider, type Condition } from '../visibility/visibilityConditions';
-import { listVisibleParticipants, type ParticipantKey } from './participantQueries';
+import {
+  buildVisibleParticipantsQuery,
+  type ParticipantKey,
+  type ParticipantRow,
+} from './participantQueries';
 
 const MAX_OWN_EVENT_COUNT = 20;
 const SUMMARY_FIELDS = ['id', 'groupId', 'state', ...Object.keys(eventFieldsSchema.shape)];
@@ -91,7 +95,7 @@ export async function getEvent(context: ServerContext, key: ParticipantKey): Pro
   if (!row) throw createNotFoundError('event', eventId);
 
   const membership = await findMembership(db, { groupId: row.groupId, userId });
-  const participants = await listVisibleParticipants(db, key);
+  const participants: ParticipantRow[] = await buildVisibleParticipantsQuery(db, key);
   return {
     ...serializeSummary(row),
     viewerRole: membership?.state === 'active' ? membership.role : null,

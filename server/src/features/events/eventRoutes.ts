@@ -2,7 +2,7 @@ import { eventEndpoints as endpoints } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
 import { defineEventHandler } from '../../realtime/defineEventHandler';
-import { protectRideStart } from '../rides/rideStartZone';
+import { protectPosition } from '../rides/liveZones';
 import { getEvent, listGroupEvents, listOwnEvents } from './eventQueries';
 import { createEvent, setEventState, updateEvent } from './eventService';
 import { listLiveRiders, setSignal, startSharing, stopSharing } from './liveRideService';
@@ -57,7 +57,7 @@ export const positionEventHandler = defineEventHandler(
   'position',
   'signedIn',
   async (context, { id: userId }, report) => {
-    if (report.rideStart) await protectRideStart(context, userId, report.rideStart);
+    if (report.sensitivePosition) await protectPosition(context, userId, report.sensitivePosition);
     context.positionBatcher.addItem(userId, { ...report, userId });
   },
 );

@@ -1,4 +1,4 @@
-import type { AgedPosition, LiveRider, RideSignal } from '@kelok/core';
+import { snapPosition, type AgedPosition, type LiveRider, type RideSignal } from '@kelok/core';
 import { subMinutes } from 'date-fns';
 import type { Knex } from 'knex';
 
@@ -10,9 +10,10 @@ import { serializeRiderSummary } from '../riders/riderSummaries';
 import type { AlertRow, PositionColumns } from '../safety/alertQueries';
 import { isOpenRideAlert } from './alertRelay';
 import { isLiveRide } from './eventQueries';
+import { isApproximateForRecipient } from './parkedRiders';
 import {
+  buildVisibleParticipantsQuery,
   listParticipantIds,
-  listVisibleParticipants,
   NOT_SHARING,
   publishToParticipants,
   type ParticipantKey,
@@ -69,7 +70,13 @@ export async function listLiveRiders(
   const { db } = context;
   const now = context.clock.now();
   const { startedAt } = await getLiveRide(db, key, now);
-  const participants = await listVisibleParticipants(db, key);
+  const distantViewer = db('participants as recipient')
+    .where(key)
+    .where(isApproximateForRecipient(db, now));
+  const participants: (ParticipantRow & { isApproximate: boolean })[] =
+    await buildVisibleParticipantsQuery(db, key).select(
+      db.raw('exists ? as "isApproximate"', [distantViewer]),
+    );
   const alerts = await db<AlertRow>('safety_alerts')
     .whereIn(
       'userId',
@@ -82,11 +89,13 @@ export async function listLiveRiders(
   const items = participants.map((participant): LiveRider => {
     const { rider, isSharing, lastLat: lat, lastLng: lng, lastSeenAt: locatedAt } = participant;
     const alert = alerts.find(({ userId }) => userId === rider.id);
+    const position = serializePosition({ lat, lng, locatedAt }, now);
+    const isApproximate = participant.isApproximate && position !== null;
     return {
       ...serializeRiderSummary(context, rider),
       isSharing,
-      precision: participant.precision,
-      position: serializePosition({ lat, lng, locatedAt }, now),
+      precision: isApproximate ? 'approximate' : participant.precision,
+      position: isApproximate ? { ...position, ...snapPosition(position) } : position,
       signal: getCurrentSignal(participant, now),
       alert: alert ? { kind: alert.kind, position: serializePosition(alert, now) } : null,
     };

@@ -16,6 +16,8 @@ interface SharingColumns {
   lastLat: number | null;
   lastLng: number | null;
   lastSeenAt: Date | null;
+  stopPoint: string | null;
+  stoppedAt: Date | null;
   signal: RideSignal | null;
   signalledAt: Date | null;
 }
@@ -30,6 +32,8 @@ export const NOT_SHARING: SharingColumns = {
   lastLat: null,
   lastLng: null,
   lastSeenAt: null,
+  stopPoint: null,
+  stoppedAt: null,
   signal: null,
   signalledAt: null,
 };
@@ -38,19 +42,16 @@ export async function listParticipantIds(db: Knex, eventId: string): Promise<str
   return db('participants').where({ eventId }).pluck('userId');
 }
 
-/** Lists the participants whom `userId` may see, in the order in which they joined. */
-export async function listVisibleParticipants(
+/** Gives the `ParticipantRow` of each rider whom `userId` may see, in the order in which they joined. */
+export function buildVisibleParticipantsQuery(
   db: Knex,
   { eventId, userId }: ParticipantKey,
-): Promise<ParticipantRow[]> {
+): Knex.QueryBuilder {
   return db('participants')
     .where({ eventId })
     .where(isVisibleRider(userId, 'participants.userId'))
     .orderBy(['joinedAt', 'userId'])
-    .select<ParticipantRow[]>(
-      ...Object.keys(NOT_SHARING),
-      selectRiderSummary(db, 'participants.userId', 'rider'),
-    );
+    .select(...Object.keys(NOT_SHARING), selectRiderSummary(db, 'participants.userId', 'rider'));
 }
 
 export async function publishToParticipants(

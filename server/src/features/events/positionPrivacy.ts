@@ -6,7 +6,7 @@ import {
 } from '@kelok/core';
 import type { Knex } from 'knex';
 
-import { buildNearbyZonesQuery } from '../rides/rideStartZone';
+import { buildNearbyZonesQuery } from '../rides/liveZones';
 import { isOpenRideAlert } from './alertRelay';
 import type { ParticipantKey } from './participantQueries';
 
@@ -14,6 +14,7 @@ interface ConcealedReport extends ParticipantKey {
   precision: PositionPrecision;
   position: LatLng | null;
   ageMs: number;
+  ignoresZones?: boolean;
 }
 
 /** Applies each sender's privacy zones, unless the sender has an open alert. */
@@ -38,10 +39,8 @@ export async function concealReports(
      join events on events.id = report."eventId"`,
     { zones, reports: JSON.stringify(reports) },
   );
-  return rows.map(({ eventId, userId, lat, lng, ageMs, zoneCenters, meetingPoint }) => ({
-    eventId,
-    userId,
-    ageMs,
+  return rows.map(({ lat, lng, zoneCenters, meetingPoint, ...report }) => ({
+    ...report,
     ...concealPosition({ lat, lng }, zoneCenters, meetingPoint),
   }));
 }

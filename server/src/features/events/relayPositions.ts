@@ -1,9 +1,15 @@
-import type { PositionPrecision, PositionReport } from '@kelok/core';
+import {
+  snapPosition,
+  type LatLng,
+  type PositionPrecision,
+  type PositionReport,
+} from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { isVisibleRider } from '../visibility/visibilityConditions';
 import { isLiveRide } from './eventQueries';
+import { isApproximateForRecipient, STOP_RADIUS_M } from './parkedRiders';
 import type { ParticipantKey } from './participantQueries';
 import { concealReports } from './positionPrivacy';
 
@@ -15,11 +21,14 @@ interface PositionUpdate extends ParticipantKey {
   lat: number | null;
   lng: number | null;
   ageMs: number;
+  ignoresZones?: boolean;
 }
 
 interface AcceptedUpdate extends PositionUpdate {
   previousPrecision: PositionPrecision;
   recipientIds: string[];
+  /** The participants who may get only a rounded position. */
+  distantIds: string[];
 }
 
 /**
@@ -33,8 +42,13 @@ async function storePositions(
 ): Promise<AcceptedUpdate[]> {
   const reports = db.raw(
     `json_to_recordset(?) as report
-       ("eventId" uuid, "userId" uuid, "precision" text, lat float8, lng float8, "ageMs" float8)`,
+       ("eventId" uuid, "userId" uuid, "precision" text, lat float8, lng float8, "ageMs" float8,
+        "ignoresZones" boolean)`,
     [JSON.stringify(updates)],
+  );
+  const isStationary = db.raw(
+    `(create_earth_point(lat, lng) <-> "stopPoint" <= ? and "ignoresZones" is not true) as "isStationary"`,
+    [STOP_RADIUS_M],
   );
   // Waiting for a row that is being changed would hold up every ride, and could deadlock.
   const accepted = db
@@ -45,30 +59,55 @@ async function storePositions(
     .where(isLiveRide(now))
     .forNoKeyUpdate('participants')
     .skipLocked()
-    .select('report.*', 'participants.precision as previousPrecision');
+    .select('report.*', 'participants.precision as previousPrecision', isStationary);
   const recipients = db('participants as recipient')
     .where('recipient.eventId', db.ref('accepted.eventId'))
     .whereNot('recipient.userId', db.ref('accepted.userId'))
     .where(isVisibleRider(db.ref('accepted.userId'), 'recipient.userId'))
     .select('recipient.userId');
+  const distantRecipients = db('participants as recipient')
+    .where('recipient.eventId', db.ref('accepted.eventId'))
+    .where(isApproximateForRecipient(db, now))
+    .select('recipient.userId');
   const { rows } = await db.raw<{ rows: AcceptedUpdate[] }>(
     `with accepted as :accepted
      update participants
      set "precision" = accepted."precision", "lastLat" = lat, "lastLng" = lng,
-       "lastSeenAt" = cast(:now as timestamptz) - "ageMs" * interval '1 millisecond'
+       "lastSeenAt" = cast(:now as timestamptz) - "ageMs" * interval '1 millisecond',
+       "stopPoint" = case when "isStationary" then "stopPoint" else create_earth_point(lat, lng) end,
+       "stoppedAt" = case when "isStationary" then "stoppedAt" else cast(:now as timestamptz) end
      from accepted
      where participants."eventId" = accepted."eventId" and participants."userId" = accepted."userId"
-     returning accepted.*, to_json(array :recipients) as "recipientIds"`,
-    { accepted, now, recipients },
+     returning accepted.*, to_json(array :recipients) as "recipientIds",
+       to_json(array :distantRecipients) as "distantIds"`,
+    { accepted, now, recipients, distantRecipients },
   );
   return rows;
 }
 
+function publishPosition({ db, realtime }: ServerContext, update: AcceptedUpdate): void {
+  const { eventId, userId, lat, lng, ageMs, precision, recipientIds } = update;
+  if (lat === null || lng === null) return;
+  const event = { type: 'position', eventId, userId, lat, lng, ageMs } as const;
+  const distantIds = new Set(update.distantIds);
+  realtime.publish(
+    db,
+    recipientIds.filter((id) => !distantIds.has(id)),
+    precision === 'exact' ? event : { ...event, precision },
+  );
+  realtime.publish(
+    db,
+    recipientIds.filter((id) => distantIds.has(id)),
+    { ...event, ...snapPosition(event), precision: 'approximate' },
+  );
+}
+
 /** Stores and forwards what the other participants may see of `reports`, one for each rider. */
 export async function relayPositions(
-  { db, clock, realtime }: ServerContext,
+  context: ServerContext,
   reports: PositionReport[],
 ): Promise<void> {
+  const { db, clock, realtime } = context;
   const updates = (await concealReports(db, reports)).map(({ position, ...report }) => ({
     ...report,
     ...(position ?? { lat: null, lng: null }),
@@ -82,10 +121,30 @@ export async function relayPositions(
       realtime.publish(db, [userId], { type: 'event_changed', eventId });
       continue;
     }
-    const { lat, lng, ageMs, recipientIds } = update;
-    if (lat !== null && lng !== null)
-      realtime.publish(db, recipientIds, { type: 'position', eventId, userId, lat, lng, ageMs });
+    publishPosition(context, update);
     if (update.precision !== update.previousPrecision)
-      realtime.publish(db, [userId, ...recipientIds], { type: 'riders_changed', eventId });
+      realtime.publish(db, [userId, ...update.recipientIds], { type: 'riders_changed', eventId });
+  }
+}
+
+/** Applies a new zone to the rider's last positions, because a phone indoors may send no other. */
+export async function concealStoredPositions(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  const { db, clock } = context;
+  const rows = await db('participants')
+    .where({ userId, precision: 'exact' })
+    .whereNotNull('lastLat')
+    .select<(ParticipantKey & LatLng & { lastSeenAt: Date })[]>(
+      'eventId',
+      'userId',
+      'lastLat as lat',
+      'lastLng as lng',
+      'lastSeenAt',
+    );
+  for (const { lastSeenAt, ...row } of rows) {
+    const ageMs = Math.max(0, clock.now().getTime() - lastSeenAt.getTime());
+    await relayPositions(context, [{ type: 'position', ...row, ageMs }]);
   }
 }

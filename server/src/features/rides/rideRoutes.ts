@@ -1,6 +1,7 @@
 import { discoverEndpoints, privacyZoneEndpoints, rideEndpoints } from '@kelok/core';
 
 import { defineRoute } from '../../http/defineRoute';
+import { concealStoredPositions } from '../events/relayPositions';
 import { assertRiderVisible } from '../visibility/riderVisibility';
 import { discoverRides } from './discoverService';
 import { listPrivacyZones } from './privacyZoneQueries';
@@ -37,9 +38,10 @@ export const rideRoutes = [
   defineRoute(privacyZoneEndpoints.list, 'signedIn', async ({ db }, { viewer }) => ({
     items: await listPrivacyZones(db, viewer.id),
   })),
-  defineRoute(privacyZoneEndpoints.create, 'signedIn', (context, { viewer, body }) =>
-    createPrivacyZone(context, viewer, body),
-  ),
+  defineRoute(privacyZoneEndpoints.create, 'signedIn', async (context, { viewer, body }) => {
+    await createPrivacyZone(context, viewer, body);
+    await concealStoredPositions(context, viewer.id);
+  }),
   defineRoute(privacyZoneEndpoints.delete, 'signedIn', (context, { viewer, params }) =>
     deletePrivacyZone(context, viewer, params.zoneId),
   ),

@@ -83,7 +83,7 @@ describe('reports', () => {
   test('hold the start of the recording', async () => {
     const [report] = listReports(await createArmedPhone());
 
-    expect(report.rideStart).toEqual({ lat: 13.7, lng: 100.5 });
+    expect(report.sensitivePosition).toEqual({ lat: 13.7, lng: 100.5 });
   });
 
   test('hold the position and the battery', async () => {

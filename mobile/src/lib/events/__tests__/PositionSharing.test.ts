@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, jest, test } from '@jest/globals';
-import { eventEndpoints, offsetPosition } from '@kelok/core';
+import { eventEndpoints, offsetPosition, privacyZoneEndpoints } from '@kelok/core';
 
 import { createRideUpload } from '@/lib/rides/createRideUpload';
+import { createZoneOperation } from '@/lib/rides/privacyZoneOperations';
 
 import { createFix, FIX_ORIGIN } from '../../../../../test/fakes/locationFixes';
 import { createErrorReply } from '../../../../test/FakeApi';
@@ -38,6 +39,13 @@ async function countSentPositions(phone, durationS, fixFields = {}) {
 async function sendPositionAt(phone, northM) {
   await countSentPositions(phone, 20, offsetPosition(FIX_ORIGIN, 0, northM));
   return phone.socketServer.receivedEvents.findLast(({ type }) => type === 'position');
+}
+
+/** Like `sendPositionAt`, but it gets there at 72 km/h. */
+async function rideTo(phone, northM) {
+  for (let offsetM = 100; offsetM < northM; offsetM += 100)
+    await countSentPositions(phone, 5, offsetPosition(FIX_ORIGIN, 0, offsetM));
+  return sendPositionAt(phone, northM);
 }
 
 async function announceChange(phone, createReply) {
@@ -103,11 +111,33 @@ test.each([
 test.each([
   [700, { lat: FIX_ORIGIN.lat, lng: FIX_ORIGIN.lng }],
   [900, undefined],
-])('%i m from the start of the recording, rideStart is %j', async (northM, expected) => {
+])('%i m from the start of the recording, sensitivePosition is %j', async (northM, expected) => {
   const phone = await createSharingPhone();
   await sendPositionAt(phone, 0);
 
-  expect((await sendPositionAt(phone, northM)).rideStart).toEqual(expected);
+  expect((await rideTo(phone, northM)).sensitivePosition).toEqual(expected);
+});
+
+test('the first position after a stray first fix is its own sensitivePosition', async () => {
+  const phone = await createSharingPhone();
+  const home = offsetPosition(FIX_ORIGIN, 0, 5000);
+  await sendPositionAt(phone, 0);
+
+  await sendPositionAt(phone, 5000);
+
+  const event = phone.socketServer.receivedEvents.find(({ type }) => type === 'position');
+  expect(event.sensitivePosition).toEqual(home);
+});
+
+test('near a zone that has not been uploaded, sensitivePosition is that zone', async () => {
+  const phone = await createSharingPhone();
+  const home = offsetPosition(FIX_ORIGIN, 0, 1500);
+  const zone = { id: randomUUID(), name: 'Home', ...home };
+  phone.api.setHandler(privacyZoneEndpoints.create, () => createErrorReply('unavailable'));
+  await phone.accountRuntime.outbox.enqueue(createZoneOperation, zone.id, zone);
+  await sendPositionAt(phone, 0);
+
+  expect((await rideTo(phone, 1000)).sensitivePosition).toEqual(home);
 });
 
 test.each([

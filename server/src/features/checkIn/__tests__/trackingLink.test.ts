@@ -146,9 +146,41 @@ test('the page hides the start of a ride whose rider has no privacy zone yet', a
   const { createLink, sendReport } = await createCheckInScenario(server);
   const link = await createLink();
 
-  await sendReport({ rideStart: POSITION });
+  await sendReport({ sensitivePosition: POSITION });
 
   expect(await fetchText(link.url)).not.toContain(MAP_LINK);
+});
+
+describe('after an arrival with the recording still on', () => {
+  async function createArrivedRide() {
+    const ride = await createSharedRide();
+    await ride.submitCheckIn();
+    await ride.submitCheckIn({ state: 'arrived' });
+    return ride;
+  }
+
+  test('the page has no position and no trail', async () => {
+    const { fetchPage } = await createArrivedRide();
+
+    expect(await fetchPage()).not.toMatch(/16\.18|Recent trail/);
+  });
+
+  test('the place stays hidden when the phone moves there later', async () => {
+    const { sendReport, fetchPage } = await createArrivedRide();
+    advanceMinutes(30);
+
+    await sendReport();
+
+    expect(await fetchPage()).not.toMatch(/16\.18|Recent trail/);
+  });
+
+  test('the page has the position during an alert', async () => {
+    const { submitAlert, fetchPage } = await createArrivedRide();
+
+    await submitAlert();
+
+    expect(await fetchPage()).toContain(MAP_LINK);
+  });
 });
 
 describe('a link', () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { eventEndpoints, offsetPosition } from '@kelok/core';
-import { expect, test } from 'vitest';
+import { eventEndpoints, offsetPosition, privacyZoneEndpoints } from '@kelok/core';
+import { describe, expect, test } from 'vitest';
 
 import { createLiveRide } from '../../../../../dev/seed/factories/events';
 import { createAlertRequest } from '../../../../../dev/seed/factories/safety';
@@ -10,10 +10,11 @@ import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { insertPrivacyZone, listZoneCenters } from '../../rides/privacyZoneQueries';
 import { submitAlert } from '../../safety/alertService';
-import { protectRideStart } from '../../rides/rideStartZone';
+import { protectPosition } from '../../rides/liveZones';
+import { setSignal, startSharing } from '../liveRideService';
 import { relayPositions } from '../relayPositions';
 
-const { context, callApi, url } = await startTestServer();
+const { context, callApi, url, advanceMinutes } = await startTestServer();
 
 const ZONE_CENTER = { lat: 16.05, lng: 108.2 };
 const HOME = createPosition(250);
@@ -34,6 +35,7 @@ async function createScenario(meetingPoint = createPosition(5000)) {
   });
   const createReport = (fields) => ({ type: 'position', eventId, ageMs: 0, ...fields });
   return {
+    eventId,
     viewer,
     sender,
     createReport,
@@ -94,9 +96,9 @@ test.each([240, -400])(
 test('hides the start of a recording that has no zone yet', async () => {
   const { sender, createReport, getSender } = await createScenario();
   const socket = await openTestSocket(url, sender);
-  const rideStart = createPosition(-9000);
+  const sensitivePosition = createPosition(-9000);
 
-  socket.sendEvent(createReport({ ...rideStart, rideStart }));
+  socket.sendEvent(createReport({ ...sensitivePosition, sensitivePosition }));
   await socket.waitForEvents('riders_changed');
 
   expect(await getSender()).toMatchObject({ precision: 'hidden', position: null });
@@ -105,17 +107,17 @@ test('hides the start of a recording that has no zone yet', async () => {
 test('a start that has a zone gets no second one', async () => {
   const { sender } = await createScenario();
 
-  await protectRideStart(context, sender.id, HOME);
+  await protectPosition(context, sender.id, HOME);
 
   expect(await listZoneCenters(context.db, sender.id)).toHaveLength(1);
 });
 
-test('does not forward rideStart', async () => {
+test('does not forward sensitivePosition', async () => {
   const { viewer, sender, createReport, relayPosition } = await createScenario();
   const socket = await openTestSocket(url, viewer);
   const position = createPosition(600);
 
-  await relayPosition({ ...position, rideStart: HOME });
+  await relayPosition({ ...position, sensitivePosition: HOME });
 
   expect(await socket.waitForEvents('position')).toEqual([
     createReport({ ...position, userId: sender.id }),
@@ -140,4 +142,74 @@ test.each([
   await relayPosition(HOME);
 
   expect((await getSender()).precision).toBe(expected);
+});
+
+describe('at a home with no zone', () => {
+  const NEW_HOME = { lat: 16.1234, lng: 108.2345 };
+  const ROUNDED_HOME = { lat: 16.12, lng: 108.23 };
+
+  async function createParkedScenario(minuteCount = 6) {
+    const scenario = await createScenario();
+    await scenario.relayPosition(NEW_HOME);
+    advanceMinutes(minuteCount);
+    return scenario;
+  }
+
+  test.each([
+    [4, { precision: 'exact', position: NEW_HOME }],
+    [6, { precision: 'approximate', position: ROUNDED_HOME }],
+  ])('%i minutes after the arrival, the list has %j', async (minuteCount, expected) => {
+    const { getSender } = await createParkedScenario(minuteCount);
+
+    expect(await getSender()).toMatchObject(expected);
+  });
+
+  test('a socket gets a rounded position from a phone that drifts', async () => {
+    const { viewer, relayPosition } = await createParkedScenario();
+    const socket = await openTestSocket(url, viewer);
+
+    await relayPosition(offsetPosition(NEW_HOME, 0, -150));
+
+    expect(await socket.waitForEvents('position')).toMatchObject([
+      { ...ROUNDED_HOME, precision: 'approximate' },
+    ]);
+  });
+
+  test.each([
+    [1900, 'exact'],
+    [2100, 'approximate'],
+  ])('for a participant %i m away, precision is %s', async (distanceM, expected) => {
+    const { eventId, viewer, createReport, getSender } = await createParkedScenario();
+    const position = offsetPosition(NEW_HOME, distanceM, 0);
+    await startSharing(context, { eventId, userId: viewer.id });
+
+    await relayPositions(context, [createReport({ ...position, userId: viewer.id })]);
+
+    expect((await getSender()).precision).toBe(expected);
+  });
+
+  test.each([
+    ['an SOS', ({ sender }) => submitAlert(context, sender.id, createAlertRequest())],
+    [
+      'a Breakdown signal',
+      ({ eventId, sender }) => setSignal(context, { eventId, userId: sender.id }, 'breakdown'),
+    ],
+    ['"Show me here"', ({ relayPosition }) => relayPosition({ ...NEW_HOME, ignoresZones: true })],
+    ['riding on', ({ relayPosition }) => relayPosition(offsetPosition(NEW_HOME, 0, 400))],
+  ])('%s makes the position exact again', async (_title, runAction) => {
+    const scenario = await createParkedScenario();
+
+    await runAction(scenario);
+
+    expect((await scenario.getSender()).precision).toBe('exact');
+  });
+
+  test('a new zone erases the last position', async () => {
+    const { sender, getSender } = await createParkedScenario();
+    const body = { id: randomUUID(), name: 'Home', ...NEW_HOME };
+
+    await callApi(sender, privacyZoneEndpoints.create, { body });
+
+    expect((await getSender()).position).toBeNull();
+  });
 });

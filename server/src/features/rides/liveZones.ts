@@ -6,7 +6,7 @@ import type { RateLimit } from '../../http/RateLimiter';
 import { ensureAutomaticZones, runWithZoneLock } from './privacyZoneService';
 
 const ZONE_RADIUS_DEGREES = ZONE_RADIUS_M / METERS_PER_DEGREE;
-const START_ZONE_LIMIT: RateLimit = { name: 'ride-start-zone', maxCount: 30, windowS: 3600 };
+const LIVE_ZONE_LIMIT: RateLimit = { name: 'live-zone', maxCount: 30, windowS: 3600 };
 
 /** Gives the centres of the zones that reach `lat`, so its cost does not grow with a rider's zones. */
 export function buildNearbyZonesQuery(
@@ -26,16 +26,16 @@ export function buildNearbyZonesQuery(
     .select('centerLat as lat', 'centerLng as lng');
 }
 
-/** Creates the zone that the ride's upload would, because a first ride from home has none yet. */
-export async function protectRideStart(
+/** Gives a possible home its zone during a shared ride, ahead of the upload that would. */
+export async function protectPosition(
   { db, clock, rateLimiter }: ServerContext,
   userId: string,
-  rideStart: LatLng,
+  position: LatLng,
 ): Promise<void> {
-  const centers: LatLng[] = await buildNearbyZonesQuery(db, userId, rideStart.lat);
-  if (isProtected(rideStart, centers)) return;
-  await rateLimiter.consume(START_ZONE_LIMIT, userId);
+  const centers: LatLng[] = await buildNearbyZonesQuery(db, userId, position.lat);
+  if (isProtected(position, centers)) return;
+  await rateLimiter.consume(LIVE_ZONE_LIMIT, userId);
   await runWithZoneLock(db, userId, async (transaction) => {
-    await ensureAutomaticZones(transaction, userId, [rideStart], clock.now());
+    await ensureAutomaticZones(transaction, userId, [position], clock.now());
   });
 }
