@@ -5,40 +5,27 @@ import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { FieldFrame } from './FieldFrame';
-import type { ChoiceProps } from './SegmentedControl';
-import { Touchable } from './Touchable';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 import { Typography } from './Typography';
 
 /** Null stands for "all". */
 type ChipOption = string | number | null;
 
-function ChipGroup<Option extends ChipOption>({
-  label,
-  options,
-  getOptionLabel,
-  value,
-  onChange,
-}: ChoiceProps<Option>): ReactNode {
+function ChipGroup<Option extends ChipOption>(props: ChoiceProps<Option>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
-        <Touchable
-          key={String(option)}
-          role="radio"
-          label={getOptionLabel(option)}
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={styles.target}
-        >
-          <View style={[styles.chip, option === value && styles.selected]}>
-            <Typography variant="captionStrong" color={option === value ? 'onAction' : 'text'}>
-              {getOptionLabel(option)}
-            </Typography>
-          </View>
-        </Touchable>
-      ))}
-    </View>
+    <RadioGroup
+      {...props}
+      style={styles.group}
+      optionStyle={styles.target}
+      renderOption={(optionLabel, isSelected) => (
+        <View style={[styles.chip, isSelected && styles.selected]}>
+          <Typography variant="captionStrong" color={isSelected ? 'onAction' : 'text'}>
+            {optionLabel}
+          </Typography>
+        </View>
+      )}
+    />
   );
 }
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
 import { FieldFrame } from './FieldFrame';
-import { SegmentedControl, type ChoiceProps } from './SegmentedControl';
+import type { ChoiceProps } from './RadioGroup';
+import { SegmentedControl } from './SegmentedControl';
 
 interface FormChoiceFieldProps<Values extends FieldValues, Output, Option> extends Omit<
   ChoiceProps<Option>,

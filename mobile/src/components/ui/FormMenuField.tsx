@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 
 import { MenuField } from './MenuField';
-import type { ChoiceProps } from './SegmentedControl';
+import type { ChoiceProps } from './RadioGroup';
 
 interface FormMenuFieldProps<Values extends FieldValues, Output, Option> extends Omit<
   ChoiceProps<Option>,

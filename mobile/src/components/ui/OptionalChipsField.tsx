@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipsField } from './FilterChips';
-import type { ChoiceProps } from './SegmentedControl';
+import type { ChoiceProps } from './RadioGroup';
 
 interface OptionalChoiceProps<Option> extends Omit<ChoiceProps<Option>, 'value' | 'onChange'> {
   value: Option | undefined;

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-import { SegmentedControl, type ChoiceProps } from './SegmentedControl';
+import type { ChoiceProps } from './RadioGroup';
+import { SegmentedControl } from './SegmentedControl';
 
 /** Chooses what a page shows. It includes the page's gutters. */
 export function ViewSwitch<Option extends string>(props: ChoiceProps<Option>): ReactNode {
