@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_INPUT_PROPS } from '@/components/auth/credentialInputProps';
+import { EmailField } from '@/components/auth/CredentialFields';
 import { FormPage } from '@/components/ui/FormPage';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Typography } from '@/components/ui/Typography';
 import { useRequestPasswordResetMutation } from '@/hooks/queries/useAuthMutations';
@@ -23,12 +22,9 @@ export default function ForgotPasswordScreen(): ReactNode {
   return (
     <FormPage eyebrow={t('common.appName')} title={t('auth.reset.title')}>
       <Typography color="textSubtle">{t('auth.reset.intro')}</Typography>
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={control}
         name="email"
-        label={t('auth.email')}
-        formatError={t('auth.emailInvalid')}
         returnKeyType="send"
         onSubmitEditing={() => submitForm()}
       />

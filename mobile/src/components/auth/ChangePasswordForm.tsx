@@ -1,10 +1,9 @@
-import { authEndpoints, MIN_PASSWORD_LENGTH } from '@kelok/core';
+import { authEndpoints } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/RequestError';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useChangePasswordMutation } from '@/hooks/queries/useSecurity';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -12,7 +11,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { navigateBack } from '@/lib/navigateBack';
 import { showToast } from '@/store/toastStore';
 
-import { CURRENT_PASSWORD_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './credentialInputProps';
+import { PasswordField } from './CredentialFields';
 
 export function ChangePasswordForm(): ReactNode {
   const { t } = useTranslation();
@@ -39,8 +38,7 @@ export function ChangePasswordForm(): ReactNode {
 
   return (
     <>
-      <FormTextField
-        {...CURRENT_PASSWORD_INPUT_PROPS}
+      <PasswordField
         control={control}
         name="currentPassword"
         label={t('settings.password.current')}
@@ -49,12 +47,11 @@ export function ChangePasswordForm(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('newPassword')}
       />
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
+      <PasswordField
+        isNew
         control={control}
         name="newPassword"
         label={t('auth.newPassword')}
-        hint={t('common.validation.tooShort', { minimum: MIN_PASSWORD_LENGTH })}
         onSubmitEditing={() => submitForm()}
       />
       <SubmitButton

@@ -1,22 +1,12 @@
-import {
-  emailSchema,
-  enteredPasswordSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-} from '@kelok/core';
+import { emailSchema, enteredPasswordSchema, newPasswordSchema } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from './credentialInputProps';
+import { EmailField, PasswordField } from './CredentialFields';
 
 const SCHEMAS = {
   signIn: z.object({ email: emailSchema, password: enteredPasswordSchema }),
@@ -42,27 +32,17 @@ export function CredentialsForm({
     password: '',
   });
   const submitForm = handleSubmit((credentials) => onSubmit(credentials));
-  const passwordProps =
-    purpose === 'signUp'
-      ? {
-          ...NEW_PASSWORD_INPUT_PROPS,
-          hint: t('common.validation.tooShort', { minimum: MIN_PASSWORD_LENGTH }),
-        }
-      : CURRENT_PASSWORD_INPUT_PROPS;
   return (
     <>
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={control}
         name="email"
-        label={t('auth.email')}
-        formatError={t('auth.emailInvalid')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
-        {...passwordProps}
+      <PasswordField
+        isNew={purpose === 'signUp'}
         control={control}
         name="password"
         label={t('auth.password')}

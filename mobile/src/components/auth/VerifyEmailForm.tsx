@@ -2,12 +2,11 @@ import { authEndpoints } from '@kelok/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useVerifyEmailMutation } from '@/hooks/queries/useAuthMutations';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-import { CODE_INPUT_PROPS } from './credentialInputProps';
+import { CodeField } from './CredentialFields';
 
 const formSchema = authEndpoints.verifyEmail.body.pick({ code: true });
 
@@ -17,13 +16,7 @@ export function VerifyEmailForm({ challengeId }: { challengeId: string }): React
   const { control, handleSubmit } = useSchemaForm(formSchema, { code: '' });
   return (
     <>
-      <FormTextField
-        {...CODE_INPUT_PROPS}
-        control={control}
-        name="code"
-        label={t('auth.code.label')}
-        formatError={t('auth.code.invalid')}
-      />
+      <CodeField control={control} name="code" />
       <SubmitButton
         label={t('auth.code.verify')}
         mutation={verification}

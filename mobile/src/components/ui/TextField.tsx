@@ -14,6 +14,7 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
   ref?: Ref<TextInput>;
   /** Shown before the text, such as a currency symbol. */
   unit?: string;
+  inputStyle?: TextInputProps['style'];
 }
 
 export function TextField({
@@ -21,6 +22,7 @@ export function TextField({
   hint,
   error,
   unit,
+  inputStyle,
   secureTextEntry,
   onBlur,
   ...inputProps
@@ -51,6 +53,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multiline,
             !!unit && styles.inputAfterUnit,
+            inputStyle,
           ]}
         />
         {secureTextEntry && (
