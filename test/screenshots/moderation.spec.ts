@@ -6,7 +6,10 @@ import { test } from './fixtures';
 test('queue and log', async ({ openSeededPhone, captureScreen, captureQueryStates, translate }) => {
   const phone = await openSeededPhone('/moderation', 'moderator');
   await captureScreen(phone, 'moderation');
-  await phone.getButton(translate('moderation.actions.suspend')).first().click();
+  const suspendButton = phone.getButton(translate('moderation.actions.suspend')).first();
+  await suspendButton.scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'moderation-decision');
+  await suspendButton.click();
   await captureScreen(phone, 'moderation-sanction');
   await phone.tapButton(translate('common.close'));
   await phone.getByRole('radio', translate('moderation.log.name')).click();

@@ -26,6 +26,11 @@ test('welcome and sign-in', async ({ openPhone, captureScreen, translate }) => {
   await phone.getField(translate('auth.password')).fill(TEST_PASSWORD);
   await phone.tapButton(translate('auth.signUp.title'));
   await captureScreen(phone, 'auth-verify-email');
+  await phone.getField(translate('auth.code.label')).fill('4821');
+  await phone.tapButton(translate('auth.code.verify'));
+  await captureScreen(phone, 'auth-verify-email-invalid');
+  await phone.restartApp('/sign-in');
+  await captureScreen(phone, 'auth-sign-in-pending-code');
 
   await phone.restartApp('/forgot-password');
   await phone.setState({ isOnline: false });

@@ -18,6 +18,11 @@ test('settings', async ({ openSeededPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'settings');
   await phone.getText(/\d+\.\d+\.\d+$/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings-end');
+  await phone.tapButton(translate('settings.signOut'));
+  await captureScreen(phone, 'settings-sign-out');
+  await phone.tapDialogButton(translate('common.cancel'));
+  await phone.getByRole('radiogroup', translate('settings.theme')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-display');
   await phone.tapButton(new RegExp(`^${translate('settings.language')}`));
   await captureScreen(phone, 'settings-language');
   await phone.restartApp('/settings/licenses');
@@ -40,8 +45,14 @@ test('help', async ({ openSeededPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'settings-help');
   await phone.tapButton(translate('support.answers.battery.question'));
   await captureScreen(phone, 'settings-help-answer');
+  await phone.getButton(translate('support.contact')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-help-end');
   await phone.tapButton(translate('support.contact'));
   await captureScreen(phone, 'settings-help-form');
+  await phone.setState({ isOnline: false });
+  await phone.getField(translate('support.message')).fill('My recording stops after ten minutes.');
+  await phone.tapButton(translate('common.send'));
+  await captureScreen(phone, 'settings-help-queued');
 });
 
 test('data export', async ({

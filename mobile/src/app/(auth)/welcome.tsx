@@ -20,5 +20,5 @@ export default function WelcomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER, gap: SPACE.x4 },
+  content: { flexGrow: 1, padding: GUTTER, gap: SPACE.x4 },
 });

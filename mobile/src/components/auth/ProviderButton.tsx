@@ -43,6 +43,7 @@ export function ProviderButton({ provider, isBusy, onPress }: ProviderButtonProp
       )}
       <Typography
         variant="input"
+        align="center"
         style={[
           styles.label,
           detectScript(label) === 'latin' && styles.latinLabel,
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACE.x3,
+    paddingVertical: SPACE.x2,
     borderWidth: 1,
     borderRadius: CORNER.control,
   },

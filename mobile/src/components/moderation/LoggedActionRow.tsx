@@ -41,19 +41,7 @@ export function LoggedActionRow({ action }: { action: LoggedModerationAction }):
 
   return (
     <View role="article" style={styles.row}>
-      <RiderRow rider={action.author} description={t(`moderation.targets.${action.targetType}`)}>
-        {action.isLifted ? (
-          <Badge tone="neutral" icon="rotate-ccw" label={t('moderation.lifted')} />
-        ) : (
-          <ActionButton
-            label={t(`moderation.${liftKind}.action`)}
-            appearance="outlined"
-            size="compact"
-            isBusy={lift.isPending && lift.variables === action.id}
-            onPress={confirmLift}
-          />
-        )}
-      </RiderRow>
+      <RiderRow rider={action.author} description={t(`moderation.targets.${action.targetType}`)} />
       <View style={styles.body}>
         <View>
           <Typography variant="bodyStrong">{getActionLabel(action)}</Typography>
@@ -62,6 +50,19 @@ export function LoggedActionRow({ action }: { action: LoggedModerationAction }):
           </Typography>
         </View>
         <SnapshotList snapshots={action.snapshots} />
+        <View style={styles.lift}>
+          {action.isLifted ? (
+            <Badge tone="neutral" icon="rotate-ccw" label={t('moderation.lifted')} />
+          ) : (
+            <ActionButton
+              label={t(`moderation.${liftKind}.action`)}
+              appearance="outlined"
+              size="compact"
+              isBusy={lift.isPending && lift.variables === action.id}
+              onPress={confirmLift}
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -75,4 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.divider,
   },
   body: { gap: SPACE.x2, paddingHorizontal: GUTTER },
+  lift: { alignItems: 'flex-end' },
 }));

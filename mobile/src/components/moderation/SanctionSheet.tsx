@@ -28,19 +28,21 @@ export function SanctionSheet(props: SanctionSheetProps): ReactNode {
   const { t } = useTranslation();
   const [reason, setReason] = useState(reportCase.reasons[0]?.reason ?? 'other');
   const title = t(`moderation.confirm.${type}`, { username: reportCase.author.username });
+  const footer = (
+    <View style={styles.footer}>
+      <SubmitButton label={title} mutation={mutation} onPress={() => onConfirm(reason)} />
+    </View>
+  );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} footer={footer} onClose={onClose}>
       <Typography variant="caption" color="textSubtle">
         {t(`moderation.effects.${type}`, { days: SUSPENSION_DAYS })}
       </Typography>
-      <View style={styles.form}>
-        <ReasonOptions value={reason} onChange={setReason} />
-        <SubmitButton label={title} mutation={mutation} onPress={() => onConfirm(reason)} />
-      </View>
+      <ReasonOptions value={reason} onChange={setReason} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACE.x4 },
+  footer: { flex: 1, gap: SPACE.x2 },
 });

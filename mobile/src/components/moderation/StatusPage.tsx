@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Typography } from '@/components/ui/Typography';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
@@ -44,7 +45,7 @@ export function StatusPage({ status, headline, action, children }: StatusPagePro
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
           <Icon name={ICONS[status]} size={28} color="highlight" />
-          <Typography variant="smallFigure" color="onInk">
+          <Typography variant="smallHeading" color="onInk">
             {headline}
           </Typography>
           <Typography color="onInkSubtle">{t(`moderation.status.${status}.message`)}</Typography>
@@ -59,7 +60,9 @@ export function StatusPage({ status, headline, action, children }: StatusPagePro
           {status !== 'active' && <SupportAddressRow />}
         </View>
       </ScrollView>
-      <ActionButton {...action} style={styles.action} />
+      <PageFooter>
+        <ActionButton {...action} />
+      </PageFooter>
     </Page>
   );
 }
@@ -72,5 +75,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER.card,
     backgroundColor: colors.ink,
   },
-  action: { marginHorizontal: GUTTER, marginVertical: SPACE.x3 },
 }));

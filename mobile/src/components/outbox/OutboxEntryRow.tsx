@@ -23,8 +23,9 @@ function WaitingBadge({ isBlocked }: { isBlocked: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (isBlocked) return <Badge tone="neutral" icon="pause" label={t('outbox.blocked')} />;
-  if (!isOnline)
+  if (!isOnline) {
     return <Badge tone="neutral" icon="wifi-off" label={t('common.waitingForSignal')} />;
+  }
   return <Badge icon="upload-cloud" label={t('outbox.sending')} />;
 }
 
@@ -71,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: SPACE.x1,
   },
   actions: { flexDirection: 'row', marginHorizontal: -SPACE.x2 },
 }));

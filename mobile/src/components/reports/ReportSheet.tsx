@@ -9,7 +9,6 @@ import { Typography } from '@/components/ui/Typography';
 import { useReportMutation } from '@/hooks/queries/useReports';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { showToast } from '@/store/toastStore';
-import { SPACE } from '@/theme/metrics';
 
 import { ReasonOptions } from './ReasonOptions';
 
@@ -29,23 +28,25 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
     onClose();
   }
 
+  const sendButton = (
+    <ActionButton
+      label={t('reports.send')}
+      isDisabled={!reason}
+      isBusy={report.isPending}
+      onPress={() => reason && report.mutateAsync(reason).then(closeWithThanks, showError)}
+      style={styles.button}
+    />
+  );
   return (
-    <Sheet title={t(`reports.titles.${targetType}`)} onClose={onClose}>
+    <Sheet title={t(`reports.titles.${targetType}`)} footer={sendButton} onClose={onClose}>
       <Typography variant="caption" color="textSubtle">
         {t('reports.explanation')}
       </Typography>
       <ReasonOptions value={reason} onChange={setReason} />
-      <ActionButton
-        label={t('reports.send')}
-        isDisabled={!reason}
-        isBusy={report.isPending}
-        onPress={() => reason && report.mutateAsync(reason).then(closeWithThanks, showError)}
-        style={styles.button}
-      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { marginTop: SPACE.x4 },
+  button: { flex: 1 },
 });

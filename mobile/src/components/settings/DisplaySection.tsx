@@ -32,5 +32,5 @@ export function DisplaySection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACE.x4 },
+  fields: { gap: SPACE.x4, paddingTop: SPACE.x2 },
 });

@@ -6,23 +6,24 @@ import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { SPACE } from '@/theme/metrics';
 
-/** The frame of a screen below Settings that holds sections. */
-export function SettingsPage({
-  title,
-  children,
-}: {
+interface SettingsPageProps {
+  /** The title of Settings unless given. */
+  eyebrow?: string;
   title: string;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** The frame of a settings screen that holds sections. */
+export function SettingsPage({ eyebrow, title, children }: SettingsPageProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Page>
-      <PageHeader eyebrow={t('settings.title')} title={title} />
+      <PageHeader eyebrow={eyebrow ?? t('settings.title')} title={title} />
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACE.x8 },
+  content: { flexGrow: 1, paddingBottom: SPACE.x8 },
 });

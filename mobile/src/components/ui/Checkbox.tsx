@@ -40,7 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.x3,
     minHeight: 52,
-    paddingVertical: SPACE.x1,
+    paddingVertical: SPACE.x2,
   },
   box: {
     width: 26,

@@ -125,5 +125,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.card,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.x1 },
 }));

@@ -52,5 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.ink,
   },
   message: { maxWidth: 300 },
-  action: { marginTop: SPACE.x4, paddingHorizontal: SPACE.x6 },
+  action: { minWidth: 140, marginTop: SPACE.x4, paddingHorizontal: SPACE.x6 },
 }));

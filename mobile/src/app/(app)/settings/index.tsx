@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DeleteAccountRow } from '@/components/accountData/DeleteAccountRow';
 import { LegalSection } from '@/components/legal/LegalSection';
@@ -12,10 +12,9 @@ import { SafetySettingsSection } from '@/components/safety/SafetySettingsSection
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { DisplaySection } from '@/components/settings/DisplaySection';
+import { SettingsPage } from '@/components/settings/SettingsPage';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { ListRow } from '@/components/ui/ListRow';
-import { Page } from '@/components/ui/Page';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/useAccount';
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -24,36 +23,32 @@ export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { username } = useAccount();
   return (
-    <Page>
-      <PageHeader eyebrow={`@${username}`} title={t('settings.title')} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <ModerationSection />
-        <AccountSection />
-        <SafetySettingsSection />
-        <DisplaySection />
-        <Section title={t('settings.offline')}>
-          <OfflineMapsRow />
-          <OutboxSettingsRow />
-        </Section>
-        <Section title={t('settings.help')}>
-          <ListRow
-            icon="help-circle"
-            label={t('support.title')}
-            onPress={() => router.push('/settings/help')}
-          />
-        </Section>
-        <LegalSection />
-        <View style={styles.exitRows}>
-          <SignOutRow />
-          <DeleteAccountRow />
-        </View>
-        <AppVersion />
-      </ScrollView>
-    </Page>
+    <SettingsPage eyebrow={`@${username}`} title={t('settings.title')}>
+      <ModerationSection />
+      <AccountSection />
+      <SafetySettingsSection />
+      <DisplaySection />
+      <Section title={t('settings.offline')}>
+        <OfflineMapsRow />
+        <OutboxSettingsRow />
+      </Section>
+      <Section title={t('settings.help')}>
+        <ListRow
+          icon="help-circle"
+          label={t('support.title')}
+          onPress={() => router.push('/settings/help')}
+        />
+      </Section>
+      <LegalSection />
+      <View style={styles.exitRows}>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </View>
+      <AppVersion />
+    </SettingsPage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACE.x8 },
   exitRows: { paddingHorizontal: GUTTER, paddingTop: SPACE.x6 },
 });
