@@ -61,6 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: SPACE.x1,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.background,

@@ -30,7 +30,7 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     minWidth: 18,
     minHeight: 18,
-    paddingHorizontal: 5,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.pill,
