@@ -7,7 +7,8 @@ import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { Typography } from './Typography';
 
 /** The longest price that fits a card at full size, in characters. */
-const MAX_FULL_SIZE_LENGTH = { regular: 13, narrow: 11 };
+const MAX_FULL_SIZE_LENGTH = 13;
+const NARROW_MAX_FULL_SIZE_LENGTHS = { title: 10, subheading: 11 };
 
 interface PriceTextProps {
   price: string;
@@ -18,7 +19,9 @@ interface PriceTextProps {
 /** A longer price shrinks within the same line height, so that cards in a row stay aligned. */
 export function PriceText({ price, variant, color }: PriceTextProps): ReactNode {
   const { fontSize = 0 } = getTextStyle(variant, 'latin');
-  const maxLength = MAX_FULL_SIZE_LENGTH[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const maxLength = useIsNarrowScreen()
+    ? NARROW_MAX_FULL_SIZE_LENGTHS[variant]
+    : MAX_FULL_SIZE_LENGTH;
   const scale = Math.min(1, maxLength / price.length);
   return (
     <Typography
