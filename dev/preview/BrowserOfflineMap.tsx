@@ -24,8 +24,7 @@ async function loadMapClass(): Promise<typeof MapLibreMap> {
   return maplibre.Map;
 }
 
-/** Draws the app's own style with MapLibre's browser build, which takes its glyphs from the page's fonts. */
-export function BrowserOfflineMap({
+function FixedStyleMap({
   mapStyle,
   overlay,
   size,
@@ -59,8 +58,6 @@ export function BrowserOfflineMap({
     });
   });
 
-  // The phone's renderer also compares styles as JSON.
-  const styleJson = JSON.stringify(mapStyle);
   useEffect(() => {
     let createdMap: MapLibreMap | undefined;
     let isCancelled = false;
@@ -73,10 +70,9 @@ export function BrowserOfflineMap({
     });
     return () => {
       isCancelled = true;
-      setMap(null);
       createdMap?.remove();
     };
-  }, [styleJson]);
+  }, []);
 
   useEffect(() => {
     if (map && !map.isMoving()) map.jumpTo(convertToMapLibreCamera(camera));
@@ -91,4 +87,10 @@ export function BrowserOfflineMap({
       <MarkerLayer markers={markers} camera={camera} size={size} />
     </>
   );
+}
+
+/** Draws the app's own style with MapLibre's browser build, which takes its glyphs from the page's fonts. */
+export function BrowserOfflineMap(props: OfflineMapProps): ReactNode {
+  // The phone's renderer also compares styles as JSON.
+  return <FixedStyleMap key={JSON.stringify(props.mapStyle)} {...props} />;
 }
