@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,12 +6,14 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useRideHistory } from '@/hooks/queries/useRides';
+import { rideQueryKeys } from '@/lib/rides/rideQueryKeys';
 
 import { RideRow } from './RideRow';
 import { RIDE_OUTLINE_SIZE } from './RouteRow';
 
 export function RideHistoryList({ header }: { header: ReactElement }): ReactNode {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const { rides, query } = useRideHistory();
   return (
     <PagedList
@@ -22,6 +25,7 @@ export function RideHistoryList({ header }: { header: ReactElement }): ReactNode
         <StatusMessage icon="map" title={t('rides.emptyTitle')} message={t('rides.emptyMessage')} />
       }
       ListHeaderComponent={header}
+      onRefresh={() => void queryClient.invalidateQueries({ queryKey: rideQueryKeys.totals })}
     />
   );
 }

@@ -71,7 +71,7 @@ export function useRideTotals(since: string): RideTotals | undefined {
   const rider = useOwnRiderSummary();
   const pendingRides = listPendingRides(useOutboxEntries(), rider);
   const { data } = useQuery({
-    queryKey: rideQueryKeys.totals(since),
+    queryKey: rideQueryKeys.totalsSince(since),
     queryFn: () => api.call(rideEndpoints.getOwnTotals, { query: { since } }),
   });
   if (!data) return undefined;
