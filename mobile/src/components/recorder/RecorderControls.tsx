@@ -3,14 +3,16 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useRecorderStatus } from '@/hooks/useActiveRide';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useLocationAccess } from '@/hooks/useLocation';
-import { GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 const BUTTONS = {
   start: { icon: 'play', appearance: 'highlighted' },
@@ -29,8 +31,32 @@ const COMMANDS_BY_STATUS = {
   stopped: ['resume', 'save'],
 } satisfies Record<string, Command[]>;
 
-export function RecorderControls(): ReactNode {
+interface CommandButtonsProps {
+  commands: readonly Command[];
+  onCommand: (command: Command) => void;
+}
+
+function CommandButtons({ commands, onCommand }: CommandButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const guardStyle = useDoubleTapGuard();
+  const isIconAbove = useIsNarrowScreen() && commands.length > 1;
+  return (
+    <PageFooter style={[styles.row, guardStyle]}>
+      {commands.map((command) => (
+        <ActionButton
+          key={command}
+          {...BUTTONS[command]}
+          size="glove"
+          label={t(`recorder.commands.${command}`)}
+          onPress={() => onCommand(command)}
+          style={[styles.button, isIconAbove && styles.iconAbove]}
+        />
+      ))}
+    </PageFooter>
+  );
+}
+
+export function RecorderControls(): ReactNode {
   const { recorder, services } = useAccountRuntime();
   const status = useRecorderStatus();
   const { requestAccess } = useLocationAccess();
@@ -51,23 +77,11 @@ export function RecorderControls(): ReactNode {
   }
   const { mutate } = useMutation({ mutationFn: runCommand, onError: useErrorToast() });
 
-  return (
-    <View style={styles.row}>
-      {COMMANDS_BY_STATUS[status].map((command) => (
-        <ActionButton
-          key={command}
-          {...BUTTONS[command]}
-          size="glove"
-          label={t(`recorder.commands.${command}`)}
-          onPress={() => mutate(command)}
-          style={styles.button}
-        />
-      ))}
-    </View>
-  );
+  return <CommandButtons key={status} commands={COMMANDS_BY_STATUS[status]} onCommand={mutate} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.x3, padding: GUTTER },
+  row: { flexDirection: 'row' },
   button: { flex: 1 },
+  iconAbove: { flexDirection: 'column', gap: 0, paddingVertical: 0 },
 });

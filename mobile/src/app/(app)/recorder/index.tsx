@@ -62,7 +62,8 @@ export default function RecorderScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { flexShrink: 1 },
+  // The margin lays the footer's rule over the one beneath the figures.
+  panel: { flexShrink: 1, marginBottom: -1 },
   notices: {
     gap: SPACE.x2,
     paddingHorizontal: GUTTER,
