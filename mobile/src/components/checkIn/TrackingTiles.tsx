@@ -16,13 +16,20 @@ import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { CHECK_IN_APPEARANCES, LINK_APPEARANCES } from './statusAppearances';
 
-interface TileProps extends StatusAppearance {
+interface TileContent extends StatusAppearance {
   label: string;
   value: string;
   onPress: () => void;
 }
 
-function Tile({ icon, tone, label, value, onPress }: TileProps): ReactNode {
+function Tile({
+  icon,
+  tone,
+  label,
+  value,
+  onPress,
+  isCompact,
+}: TileContent & { isCompact: boolean }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
@@ -32,9 +39,9 @@ function Tile({ icon, tone, label, value, onPress }: TileProps): ReactNode {
     <Touchable
       label={`${label}: ${value}`}
       onPress={onPress}
-      style={[styles.tile, isNarrow && styles.narrow, tint]}
+      style={[styles.tile, isCompact && styles.compact, tint]}
     >
-      <Typography variant="label" color="textSubtle">
+      <Typography variant={isNarrow ? 'condensedLabel' : 'label'} color="textSubtle">
         {label}
       </Typography>
       <View style={styles.valueRow}>
@@ -53,41 +60,44 @@ function Tile({ icon, tone, label, value, onPress }: TileProps): ReactNode {
   );
 }
 
-function CheckInTile(): ReactNode {
+function useCheckInTile(): TileContent {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const checkIn = useCheckIn();
-  const tileProps = { label: t('checkIn.title'), onPress: () => router.push('/check-in') };
-  if (!checkIn) return <Tile {...tileProps} icon="clock" tone="neutral" value={t('checkIn.off')} />;
+  const action = { label: t('checkIn.title'), onPress: () => router.push('/check-in') };
+  if (!checkIn) return { ...action, icon: 'clock', tone: 'neutral', value: t('checkIn.off') };
   const time = formatter.formatDate(checkIn.arriveByMs, 'time');
   const value = t(`checkIn.status.${checkIn.status}.summary`, { time });
-  return <Tile {...tileProps} {...CHECK_IN_APPEARANCES[checkIn.status]} value={value} />;
+  return { ...action, ...CHECK_IN_APPEARANCES[checkIn.status], value };
 }
 
-function LinkTile(): ReactNode {
+function useLinkTile(): TileContent {
   const { t } = useTranslation();
   const status = getLinkStatus(useTrackingLink());
-  return (
-    <Tile
-      {...LINK_APPEARANCES[status]}
-      label={t('checkIn.link.title')}
-      value={t(`checkIn.link.${status}.summary`)}
-      onPress={() => router.push('/live-link')}
-    />
-  );
+  return {
+    ...LINK_APPEARANCES[status],
+    label: t('checkIn.link.title'),
+    value: t(`checkIn.link.${status}.summary`),
+    onPress: () => router.push('/live-link'),
+  };
 }
 
-/** The recorder's two tiles, which fill the row or the column that holds them. */
-export function TrackingTiles(): ReactNode {
+export function TrackingTiles({ direction }: { direction: 'row' | 'column' }): ReactNode {
+  const styles = useStyles();
+  const isCompact = useIsNarrowScreen() && direction === 'column';
   return (
-    <>
-      <CheckInTile />
-      <LinkTile />
-    </>
+    <View style={styles[direction]}>
+      <Tile {...useCheckInTile()} isCompact={isCompact} />
+      <Tile {...useLinkTile()} isCompact={isCompact} />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // As wide as the figure beneath it, unless its text needs more.
+  column: { minWidth: '33.4%', maxWidth: '50%' },
+  // The margin hides the first tile's left rule.
+  row: { flex: 1, flexDirection: 'row', marginLeft: -1 },
   tile: {
     flex: 1,
     justifyContent: 'center',
@@ -98,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  narrow: { paddingLeft: SPACE.x3 },
+  compact: { paddingLeft: SPACE.x3 },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flexShrink: 1 },
 }));

@@ -19,11 +19,17 @@ import { BaseMap } from './BaseMap';
 
 const SOUTHEAST_ASIA_CAMERA: MapCamera = { center: { lat: 6, lng: 110 }, zoom: 4 };
 const FIT_PADDING = 36;
+const MIN_FIT_HEIGHT_RATIO = 0.65;
+
+/** The edges of the map that controls cover. */
+interface MapInsets {
+  topInset?: number;
+  bottomInset?: number;
+  sideInset?: number;
+}
 
 /** What the map shows until the rider moves it: a fixed camera, or all of some positions. */
-type MapFocus =
-  | MapCamera
-  | { positions: readonly LatLng[]; topInset?: number; bottomInset?: number; sideInset?: number };
+type MapFocus = (MapCamera | { positions: readonly LatLng[] }) & MapInsets;
 
 interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circles'>> {
   markers?: readonly MapMarker[] | ((zoom: number) => readonly MapMarker[]);
@@ -43,12 +49,14 @@ interface RouteMapProps extends Partial<Pick<MapRendererProps, 'lines' | 'circle
 }
 
 function resolveFocus(focus: MapFocus, { width, height }: ScreenSize): MapCamera {
-  if ('center' in focus) return focus;
-  const { positions, topInset = 0, bottomInset = 0, sideInset = 0 } = focus;
-  const camera = fitCamera(positions, {
+  const { topInset = 0, bottomInset = 0, sideInset = 0 } = focus;
+  const freeHeight = height - topInset - bottomInset;
+  const fitSize = {
     width: width - 2 * (FIT_PADDING + sideInset),
-    height: height - 2 * FIT_PADDING - topInset - bottomInset,
-  });
+    // On a short map, the full padding would leave no height for the positions.
+    height: Math.max(freeHeight - 2 * FIT_PADDING, freeHeight * MIN_FIT_HEIGHT_RATIO),
+  };
+  const camera = 'center' in focus ? focus : fitCamera(focus.positions, fitSize);
   return camera
     ? moveCamera(camera, { x: 0, y: (topInset - bottomInset) / 2 }, 1)
     : SOUTHEAST_ASIA_CAMERA;

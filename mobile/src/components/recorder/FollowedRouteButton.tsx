@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TARGET_SIZE.glove,
     marginRight: 'auto',
     // Clear of the scale bar and of Google's logo.
-    paddingBottom: SPACE.x3,
+    paddingBottom: SPACE.x4,
   },
   pill: {
     flexDirection: 'row',

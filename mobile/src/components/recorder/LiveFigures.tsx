@@ -11,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 interface LiveFiguresProps {
@@ -27,6 +28,8 @@ export function LiveFigures({ ride, showsSpeed }: LiveFiguresProps): ReactNode {
   const recording = ride?.recording;
   const timerEndMs = ride?.status === 'interrupted' ? ride.recording.lastEventAtMs : nowMs;
   const speedText = formatter.formatNumber(recording ? getCurrentSpeedKmh(recording, nowMs) : 0);
+  const speedUnit = t('common.units.kmh');
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View>
@@ -35,18 +38,21 @@ export function LiveFigures({ ride, showsSpeed }: LiveFiguresProps): ReactNode {
           <View
             accessible
             role="group"
-            aria-label={`${t('recorder.speed')}: ${speedText} ${t('common.units.kmh')}`}
+            aria-label={`${t('recorder.speed')}: ${speedText} ${speedUnit}`}
             style={styles.speed}
           >
-            <Typography variant="label" color="textSubtle" style={styles.speedLabel}>
-              {t('recorder.speed')}
+            {/* On a narrow screen, three digits leave no room for the unit beside them. */}
+            <Typography
+              variant={isNarrow ? 'condensedLabel' : 'label'}
+              color="textSubtle"
+              style={styles.speedLabel}
+            >
+              {isNarrow ? `${t('recorder.speed')} · ${speedUnit}` : t('recorder.speed')}
             </Typography>
-            <Figure variant="hero" value={speedText} unit={t('common.units.kmh')} />
+            <Figure variant="hero" value={speedText} unit={isNarrow ? undefined : speedUnit} />
           </View>
         )}
-        <View style={showsSpeed ? styles.tileColumn : styles.tileRow}>
-          <TrackingTiles />
-        </View>
+        <TrackingTiles direction={showsSpeed ? 'column' : 'row'} />
       </View>
       <FigureColumns
         columns={[
@@ -74,11 +80,8 @@ export function LiveFigures({ ride, showsSpeed }: LiveFiguresProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  tileColumn: { flex: 1 },
-  // The margin hides the first tile's left rule.
-  tileRow: { flex: 1, flexDirection: 'row', marginLeft: -1 },
   speed: {
-    flex: 2,
+    flex: 1,
     alignItems: 'center',
     paddingTop: SPACE.x3,
     borderBottomWidth: 1,

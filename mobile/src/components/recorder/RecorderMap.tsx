@@ -1,5 +1,5 @@
 import { getLiveSegments } from '@kelok/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,23 +12,22 @@ import { useFollowedRoute } from '@/hooks/queries/useSavedRoutes';
 import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
 import { navigateBack } from '@/lib/navigateBack';
 import type { ActiveRide } from '@/lib/recorder/RideRecorder';
-import { SPACE } from '@/theme/metrics';
+import { SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { FollowedRouteButton } from './FollowedRouteButton';
 import { RecorderStatusPill } from './RecorderStatusPill';
 
 const FOLLOW_ZOOM = 14;
-const STATUS_PILLS_HEIGHT = 72;
-const ROUTE_BUTTON_HEIGHT = 44;
-const MIN_HEIGHT = 216;
+const ROUTE_BUTTON_HEIGHT = 56;
 /** Fits three controls down the left edge: minimize, the group ride and the followed route. */
-const MIN_HEIGHT_WITH_ROUTE = 242;
+const MIN_HEIGHT_WITH_ROUTE = 256;
 
 export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [topBarHeight, setTopBarHeight] = useState(0);
   const { access, problem } = useLocationAccess();
   const currentFix = useCurrentFix();
   const position = ride?.recording.lastFix ?? currentFix;
@@ -37,20 +36,15 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const routeSegments = route?.segments ?? [];
   // Before Start, a followed route is shown whole.
   const isCenteredOnRider = !!position && (ride !== null || route === null);
+  const target = isCenteredOnRider
+    ? { center: position, zoom: FOLLOW_ZOOM }
+    : { positions: routeSegments.flat() };
 
   return (
-    <View style={{ flex: 1, minHeight: route ? insets.top + MIN_HEIGHT_WITH_ROUTE : MIN_HEIGHT }}>
+    <View style={[styles.map, route && { minHeight: insets.top + MIN_HEIGHT_WITH_ROUTE }]}>
       <RouteMap
         style={StyleSheet.absoluteFill}
-        focus={
-          isCenteredOnRider
-            ? { center: position, zoom: FOLLOW_ZOOM }
-            : {
-                positions: routeSegments.flat(),
-                topInset: insets.top + STATUS_PILLS_HEIGHT,
-                bottomInset: ROUTE_BUTTON_HEIGHT,
-              }
-        }
+        focus={{ ...target, topInset: topBarHeight, bottomInset: route ? ROUTE_BUTTON_HEIGHT : 0 }}
         lines={[
           { id: 'followed', segments: routeSegments, color: colors.highlight },
           { id: 'live', segments, color: colors.accent },
@@ -60,7 +54,10 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
         controls={<SosButton size="glove" />}
         controlSize="glove"
       />
-      <View style={[styles.topBar, { top: insets.top + SPACE.x3 }]}>
+      <View
+        style={[styles.topBar, { paddingTop: insets.top + SPACE.x3 }]}
+        onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}
+      >
         <IconButton
           icon="chevron-down"
           label={t('recorder.minimize')}
@@ -79,12 +76,13 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  map: { flexGrow: 1 },
   topBar: {
-    position: 'absolute',
-    left: SPACE.x4,
-    right: SPACE.x4,
     flexDirection: 'row',
     gap: SPACE.x3,
+    paddingHorizontal: SPACE.x4,
+    // Keeps the map tall enough for SOS beneath the statuses, however many lines they take.
+    marginBottom: TARGET_SIZE.glove + SPACE.x8,
     pointerEvents: 'box-none',
   },
   statuses: { flex: 1, alignItems: 'flex-end', gap: SPACE.x2, pointerEvents: 'box-none' },

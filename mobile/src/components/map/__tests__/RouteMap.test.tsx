@@ -1,4 +1,5 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
+import { getScreenPoint } from '@kelok/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -25,8 +26,8 @@ beforeEach(async () => {
   };
 });
 
-function renderMap() {
-  renderOnPhone(phone, <RouteMap focus={FOCUS} lines={[LINE]} style={null} />);
+function renderMap(focus = FOCUS) {
+  renderOnPhone(phone, <RouteMap focus={focus} lines={[LINE]} style={null} />);
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
 }
 
@@ -91,4 +92,19 @@ test.each([
   await holdConnection(true, durationMs);
 
   expect(screen.queryByTestId('online-map') !== null).toBe(expected);
+});
+
+test('centres a fixed camera in the part of the map below topInset', () => {
+  renderMap({ ...FOCUS, topInset: 100 });
+
+  const { camera, size } = screen.getByTestId('online-map').props;
+  expect(getScreenPoint(FOCUS.center, camera, size).y).toBeCloseTo(250);
+});
+
+test('keeps a route legible when the insets leave less height than the padding', () => {
+  renderMap({ positions: LINE.segments[0], topInset: 340 });
+
+  const { camera, size } = screen.getByTestId('online-map').props;
+  const [south, north] = LINE.segments[0].map((end) => getScreenPoint(end, camera, size).y);
+  expect(south - north).toBeGreaterThan(30);
 });
