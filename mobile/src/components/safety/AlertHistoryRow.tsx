@@ -91,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACE.x2,
+    gap: SPACE.x1,
   },
   results: {
     marginTop: SPACE.x2,

@@ -15,7 +15,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { getAlertStatus, listRecipientStatuses } from '@/lib/safety/alertStatus';
 import type { LocalAlert } from '@/lib/safety/localAlert';
-import { GUTTER, SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 
 import { AlertStatusHeader } from './AlertStatusHeader';
 import { AmbulanceButton } from './AmbulanceButton';
@@ -45,12 +45,14 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
         eyebrow={formatter.formatDate(alert.createdAtMs, 'time')}
         title={t(`safety.kinds.${alert.kind}`)}
         actions={
-          <IconButton
-            icon="chevron-down"
-            label={t('safety.hideAlert')}
-            size="glove"
-            onPress={hideAlert}
-          />
+          <View style={styles.hideButton}>
+            <IconButton
+              icon="chevron-down"
+              label={t('safety.hideAlert')}
+              size="glove"
+              onPress={hideAlert}
+            />
+          </View>
         }
       />
       <ScrollView contentContainerStyle={styles.content}>
@@ -111,5 +113,7 @@ export function AlertStatusPage({ alert }: { alert: LocalAlert }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The header has room for a finger-sized action, so this one extends beside the eyebrow.
+  hideButton: { marginTop: TARGET_SIZE.finger - TARGET_SIZE.glove },
   content: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
 });

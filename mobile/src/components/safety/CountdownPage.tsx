@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useEmergencyContacts } from '@/hooks/queries/useEmergencyContacts';
 import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { CountdownRing } from './CountdownRing';
@@ -29,6 +30,7 @@ export function CountdownPage({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const count = useEmergencyContacts()?.length;
   const title = t('safety.countdown.title');
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -63,9 +65,9 @@ export function CountdownPage({
         <Touchable
           label={t('safety.countdown.cancel')}
           onPress={onCancel}
-          style={[styles.button, styles.cancel]}
+          style={[styles.button, styles.cancel, isNarrow && styles.narrowCancel]}
         >
-          <Typography variant="title" color="ink" align="center">
+          <Typography variant={isNarrow ? 'heading' : 'title'} color="ink" align="center">
             {t('safety.countdown.cancel')}
           </Typography>
         </Touchable>
@@ -86,8 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-evenly',
     gap: SPACE.x2,
-    paddingHorizontal: SPACE.x8,
-    paddingVertical: SPACE.x2,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x3,
   },
   actions: { gap: SPACE.x4, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   button: {
@@ -99,4 +101,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER.sheet,
   },
   cancel: { minHeight: 112, backgroundColor: colors.onEmergency },
+  narrowCancel: { minHeight: 88 },
 }));

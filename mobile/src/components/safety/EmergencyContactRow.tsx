@@ -18,11 +18,11 @@ export function EmergencyContactRow({ contact }: { contact: EmergencyContact }):
   const { t } = useTranslation();
   const styles = useStyles();
   const entry = useFirstOutboxEntry(contact.id);
-  const details = `${formatPhoneNumber(contact.phoneE164)} · ${LANGUAGE_NAMES[contact.language]}`;
+  const details = [formatPhoneNumber(contact.phoneE164), LANGUAGE_NAMES[contact.language]];
   return (
     <View style={styles.container}>
       <Touchable
-        label={`${contact.name}, ${details}`}
+        label={`${contact.name}, ${details.join(' · ')}`}
         onPress={() =>
           router.push({ pathname: '/safety/contact', params: { contactId: contact.id } })
         }
@@ -33,9 +33,13 @@ export function EmergencyContactRow({ contact }: { contact: EmergencyContact }):
           <Typography variant="subheading" numberOfLines={2}>
             {contact.name}
           </Typography>
-          <Typography variant="caption" color="textSubtle">
-            {details}
-          </Typography>
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <Typography key={detail} variant="caption" color="textSubtle">
+                {detail}
+              </Typography>
+            ))}
+          </View>
           {entry && !entry.failure && (
             <Typography variant="captionStrong" color="accent">
               {t('safety.contacts.waiting')}
@@ -58,4 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3 },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x3 },
 }));

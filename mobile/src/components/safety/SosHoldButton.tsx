@@ -1,7 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -13,8 +12,8 @@ import { CORNER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ProgressRing } from './ProgressRing';
+import { RingFrame } from './RingFrame';
 
-const SCREEN_HEIGHT_RATIO = 0.34;
 const FRAME_INTERVAL_MS = 33;
 
 /** Fills from the moment that it is mounted. */
@@ -45,50 +44,53 @@ export function SosHoldButton(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hold, isTestMode } = useSosStore();
-  const size = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_RATIO);
   const ringColor = isTestMode ? 'accent' : 'statusError';
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      {hold ? (
-        <FillingRing size={size} color={ringColor} />
-      ) : (
-        <ProgressRing size={size} progress={0} color={ringColor} trackColor="divider" />
+    <RingFrame>
+      {(size) => (
+        <>
+          {hold ? (
+            <FillingRing size={size} color={ringColor} />
+          ) : (
+            <ProgressRing size={size} progress={0} color={ringColor} trackColor="divider" />
+          )}
+          <Touchable
+            label={t(isTestMode ? 'safety.sos.sendTest' : 'safety.sos.send')}
+            accessibilityHint={t('safety.sos.accessibilityHint')}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={() => startHold('automatic')}
+            onAccessibilityTap={() => startHold('automatic')}
+            // A shaking hand drifts.
+            pressRetentionOffset={TARGET_SIZE.glove}
+            onPressIn={() => startHold('touch')}
+            onPressOut={releaseTouch}
+            style={[styles.button, isTestMode && styles.testButton]}
+          >
+            <Typography
+              variant="hero"
+              color="onEmergency"
+              style={{ fontSize: size * 0.27, lineHeight: size * 0.37 }}
+            >
+              {t('safety.sos.title')}
+            </Typography>
+            {isTestMode && (
+              <Typography variant="eyebrow" color="highlight" style={styles.testLabel}>
+                {t('safety.sos.testMode')}
+              </Typography>
+            )}
+          </Touchable>
+        </>
       )}
-      <Touchable
-        label={t(isTestMode ? 'safety.sos.sendTest' : 'safety.sos.send')}
-        accessibilityHint={t('safety.sos.accessibilityHint')}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => startHold('automatic')}
-        onAccessibilityTap={() => startHold('automatic')}
-        // A shaking hand drifts.
-        pressRetentionOffset={TARGET_SIZE.glove}
-        onPressIn={() => startHold('touch')}
-        onPressOut={releaseTouch}
-        style={[styles.button, isTestMode && styles.testButton]}
-      >
-        <Typography
-          variant="hero"
-          color="onEmergency"
-          style={{ fontSize: size * 0.27, lineHeight: size * 0.37 }}
-        >
-          {t('safety.sos.title')}
-        </Typography>
-        {isTestMode && (
-          <Typography variant="eyebrow" color="highlight" style={styles.testLabel}>
-            {t('safety.sos.testMode')}
-          </Typography>
-        )}
-      </Touchable>
-    </View>
+    </RingFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  ring: { padding: 22 },
   button: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    margin: 22,
     borderRadius: CORNER.pill,
     backgroundColor: colors.emergency,
   },

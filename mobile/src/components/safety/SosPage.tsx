@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
+import { PageFooter } from '@/components/ui/PageFooter';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -97,7 +98,7 @@ export function SosPage(): ReactNode {
           onChange={(isOn) => useSosStore.setState({ isTestMode: isOn, hold: null })}
         />
       </ScrollView>
-      <View style={styles.actions}>
+      <PageFooter>
         {hold === 'automatic' ? (
           <ActionButton
             label={t('common.cancel')}
@@ -107,7 +108,7 @@ export function SosPage(): ReactNode {
         ) : (
           <AmbulanceButton appearance="outlined" />
         )}
-      </View>
+      </PageFooter>
       {testAlert && (
         <Sheet title={t('safety.test.title')} onClose={() => setTestAlert(null)}>
           <TestPreview alert={testAlert} />
@@ -119,13 +120,14 @@ export function SosPage(): ReactNode {
 
 const styles = StyleSheet.create({
   holdArea: {
-    flexGrow: 1,
+    flex: 1,
+    minHeight: 240,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.x3,
     padding: SPACE.x3,
   },
-  details: { flexGrow: 0 },
+  // The margin lays the footer's rule over the one beneath the switch.
+  details: { flexGrow: 0, marginBottom: -1 },
   detailsContent: { gap: SPACE.x2, paddingHorizontal: GUTTER },
-  actions: { gap: SPACE.x2, paddingHorizontal: GUTTER, paddingVertical: SPACE.x4 },
 });
