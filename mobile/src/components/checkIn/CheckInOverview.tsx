@@ -13,6 +13,7 @@ import { isConfirmed } from '@/lib/checkIn/localCheckIn';
 import { navigateBack } from '@/lib/navigateBack';
 import { requestConfirmation } from '@/store/confirmationStore';
 
+import { ArrivalTimeCard } from './ArrivalTimeCard';
 import { CheckInAnswers } from './CheckInAnswers';
 import { CheckInSchedule } from './CheckInSchedule';
 import { CheckInStatusCard } from './CheckInStatusCard';
@@ -70,6 +71,7 @@ export function CheckInOverview({ checkIn }: { checkIn: CurrentCheckIn }): React
       {/* With no ride recording, retries stop when the screen goes off. */}
       {!isConfirmed(checkIn) && <KeepAwake />}
       <CheckInStatusCard checkIn={checkIn} />
+      {status === 'armed' && <ArrivalTimeCard arriveByMs={arriveByMs} />}
       {status === 'overdue' && confirmed?.alert && <AlertResults alert={confirmed.alert} />}
       {state === 'armed' && status !== 'overdue' && (
         <>

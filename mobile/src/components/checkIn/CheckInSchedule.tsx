@@ -4,21 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LockScreenNotice } from '@/components/safety/LockScreenNotice';
+import { createRowStyle } from '@/components/ui/createRowStyle';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Typography } from '@/components/ui/Typography';
 import { useEmergencyContacts } from '@/hooks/queries/useEmergencyContacts';
 import { useFormatter } from '@/hooks/useFormatter';
-import { SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-function ScheduleRow({ timeMs, text }: { timeMs: number; text: string }): ReactNode {
+interface ScheduleRowProps {
+  icon: IconName;
+  timeMs: number;
+  text: string;
+}
+
+function ScheduleRow({ icon, timeMs, text }: ScheduleRowProps): ReactNode {
   const formatter = useFormatter();
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
-      <Typography variant="subheading" style={styles.time}>
-        {formatter.formatDate(timeMs, 'time')}
-      </Typography>
-      <Typography style={styles.text}>{text}</Typography>
+      <IconTile icon={icon} />
+      <View style={styles.text}>
+        <Typography variant="subheading">{formatter.formatDate(timeMs, 'time')}</Typography>
+        <Typography>{text}</Typography>
+      </View>
     </View>
   );
 }
@@ -31,9 +40,14 @@ export function CheckInSchedule({ arriveByMs }: { arriveByMs: number }): ReactNo
     <>
       <LockScreenNotice message={t('checkIn.notificationsOff')} />
       <View>
-        <ScheduleRow timeMs={arriveByMs - REMINDER_LEAD_MS} text={t('checkIn.schedule.early')} />
-        <ScheduleRow timeMs={arriveByMs} text={t('checkIn.schedule.due')} />
         <ScheduleRow
+          icon="bell"
+          timeMs={arriveByMs - REMINDER_LEAD_MS}
+          text={t('checkIn.schedule.early')}
+        />
+        <ScheduleRow icon="flag" timeMs={arriveByMs} text={t('checkIn.schedule.due')} />
+        <ScheduleRow
+          icon="message-square"
           timeMs={arriveByMs + OVERDUE_DELAY_MS}
           text={
             names ? t('checkIn.schedule.overdue', { names }) : t('safety.status.no_contacts.title')
@@ -48,14 +62,6 @@ export function CheckInSchedule({ arriveByMs }: { arriveByMs: number }): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: SPACE.x3,
-    paddingVertical: SPACE.x3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  time: { minWidth: 52 },
+  row: createRowStyle(colors),
   text: { flex: 1 },
 }));

@@ -122,7 +122,7 @@ export function DiscoverMap({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { height: '38%', minHeight: 190 },
+  container: { flex: 1, minHeight: 190 },
   toolbar: {
     position: 'absolute',
     top: SPACE.x3,

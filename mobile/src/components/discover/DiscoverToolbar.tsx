@@ -11,6 +11,7 @@ import { useFieldBoxStyles } from '@/components/ui/useFieldBoxStyles';
 import { usePlaceLabel, type Place } from '@/hooks/usePlace';
 import { countFilters, type DiscoverCriteria } from '@/lib/rides/discoverCriteria';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 interface DiscoverToolbarProps {
   place: Place;
@@ -27,6 +28,7 @@ export function DiscoverToolbar({
 }: DiscoverToolbarProps): ReactNode {
   const { t } = useTranslation();
   const boxStyles = useFieldBoxStyles();
+  const isNarrow = useIsNarrowScreen();
   const placeLabel = usePlaceLabel(place);
   const radiusLabel = `${criteria.radiusKm} ${t('common.units.km')}`;
   return (
@@ -37,11 +39,13 @@ export function DiscoverToolbar({
         style={[boxStyles.box, styles.place]}
       >
         <Icon name="map-pin" size={18} color="accent" />
-        <Typography variant="bodyStrong" numberOfLines={1} style={styles.placeLabel}>
-          {placeLabel}
-        </Typography>
-        <Typography color="textSubtle">{radiusLabel}</Typography>
-        <Icon name="chevron-down" size={18} color="textSubtle" />
+        <View style={styles.labels}>
+          <Typography variant="bodyStrong" numberOfLines={1}>
+            {placeLabel}
+          </Typography>
+          <Typography color="textSubtle">{radiusLabel}</Typography>
+        </View>
+        {!isNarrow && <Icon name="chevron-down" size={18} color="textSubtle" />}
       </Touchable>
       <FilterButton activeCount={countFilters(criteria.filters)} onPress={onFiltersPress} />
     </View>
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     gap: SPACE.x2,
     paddingHorizontal: SPACE.x3,
   },
-  placeLabel: { flexShrink: 1 },
+  labels: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x2 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { PlacePicker } from '@/components/location/PlacePicker';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -48,12 +49,14 @@ export function DiscoverView({ criteria, onChange }: DiscoverViewProps): ReactNo
           }
         />
       ) : (
-        <StatusMessage
-          icon="compass"
-          title={t('rides.discover.placeTitle')}
-          message={t('rides.discover.placeMessage')}
-          action={{ label: t('places.choose'), onPress: () => setOpenSheet('place') }}
-        />
+        <ScrollView contentContainerStyle={styles.prompt}>
+          <StatusMessage
+            icon="compass"
+            title={t('rides.discover.placeTitle')}
+            message={t('rides.discover.placeMessage')}
+            action={{ label: t('places.choose'), onPress: () => setOpenSheet('place') }}
+          />
+        </ScrollView>
       )}
       {openSheet === 'place' && (
         <PlacePicker
@@ -73,3 +76,7 @@ export function DiscoverView({ criteria, onChange }: DiscoverViewProps): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1 },
+});

@@ -12,6 +12,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useFreeByteCount, useOfferedRegionsQuery } from '@/hooks/queries/useMapRegions';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createByteFigure } from '@/i18n/formatByteCount';
 import { listRegionItems, type OfflineMapsState, type RegionItem } from '@/lib/maps/regionState';
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -56,7 +57,7 @@ export function RegionList(): ReactNode {
   const query = useOfferedRegionsQuery();
   const state = useStore(useAccountRuntime().offlineMaps.store);
   const items = listRegionItems(query.data ?? [], state);
-  const refetchRegions = (): void => void query.refetch();
+  const refreshProps = usePullToRefresh(query);
 
   if (query.data && items.length === 0) {
     return (
@@ -64,14 +65,14 @@ export function RegionList(): ReactNode {
         icon="map"
         title={t('maps.emptyTitle')}
         message={t('maps.emptyMessage')}
-        action={{ label: t('common.checkAgain'), onPress: refetchRegions }}
+        action={{ label: t('common.checkAgain'), onPress: refreshProps.onRefresh }}
       />
     );
   }
   return (
     <ScrollView
       contentContainerStyle={styles.content}
-      refreshControl={<RefreshControl refreshing={false} onRefresh={refetchRegions} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
     >
       <StorageFigures {...state} />
       <Typography color="textSubtle" style={styles.paragraph}>

@@ -47,6 +47,11 @@ export function RegionRow({ item }: { item: RegionItem }): ReactNode {
   const styles = useStyles();
   const status = useStatusLine(item);
   const { region, installed, download } = item;
+  const statusLine = (
+    <Typography variant="caption" color={status.color}>
+      {status.text}
+    </Typography>
+  );
   const summary = (
     <>
       <View style={[styles.tile, installed && styles.installedTile]}>
@@ -54,9 +59,7 @@ export function RegionRow({ item }: { item: RegionItem }): ReactNode {
       </View>
       <View style={styles.text}>
         <Typography variant="subheading">{region.name}</Typography>
-        <Typography variant="caption" color={status.color}>
-          {status.text}
-        </Typography>
+        {!download && statusLine}
       </View>
     </>
   );
@@ -76,7 +79,12 @@ export function RegionRow({ item }: { item: RegionItem }): ReactNode {
         )}
         <RegionActions {...item} />
       </View>
-      {download && <DownloadProgress download={download} />}
+      {download && (
+        <View style={styles.download}>
+          {statusLine}
+          <DownloadProgress download={download} />
+        </View>
+      )}
     </View>
   );
 }
@@ -90,7 +98,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   heading: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.x3 },
-  text: { flex: 1 },
+  text: { flex: 1, marginRight: SPACE.x2 },
+  download: { gap: SPACE.x2 },
   tile: {
     width: REGION_TILE_SIZE,
     height: REGION_TILE_SIZE,

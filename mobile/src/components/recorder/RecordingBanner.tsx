@@ -2,13 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { Typography } from '@/components/ui/Typography';
+import { TabBanner } from '@/components/rides/TabBanner';
 import { useActiveRide } from '@/hooks/useActiveRide';
 import { useFormatter } from '@/hooks/useFormatter';
-import { GUTTER, SPACE } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
 
 const STATUS_ICONS = {
   recording: 'disc',
@@ -21,38 +17,17 @@ const STATUS_ICONS = {
 export function RecordingBanner(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const styles = useStyles();
   const ride = useActiveRide();
   if (!ride) return null;
 
-  const statusText = t(`recorder.banner.${ride.status}`);
-  const distanceText = `${formatter.formatKilometers(ride.recording.stats.distanceM)} ${t('common.units.km')}`;
+  const distance = formatter.formatKilometers(ride.recording.stats.distanceM);
   return (
-    <Touchable
-      label={`${statusText}, ${distanceText}`}
+    <TabBanner
+      icon={STATUS_ICONS[ride.status]}
+      tone="highlight"
+      title={t(`recorder.banner.${ride.status}`)}
+      value={`${distance} ${t('common.units.km')}`}
       onPress={() => router.push('/recorder')}
-      style={styles.banner}
-    >
-      <Icon name={STATUS_ICONS[ride.status]} size={18} color="onHighlight" />
-      <Typography variant="bodyStrong" color="onHighlight" style={styles.status}>
-        {statusText}
-      </Typography>
-      <Typography variant="subheading" color="onHighlight">
-        {distanceText}
-      </Typography>
-      <Icon name="chevron-up" color="onHighlight" />
-    </Touchable>
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x2,
-    minHeight: 56,
-    paddingHorizontal: GUTTER,
-    backgroundColor: colors.highlight,
-  },
-  status: { flex: 1 },
-}));

@@ -10,6 +10,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { useRecorderStatus } from '@/hooks/useActiveRide';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 /** It names crash detection only when a crash would reach a contact. */
@@ -33,6 +34,7 @@ function ProtectionCaption(): ReactNode {
 export function StartRideCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const status = useRecorderStatus();
   const title = t(status === 'idle' ? 'recorder.startRide' : 'recorder.backToRide');
   return (
@@ -41,7 +43,7 @@ export function StartRideCard(): ReactNode {
         <Typography variant="label" color="onInkSubtle">
           {t(`recorder.status.${status}`)}
         </Typography>
-        <Typography variant="heading" color="onInk">
+        <Typography variant={isNarrow ? 'smallHeading' : 'heading'} color="onInk">
           {title}
         </Typography>
         <ProtectionCaption />

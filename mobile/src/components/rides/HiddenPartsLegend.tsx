@@ -35,6 +35,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACE.x2,
     minHeight: TARGET_SIZE.finger,
     paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.x2,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },

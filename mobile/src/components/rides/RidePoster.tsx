@@ -86,7 +86,7 @@ export function RidePoster({ title, view, width, ref }: RidePosterProps): ReactN
       <PosterRoute view={view} width={width} />
       <View style={styles.body}>
         <View style={styles.byline}>
-          <Typography variant="eyebrow" color="onInkSubtle" style={styles.column}>
+          <Typography variant="eyebrow" color="onInkSubtle" style={styles.date}>
             {formatter.formatDate(view.startedAt, 'long')}
           </Typography>
           <Typography variant="eyebrow" color="highlight">
@@ -124,11 +124,13 @@ const useStyles = createThemedStyles((colors) => ({
   byline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3 },
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACE.x2,
     marginTop: SPACE.x2,
     paddingTop: SPACE.x3,
     borderTopWidth: 2,
     borderTopColor: colors.highlight,
   },
-  column: { flex: 1, justifyContent: 'space-between' },
+  date: { flex: 1 },
+  column: { flexGrow: 1 },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { PageFooter } from '@/components/ui/PageFooter';
 import {
   useDeleteRouteMutation,
@@ -14,10 +15,12 @@ import {
 import { useErrorToast } from '@/hooks/useErrorText';
 import type { SavedRoute } from '@/lib/rides/savedRoute';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 /** The bar at the foot of a route: keep it on the phone, or follow it in the recorder. */
 export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const onError = useErrorToast();
   const { data: savedRoutes = [] } = useSavedRoutesQuery();
   const saving = useSaveRouteMutation();
@@ -30,14 +33,18 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
     else saving.mutate(route, { onError });
   }
 
+  const saveProps = {
+    label: t(isSaved ? 'rides.saved.saved' : 'common.save'),
+    icon: isSaved ? 'check' : 'bookmark',
+    onPress: toggleSaved,
+  } as const;
   return (
     <PageFooter style={styles.bar}>
-      <ActionButton
-        label={t(isSaved ? 'rides.saved.saved' : 'common.save')}
-        icon={isSaved ? 'check' : 'bookmark'}
-        appearance="outlined"
-        onPress={toggleSaved}
-      />
+      {isNarrow ? (
+        <IconButton {...saveProps} appearance="floating" />
+      ) : (
+        <ActionButton {...saveProps} appearance="outlined" />
+      )}
       <ActionButton
         label={t('rides.saved.follow')}
         icon="navigation"
@@ -52,6 +59,6 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: SPACE.x2, paddingVertical: SPACE.x2 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2, paddingVertical: SPACE.x2 },
   follow: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/ui/BackButton';
@@ -7,12 +7,17 @@ import { Page } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
-export const ROUTE_MAP_HEIGHT = '38%';
+const MAP_HEIGHT_RATIO = 0.38;
+
+export function useRouteMapHeight(): number {
+  return Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+}
 
 export function RouteSkeleton(): ReactNode {
+  const mapHeight = useRouteMapHeight();
   return (
     <>
-      <Skeleton height={320} borderRadius={0} />
+      <Skeleton height={mapHeight} borderRadius={0} />
       <View style={styles.skeletonBody}>
         <Skeleton width="35%" height={12} />
         <Skeleton width="65%" height={28} />

@@ -11,6 +11,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ColorRole } from '@/theme/colors';
 import { GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { RouteOutline } from './RouteOutline';
@@ -25,19 +26,27 @@ export interface RouteCaption {
 
 interface RouteRowProps {
   route: Pick<RideSummary, 'title' | 'outline' | 'distanceM'>;
-  /** A line between the title and the caption. The distance then moves up, to give both room. */
+  /** A line between the title and the caption. */
   description?: string;
   caption: RouteCaption;
   onPress: () => void;
 }
 
+/** The distance moves up beside the title for a description, and beneath it on a narrow screen. */
 export function RouteRow({ route, description, caption, onPress }: RouteRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const distance = useFormatter().formatKilometers(route.distanceM);
   const { icon, text, color = 'textSubtle' } = caption;
   const labelParts = [route.title, `${distance} ${t('common.units.km')}`, description, text];
-  const figure = <Figure variant="smallFigure" value={distance} unit={t('common.units.km')} />;
+  const isNarrow = useIsNarrowScreen();
+  const figure = (
+    <Figure
+      variant={isNarrow ? 'subheading' : 'smallFigure'}
+      value={distance}
+      unit={t('common.units.km')}
+    />
+  );
   return (
     <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <RouteOutline outline={route.outline} size={RIDE_OUTLINE_SIZE} />
@@ -46,22 +55,20 @@ export function RouteRow({ route, description, caption, onPress }: RouteRowProps
           <Typography variant="subheading" numberOfLines={2} style={styles.text}>
             {route.title}
           </Typography>
-          {!!description && figure}
+          {!isNarrow && !!description && figure}
         </View>
-        {!!description && <Typography variant="caption">{description}</Typography>}
+        <View style={styles.details}>
+          {isNarrow && figure}
+          {!!description && <Typography variant="caption">{description}</Typography>}
+        </View>
         <View style={styles.caption}>
           <Icon name={icon} size={13} color={color} />
-          <Typography
-            variant="caption"
-            color={color}
-            numberOfLines={description ? 1 : undefined}
-            style={styles.text}
-          >
+          <Typography variant="caption" color={color} style={styles.text}>
             {text}
           </Typography>
         </View>
       </View>
-      {!description && figure}
+      {!isNarrow && !description && figure}
     </Touchable>
   );
 }
@@ -70,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { ...createRowStyle(colors), paddingHorizontal: GUTTER },
   text: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.x2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
 }));

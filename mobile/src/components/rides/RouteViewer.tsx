@@ -19,7 +19,7 @@ import { useTheme } from '@/theme/useTheme';
 
 import { ElevationChart } from './ElevationChart';
 import { ReplayControls } from './ReplayControls';
-import { ROUTE_MAP_HEIGHT } from './RoutePage';
+import { useRouteMapHeight } from './RoutePage';
 
 interface RouteReplayProps {
   lines: MapLine[];
@@ -32,13 +32,14 @@ interface RouteReplayProps {
 function RouteReplay({ lines, endMarkers, frames, children }: RouteReplayProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const mapHeight = useRouteMapHeight();
   const replay = useReplay(frames);
   const canStartReplay = !replay.frame && replay.durationS > 0;
   return (
     <>
       <RouteMap
-        style={styles.map}
-        focus={{ positions: frames, topInset: insets.top + SPACE.x6, bottomInset: SPACE.x6 }}
+        style={{ height: mapHeight }}
+        focus={{ positions: frames, topInset: insets.top + SPACE.x8, bottomInset: SPACE.x12 }}
         lines={lines}
         markers={[...endMarkers, ...createRouteMarkers({ rider: replay.frame })]}
         controls={
@@ -102,7 +103,6 @@ export function RouteViewer({ track, sharedTrack, children }: RouteViewerProps):
 }
 
 const styles = StyleSheet.create({
-  map: { height: ROUTE_MAP_HEIGHT },
   dimmed: { opacity: 0.45 },
   replayButton: { borderRadius: CORNER.pill },
 });

@@ -7,6 +7,7 @@ import { RouteMap } from '@/components/map/RouteMap';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { useInstalledRegions } from '@/hooks/queries/useMapRegions';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 export default function RegionPreviewScreen(): ReactNode {
@@ -30,7 +31,10 @@ export default function RegionPreviewScreen(): ReactNode {
       <RouteMap
         region={region}
         // Fitting only the height fills a portrait screen with the region.
-        focus={{ positions: [north, south].map((lat) => ({ lat, lng: (west + east) / 2 })) }}
+        focus={{
+          positions: [north, south].map((lat) => ({ lat, lng: (west + east) / 2 })),
+          bottomInset: SPACE.x4,
+        }}
         lines={[{ id: 'bounds', segments: [outline], color: colors.accent }]}
         style={styles.map}
       />
