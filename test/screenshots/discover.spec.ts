@@ -20,8 +20,8 @@ test('discover', async ({ openSeededPhone, captureScreen, translate }) => {
   await dragMapDown(phone, 'discover-map', 25);
   await captureScreen(phone, 'discover-selected');
   await phone.tapButton(translate('filters.title'));
-  await phone.getByRole('radio', /^200\+/).click();
   await captureScreen(phone, 'discover-filters');
+  await phone.getByRole('radio', /^200\+/).click();
   await phone.tapButton(translate('filters.apply'));
   await captureScreen(phone, 'discover-empty');
 });
@@ -86,13 +86,24 @@ test('import', async ({ openPhone, server, captureScreen, translate }) => {
   await phone.setState({ isOnline: false });
   await importFile(phone, '<gpx><wpt lat="1" lon="2"/></gpx>', translate('rides.import.action'));
   await captureScreen(phone, 'import-failed');
+
+  // The import yields to the screen through a timer, so without timers it stays in progress.
+  await phone.page.evaluate(() => {
+    window.kelokPhone.services.clock.startTimer = () => () => undefined;
+  });
   await importFile(
     phone,
-    createGpx([createWindingFixes(200_000)]),
+    createGpx([createWindingFixes(40_000)]),
     translate('rides.import.pickAnother'),
   );
   await captureScreen(phone, 'import-progress');
-  await phone.getButton(translate('rides.share.title')).click({ timeout: 60_000 });
+
+  await phone.restartApp('/rides');
+  await importFile(phone, createGpx([createWindingFixes(100)]), translate('rides.import.action'));
+  await phone.getText(translate('rides.import.added.ride')).waitFor();
+  await captureScreen(phone, 'ride-waiting');
+  await phone.getText(translate('rides.import.added.ride')).waitFor({ state: 'hidden' });
+  await phone.tapButton(translate('rides.share.title'));
   await captureScreen(phone, 'ride-share-waiting');
 });
 

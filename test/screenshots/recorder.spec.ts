@@ -1,7 +1,9 @@
 import { createLiveRide } from '../../dev/seed/factories/events';
+import { createUser } from '../../dev/seed/factories/users';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { createRoadFixes } from '../../dev/tracks/createRoadFixes';
 import { ROADS } from '../../dev/tracks/roads';
+import { createStraightFixes } from '../fakes/locationFixes';
 import { test } from './fixtures';
 
 const TRACK = createRoadFixes(ROADS.haiVan);
@@ -38,4 +40,23 @@ test('a followed route, a group ride, a check-in and a live link at once', async
   await captureScreen(phone, 'recorder-full-offline');
   await phone.restartApp('/recorder');
   await captureScreen(phone, 'recorder-full-interrupted');
+
+  // Later tests sign in as the same rider, and would show the check-in's banner.
+  await tapTile('checkIn.title');
+  await tapButton('checkIn.arrive');
+  await phone.getButton(translate('checkIn.arm')).waitFor();
+});
+
+test('high speed and full storage', async ({ server, openPhone, captureScreen, translate }) => {
+  const track = createStraightFixes({ count: 60, speedKmh: 128 });
+  const phone = await openPhone(await createUser(server.context), '/recorder');
+  await phone.moveTo(track[0]);
+  await phone.tapButton(translate('recorder.commands.start'));
+  await phone.getButton(translate('recorder.commands.pause')).waitFor();
+  await phone.playTrack(track.slice(0, 50));
+  await phone.setState({ hasGpsSignal: false });
+  await captureScreen(phone, 'recorder-fast');
+  await phone.setState({ hasGpsSignal: true, isStorageFull: true });
+  await phone.playTrack(track.slice(50));
+  await captureScreen(phone, 'recorder-storage-full');
 });

@@ -1,3 +1,4 @@
+import { createEmergencyContact } from '../../dev/seed/factories/safety';
 import { createUser } from '../../dev/seed/factories/users';
 import { holdButton, simulateCrash } from '../e2e/support/safetyActions';
 import { test } from './fixtures';
@@ -47,10 +48,10 @@ test('empty and failed states', async ({
 
 test('SOS', async ({ openSeededPhone, captureScreen, translate }) => {
   const phone = await openSeededPhone('/rides');
-  await captureScreen(phone, 'safety-tab-header');
   await phone.tapButton('SOS');
   await captureScreen(phone, 'safety-sos');
   await phone.getByRole('switch', translate('safety.sos.testMode')).click();
+  await captureScreen(phone, 'safety-sos-test-mode');
   await holdButton(
     phone,
     translate('safety.sos.sendTest'),
@@ -80,4 +81,19 @@ test('crash', async ({ openSeededPhone, captureScreen, translate }) => {
   await phone.tapButton(translate('safety.resolve'));
   await phone.tapButton(translate('safety.resolveConfirm'));
   await captureScreen(phone, 'safety-alert-resolved');
+});
+
+test('crash with no signal', async ({ server, openPhone, captureScreen, translate }) => {
+  const user = await createUser(server.context);
+  await createEmergencyContact(server.context, user);
+  const phone = await openPhone(user, '/recorder');
+  await phone.tapButton(translate('recorder.commands.start'));
+  await phone.getButton(translate('safety.detection.sampling')).waitFor();
+  await phone.setState({ isOnline: false });
+  await simulateCrash(phone);
+  await phone.tapButton(translate('safety.countdown.sendNow'));
+  await captureScreen(phone, 'safety-crash-offline');
+  await phone.tapButton(translate('safety.hideAlert'));
+  await phone.tapButton('SOS');
+  await captureScreen(phone, 'safety-sos-open-alert');
 });
