@@ -9,6 +9,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 interface ArrivalTimeCardProps {
@@ -20,6 +21,7 @@ interface ArrivalTimeCardProps {
 export function ArrivalTimeCard({ arriveByMs, onEdit }: ArrivalTimeCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const nowMs = useNow(1000);
   const time = useFormatter().formatDate(arriveByMs, 'time');
   const minuteCount = Math.ceil((arriveByMs - nowMs) / 60_000);
@@ -35,7 +37,7 @@ export function ArrivalTimeCard({ arriveByMs, onEdit }: ArrivalTimeCardProps): R
         </Typography>
         {onEdit && <Icon name="edit-2" size={18} color="onInkSubtle" />}
       </View>
-      <Typography variant="hero" color="onInk" style={styles.time}>
+      <Typography variant="hero" color="onInk" style={isNarrow ? styles.narrowTime : styles.time}>
         {time}
       </Typography>
       <Typography variant="captionStrong" color="highlight">
@@ -69,4 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
   label: { flex: 1 },
   time: { fontSize: 56, lineHeight: 76 },
+  narrowTime: { fontSize: 46, lineHeight: 64 },
 }));

@@ -103,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     minHeight: TARGET_SIZE.glove,
     paddingLeft: GUTTER,
-    paddingRight: SPACE.x1,
+    paddingRight: SPACE.x2,
     borderLeftWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.divider,

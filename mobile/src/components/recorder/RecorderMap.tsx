@@ -19,7 +19,6 @@ import { FollowedRouteButton } from './FollowedRouteButton';
 import { RecorderStatusPill } from './RecorderStatusPill';
 
 const FOLLOW_ZOOM = 14;
-const ROUTE_BUTTON_HEIGHT = 56;
 /** Fits three controls down the left edge: minimize, the group ride and the followed route. */
 const MIN_HEIGHT_WITH_ROUTE = 256;
 
@@ -44,7 +43,7 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
     <View style={[styles.map, route && { minHeight: insets.top + MIN_HEIGHT_WITH_ROUTE }]}>
       <RouteMap
         style={StyleSheet.absoluteFill}
-        focus={{ ...target, topInset: topBarHeight, bottomInset: route ? ROUTE_BUTTON_HEIGHT : 0 }}
+        focus={{ ...target, topInset: topBarHeight, bottomInset: route ? TARGET_SIZE.glove : 0 }}
         lines={[
           { id: 'followed', segments: routeSegments, color: colors.highlight },
           { id: 'live', segments, color: colors.accent },
