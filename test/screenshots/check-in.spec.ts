@@ -78,10 +78,13 @@ test('tracking page', async ({ server, page }, { project }) => {
   const link = await callApi(trackingEndpoints.createLink, { country: 'VN' });
   async function captureState(name) {
     await page.goto(link.url);
-    await page.screenshot({
-      path: `screenshots/${project.name}/tracking-${name}.png`,
-      fullPage: true,
-    });
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.screenshot({
+        path: `screenshots/${project.name}-${colorScheme}/tracking-${name}.png`,
+        fullPage: true,
+      });
+    }
   }
   const fixes = TRACK.filter((_fix, index) => index % 60 === 0);
   const lastFix = fixes.at(-1);

@@ -78,7 +78,7 @@ test('sharing', async ({ openSeededPhone, captureScreen, translate }, { project 
   await captureScreen(phone, 'ride-share');
   await phone.tapButton(translate('rides.share.image'));
   const [, base64] = (await waitForSharedItem(phone)).content.imageUri.split(',');
-  writeFileSync(`screenshots/${project.name}/ride-shared-image.png`, base64, 'base64');
+  writeFileSync(`screenshots/${project.name}-light/ride-shared-image.png`, base64, 'base64');
 });
 
 test('import', async ({ openPhone, server, captureScreen, translate }) => {

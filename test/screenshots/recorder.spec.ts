@@ -42,6 +42,7 @@ test('a followed route, a group ride, a check-in and a live link at once', async
   await captureScreen(phone, 'recorder-full-interrupted');
 
   // Later tests sign in as the same rider, and would show the check-in's banner.
+  await phone.setState({ isOnline: true });
   await tapTile('checkIn.title');
   await tapButton('checkIn.arrive');
   await phone.getButton(translate('checkIn.arm')).waitFor();
