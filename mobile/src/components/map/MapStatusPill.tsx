@@ -33,6 +33,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: SPACE.x3,
     paddingVertical: SPACE.x2,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: CORNER.sheet,
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,

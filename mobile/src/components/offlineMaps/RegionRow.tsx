@@ -21,6 +21,8 @@ export const REGION_TILE_SIZE = 48;
 function useStatusLine({ region, installed, download }: RegionItem): {
   text: string;
   color: ColorRole;
+  /** The line then belongs above the progress bar, where it has the full width. */
+  isProgress?: boolean;
 } {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -34,6 +36,7 @@ function useStatusLine({ region, installed, download }: RegionItem): {
       return {
         text: t(`maps.statuses.${download.status}`, { received, size }),
         color: 'textSubtle',
+        isProgress: true,
       };
     }
   }
@@ -59,7 +62,7 @@ export function RegionRow({ item }: { item: RegionItem }): ReactNode {
       </View>
       <View style={styles.text}>
         <Typography variant="subheading">{region.name}</Typography>
-        {!download && statusLine}
+        {!status.isProgress && statusLine}
       </View>
     </>
   );
@@ -81,7 +84,7 @@ export function RegionRow({ item }: { item: RegionItem }): ReactNode {
       </View>
       {download && (
         <View style={styles.download}>
-          {statusLine}
+          {status.isProgress && statusLine}
           <DownloadProgress download={download} />
         </View>
       )}

@@ -57,7 +57,7 @@ export function CountdownPage({
           </Typography>
         </View>
         <CountdownRing deadlineMs={deadlineMs} />
-        <Typography variant="input" color="onEmergency" align="center">
+        <Typography variant="input" color="onEmergency" align="center" style={styles.explanation}>
           {getExplanation()}
         </Typography>
       </ScrollView>
@@ -91,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x3,
   },
+  explanation: { maxWidth: 300 },
   actions: { gap: SPACE.x4, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   button: {
     justifyContent: 'center',
