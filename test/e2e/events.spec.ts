@@ -63,3 +63,28 @@ test('a join made offline shows why it failed when the event was cancelled', asy
     riderPhone.getText('This event has already started, ended or been cancelled.'),
   ).toBeVisible();
 });
+
+test('publishes a refused event once its admin edits it', async ({ openPhone, server }) => {
+  const admin = await createUser(server.context);
+  const group = await createGroup(server.context, admin);
+  const setRole = (role) =>
+    server.context.db('group_members').where({ userId: admin.id }).update({ role });
+  const phone = await openPhone(admin, `/event/new?groupId=${group.id}&groupName=Club`);
+  await setRole('member');
+  await phone.getField('Title').fill('Sunday loop');
+  await phone.tapButton(/^Meeting point/);
+  await phone.tapButton('Use this spot');
+  await phone.getField('Meeting details').fill('Dragon Bridge');
+  await phone.tapButton('Publish');
+  await phone.getButton('Discard').waitFor();
+  await setRole('admin');
+
+  await phone.tapButton('More actions');
+  await phone.tapButton('Edit event');
+  await phone.getField('Title').fill('Monday loop');
+  await phone.tapButton('Save');
+
+  await expect
+    .poll(() => server.context.db('events').where({ groupId: group.id }).pluck('title'))
+    .toEqual(['Monday loop']);
+});

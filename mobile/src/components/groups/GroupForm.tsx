@@ -12,6 +12,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditMutation } from '@/hooks/useEditMutation';
 import { useOutboxMutation } from '@/hooks/useOutboxMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
@@ -26,7 +27,10 @@ import { navigateBack } from '@/lib/navigateBack';
 export function GroupForm({ group }: { group?: GroupItem }): ReactNode {
   const { t } = useTranslation();
   const [groupId] = useState(() => group?.id ?? randomUUID());
-  const mutation = useOutboxMutation(group ? updateGroupOperation : createGroupOperation, groupId);
+  const operations = { create: createGroupOperation, update: updateGroupOperation };
+  const creation = useOutboxMutation(operations.create, groupId);
+  const edit = useEditMutation(operations, groupId);
+  const mutation = group ? edit : creation;
   const { control, handleSubmit } = useSchemaForm(groupDraftSchema, {
     name: group?.name ?? '',
     description: group?.description ?? '',

@@ -30,7 +30,6 @@ import {
   type DisplayedListing,
   type DisplayedSummary,
 } from '@/lib/market/pendingListings';
-import { saveListingEdit } from '@/lib/market/saveListingEdit';
 
 export interface ListingList {
   /** Includes the writes that are still in the outbox. */
@@ -120,13 +119,6 @@ export function useListing(listingId: string): {
     listing: listing && applyPendingListingChanges<DisplayedListing>([listing], entries)[0],
     query,
   };
-}
-
-export function useEditListingMutation(
-  listingId: string,
-): UseMutationResult<void, Error, ListingContent> {
-  const { outbox } = useAccountRuntime();
-  return useMutation({ mutationFn: (content) => saveListingEdit(outbox, listingId, content) });
 }
 
 export function useCreateListingMutation(

@@ -1,23 +1,25 @@
+import type { GroupEvent } from '@kelok/core';
 import type { ReactNode } from 'react';
 
 import { EventForm } from '@/components/events/EventForm';
 import { EventLoader } from '@/components/events/EventLoader';
-import { useEventMutation } from '@/hooks/queries/useEvents';
-import { updateEventOperation } from '@/lib/events/eventOperations';
+import { useEditMutation } from '@/hooks/useEditMutation';
+import { createEventOperation, updateEventOperation } from '@/lib/events/eventOperations';
 import { navigateBack } from '@/lib/navigateBack';
 
-export default function EditEventScreen(): ReactNode {
-  const { mutateAsync } = useEventMutation(updateEventOperation);
+function EditEventForm({ event }: { event: GroupEvent }): ReactNode {
+  const operations = { create: createEventOperation, update: updateEventOperation };
+  const { mutateAsync } = useEditMutation(operations, event.id);
   return (
-    <EventLoader
-      renderEvent={(event) => (
-        <EventForm
-          groupName={event.groupName}
-          savedFields={event}
-          saveFields={(fields) => mutateAsync({ eventId: event.id, fields })}
-          onSaved={navigateBack}
-        />
-      )}
+    <EventForm
+      groupName={event.groupName}
+      savedFields={event}
+      saveFields={(fields) => mutateAsync({ eventId: event.id, fields })}
+      onSaved={navigateBack}
     />
   );
+}
+
+export default function EditEventScreen(): ReactNode {
+  return <EventLoader renderEvent={(event) => <EditEventForm event={event} />} />;
 }

@@ -8,18 +8,21 @@ import { FormPage } from '@/components/ui/FormPage';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { useEditListingMutation, useListing } from '@/hooks/queries/useListings';
+import { useListing } from '@/hooks/queries/useListings';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditMutation } from '@/hooks/useEditMutation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { convertListingToDraft, listingFormSchema } from '@/lib/market/listingForm';
+import { createListingOperation, updateListingOperation } from '@/lib/market/listingOperations';
 import type { DisplayedListing } from '@/lib/market/pendingListings';
 import { navigateBack } from '@/lib/navigateBack';
 
 function EditListingForm({ listing }: { listing: DisplayedListing }): ReactNode {
   const { t } = useTranslation();
   const decimalSeparator = useFormatter().getDecimalSeparator();
-  const update = useEditListingMutation(listing.id);
+  const operations = { create: createListingOperation, update: updateListingOperation };
+  const update = useEditMutation(operations, listing.id);
   const form = useSchemaForm(listingFormSchema, convertListingToDraft(listing, decimalSeparator));
   const releaseGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
@@ -34,7 +37,9 @@ function EditListingForm({ listing }: { listing: DisplayedListing }): ReactNode 
       <SubmitButton
         label={t('common.save')}
         mutation={update}
-        onPress={form.handleSubmit((content) => update.mutate(content, { onSuccess: closeScreen }))}
+        onPress={form.handleSubmit((content) =>
+          update.mutate({ ...content, listingId: listing.id }, { onSuccess: closeScreen }),
+        )}
       />
     </>
   );

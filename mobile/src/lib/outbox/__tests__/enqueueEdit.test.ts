@@ -1,24 +1,27 @@
 import { expect, test } from '@jest/globals';
 import { listingEndpoints } from '@kelok/core';
 
+import { createListingOperation, updateListingOperation } from '@/lib/market/listingOperations';
+
 import { createErrorReply } from '../../../../test/FakeApi';
 import { createSignedInPhone, flushPromises } from '../../../../test/TestPhone';
-import { createListingOperation, updateListingOperation } from '../listingOperations';
-import { saveListingEdit } from '../saveListingEdit';
+import { enqueueEdit } from '../enqueueEdit';
 
 const listingId = 'listing-1';
+const operations = { create: createListingOperation, update: updateListingOperation };
 
-test.each([
-  ['create', createListingOperation],
-  ['update', updateListingOperation],
-])('repeats a refused %s with the edited content', async (name, operation) => {
+function createEdit(title) {
+  return { listingId, fields: { title }, photos: [] };
+}
+
+test.each(['create', 'update'])('repeats a refused %s with the edited content', async (name) => {
   const phone = await createSignedInPhone();
   const { outbox } = phone.accountRuntime;
   phone.api.setHandler(listingEndpoints[name], () => createErrorReply('photo_not_found'));
-  await outbox.enqueue(operation, listingId, { listingId, fields: { title: 'Old' }, photos: [] });
+  await outbox.enqueue(operations[name], listingId, createEdit('Old'));
   await flushPromises();
 
-  await saveListingEdit(outbox, listingId, { fields: { title: 'New' }, photos: [] });
+  await enqueueEdit(outbox, operations, listingId, createEdit('New'));
   await flushPromises();
 
   const requests = phone.api.listRequests(listingEndpoints[name]);
