@@ -3,8 +3,9 @@ import { setSignal } from '@kelok/server/features/events/liveRideService';
 import { relayPositions } from '@kelok/server/features/events/relayPositions';
 import { submitAlert } from '@kelok/server/features/safety/alertService';
 
-import { createLiveRide } from '../../dev/seed/factories/events';
+import { createLiveRide, createPlannedEvent } from '../../dev/seed/factories/events';
 import { createAlertRequest } from '../../dev/seed/factories/safety';
+import { createUser } from '../../dev/seed/factories/users';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { createRoadFixes } from '../../dev/tracks/createRoadFixes';
 import { ROADS } from '../../dev/tracks/roads';
@@ -64,6 +65,21 @@ test('detail', async ({
   await adminPhone.restartApp(`/event/${event.id}/edit`);
   await captureScreen(adminPhone, 'event-edit');
   await captureQueryStates(adminPhone, `/event/${event.id}`, 'event');
+});
+
+test('cancelled and live', async ({ openPhone, server: { context }, captureScreen, translate }) => {
+  const admin = await createUser(context);
+  const event = await createPlannedEvent(context, admin, {
+    title: 'Touring akhir tahun Bukittinggi, Kelok Sembilan dan Lembah Harau',
+  });
+  const phone = await openPhone(admin, `/event/${event.id}`);
+  await phone.tapButton(translate('common.moreActions'));
+  await phone.tapButton(translate('events.actions.cancel'));
+  await captureScreen(phone, 'event-cancel-confirmation');
+  await phone.tapDialogButton(translate('events.actions.cancel'));
+  await captureScreen(phone, 'event-cancelled');
+  await phone.restartApp(`/event/${(await createLiveRide(context, admin)).id}`);
+  await captureScreen(phone, 'event-live');
 });
 
 test('live ride', async ({ openSeededPhone, server, captureScreen, translate }) => {

@@ -1,46 +1,48 @@
 import { isOpenEvent, type GroupEvent } from '@kelok/core';
 import { FlashList } from '@shopify/flash-list';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OutboxFailureNotice } from '@/components/outbox/OutboxFailureNotice';
 import { RiderRow } from '@/components/riders/RiderRow';
+import { BackBar } from '@/components/ui/BackBar';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { PageFooter } from '@/components/ui/PageFooter';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAccount } from '@/hooks/useAccount';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
-import { eventQueryKeys } from '@/lib/events/eventQueryKeys';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { GUTTER, SPACE } from '@/theme/metrics';
 
 import { EventMainButton } from './EventMainButton';
 import { EventMenuButton } from './EventMenuButton';
 import { EventOverview } from './EventOverview';
 
-export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
+interface EventDetailProps {
+  event: GroupEvent;
+  query: UseQueryResult;
+}
+
+export function EventDetail({ event, query }: EventDetailProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const queryClient = useQueryClient();
   const entry = useFirstOutboxEntry(event.id);
-  const refresh = useMutation({
-    mutationFn: () => queryClient.refetchQueries({ queryKey: eventQueryKeys.detail(event.id) }),
-  });
+  const refreshProps = usePullToRefresh(query);
   const isOpen = isOpenEvent(event);
 
   return (
     <Page>
-      <PageHeader
-        eyebrow={event.groupName}
-        title={event.title}
-        actions={<EventMenuButton event={event} />}
-      />
+      <BackBar>
+        <EventMenuButton event={event} />
+      </BackBar>
       <OfflineNotice />
       <FlashList
+        // The query is disabled while the event's creation is in the outbox.
+        {...(query.isEnabled && refreshProps)}
         data={event.participants}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -50,8 +52,6 @@ export function EventDetail({ event }: { event: GroupEvent }): ReactNode {
           />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={refresh.isPending}
-        onRefresh={refresh.mutate}
         ListHeaderComponent={
           <>
             <EventOverview event={event} />

@@ -1,11 +1,11 @@
 import type { GroupEvent } from '@kelok/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
+import { BackBar } from '@/components/ui/BackBar';
 import { Page } from '@/components/ui/Page';
-import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useGroupEvent } from '@/hooks/queries/useEvents';
@@ -16,16 +16,15 @@ import { EVENT_MAP_HEIGHT } from './EventOverview';
 export function EventLoader({
   renderEvent,
 }: {
-  renderEvent: (event: GroupEvent) => ReactNode;
+  renderEvent: (event: GroupEvent, query: UseQueryResult) => ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const { event, query } = useGroupEvent(eventId);
-  if (event) return renderEvent(event);
+  if (event) return renderEvent(event, query);
 
   return (
     <Page>
-      <PageHeader eyebrow={t('common.tabs.groups')} title={t('events.event')} />
+      <BackBar />
       <QueryFallback
         query={query}
         skeleton={

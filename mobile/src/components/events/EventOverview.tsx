@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { FigureColumns } from '@/components/ui/FigureColumns';
+import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -18,7 +19,7 @@ import { useOpenInMaps } from './useOpenInMaps';
 
 export const EVENT_MAP_HEIGHT = 168;
 
-/** When and where the event is. */
+/** What, when and where the event is. */
 export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -26,6 +27,8 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
   const openInMaps = useOpenInMaps();
   const status = useEventStatus(event);
   const position = getMeetingPoint(event);
+  // A 12-hour time ends in its day period, such as `AM`, which is set as the figure's unit.
+  const [time = '', dayPeriod] = formatter.formatDate(event.startsAt, 'time').split(/\s/);
 
   return (
     <>
@@ -40,18 +43,11 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
           />
         </View>
       </View>
-      <FigureColumns
-        columns={[
-          {
-            label: formatter.formatDate(event.startsAt, 'weekdayName'),
-            value: formatter.formatNumber(new Date(event.startsAt).getDate()),
-            unit: formatter.formatDate(event.startsAt, 'month'),
-          },
-          { label: t('events.time'), value: formatter.formatDate(event.startsAt, 'time') },
-          { label: t('events.riders'), value: formatter.formatNumber(event.participantCount) },
-        ]}
-      />
-      <View style={styles.meeting}>
+      <View style={styles.section}>
+        <Typography variant="eyebrow" color="accent">
+          {event.groupName}
+        </Typography>
+        <Heading>{event.title}</Heading>
         <View style={styles.badges}>
           <Badge
             label={t(`events.kinds.${getEventKind(event)}`)}
@@ -59,6 +55,19 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
           />
           {status && <Badge {...status} />}
         </View>
+      </View>
+      <FigureColumns
+        columns={[
+          {
+            label: formatter.formatDate(event.startsAt, 'weekdayName'),
+            value: formatter.formatNumber(new Date(event.startsAt).getDate()),
+            unit: formatter.formatDate(event.startsAt, 'month'),
+          },
+          { label: t('events.time'), value: time, unit: dayPeriod },
+          { label: t('events.riders'), value: formatter.formatNumber(event.participantCount) },
+        ]}
+      />
+      <View style={styles.section}>
         <Typography variant="eyebrow" color="accent" role="heading">
           {t('events.meetingPoint')}
         </Typography>
@@ -71,12 +80,12 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   map: { height: EVENT_MAP_HEIGHT },
   directions: { position: 'absolute', right: SPACE.x4, bottom: SPACE.x6 },
-  meeting: {
-    gap: SPACE.x1,
+  section: {
+    gap: 2,
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x4,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginBottom: SPACE.x3 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginTop: SPACE.x1 },
 }));

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createRowStyle } from '@/components/ui/createRowStyle';
-import { Icon } from '@/components/ui/Icon';
 import { TONES } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -33,18 +32,20 @@ export function EventRow({ event, showsGroupName = false }: EventRowProps): Reac
   const status = useEventStatus(event);
   const timeLabel = useEventTimeLabel(event.startsAt);
   const isOpen = isOpenEvent(event);
-  const description = `${timeLabel} · ${showsGroupName ? event.groupName : t(`events.kinds.${getEventKind(event)}`)}`;
+  const description = showsGroupName ? event.groupName : t(`events.kinds.${getEventKind(event)}`);
   const countLabel = t('events.riderCount', { count: event.participantCount });
 
   return (
     <Touchable
-      label={[event.title, description, countLabel, status?.label].filter(Boolean).join(', ')}
+      label={[event.title, timeLabel, description, countLabel, status?.label]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.push(`/event/${event.id}`)}
       style={styles.row}
     >
       <View style={[styles.tile, !isOpen && styles.pastTile]}>
         <Typography
-          variant="eyebrow"
+          variant="condensedLabel"
           color={isOpen ? 'highlight' : 'textSubtle'}
           allowFontScaling={false}
           numberOfLines={1}
@@ -64,9 +65,12 @@ export function EventRow({ event, showsGroupName = false }: EventRowProps): Reac
         <Typography variant="subheading" numberOfLines={2}>
           {event.title}
         </Typography>
-        <Typography variant="caption" color="textSubtle" numberOfLines={1}>
-          {description}
-        </Typography>
+        <View style={styles.schedule}>
+          <Typography variant="captionStrong">{timeLabel}</Typography>
+          <Typography variant="caption" color="textSubtle" numberOfLines={1}>
+            {description}
+          </Typography>
+        </View>
         <Typography variant="caption" color="textSubtle">
           {status && (
             <Typography
@@ -77,7 +81,6 @@ export function EventRow({ event, showsGroupName = false }: EventRowProps): Reac
           {countLabel}
         </Typography>
       </View>
-      <Icon name="chevron-right" color="textSubtle" />
     </Touchable>
   );
 }
@@ -96,4 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
   // Digits do not use the room that the line height keeps for accents.
   month: { marginTop: SPACE.x1, marginBottom: -SPACE.x1 },
   text: { flex: 1 },
+  schedule: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.x2 },
 }));

@@ -8,6 +8,7 @@ import { BackButton } from '@/components/ui/BackButton';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountRuntime } from '@/hooks/useAccount';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 const STATUS_COLORS = {
@@ -26,6 +27,7 @@ export function LiveRideHeader({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const { isConnected } = useStore(useAccountRuntime().realtime.store);
   const status = isConnected ? connectedStatus : 'reconnecting';
 
@@ -41,7 +43,11 @@ export function LiveRideHeader({
         >
           {t(`events.live.${status}`)}
         </Typography>
-        <Typography variant="smallFigure" role="heading" numberOfLines={1}>
+        <Typography
+          variant={isNarrow ? 'subheading' : 'smallFigure'}
+          role="heading"
+          numberOfLines={1}
+        >
           {title}
         </Typography>
       </View>

@@ -70,7 +70,7 @@ export function LiveRidePage({ event }: { event: GroupEvent }): ReactNode {
         target={target}
         onTargetChange={setTarget}
       />
-      <ScrollView alwaysBounceVertical={false} style={styles.notices}>
+      <ScrollView persistentScrollbar alwaysBounceVertical={false} style={styles.notices}>
         <RiderNotices
           otherRiders={otherRiders}
           separations={separations}

@@ -32,7 +32,7 @@ function LiveRideCard({ ride }: { ride: EventSummary }): ReactNode {
         <Typography variant="smallFigure" color="onInk" numberOfLines={2}>
           {ride.title}
         </Typography>
-        <Typography variant="caption" color="onInkSubtle" numberOfLines={1}>
+        <Typography variant="caption" color="onInkSubtle" numberOfLines={2}>
           {`${t('events.riderCount', { count: ride.participantCount })} · ${ride.groupName}`}
         </Typography>
       </View>

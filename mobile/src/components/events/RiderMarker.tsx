@@ -66,6 +66,7 @@ export const RiderMarker = memo(function RiderMarker(props: RiderMarkerProps): R
             variant="tab"
             color={content}
             allowFontScaling={false}
+            numberOfLines={1}
           >{`· ${formatAge(ageS)}`}</Typography>
         </View>
       )}
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 7,
     borderRadius: CORNER.pill,
   },
-  name: { maxWidth: 72 },
+  name: { flexShrink: 1, maxWidth: 72 },
 });

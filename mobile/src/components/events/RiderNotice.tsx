@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.glove,
     paddingLeft: SPACE.x4,
     paddingRight: SPACE.x2,
-    paddingVertical: SPACE.x1,
+    paddingVertical: SPACE.x2,
   },
   text: { flex: 1 },
   directions: {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { RiderAvatar } from '@/components/riders/RiderAvatar';
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { createRowStyle } from '@/components/ui/createRowStyle';
 import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -148,12 +149,5 @@ export function RidersSheet({
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.x3,
-    minHeight: TARGET_SIZE.glove,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { ...createRowStyle(colors), minHeight: TARGET_SIZE.glove, paddingVertical: SPACE.x2 },
 }));

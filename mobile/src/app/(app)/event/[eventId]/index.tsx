@@ -4,5 +4,7 @@ import { EventDetail } from '@/components/events/EventDetail';
 import { EventLoader } from '@/components/events/EventLoader';
 
 export default function EventScreen(): ReactNode {
-  return <EventLoader renderEvent={(event) => <EventDetail event={event} />} />;
+  return (
+    <EventLoader renderEvent={(event, query) => <EventDetail event={event} query={query} />} />
+  );
 }

@@ -1,4 +1,5 @@
 import type { GroupEvent } from '@kelok/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { EventDetail } from '@/components/events/EventDetail';
@@ -7,12 +8,12 @@ import { LiveRidePage } from '@/components/events/LiveRidePage';
 import { RideEndedPage } from '@/components/events/RideEndedPage';
 
 /** A rider who has not joined gets the list of participants and the Join button. */
-function renderRide(event: GroupEvent): ReactNode {
+function renderRide(event: GroupEvent, query: UseQueryResult): ReactNode {
   if (event.state === 'ended') return <RideEndedPage event={event} />;
   return event.state === 'live' && event.isParticipant ? (
     <LiveRidePage event={event} />
   ) : (
-    <EventDetail event={event} />
+    <EventDetail event={event} query={query} />
   );
 }
 
