@@ -80,7 +80,7 @@ test('searches around a chosen town when location is denied', async ({ server, o
   await phone.getByRole('searchbox', 'Search towns').fill('dalat');
   await phone.tapButton('Da Lat, Vietnam');
 
-  await phone.getByRole('searchbox', 'Search gear, parts, bikes').fill('bao hiem');
+  await phone.getByRole('searchbox', 'Bikes, gear, parts').fill('bao hiem');
 
   await expect(phone.getButton(/₫/)).toHaveText([/Mũ bảo hiểm/]);
 });
@@ -142,4 +142,16 @@ test('shows an edit in My listings after a restart', async ({ server, openPhone 
   await phone.restartApp('/market/mine');
 
   await expect(phone.getButton('Top box, 1,200,000 ₫, Used · Da Nang')).toBeVisible();
+});
+
+test('shows a suspended rider their status in place of the listing form', async ({
+  server,
+  openPhone,
+}) => {
+  const suspension = { status: 'suspended', suspendedUntil: new Date('2099-03-12T05:00:00Z') };
+  const phone = await openPhone(await createUser(server.context, suspension), '/market');
+
+  await phone.tapButton('Sell');
+
+  await expect(phone.getByRole('heading', 'Account suspended')).toBeVisible();
 });

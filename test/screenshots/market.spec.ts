@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createListing } from '../../dev/seed/factories/listings';
 import { createMotorcycle } from '../../dev/seed/factories/motorcycles';
+import { createSeedPhoto } from '../../dev/seed/factories/photos';
 import { createUser } from '../../dev/seed/factories/users';
 import { test } from './fixtures';
 
@@ -15,6 +16,9 @@ test('browse and detail', async ({ openSeededPhone, captureScreen, translate }) 
   await captureScreen(phone, 'market-listing-end');
   await phone.tapButton(translate('common.back'));
 
+  await phone.tapButton(new RegExp(`^${translate('market.sortBy')}`));
+  await captureScreen(phone, 'market-sort');
+  await phone.tapButton(translate('common.close'));
   await phone.tapButton(translate('filters.title'));
   await phone.getField(translate('market.minPrice')).click();
   await phone.getField(translate('market.minPrice')).fill('185000000');
@@ -46,6 +50,10 @@ test('new listing', async ({ server, openPhone, captureScreen, translate }) => {
   await captureScreen(phone, 'market-new-invalid');
   await phone.restartApp(`/garage/${motorcycle.id}/sell`);
   await captureScreen(phone, 'market-draft-conflict');
+  await phone.tapButton(translate('market.draft.resume'));
+  await captureScreen(phone, 'market-draft');
+  await phone.restartApp('/market/mine');
+  await captureScreen(phone, 'market-mine-empty');
 });
 
 test('place picker', async ({ server, openPhone, captureScreen, translate }) => {
@@ -60,18 +68,23 @@ test('place picker', async ({ server, openPhone, captureScreen, translate }) => 
   await captureScreen(phone, 'market-place-pin');
 });
 
-test('longest values, under review', async ({ server, openPhone, captureScreen }) => {
+test('longest values, under review', async ({ server, openPhone, captureScreen, translate }) => {
   const seller = await createUser(server.context);
   await createListing(server.context, seller, {
     title: 'Harley-Davidson CVO Road Glide Limited 2023, full paper, kilometer rendah sekali',
     currency: 'IDR',
     priceMinor: 250_000_000_000,
+    photos: [await createSeedPhoto(server.context, seller, 'bike_red_sport')],
     hidden: true,
   });
   const phone = await openPhone(seller, '/market/mine');
   await captureScreen(phone, 'market-long-card');
   await phone.tapButton(/^Harley/);
   await captureScreen(phone, 'market-long');
+  await phone.tapButton(translate('market.close.sold.action'));
+  await captureScreen(phone, 'market-sold-confirmation');
+  await phone.tapDialogButton(translate('market.close.sold.action'));
+  await captureScreen(phone, 'market-sold');
 });
 
 test('market states', async ({ server, openPhone, captureScreen, captureQueryStates }) => {

@@ -41,7 +41,7 @@ export function MapPinPicker({
       <GestureHandlerRootView>
         <Page>
           <View style={styles.header}>
-            <Typography variant="heading" role="heading" style={styles.fill}>
+            <Typography variant="subheading" role="heading" style={styles.fill}>
               {title}
             </Typography>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />

@@ -29,7 +29,7 @@ function ToolbarButton({ icon, name, text, onPress }: ToolbarButtonProps): React
       style={styles.button}
     >
       <Icon name={icon} size={15} color="accent" />
-      <Typography variant="captionStrong" color="accent" numberOfLines={1} style={styles.text}>
+      <Typography variant="captionStrong" color="accent" style={styles.text}>
         {text}
       </Typography>
     </Touchable>
@@ -60,19 +60,19 @@ export function BrowseToolbar({
         text={placeLabel}
         onPress={onPlacePress}
       />
-      <ToolbarButton
-        icon="chevrons-down"
-        name={t('market.sortBy')}
-        text={t(`market.sorts.${sort}`)}
-        onPress={() => setIsSortOpen(true)}
-      />
-      <View style={styles.end}>
+      <View style={styles.sort}>
         <ToolbarButton
-          icon="tag"
-          text={t('market.myItems')}
-          onPress={() => router.push('/market/mine')}
+          icon="chevrons-down"
+          name={t('market.sortBy')}
+          text={t(`market.sorts.${sort}`)}
+          onPress={() => setIsSortOpen(true)}
         />
       </View>
+      <ToolbarButton
+        icon="tag"
+        text={t('market.myItems')}
+        onPress={() => router.push('/market/mine')}
+      />
       {isSortOpen && (
         <MenuSheet
           title={t('market.sortBy')}
@@ -89,7 +89,12 @@ export function BrowseToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: SPACE.x3, paddingHorizontal: CARD_PADDING },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.x3,
+    paddingHorizontal: CARD_PADDING,
+  },
   button: {
     flexDirection: 'row',
     flexShrink: 1,
@@ -99,5 +104,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.finger,
   },
   text: { flexShrink: 1 },
-  end: { marginLeft: 'auto' },
+  sort: { flexGrow: 1, alignItems: 'flex-start' },
 });

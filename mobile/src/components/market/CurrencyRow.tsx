@@ -6,6 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MenuField } from '@/components/ui/MenuField';
 import { SPACE } from '@/theme/metrics';
 
+import { PriceColumn } from './PriceColumn';
+
 const CURRENCY_FIELD_WIDTH = 104;
 
 interface CurrencyRowProps {
@@ -26,7 +28,7 @@ export function CurrencyRow({ value, onChange, children }: CurrencyRowProps): Re
   }));
   return (
     <View style={styles.row}>
-      <View style={styles.amount}>{children}</View>
+      <PriceColumn>{children}</PriceColumn>
       <View style={{ width: CURRENCY_FIELD_WIDTH * Math.max(1, fontScale) }}>
         <MenuField label={t('market.currency')} value={value} items={items} />
       </View>
@@ -35,6 +37,5 @@ export function CurrencyRow({ value, onChange, children }: CurrencyRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.x2 },
-  amount: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x2, rowGap: SPACE.x4 },
 });

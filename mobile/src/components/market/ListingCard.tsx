@@ -17,6 +17,7 @@ import { useDistanceLabel } from './useDistanceLabel';
 
 /** Half of the gap between two cards. */
 export const CARD_PADDING = 6;
+export const CARD_PHOTO_ASPECT_RATIO = 20 / 19;
 
 interface ListingCardProps {
   listing: DisplayedSummary;
@@ -49,8 +50,8 @@ export function ListingCard({ listing, center }: ListingCardProps): ReactNode {
         )}
       </View>
       <PriceText variant="subheading" price={price} />
-      <Typography numberOfLines={1}>{listing.title}</Typography>
-      <Typography variant="caption" color="textSubtle" numberOfLines={1}>
+      <Typography numberOfLines={2}>{listing.title}</Typography>
+      <Typography variant="caption" color="textSubtle" numberOfLines={2}>
         {caption}
       </Typography>
     </Touchable>
@@ -59,7 +60,7 @@ export function ListingCard({ listing, center }: ListingCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: CARD_PADDING, paddingBottom: SPACE.x4 },
-  photo: { aspectRatio: 20 / 19, marginBottom: 6, borderRadius: CORNER.control },
+  photo: { aspectRatio: CARD_PHOTO_ASPECT_RATIO, marginBottom: 6, borderRadius: CORNER.control },
   faded: { opacity: 0.5 },
   badge: {
     position: 'absolute',

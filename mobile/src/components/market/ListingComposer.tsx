@@ -1,9 +1,11 @@
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useSuspensionEnd } from '@/hooks/queries/useOwnSanctions';
 import { useDraft } from '@/hooks/useDraft';
 import { listingDraftSchema, type ListingDraft } from '@/lib/market/listingForm';
 import { requestConfirmation } from '@/store/confirmationStore';
@@ -21,6 +23,7 @@ export function ListingComposer({ prefill }: ListingComposerProps): ReactNode {
   const [storedDraft, setStoredDraft] = useDraft('listing', listingDraftSchema);
   const [restoredDraft, setRestoredDraft] = useState(storedDraft);
   const [isChoiceOpen, setIsChoiceOpen] = useState(prefill !== undefined);
+  if (useSuspensionEnd()) return <Redirect href="/account-status" />;
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -107,6 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: SPACE.x1,
   },
   caption: { marginBottom: SPACE.x2 },
   seller: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider },

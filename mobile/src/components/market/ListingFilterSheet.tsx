@@ -19,6 +19,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { DEFAULT_FILTERS, type ListingFilters } from '@/lib/market/listingFilters';
 import { SPACE } from '@/theme/metrics';
 
+import { PriceColumn } from './PriceColumn';
+
 const RADIUS_OPTIONS_KM = [5, 25, 100, MAX_LISTING_RADIUS_KM];
 
 interface ListingFilterSheetProps {
@@ -77,7 +79,7 @@ export function ListingFilterSheet({
   return (
     <FilterSheet onReset={() => onApply(DEFAULT_FILTERS)} onApply={applyFilters} onClose={onClose}>
       <View style={styles.prices}>
-        <View style={styles.price}>
+        <PriceColumn>
           <PriceField
             label={t('market.minPrice')}
             currency={currency}
@@ -85,8 +87,8 @@ export function ListingFilterSheet({
             onChangeText={setMinText}
             error={getBoundError(minPriceMinor)}
           />
-        </View>
-        <View style={styles.price}>
+        </PriceColumn>
+        <PriceColumn>
           <PriceField
             label={t('market.maxPrice')}
             currency={currency}
@@ -94,7 +96,7 @@ export function ListingFilterSheet({
             onChangeText={setMaxText}
             error={getBoundError(maxPriceMinor, isReversed)}
           />
-        </View>
+        </PriceColumn>
       </View>
       <ChipsField
         label={t('market.currency')}
@@ -129,6 +131,5 @@ export function ListingFilterSheet({
 }
 
 const styles = StyleSheet.create({
-  prices: { flexDirection: 'row', gap: SPACE.x2 },
-  price: { flex: 1 },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
 });

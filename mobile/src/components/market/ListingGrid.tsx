@@ -1,6 +1,6 @@
 import type { LatLng } from '@kelok/core';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { PagedList } from '@/components/ui/PagedList';
@@ -8,7 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ListingList } from '@/hooks/queries/useListings';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 
-import { CARD_PADDING, ListingCard } from './ListingCard';
+import { CARD_PADDING, CARD_PHOTO_ASPECT_RATIO, ListingCard } from './ListingCard';
 
 interface ListingGridProps extends ListingList {
   center: LatLng | null;
@@ -17,11 +17,12 @@ interface ListingGridProps extends ListingList {
 }
 
 export function ListingGridSkeleton(): ReactNode {
+  const photoWidth = useWindowDimensions().width / 2 - GUTTER - CARD_PADDING;
   return (
     <View style={styles.skeleton}>
       {[0, 1, 2, 3].map((index) => (
         <View key={index} style={styles.skeletonCard}>
-          <Skeleton height={150} borderRadius={CORNER.control} />
+          <Skeleton height={photoWidth / CARD_PHOTO_ASPECT_RATIO} borderRadius={CORNER.control} />
           <Skeleton width="70%" height={18} />
           <Skeleton width="45%" height={12} />
         </View>

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+/** Fits a currency symbol and ten grouped digits at a font scale of 1. */
+const MIN_WIDTH = 156;
+
+/** Holds a price field in a row with `flexWrap`, which then wraps before the digits are cut off. */
+export function PriceColumn({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH * fontScale }}>{children}</View>
+  );
+}
