@@ -60,7 +60,7 @@ test('a shared link stops working when the admin replaces the code', async ({
 }) => {
   const { admin, outsider, group } = await createPrivateGroup(server);
   const adminPhone = await openPhone(admin, `/group/${group.id}/invite`);
-  await adminPhone.tapButton('Share code and link');
+  await adminPhone.tapButton('Share invitation');
   const sharedText = await adminPhone.page.evaluate(
     () => window.kelokPhone.services.shareSheet.store.getState().items[0].content.text,
   );
@@ -80,7 +80,7 @@ test('an approved request opens a private group that the rider found by search',
   const { admin, outsider, group, post } = await createPrivateGroup(server);
   const phone = await openPhone(outsider, '/groups');
   await phone.getByRole('radio', 'Discover').click();
-  await phone.getByRole('searchbox', 'Search by name or town').fill(admin.username);
+  await phone.getByRole('searchbox', 'Name or town').fill(admin.username);
   await phone.tapButton(new RegExp(`^${group.name}`));
   await phone.tapButton('Ask to join');
   await expect(phone.getText('This group is private')).toBeVisible();

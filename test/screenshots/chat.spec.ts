@@ -3,7 +3,7 @@ import { setListingState } from '@kelok/server/features/market/listingService';
 
 import { createListing } from '../../dev/seed/factories/listings';
 import { createSeedPhoto } from '../../dev/seed/factories/photos';
-import { setPrivacy } from '../../dev/seed/factories/relationships';
+import { createBlock, setPrivacy } from '../../dev/seed/factories/relationships';
 import {
   createGroupThread,
   createListingThread,
@@ -35,6 +35,9 @@ test('threads', async ({ openSeededPhone, captureScreen, translate }) => {
 
   await phone.restartApp('/messages/new');
   await captureScreen(phone, 'chat-new');
+  await phone.getByRole('searchbox', translate('chat.searchRiders')).fill('zzz');
+  await phone.getText(translate('chat.noRidersTitle')).waitFor();
+  await captureScreen(phone, 'chat-new-no-match');
 });
 
 test('list states', async ({ openPhone, server, captureScreen, captureQueryStates }) => {
@@ -85,6 +88,11 @@ test('long offer', async ({ openPhone, server: { context }, captureScreen, trans
   await setListingState(context, seller, listing.id, 'sold');
   await phone.getText(translate('chat.offer.notes.closed')).waitFor();
   await captureScreen(phone, 'chat-offer-ended');
+
+  await createBlock(context, seller, buyer);
+  await phone.restartApp(`/messages/${threadId}`);
+  await phone.getButton(translate('riders.unblock')).waitFor();
+  await captureScreen(phone, 'chat-blocked');
 });
 
 test('group and thread states', async ({

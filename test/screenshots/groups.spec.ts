@@ -13,7 +13,12 @@ test('group lists', async ({ openSeededPhone, server, captureScreen, translate }
   await captureScreen(phone, 'groups');
   await phone.getByRole('radio', translate('groups.views.discover')).click();
   await captureScreen(phone, 'groups-discover');
-  await phone.getByRole('searchbox', translate('groups.search.field')).fill('ri');
+  const searchField = phone.getByRole('searchbox', translate('groups.search.field'));
+  await searchField.fill('zzz');
+  await phone.getText(translate('groups.search.emptyTitle')).waitFor();
+  await captureScreen(phone, 'groups-no-match');
+  await searchField.fill('ri');
+  await phone.getButton(/^Da Nang Riders/).waitFor();
   await captureScreen(phone, 'groups-search');
   await phone.tapButton(/^Marilaque/);
   await captureScreen(phone, 'group-visitor');
@@ -47,6 +52,27 @@ test('group administration', async ({ openSeededPhone, server, captureScreen, tr
     await phone.restartApp(`${path}/${name}`);
     await captureScreen(phone, `group-${name}`);
   }
+});
+
+test('member administration', async ({ openSeededPhone, server, captureScreen, translate }) => {
+  const path = `/group/${(await findGroup(server, 'Sunday Coffee Crew')).id}`;
+  const phone = await openSeededPhone(path);
+  await phone.getByRole('radio', translate('groups.tabs.members')).click();
+  await phone.tapButton(translate('groups.members.manage').replace('{{username}}', 'linh_danang'));
+  await captureScreen(phone, 'group-member-menu');
+  await phone.restartApp(`${path}/requests`);
+  await phone.getByRole('radio', translate('groups.requests.tabs.removed')).click();
+  await captureScreen(phone, 'group-requests-empty');
+});
+
+test('pending invitation', async ({ openSeededPhone, server, captureScreen, translate }) => {
+  const { id } = await findGroup(server, 'ก๊วนขึ้นดอยเชียงใหม่');
+  const phone = await openSeededPhone(`/group/${id}`);
+  await phone.getButton(translate('common.accept')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'group-invited');
+  const adminPhone = await openSeededPhone(`/group/${id}/requests`, 'ploy_cnx');
+  await adminPhone.getByRole('radio', translate('groups.requests.tabs.invited')).click();
+  await captureScreen(adminPhone, 'group-requests-invited');
 });
 
 test('reported group', async ({ openSeededPhone, server, captureScreen, translate }) => {

@@ -64,5 +64,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   photo: { width: 52, height: 52, borderRadius: CORNER.control },
   text: { flex: 1 },
-  priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.x2 },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.x2,
+    rowGap: 2,
+  },
 }));

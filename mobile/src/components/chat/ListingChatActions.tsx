@@ -51,6 +51,6 @@ export function ListingChatActions({ listing }: ListingChatActionsProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.x2 },
-  button: { flex: 1, paddingHorizontal: SPACE.x2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.x3 },
 });

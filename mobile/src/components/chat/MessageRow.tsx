@@ -44,7 +44,9 @@ export const MessageRow = memo(function MessageRow({
           style={styles.sender}
         >
           <RiderAvatar rider={sender} size={24} />
-          <Typography variant="captionStrong">{sender.username}</Typography>
+          <Typography variant="captionStrong" numberOfLines={1} style={styles.senderName}>
+            {sender.username}
+          </Typography>
         </Touchable>
       )}
       {offer ? (
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
     gap: SPACE.x2,
     minHeight: 28,
   },
+  senderName: { flexShrink: 1 },
   reviewBadge: { alignSelf: 'flex-end' },
 });

@@ -53,6 +53,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
               variant="caption"
               color={isTyping ? 'accent' : 'textSubtle'}
               numberOfLines={1}
+              ellipsizeMode="middle"
             >
               {isTyping ? typingText : t('chat.muted')}
             </Typography>

@@ -1,8 +1,8 @@
 import type { Conversation } from '@kelok/core';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
@@ -15,15 +15,21 @@ import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { UnsentMessageRow } from './UnsentMessageRow';
 
+/** On a shorter screen, the keyboard and the listing's banner leave room for only one message. */
+const MIN_TALL_SCREEN_HEIGHT = 720;
+
 function ConversationPage({ conversation }: { conversation: Conversation }): ReactNode {
   const { thread } = conversation;
+  const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const showsListing = thread.kind === 'listing' && (isTall || !isKeyboardVisible);
   useMarkRead(conversation, useIsFocused());
   return (
     <Page>
       {/* It measures from its parent, so it must be a child of the page, which fills the screen. */}
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <ThreadHeader conversation={conversation} />
-        {thread.kind === 'listing' && <ListingBanner listing={thread.listing} />}
+        {showsListing && <ListingBanner listing={thread.listing} />}
         <OfflineNotice />
         <MessageList conversation={conversation} />
         <ThreadFooter conversation={conversation} />

@@ -94,7 +94,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
           <Typography
             variant={isUnread ? 'captionStrong' : 'caption'}
             color={preview.color}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.flexible}
           >
             {preview.text}

@@ -111,6 +111,6 @@ export function GroupActions({ group }: { group: GroupDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.x2 },
-  button: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.x2 },
 });

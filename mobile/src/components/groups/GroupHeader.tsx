@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Heading } from '@/components/ui/Heading';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -10,9 +11,7 @@ import type { GroupItem } from '@/lib/groups/pendingGroups';
 import { CORNER, GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 
 import { GROUP_VISIBILITY_ICONS } from './groupIcons';
-import { GroupPicture } from './GroupPicture';
-
-const COVER_ASPECT_RATIO = 2.6;
+import { COVER_ASPECT_RATIO, GroupPicture } from './GroupPicture';
 
 interface GroupHeaderProps {
   group: GroupItem;
@@ -32,9 +31,7 @@ export function GroupHeader({ group, children }: GroupHeaderProps): ReactNode {
           <Typography variant="eyebrow" color="accent">
             {locationText || t('groups.group')}
           </Typography>
-          <Typography variant="figure" role="heading">
-            {name}
-          </Typography>
+          <Heading variant="figure">{name}</Heading>
           <View style={styles.badges}>
             <Badge
               tone="info"

@@ -6,6 +6,8 @@ import { PhotoImage } from '@/components/media/PhotoImage';
 import type { GroupItem } from '@/lib/groups/pendingGroups';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
+export const COVER_ASPECT_RATIO = 2.6;
+
 /** Each has its bends in the middle, which is all that a square picture shows. */
 const ROAD_PATHS = [
   'M-10 82H165C190 82 190 54 165 52L135 48C110 46 110 18 135 18H310',

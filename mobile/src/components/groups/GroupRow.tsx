@@ -13,10 +13,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useFirstOutboxEntry } from '@/hooks/useOutboxEntries';
 import type { GroupItem } from '@/lib/groups/pendingGroups';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { GROUP_VISIBILITY_ICONS } from './groupIcons';
-import { GroupPicture } from './GroupPicture';
+import { COVER_ASPECT_RATIO, GroupPicture } from './GroupPicture';
 
 export const GROUP_PICTURE_SIZE = 64;
 
@@ -49,14 +50,14 @@ export function GroupRow({ group, appearance = 'row', children }: GroupRowProps)
   const badge = useStatusBadge(group);
   const countText = useFormatter().formatNumber(memberCount);
   const countUnit = t('groups.memberUnit', { count: memberCount });
+  const countLabel = `${countText} ${countUnit}`;
   const caption = [t(`groups.visibility.${visibility}`), locationText].filter(Boolean).join(' · ');
   const isCard = appearance === 'card';
+  const hasCountColumn = !useIsNarrowScreen();
   return (
     <View style={styles[appearance]}>
       <Touchable
-        label={[name, caption, `${countText} ${countUnit}`, badge?.label]
-          .filter(Boolean)
-          .join(', ')}
+        label={[name, caption, countLabel, badge?.label].filter(Boolean).join(', ')}
         onPress={() => router.push(`/group/${id}`)}
       >
         {isCard && <GroupPicture group={group} style={styles.cover} />}
@@ -66,29 +67,29 @@ export function GroupRow({ group, appearance = 'row', children }: GroupRowProps)
             <Typography variant="subheading" numberOfLines={2}>
               {name}
             </Typography>
-            <View style={styles.caption}>
+            <Typography variant="caption" color="textSubtle" numberOfLines={2}>
               <Icon name={GROUP_VISIBILITY_ICONS[visibility]} size={12} color="textSubtle" />
-              <Typography
-                variant="caption"
-                color="textSubtle"
-                numberOfLines={1}
-                style={styles.text}
-              >
-                {caption}
+              {` ${caption}`}
+            </Typography>
+            {!hasCountColumn && (
+              <Typography variant="caption" color="textSubtle">
+                {countLabel}
               </Typography>
-            </View>
+            )}
             {badge && !isCard && (
               <View style={styles.rowBadge}>
                 <Badge {...badge} />
               </View>
             )}
           </View>
-          <View style={styles.count}>
-            <Typography variant="smallFigure">{countText}</Typography>
-            <Typography variant="label" color="textSubtle">
-              {countUnit}
-            </Typography>
-          </View>
+          {hasCountColumn && (
+            <View style={styles.count}>
+              <Typography variant="smallFigure">{countText}</Typography>
+              <Typography variant="label" color="textSubtle">
+                {countUnit}
+              </Typography>
+            </View>
+          )}
         </View>
         {badge && isCard && (
           <View style={styles.coverBadge}>
@@ -115,9 +116,8 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, paddingVertical: SPACE.x3 },
   cardSummary: { paddingHorizontal: SPACE.x4 },
   picture: { width: GROUP_PICTURE_SIZE, height: GROUP_PICTURE_SIZE, borderRadius: CORNER.control },
-  cover: { aspectRatio: 2.6 },
+  cover: { aspectRatio: COVER_ASPECT_RATIO },
   text: { flex: 1 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
   count: { alignItems: 'flex-end' },
   rowBadge: { flexDirection: 'row', marginTop: SPACE.x1 },
   coverBadge: { position: 'absolute', top: SPACE.x3, left: SPACE.x3 },

@@ -11,11 +11,13 @@ import { useErrorToast } from '@/hooks/useErrorText';
 import type { GroupDetail } from '@/lib/groups/pendingGroups';
 import { requestConfirmation } from '@/store/confirmationStore';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 export function InviteCodeCard({ group }: { group: GroupDetail }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const showError = useErrorToast();
   const { shareSheet } = useServices();
   const regeneration = useRegenerateCodeMutation(group.id);
@@ -39,7 +41,13 @@ export function InviteCodeCard({ group }: { group: GroupDetail }): ReactNode {
         <Typography variant="label" color="onInkSubtle" align="center">
           {t('groups.code.label')}
         </Typography>
-        <Typography selectable variant="title" color="onInk" align="center" style={styles.code}>
+        <Typography
+          selectable
+          variant={isNarrow ? 'figure' : 'title'}
+          color="onInk"
+          align="center"
+          style={styles.code}
+        >
           {code}
         </Typography>
         <Typography variant="caption" color="onInkSubtle" align="center">
@@ -68,7 +76,7 @@ export function InviteCodeCard({ group }: { group: GroupDetail }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { gap: SPACE.x1, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  container: { gap: SPACE.x1, paddingHorizontal: GUTTER, paddingTop: SPACE.x3 },
   card: {
     gap: SPACE.x1,
     padding: GUTTER,

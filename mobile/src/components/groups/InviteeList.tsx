@@ -1,19 +1,14 @@
 import type { GroupRider } from '@kelok/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
+import { RiderSearchList } from '@/components/chat/RiderSearchList';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Badge } from '@/components/ui/Badge';
-import { PagedList } from '@/components/ui/PagedList';
-import { SearchField } from '@/components/ui/SearchField';
-import { SkeletonRows } from '@/components/ui/Skeleton';
-import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useInviteeSearch } from '@/hooks/queries/useGroupMembers';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { GroupDetail } from '@/lib/groups/pendingGroups';
-import { GUTTER, SPACE } from '@/theme/metrics';
 
 import { InviteCodeCard } from './InviteCodeCard';
 import { MemberRow } from './MemberRow';
@@ -49,35 +44,16 @@ function InviteeRow({ groupId, rider }: { groupId: string; rider: GroupRider }):
 export function InviteeList({ group }: { group: GroupDetail }): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
-  const { riders, query } = useInviteeSearch(group.id, searchText);
+  const { riders, query } = useInviteeSearch(group.id, useDebouncedValue(text.trim()));
   return (
-    <>
-      <SearchField
-        label={t('chat.searchRiders')}
-        value={text}
-        onChangeText={setText}
-        style={styles.search}
-      />
-      <PagedList
-        items={riders}
-        query={query}
-        renderItem={({ item }) => <InviteeRow groupId={group.id} rider={item} />}
-        // The card would push the results under the keyboard.
-        ListHeaderComponent={text === '' ? <InviteCodeCard group={group} /> : null}
-        skeleton={<SkeletonRows isRound pictureSize={RIDER_ROW_AVATAR_SIZE} />}
-        emptyState={
-          <StatusMessage
-            icon="search"
-            title={t(searchText ? 'chat.noRidersTitle' : 'groups.invite.emptyTitle')}
-            message={t('groups.invite.emptyMessage')}
-          />
-        }
-      />
-    </>
+    <RiderSearchList
+      text={text}
+      onChangeText={setText}
+      riders={riders}
+      query={query}
+      renderRider={(rider) => <InviteeRow groupId={group.id} rider={rider} />}
+      promptTitle={t('groups.invite.emptyTitle')}
+      header={<InviteCodeCard group={group} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: GUTTER, marginTop: SPACE.x4 },
-});

@@ -38,7 +38,7 @@ export function OwnGroupList({ onDiscover }: { onDiscover: () => void }): ReactN
         <>
           <OwnEvents />
           <View style={styles.header}>
-            <Typography variant="eyebrow" color="accent" role="heading">
+            <Typography variant="eyebrow" color="accent" role="heading" style={styles.heading}>
               {t('groups.views.own')}
             </Typography>
             <ActionButton
@@ -71,7 +71,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: GUTTER,
-    paddingRight: SPACE.x3,
+    paddingHorizontal: GUTTER - SPACE.x2,
+    paddingTop: SPACE.x2,
   },
+  // Equals the link's padding, which aligns the two when the link wraps.
+  heading: { paddingHorizontal: SPACE.x2 },
 });

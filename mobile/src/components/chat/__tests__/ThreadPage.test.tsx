@@ -2,6 +2,8 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { chatEndpoints, offerEndpoints } from '@kelok/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { StorageError } from '@/storage/AccountFileStore';
 
@@ -14,7 +16,15 @@ import { ThreadPage } from '../ThreadPage';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 const renderRow = jest.spyOn(MessageRow, 'type');
-beforeEach(() => void useIsFocused.mockReturnValue(true));
+
+function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation((selector) => selector({ isVisible }));
+}
+
+beforeEach(() => {
+  useIsFocused.mockReturnValue(true);
+  setKeyboardVisible(false);
+});
 
 const LISTING = { title: 'Top box', priceMinor: 900_000, currency: 'VND', state: 'active' };
 
@@ -179,3 +189,19 @@ test('keeps an offer pending while the answer has no reply', async () => {
   expect(screen.getByText('Sending your answer…')).toBeOnTheScreen();
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 });
+
+test.each([
+  ['hides', 640, true, 0],
+  ['shows', 640, false, 1],
+  ['shows', 844, true, 1],
+])(
+  '%s the listing at a height of %i with isKeyboardVisible %s',
+  async (_verb, height, isKeyboardVisible, expectedCount) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), height } });
+    setKeyboardVisible(isKeyboardVisible);
+
+    await openThread(LISTING);
+
+    expect(screen.queryAllByText(LISTING.title)).toHaveLength(expectedCount);
+  },
+);
