@@ -68,7 +68,7 @@ test('place picker', async ({ server, openPhone, captureScreen, translate }) => 
   await captureScreen(phone, 'market-place-pin');
 });
 
-test('longest values, under review', async ({ server, openPhone, captureScreen, translate }) => {
+test('longest values, under review', async ({ server, openPhone, captureScreen }) => {
   const seller = await createUser(server.context);
   await createListing(server.context, seller, {
     title: 'Harley-Davidson CVO Road Glide Limited 2023, full paper, kilometer rendah sekali',
@@ -81,6 +81,14 @@ test('longest values, under review', async ({ server, openPhone, captureScreen, 
   await captureScreen(phone, 'market-long-card');
   await phone.tapButton(/^Harley/);
   await captureScreen(phone, 'market-long');
+});
+
+test('marking as sold', async ({ server: { context }, openPhone, captureScreen, translate }) => {
+  const seller = await createUser(context);
+  const listing = await createListing(context, seller, {
+    photos: [await createSeedPhoto(context, seller, 'bike_red_sport')],
+  });
+  const phone = await openPhone(seller, `/market/${listing.id}`);
   await phone.tapButton(translate('market.close.sold.action'));
   await captureScreen(phone, 'market-sold-confirmation');
   await phone.tapDialogButton(translate('market.close.sold.action'));

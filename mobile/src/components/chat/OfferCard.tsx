@@ -58,7 +58,7 @@ export function OfferCard({ offer, isOwn, children }: OfferCardProps): ReactNode
 const useStyles = createThemedStyles((colors) => ({
   card: {
     width: 286,
-    maxWidth: '92%',
+    maxWidth: '96%',
     gap: SPACE.x2,
     padding: SPACE.x4,
     borderWidth: 1,

@@ -24,7 +24,7 @@ export function EventLoader({
 
   return (
     <Page>
-      <BackBar />
+      <BackBar>{null}</BackBar>
       <QueryFallback
         query={query}
         skeleton={

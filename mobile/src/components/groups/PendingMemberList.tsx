@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RequestButtons } from '@/components/riders/RequestButtons';
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -29,13 +30,22 @@ export function PendingMemberList({
     rider: GroupRider,
     changeMember: (action: MemberAction) => void,
   ): ReactNode {
-    if (state !== 'requested') {
+    if (state === 'invited') {
+      return (
+        <IconButton
+          icon="x"
+          label={t('groups.actions.cancelInvitation', { username: rider.username })}
+          onPress={() => changeMember('cancelInvitation')}
+        />
+      );
+    }
+    if (state === 'removed') {
       return (
         <ActionButton
-          label={t(state === 'invited' ? 'common.cancel' : 'groups.actions.readmit')}
+          label={t('groups.actions.readmit')}
           appearance="outlined"
           size="compact"
-          onPress={() => changeMember(state === 'invited' ? 'cancelInvitation' : 'readmit')}
+          onPress={() => changeMember('readmit')}
         />
       );
     }

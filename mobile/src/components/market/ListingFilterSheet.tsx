@@ -131,5 +131,5 @@ export function ListingFilterSheet({
 }
 
 const styles = StyleSheet.create({
-  prices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x2, rowGap: SPACE.x4 },
 });

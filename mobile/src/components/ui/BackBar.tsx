@@ -6,7 +6,7 @@ import { SPACE } from '@/theme/metrics';
 import { BackButton } from './BackButton';
 
 /** Takes the place of `PageHeader` on a page whose content holds the title. */
-export function BackBar({ children }: { children?: ReactNode }): ReactNode {
+export function BackBar({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.bar}>
       <BackButton />
