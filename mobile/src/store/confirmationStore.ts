@@ -4,6 +4,8 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Replaces Cancel where the action to confirm is itself a cancellation. */
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 

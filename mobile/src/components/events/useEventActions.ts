@@ -33,6 +33,7 @@ export function useEventActions({ id: eventId }: GroupEvent): (action: EventActi
       title: t(`events.confirm.${action}.title`),
       message: t(`events.confirm.${action}.message`),
       confirmLabel: t(`events.actions.${action}`),
+      cancelLabel: action === 'cancel' ? t('common.back') : undefined,
       isDestructive: action !== 'start',
     });
     if (!isConfirmed) return;

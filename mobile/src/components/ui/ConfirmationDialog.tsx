@@ -36,7 +36,7 @@ export function ConfirmationDialog(): ReactNode {
             onPress={() => answerConfirmation(true)}
           />
           <ActionButton
-            label={t('common.cancel')}
+            label={request.cancelLabel ?? t('common.cancel')}
             appearance="outlined"
             onPress={() => answerConfirmation(false)}
           />
