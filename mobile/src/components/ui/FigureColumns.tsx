@@ -53,7 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     justifyContent: 'space-between',
     paddingLeft: GUTTER,
-    paddingRight: 2,
     paddingTop: SPACE.x3,
     paddingBottom: SPACE.x2,
   },
