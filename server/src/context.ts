@@ -9,6 +9,7 @@ import type { MediaStorage } from './adapters/MediaStorage';
 import type { PushGateway } from './adapters/PushGateway';
 import type { SmsSender } from './adapters/SmsSender';
 import type { Config } from './config';
+import type { AlertDispatcher } from './features/safety/AlertDispatcher';
 import type { AlertPriority } from './features/safety/AlertPriority';
 import type { RateLimiter } from './http/RateLimiter';
 import type { JobQueue } from './jobs/JobQueue';
@@ -38,6 +39,7 @@ export interface ServerContext extends ServerDependencies {
   db: Knex;
   /** A pool for `POST /alerts` alone, so that an SOS never waits behind other requests. */
   alertDb: Knex;
+  alertDispatcher: AlertDispatcher;
   alertPriority: AlertPriority;
   jobs: JobQueue;
   rateLimiter: RateLimiter;

@@ -61,6 +61,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     ...dependencies,
     db,
     alertDb: await connectDatabase(config.DATABASE_URL, ALERT_POOL_SIZE, ALERT_DATABASE_TIMEOUT_MS),
+    alertDispatcher: await AlertDispatcher.connect(config.DATABASE_URL, () => context),
     alertPriority,
     jobs,
     realtime,
@@ -70,7 +71,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
     ),
   };
   await jobs.startWorkers(jobDefinitions, context);
-  const alertDispatcher = await AlertDispatcher.start(context);
+  context.alertDispatcher.start();
 
   const httpServer = createHttpServer(createApp(context, routes));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -84,7 +85,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ke
       closeSockets();
       await closeHttpServer(httpServer);
       await context.positionBatcher.stop();
-      await alertDispatcher.stop();
+      await context.alertDispatcher.stop();
       await jobs.stop();
       await realtime.stop();
       await context.alertDb.destroy();

@@ -28,11 +28,16 @@ export async function createAlertScenario(
   };
 }
 
-/** Sends an overdue alert of another rider, by which time all that was due before it has run. */
+/** Has a poll send an overdue alert of another rider, and waits until nothing else is due. */
 export async function waitForDispatcher(server) {
-  const { submitAlert, getAlert } = await createAlertScenario(server);
+  const { db, clock } = server.context;
+  const { submitAlert } = await createAlertScenario(server);
   await submitAlert({ state: 'counting', ageMs: 130_000 });
-  await expect
-    .poll(async () => (await getAlert()).deliveries[0]?.state ?? 'pending')
-    .not.toBe('pending');
+  const listDueAlertIds = () =>
+    db('safety_alerts')
+      .where({ state: 'counting' })
+      .where('dueAt', '<=', clock.now())
+      .select('id')
+      .union(db('alert_messages').where('nextAttemptAt', '<=', clock.now()).select('alertId'));
+  await expect.poll(listDueAlertIds).toEqual([]);
 }

@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import type { Knex } from 'knex';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -71,7 +73,7 @@ export class JobQueue {
       const { name, batchSize = DEFAULT_BATCH_SIZE } = definition;
       const options = { batchSize, pollingIntervalSeconds: POLLING_INTERVAL_S };
       await this.boss.work<object>(name, options, (jobs) =>
-        Promise.all(jobs.map((job) => this.runJob(definition, job, context))),
+        this.runBatch(definition, jobs, context),
       );
     }
   }
@@ -110,6 +112,21 @@ export class JobQueue {
     // createQueue leaves the options of an existing queue unchanged.
     await this.boss.updateQueue(name, options);
     if (cron) await this.boss.schedule(name, cron);
+  }
+
+  /** Starts one job in each turn of the event loop, so that a full batch blocks no alert. */
+  private async runBatch(
+    definition: JobDefinition,
+    jobs: PgBoss.Job[],
+    context: ServerContext,
+  ): Promise<void> {
+    const runs: Promise<void>[] = [];
+    for (const job of jobs) {
+      await yieldToEventLoop();
+      await context.alertPriority.waitForAlerts();
+      runs.push(this.runJob(definition, job, context));
+    }
+    await Promise.all(runs);
   }
 
   /** Fails one job by id, because an error that reaches pg-boss fails the whole batch. */

@@ -1,4 +1,5 @@
 import { MAX_EMERGENCY_CONTACT_COUNT } from '@kelok/core';
+import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { connectDatabase } from '../../db/connectDatabase';
@@ -9,6 +10,8 @@ import { sendAlertMessage } from './sendAlertMessage';
 
 /** Shorter than for other work, because an alert's statements are quick and cannot wait. */
 export const ALERT_DATABASE_TIMEOUT_MS = 10_000;
+/** The timeout also closes an idle connection. */
+const KEEP_ALIVE_INTERVAL_MS = ALERT_DATABASE_TIMEOUT_MS / 2;
 const POLLING_INTERVAL_MS = 500;
 /** One connection stays free while the result for each contact of one alert waits for its lock. */
 const POOL_SIZE = MAX_EMERGENCY_CONTACT_COUNT + 1;
@@ -19,59 +22,84 @@ const POOL_SIZE = MAX_EMERGENCY_CONTACT_COUNT + 1;
  * no further job while one of a batch waits for the gateway.
  */
 export class AlertDispatcher {
-  private readonly tasks = new Set<Promise<void>>();
-  private timeout: ReturnType<typeof setTimeout> | undefined;
+  private readonly tasks = new Set<Promise<unknown>>();
+  private pollTimer: ReturnType<typeof setTimeout> | undefined;
+  private keepAliveTimer: ReturnType<typeof setInterval> | undefined;
   private isStopped = false;
 
-  private constructor(private readonly context: ServerContext) {
-    this.schedulePoll();
-  }
+  private constructor(
+    private readonly db: Knex,
+    private readonly getServerContext: () => ServerContext,
+  ) {}
 
   /** Takes a pool of its own, so that requests that fill the main one delay no alert. */
-  static async start(context: ServerContext): Promise<AlertDispatcher> {
-    const db = await connectDatabase(
-      context.config.DATABASE_URL,
-      POOL_SIZE,
-      ALERT_DATABASE_TIMEOUT_MS,
+  static async connect(
+    databaseUrl: string,
+    getServerContext: () => ServerContext,
+  ): Promise<AlertDispatcher> {
+    const db = await connectDatabase(databaseUrl, POOL_SIZE, ALERT_DATABASE_TIMEOUT_MS);
+    return new AlertDispatcher(db, getServerContext);
+  }
+
+  start(): void {
+    this.schedulePoll();
+    // Alerts are rare, so without this nearly every one would wait for a new connection.
+    this.keepAliveTimer = setInterval(
+      () => void this.trackTask(this.context.alertDb.raw('select 1')),
+      KEEP_ALIVE_INTERVAL_MS,
     );
-    return new AlertDispatcher({ ...context, db });
   }
 
   /** Finishes the attempts in progress. */
   async stop(): Promise<void> {
     this.isStopped = true;
-    clearTimeout(this.timeout);
+    clearTimeout(this.pollTimer);
+    clearInterval(this.keepAliveTimer);
     while (this.tasks.size > 0) await Promise.all(this.tasks);
-    await this.context.db.destroy();
+    await this.db.destroy();
+  }
+
+  /** Sends without waiting for the next poll. Resolves when the attempts end, and never rejects. */
+  async sendDueMessages(): Promise<void> {
+    await this.trackTask(this.startDueAttempts().then((attempts) => Promise.all(attempts)));
+  }
+
+  private get context(): ServerContext {
+    return { ...this.getServerContext(), db: this.db };
   }
 
   private schedulePoll(): void {
     if (this.isStopped) return;
-    this.timeout = setTimeout(
-      () => this.trackTask(this.startDueTasks().finally(() => this.schedulePoll())),
+    this.pollTimer = setTimeout(
+      () => void this.trackTask(this.startDueTasks().finally(() => this.schedulePoll())),
       POLLING_INTERVAL_MS,
     );
   }
 
   private async startDueTasks(): Promise<void> {
-    const { db, clock, alertPriority } = this.context;
-    for (const message of await claimDueMessages(db, clock.now())) {
-      this.trackTask(
-        alertPriority.runWithPriority(message.alertId, () =>
-          sendAlertMessage(this.context, message),
-        ),
-      );
-    }
-    for (const alertId of await listDueAlertIds(db, clock.now())) {
-      this.trackTask(dispatchDueAlert(this.context, alertId));
+    const { context } = this;
+    await this.startDueAttempts();
+    for (const alertId of await listDueAlertIds(context.db, context.clock.now())) {
+      void this.trackTask(dispatchDueAlert(context, alertId).then(() => this.sendDueMessages()));
     }
   }
 
+  private async startDueAttempts(): Promise<Promise<unknown>[]> {
+    const { context } = this;
+    const messages = await claimDueMessages(context.db, context.clock.now());
+    return messages.map((message) => {
+      const attempt = this.trackTask(sendAlertMessage(context, message));
+      void context.alertPriority.pauseOtherWork(message.alertId, attempt);
+      return attempt;
+    });
+  }
+
   /** A task that fails leaves its row due, so a later poll repeats it. */
-  private trackTask(task: Promise<void>): void {
+  private trackTask(task: Promise<unknown>): Promise<unknown> {
     const trackedTask = task
       .catch((error: unknown) => this.context.logger.error({ err: error }, 'alert dispatch failed'))
       .finally(() => this.tasks.delete(trackedTask));
     this.tasks.add(trackedTask);
+    return trackedTask;
   }
 }

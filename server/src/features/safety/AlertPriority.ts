@@ -15,21 +15,18 @@ export class AlertPriority {
   private readonly countLimiter = new RateLimiterMemory(PAUSE_COUNT_LIMIT);
   private readonly timeLimiter = new RateLimiterMemory(PAUSE_TIME_LIMIT);
 
-  /** Past a limit, `task` still runs, but pauses nothing. It must not use the main pool. */
-  async runWithPriority<Result>(limitKey: string, task: () => Promise<Result>): Promise<Result> {
-    if (await this.isOverLimit(limitKey)) return task();
+  /** Pauses until `task` settles, unless a limit is reached. `task` must not use the main pool. */
+  async pauseOtherWork(limitKey: string, task: Promise<unknown>): Promise<void> {
+    const settlement = Promise.allSettled([task]);
+    if (await this.isOverLimit(limitKey)) return;
 
-    const result = task();
     const startTimeMs = performance.now();
-    const pause = new Promise((resolve) => {
-      setTimeout(resolve, MAX_PAUSE_DURATION_MS);
-      result.then(resolve, resolve);
-    }).then(async () => {
-      this.pauses.delete(pause);
-      await this.timeLimiter.penalty(PROCESS_KEY, Math.ceil(performance.now() - startTimeMs));
-    });
+    const timeout = new Promise((resolve) => setTimeout(resolve, MAX_PAUSE_DURATION_MS));
+    const pause = Promise.race([settlement, timeout]);
     this.pauses.add(pause);
-    return result;
+    await pause;
+    this.pauses.delete(pause);
+    await this.timeLimiter.penalty(PROCESS_KEY, Math.ceil(performance.now() - startTimeMs));
   }
 
   /** Ignores alerts that start later, so it takes at most `MAX_PAUSE_DURATION_MS`. */

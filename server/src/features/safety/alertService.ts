@@ -119,15 +119,18 @@ export async function submitAlert(
   userId: string,
   request: AlertRequest,
 ): Promise<SafetyAlert> {
-  const now = context.clock.now();
+  const { clock, alertDispatcher, alertPriority } = context;
+  const now = clock.now();
   await consumeAlertLimit(context, userId, request);
-  return context.alertPriority.runWithPriority(userId, () =>
-    context.db.transaction(async (db) => {
-      await insertAlert(db, createAlertRow(userId, request, now));
-      await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);
-      return getSafetyAlert(db, request.id);
-    }),
-  );
+  const storedAlert = context.db.transaction(async (db) => {
+    await insertAlert(db, createAlertRow(userId, request, now));
+    await applyRequest({ ...context, db }, await lockAlert(db, request.id), request, now);
+    return getSafetyAlert(db, request.id);
+  });
+  // Other work stays paused from the transaction through the texts. The reply waits for no text.
+  const attempts = storedAlert.then(() => alertDispatcher.sendDueMessages());
+  void alertPriority.pauseOtherWork(userId, attempts);
+  return storedAlert;
 }
 
 export function dispatchDueAlert(context: ServerContext, alertId: string): Promise<void> {

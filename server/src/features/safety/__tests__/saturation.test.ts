@@ -1,3 +1,8 @@
+import {
+  setImmediate as yieldToEventLoop,
+  setTimeout as waitForTimeout,
+} from 'node:timers/promises';
+
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createAlertScenario } from '../../../../test/alertScenario';
@@ -21,15 +26,13 @@ test('sends an SOS while other requests hold every connection of their pool', as
 test('runs a statement of the main pool only after the alert in progress', async () => {
   const { db, alertPriority } = server.context;
   const events = [];
-  let statement;
   await db.raw('select 1');
+  const alert = waitForTimeout(50).then(() => events.push('alert'));
+  alertPriority.pauseOtherWork('rider', alert);
+  await yieldToEventLoop();
 
-  await alertPriority.runWithPriority('rider', async () => {
-    statement = db.raw('select 1').then(() => events.push('statement'));
-    await new Promise((resolve) => setTimeout(resolve, 50));
-    events.push('alert');
-  });
-  await statement;
+  await db.raw('select 1');
+  events.push('statement');
 
   expect(events).toEqual(['alert', 'statement']);
 });
