@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { ServerContext, ServerDependencies } from './context';
@@ -10,6 +10,7 @@ import { POSITION_BATCH_INTERVAL_MS, relayPositions } from './features/events/re
 import { ALERT_DATABASE_TIMEOUT_MS, AlertDispatcher } from './features/safety/AlertDispatcher';
 import { AlertPriority } from './features/safety/AlertPriority';
 import { createApp } from './http/createApp';
+import { createHttpServer } from './http/createHttpServer';
 import { RateLimiter } from './http/RateLimiter';
 import { JobQueue } from './jobs/JobQueue';
 import { attachSocketServer } from './realtime/attachSocketServer';

@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from './ApiError';
 import { createErrorHandler } from './createErrorHandler';
 import { createOpenApiDocument } from './createOpenApiDocument';
+import { createRouter } from './createRouter';
 import type { Route } from './defineRoute';
 
 /** The largest body is a ride at the vertex limit. */
@@ -36,13 +37,7 @@ export function createApp(context: ServerContext, routes: readonly Route[]): Exp
   app.use(createRequestLogger(context.logger), helmet(), compression());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
 
-  for (const route of routes) {
-    app[route.endpoint.method](route.endpoint.path, (request, response) => {
-      // The phone's HTTP cache is shared between accounts and survives sign-out.
-      response.setHeader('Cache-Control', 'no-store');
-      return route.handleRequest(context, request, response);
-    });
-  }
+  app.use(createRouter(context, routes));
   let openApiDocument: object | undefined;
   app.get('/openapi.json', (_request, response) => {
     openApiDocument ??= createOpenApiDocument(routes, context.config.PUBLIC_URL);

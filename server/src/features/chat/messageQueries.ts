@@ -28,15 +28,19 @@ const NEWEST_FIRST: SortOrder<MessageRow> = {
   getCursorValues: (row) => [row.sequence, row.id],
 };
 
-export function serializeMessage(
-  context: ServerContext,
-  { sender, photo, sentAt, ...fields }: MessageRow,
-): Message {
+export function serializeMessage(context: ServerContext, row: MessageRow): Message {
   return {
-    ...fields,
-    sender: serializeRiderSummary(context, sender),
-    photoUrl: signPhotoUrl(context, photo),
-    sentAt: new Date(sentAt).toISOString(),
+    id: row.id,
+    threadId: row.threadId,
+    sequence: row.sequence,
+    revision: row.revision,
+    senderId: row.senderId,
+    sender: serializeRiderSummary(context, row.sender),
+    body: row.body,
+    photoUrl: signPhotoUrl(context, row.photo),
+    offer: row.offer,
+    hidden: row.hidden,
+    sentAt: new Date(row.sentAt).toISOString(),
   };
 }
 

@@ -48,7 +48,7 @@ const NEWEST_FIRST: SortOrder<ThreadRow & { lastMessageAt: Date }> = {
 };
 
 function serializeListing(context: ServerContext, { photo, ...fields }: ListingRow): ThreadListing {
-  return { ...fields, photoUrl: signPhotoUrl(context, photo) };
+  return { photoUrl: signPhotoUrl(context, photo), ...fields };
 }
 
 function serializeThread(context: ServerContext, row: ThreadRow): Thread {

@@ -28,7 +28,7 @@ const LATEST_MESSAGE_COUNT = 30;
 const MAX_CHANGE_COUNT = 100;
 
 function addReadBy(messages: Message[], readReceipts: ReadReceipt[]): ListedMessage[] {
-  return messages.map((message) => ({ ...message, readBy: getReadBy(message, readReceipts) }));
+  return messages.map((message) => ({ readBy: getReadBy(message, readReceipts), ...message }));
 }
 
 export async function syncThread(

@@ -69,7 +69,6 @@ export async function serializePosts(
   return rows.map((row) => {
     const ride = row.rideId ? rideById.get(row.rideId) : undefined;
     return {
-      ...serializeAuthoredText(context, row),
       likeCount: row.likeCount,
       isLiked: row.isLiked,
       commentCount: row.commentCount,
@@ -77,6 +76,7 @@ export async function serializePosts(
       hashtags: extractHashtags(row.text),
       photoUrls: signPhotoUrls(context, row.photos),
       ride: ride?.userId === row.author.id ? ride : null,
+      ...serializeAuthoredText(context, row),
     };
   });
 }

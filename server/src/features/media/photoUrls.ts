@@ -2,7 +2,7 @@ import { formatPhotoUrl, type StoredPhoto } from '@kelok/core';
 
 import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
-import { createSignature, isSameSignature } from '../../cryptography';
+import { createBase64UrlSignature, isSameSignature } from '../../cryptography';
 import { ApiError } from '../../http/ApiError';
 
 /** A URL is the same throughout one window, so a refetch reloads no image. It lasts one more. */
@@ -13,9 +13,7 @@ const SIGNATURE_LENGTH = 22;
 type SigningContext = Pick<ServerContext, 'config' | 'clock'>;
 
 function createUrlSignature(config: Config, mediaId: string, expires: number): string {
-  return createSignature(config, `media:${mediaId}:${expires}`)
-    .toString('base64url')
-    .slice(0, SIGNATURE_LENGTH);
+  return createBase64UrlSignature(config, `media:${mediaId}:${expires}`).slice(0, SIGNATURE_LENGTH);
 }
 
 /** Runs no query. Whoever holds the URL gets the photo, so sign only what the viewer may see. */

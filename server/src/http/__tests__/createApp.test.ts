@@ -9,7 +9,7 @@ import { createLogger } from '../../logger';
 
 const logLines = [];
 const logger = createLogger('info', { write: (line) => logLines.push(line) });
-const { callApi, context, url } = await startTestServer({}, { logger });
+const { callApi, context, httpServer, url } = await startTestServer({}, { logger });
 
 test.each(['/health', '/ready'])('%s returns 200', async (path) => {
   expect((await fetch(url + path)).status).toBe(200);
@@ -23,6 +23,27 @@ test('the OpenAPI document lists every route', async () => {
 
 test('returns not_found for an unknown path', async () => {
   expect((await (await fetch(`${url}/unknown`)).json()).code).toBe('not_found');
+});
+
+test('returns not_found for an unknown path under a known segment', async () => {
+  expect((await (await fetch(`${url}/auth/unknown`)).json()).code).toBe('not_found');
+});
+
+test('no route has a parameter in its first segment', () => {
+  const paths = routes.map(({ endpoint }) => endpoint.path);
+
+  expect(paths.filter((path) => !/^\/[\w.-]+(\/|$)/.test(path))).toEqual([]);
+});
+
+test('a request has its final prototypes before Express receives it', async () => {
+  let methods;
+  httpServer.prependOnceListener('request', (request, response) => {
+    methods = [request.accepts, response.json];
+  });
+
+  await fetch(`${url}/health`);
+
+  expect(methods).toEqual([expect.any(Function), expect.any(Function)]);
 });
 
 test('returns 400 for malformed JSON', async () => {
