@@ -3,7 +3,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../server/test/startTestServer';
 import { createGroupThread } from '../seed/factories/threads';
 import { createUser } from '../seed/factories/users';
-import { forkServer } from '../server/forkServer';
+import { getMediaDirectory } from '../server/dataDirectories';
+import { startGateways } from '../server/startGateways';
+import { startServerProcess } from '../server/startServerProcess';
 import { UnreliablePhone } from './UnreliablePhone';
 
 const SEEDS = [11, 22, 33, 44];
@@ -16,16 +18,29 @@ function listBodiesOf(phoneIndex) {
   return Array.from({ length: MESSAGES_PER_PHONE }, (_, index) => `${phoneIndex}:${index}`);
 }
 
+async function startSecondServer() {
+  const gateways = await startGateways();
+  onTestFinished(() => gateways[Symbol.asyncDispose]());
+  const server = await startServerProcess(['--import', 'tsx', 'server/src/main.ts'], {
+    environment: {
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: getMediaDirectory(databaseUrl),
+      ...gateways.environment,
+    },
+  });
+  onTestFinished(() => server.killProcess());
+  return server;
+}
+
 async function openThreadOnPhones() {
-  const secondServer = await forkServer(databaseUrl);
+  const secondServer = await startSecondServer();
   const users = await Promise.all(SEEDS.map(() => createUser(context)));
   const threadId = await createGroupThread(context, users);
   const phones = users.map(
     (user, index) => new UnreliablePhone(user, [url, secondServer.url], SEEDS[index]),
   );
-  onTestFinished(async () => {
+  onTestFinished(() => {
     for (const phone of phones) phone.close();
-    await secondServer.kill();
   });
   for (const phone of phones) phone.openThread(threadId);
   await expect.poll(() => phones.every((phone) => phone.listBodies())).toBe(true);

@@ -10,6 +10,7 @@ import { createGroupRideRouter } from './createGroupRideRouter';
 import { createServerFakes, type ServerFakes } from './createServerFakes';
 import { getMediaDirectory } from './dataDirectories';
 import { FAKE_IDENTITY_ENVIRONMENT } from './FakeIdentityProvider';
+import { LOCAL_ENVIRONMENT } from './localEnvironment';
 
 export interface ServerWithFakes extends KelokServer {
   url: string;
@@ -23,13 +24,11 @@ export async function startServerWithFakes(
 ): Promise<ServerWithFakes> {
   const fakes = createServerFakes();
   const config = parseConfig({
-    HOST: '127.0.0.1',
+    ...LOCAL_ENVIRONMENT,
+    ...FAKE_IDENTITY_ENVIRONMENT,
     PORT: '0',
     PUBLIC_URL: 'http://127.0.0.1',
-    SECRET_KEY: 'development-only-secret-key-0000',
-    SUPPORT_EMAIL: 'support@kelok.test',
     LOG_LEVEL: 'warn',
-    ...FAKE_IDENTITY_ENVIRONMENT,
     ...environment,
   });
   const devRouter = createDevRouter(fakes);

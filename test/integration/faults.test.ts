@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
 import { chatEndpoints } from '@kelok/core';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -41,7 +42,8 @@ function reconnectSocket(serverUrl, { token }) {
   return vi.waitFor(async () => {
     const socket = await openTestSocket(serverUrl);
     socket.sendEvent({ type: 'authenticate', token });
-    await vi.waitUntil(() => socket.events.length, WAIT_OPTIONS);
+    // A process whose database is slow to answer ends the socket with no event.
+    await Promise.race([once(socket.webSocket, 'message'), socket.closeCode]);
     expect(socket.events[0]).toEqual({ type: 'ready' });
     return socket;
   }, WAIT_OPTIONS);

@@ -10,7 +10,7 @@ import { createCheckInRequest } from '../../dev/seed/factories/checkIns';
 import { createUser } from '../../dev/seed/factories/users';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { startServerWithFakes } from '../../dev/server/startServerWithFakes';
-import { startProcess } from './support/processes';
+import { startTestProcess } from './support/processes';
 import { connectTestDatabase, createTestDatabase, startCluster } from './support/startCluster';
 import { startObjectStore } from './support/startObjectStore';
 import { startTraffic } from './support/startTraffic';
@@ -23,7 +23,7 @@ const objectStore = await startObjectStore();
 async function runGuideCommands(heading, variables) {
   const guide = await readFile('docs/operations.md', 'utf8');
   const [, script] = /```sh\n(.+?)```/s.exec(guide.split(`# ${heading}\n`)[1]);
-  const { exitCode, getOutput } = await startProcess('sh', ['-c', script], {
+  const { exitCode, getOutput } = await startTestProcess('sh', ['-c', script], {
     environment: { ...objectStore.rcloneEnvironment, ...variables },
   });
   expect(await exitCode, getOutput()).toBe(0);

@@ -2,10 +2,9 @@ import { connectDatabase } from '@kelok/server/db/connectDatabase';
 import { expect, inject, onTestFailed, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/server/databases';
-import { findFreePort } from '../../../dev/server/findFreePort';
 import { startGateways } from '../../../dev/server/startGateways';
+import { startServerProcess } from '../../../dev/server/startServerProcess';
 import { startFaultProxy } from './startFaultProxy';
-import { startProcess } from './processes';
 
 const PROXIED_VARIABLES = {
   database: 'DATABASE_URL',
@@ -32,26 +31,13 @@ export function waitUntilReady({ url }) {
 }
 
 async function startBuiltServer(environment) {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
-  const server = await startProcess(process.execPath, ['server/dist/main.js'], {
-    environment: {
-      NODE_ENV: 'production',
-      HOST: '127.0.0.1',
-      PORT: port,
-      PUBLIC_URL: url,
-      SECRET_KEY: 'integration-test-only-secret-key',
-      SUPPORT_EMAIL: 'support@kelok.test',
-      APP_ID: 'test.kelok',
-      LOG_LEVEL: 'warn',
-      // Stalled connections and their replacements must fit PostgreSQL's default limit of 100.
-      DATABASE_POOL_SIZE: 4,
-      ...environment,
-    },
+  const server = await startServerProcess(['server/dist/main.js'], {
+    // Stalled connections and their replacements must fit PostgreSQL's default limit of 100.
+    environment: { LOG_LEVEL: 'warn', DATABASE_POOL_SIZE: '4', ...environment },
   });
-  onTestFailed(() => console.error(`Output of ${url}:\n${server.getOutput().slice(-4000)}`));
-  await waitUntilReady({ url });
-  return { ...server, url };
+  onTestFinished(() => server.killProcess());
+  onTestFailed(() => console.error(`Output of ${server.url}:\n${server.getOutput().slice(-4000)}`));
+  return server;
 }
 
 /**
@@ -75,7 +61,10 @@ export async function startCluster(bucket, { databaseUrl, settings } = {}) {
     proxies[name] = await startFaultProxy(environment[variable]);
     environment[variable] = proxies[name].url;
   }
-  const servers = await Promise.all([startBuiltServer(environment), startBuiltServer(environment)]);
+  const startups = [startBuiltServer(environment), startBuiltServer(environment)];
+  // If one fails, the other must still register its cleanup before the test ends.
+  await Promise.allSettled(startups);
+  const servers = await Promise.all(startups);
   const serverUrls = servers.map(({ url }) => url);
 
   return {

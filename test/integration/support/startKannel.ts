@@ -6,7 +6,7 @@ import { unescapeBuffer } from 'node:querystring';
 import { expect, onTestFinished } from 'vitest';
 
 import { findFreePort } from '../../../dev/server/findFreePort';
-import { startProcess, waitForPort } from './processes';
+import { startTestProcess, waitForPort } from './processes';
 
 // From Debian's kannel and kannel-extras packages.
 const BEARERBOX_PATH = '/usr/sbin/bearerbox';
@@ -41,16 +41,17 @@ export async function startKannel(sendsmsPort) {
       .replace('13013', sendsmsPort)
       .replace('/var/spool/kannel', spoolDirectory),
   );
-  const bearerbox = await startProcess(BEARERBOX_PATH, [configPath]);
+  const bearerbox = await startTestProcess(BEARERBOX_PATH, [configPath]);
+  // The carrier's port is open by this line of the log; the box port is opened by another thread.
+  await expect.poll(bearerbox.getOutput).toContain('Start-up done');
   await waitForPort(boxPort);
-  await startProcess(SMSBOX_PATH, [configPath]).then(({ getOutput }) =>
-    expect.poll(getOutput).toContain('Connected to bearerbox'),
-  );
+  const smsbox = await startTestProcess(SMSBOX_PATH, [configPath]);
+  await expect.poll(smsbox.getOutput).toContain('Connected to bearerbox');
 
   return {
     /** Returns a function that lists the message parts that the carrier has received. */
     async connectCarrier() {
-      const fakesmsc = await startProcess(FAKESMSC_PATH, [
+      const fakesmsc = await startTestProcess(FAKESMSC_PATH, [
         '-H',
         '127.0.0.1',
         '-r',

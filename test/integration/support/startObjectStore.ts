@@ -7,7 +7,8 @@ import { AwsClient } from 'aws4fetch';
 import { afterAll, expect, vi } from 'vitest';
 
 import { findFreePort } from '../../../dev/server/findFreePort';
-import { startProcess, WAIT_OPTIONS } from './processes';
+import { startProcess } from '../../../dev/server/startProcess';
+import { WAIT_OPTIONS } from './processes';
 
 const ACCESS_KEY_ID = 'kelok';
 const SECRET_ACCESS_KEY = 'integration-test-only';
@@ -48,9 +49,8 @@ export async function startObjectStore() {
     's3.port.iceberg': 0,
   };
   const flagArguments = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
-  await startProcess('weed', ['-logtostderr', 'server', ...flagArguments], {
-    registerCleanup: afterAll,
-  });
+  const weed = await startProcess('weed', ['-logtostderr', 'server', ...flagArguments]);
+  afterAll(() => weed.killProcess());
   const url = `http://127.0.0.1:${flags['s3.port']}`;
   const client = new AwsClient({
     service: 's3',
