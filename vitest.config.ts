@@ -1,14 +1,15 @@
-import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
-/** A worker's servers open up to 32 of the 100 connections that PostgreSQL allows by default. */
-const MAX_WORKER_COUNT = 3;
+import { LongestFirstSequencer } from './server/test/LongestFirstSequencer.ts';
 
 export default defineConfig({
   test: {
-    maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
+    // Also on two cores, because tests wait for jobs. A worker's servers open up to 32 of the 100
+    // connections that PostgreSQL allows by default.
+    maxWorkers: 3,
+    sequence: { sequencer: LongestFirstSequencer },
     // A worker loads the server's modules once, so a test must restore any global that it replaces.
     isolate: false,
     execArgv: ['--expose-gc'],
