@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getSizedPhotoUrl, MAX_PHOTO_BYTE_COUNT, mediaEndpoints, parsePhotoUrl } from '@kelok/core';
 import { decode as decodeBlurhash } from 'blurhash';
 import sharp from 'sharp';
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { createPlainImage } from '../../../../../dev/seed/factories/photos';
 import { createUser } from '../../../../../dev/seed/factories/users';
@@ -15,6 +15,7 @@ const rider = await createUser(context);
 const JPEG = await createPlainImage(400, 300).jpeg().toBuffer();
 const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
 restrictImageDecoders();
+afterAll(() => sharp.unblock({ operation: ['VipsForeignLoad'] }));
 
 async function uploadFile(content, { user = rider, id = randomUUID() } = {}) {
   const body = new FormData();
