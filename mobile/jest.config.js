@@ -11,7 +11,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform, directories) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', platform };
   return {
     preset: `jest-expo/${platform}`,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/__tests__/*.test.ts?(x)`),

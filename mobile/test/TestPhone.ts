@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
-import { afterEach } from '@jest/globals';
+import { afterAll, afterEach } from '@jest/globals';
 import { accountSchema } from '@kelok/core';
 import { timeoutManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
@@ -12,9 +13,18 @@ import { INITIAL_PHONE_STATE } from '../../dev/fakes/phoneState';
 import { FakeSocketServer } from '../../test/fakes/FakeSocketServer';
 import { FakeApi } from './FakeApi';
 
-// React Query's garbage collection timers would otherwise keep the test process alive.
+// React Query's garbage collection timers last a day. Each would keep the worker alive, and with it
+// the modules of its test file. One can also start after the last hook, so they are unreferenced.
+const queryTimers = [];
+afterAll(() => queryTimers.forEach((timer) => clearTimeout(timer)));
+
+function registerTimer(timer) {
+  queryTimers.push(timer);
+  return timer.unref();
+}
+
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => registerTimer(setTimeout(callback, delayMs)),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearTimeout: (timeout) => clearTimeout(timeout),
   clearInterval: (interval) => clearInterval(interval),
@@ -41,9 +51,9 @@ export function createSession(accountId = randomUUID()) {
   return { token: randomUUID(), account };
 }
 
-/** Lets every promise chain that waits on no timer finish. */
+/** Lets every promise chain that waits on no timer finish, also under Jest's fake timers. */
 export function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return waitForTimeout(0);
 }
 
 /** The real runtime on fake hardware. */

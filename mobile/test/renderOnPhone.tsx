@@ -1,3 +1,5 @@
+import '@/i18n/i18n';
+
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, renderHook } from '@testing-library/react-native';
 

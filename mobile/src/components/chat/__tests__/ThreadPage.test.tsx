@@ -15,6 +15,8 @@ import { MessageRow } from '../MessageRow';
 import { ThreadPage } from '../ThreadPage';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+// FlatList updates itself from a timer, which on a real clock can fire outside `act`.
+jest.useFakeTimers();
 const renderRow = jest.spyOn(MessageRow, 'type');
 
 function setKeyboardVisible(isVisible) {
@@ -26,14 +28,14 @@ beforeEach(() => {
   setKeyboardVisible(false);
 });
 
+const LIST_BATCHING_PERIOD_MS = 50;
 const LISTING = { title: 'Top box', priceMinor: 900_000, currency: 'VND', state: 'active' };
 
-/** Also waits for React Query, which notifies its observers through a timer. */
+/** Also runs the timers by which React Query notifies its observers and FlatList adds rows. */
 function runAction(action) {
   return act(async () => {
     await action();
-    await flushPromises();
-    await flushPromises();
+    await jest.advanceTimersByTimeAsync(LIST_BATCHING_PERIOD_MS);
   });
 }
 

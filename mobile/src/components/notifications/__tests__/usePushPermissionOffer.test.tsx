@@ -1,5 +1,3 @@
-import '@/i18n/i18n';
-
 import { beforeEach, expect, test } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 

@@ -1,6 +1,4 @@
-import '@/i18n/i18n';
-
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSosStore } from '@/store/sosStore';
@@ -8,6 +6,9 @@ import { useSosStore } from '@/store/sosStore';
 import { renderOnPhone } from '../../../../test/renderOnPhone';
 import { createSignedInPhone } from '../../../../test/TestPhone';
 import { SosHoldButton } from '../SosHoldButton';
+
+// The ring updates from an interval, which on a real clock can fire outside `act`.
+jest.useFakeTimers();
 
 test('the activate action of a screen reader starts a hold that needs no finger', async () => {
   renderOnPhone(await createSignedInPhone(), <SosHoldButton />);
