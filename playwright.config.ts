@@ -5,7 +5,8 @@ import { findChromium } from './test/e2e/support/findChromium';
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
-  workers: 2,
+  // Also on two cores, because tests wait for animations and jobs.
+  workers: 3,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -8,6 +8,8 @@ import express from 'express';
 import { callEndpoint } from '../../../dev/server/callEndpoint';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/server/databases';
 import { startServerWithFakes } from '../../../dev/server/startServerWithFakes';
+import { disableCronSchedules } from '../../../server/test/disableCronSchedules';
+import { BLANK_PATH, ContextPool } from './ContextPool';
 import { createSignedInStorage } from './createSignedInStorage';
 import { Phone } from './Phone';
 
@@ -27,6 +29,7 @@ export const test = base.extend({
   /** One server with an empty database per worker. Tests share it, so each creates its own riders. */
   server: [
     async ({}, provide) => {
+      disableCronSchedules();
       const databaseUrl = await createTemporaryDatabase();
       const server = await startServerWithFakes({ DATABASE_URL: databaseUrl });
       await provide({
@@ -42,7 +45,8 @@ export const test = base.extend({
   previewUrl: [
     async ({}, provide) => {
       const listener = express()
-        .use(express.static(PREVIEW_DIRECTORY, { dotfiles: 'allow' }))
+        .get(BLANK_PATH, (_request, response) => response.send('<!doctype html>'))
+        .use(express.static(PREVIEW_DIRECTORY, { dotfiles: 'allow', maxAge: '1d' }))
         .use((_request, response) => response.sendFile('index.html', { root: PREVIEW_DIRECTORY }))
         .listen(0, '127.0.0.1');
       await once(listener, 'listening');
@@ -52,28 +56,33 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  contextPool: [({ browser }, provide) => provide(new ContextPool(browser)), { scope: 'worker' }],
+
+  /** A context is reused if these are equal, so list every option that a spec sets with `test.use`. */
+  phoneOptions: ({ previewUrl, locale, timezoneId, viewport, isMobile }, provide) =>
+    provide({
+      baseURL: previewUrl,
+      permissions: ['screen-wake-lock'],
+      locale,
+      timezoneId,
+      viewport,
+      isMobile,
+    }),
+
   /** Opens the app on a new phone, signed in as `user` if given. A console error fails the test. */
-  openPhone: async ({ browser, server, previewUrl }, provide) => {
-    const contexts = [];
+  openPhone: async ({ contextPool, phoneOptions, server }, provide) => {
     const consoleErrors = [];
     await provide(async (user = null, path = '/') => {
       const account = user && (await getAccount(server.context, user.id));
-      const context = await browser.newContext({
-        baseURL: previewUrl,
-        permissions: ['screen-wake-lock'],
-        storageState: user
-          ? createSignedInStorage(previewUrl, { token: user.token, account })
-          : undefined,
-      });
-      contexts.push(context);
-      await context.addInitScript((url) => (window.kelokApiUrl = url), server.url);
-      const phone = new Phone(await context.newPage());
+      const storage = user ? createSignedInStorage({ token: user.token, account }) : {};
+      const phone = new Phone(await contextPool.openPage(phoneOptions, storage));
+      await phone.page.addInitScript((url) => (window.kelokApiUrl = url), server.url);
       collectConsoleErrors(phone.page, consoleErrors);
       await phone.restartApp(path);
       await phone.waitUntilSynchronized();
       return phone;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await contextPool.closePages();
     server.fakes.clock.resetTime();
     expect(consoleErrors).toEqual([]);
   },
