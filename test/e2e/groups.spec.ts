@@ -196,7 +196,11 @@ test('two riders see each other move from the start of a group ride to its end',
 
   await test.step('a locked phone goes on sharing', async () => {
     await riderPhone.setState({ isForeground: false });
-    await riderPhone.moveTo(createFix({ lat: 16.155, lng: 108.121 }));
+    // A jump would count as the ride's true start, which is hidden.
+    const track = Array.from({ length: 136 }, (_, index) =>
+      createFix({ lat: 16.128 + index * 0.0002, lng: 108.121, t: index * 1000 }),
+    );
+    await riderPhone.playTrack(track);
     await riderPhone.advanceTime(10_000);
     await expect(adminPhone.getText('3.0 km from the nearest rider')).toBeVisible();
     await riderPhone.setState({ isForeground: true });
