@@ -83,5 +83,5 @@ export function RecorderControls(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   button: { flex: 1 },
-  iconAbove: { flexDirection: 'column', gap: 0, paddingVertical: 0 },
+  iconAbove: { flexDirection: 'column', gap: 0, paddingBottom: 0 },
 });
