@@ -36,11 +36,12 @@ export const test = base.extend({
 
   captureScreen: async ({ activityMonitor }, provide, { project }) => {
     await provide(async ({ page }, name) => {
-      for (const colorScheme of ['dark', 'light']) {
+      for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await activityMonitor.waitUntilIdle(page);
         await page.screenshot({ path: `screenshots/${project.name}-${colorScheme}/${name}.png` });
       }
+      await page.emulateMedia({ colorScheme: 'light' });
     });
   },
 

@@ -22,5 +22,7 @@ const largeTextProjects = LANGUAGES.map((locale) => ({
 export default defineConfig(baseConfig, {
   testDir: '.',
   outputDir: '../../test-results',
+  // One test captures a whole flow.
+  timeout: 360_000,
   projects: [...defaultTextProjects, ...largeTextProjects],
 });
