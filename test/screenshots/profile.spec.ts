@@ -79,8 +79,8 @@ test('long texts and figures', async ({ openPhone, server, captureScreen }) => {
   await createFollow(server.context, viewer, rider);
   const phone = await openPhone(viewer, `/rider/${rider.id}`);
   await captureScreen(phone, 'profile-long');
-  await phone.restartApp(`/rider/${rider.id}/statistics`);
-  await captureScreen(phone, 'profile-statistics-long');
+  const ownPhone = await openPhone(rider, `/rider/${rider.id}/statistics`);
+  await captureScreen(ownPhone, 'profile-statistics-long');
 });
 
 test('privacy and blocks', async ({ openPhone, server, captureScreen }) => {

@@ -15,8 +15,8 @@ export const CHART_HEIGHT = 160;
 const Y_AXIS_WIDTH = 40;
 const BAR_SPACING = 6;
 const SECTION_COUNT = 4;
-/** A month's name in Thai or Vietnamese is about as wide as three bars. */
-const BARS_PER_LABEL = 3;
+/** A month's name in Thai or Vietnamese is as wide as several bars. */
+const BARS_PER_LABEL = { regular: 3, narrow: 4 };
 
 /** Returns a step with one significant digit, of which `SECTION_COUNT` cover `maximum`. */
 function calculateAxisStep(maximum: number): number {
@@ -29,11 +29,13 @@ function calculateAxisStep(maximum: number): number {
 export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotals[] }): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const isNarrow = useIsNarrowScreen();
+  const barsPerLabel = BARS_PER_LABEL[useIsNarrowScreen() ? 'narrow' : 'regular'];
   const { width, fontScale } = useWindowDimensions();
   const axisWidth = Y_AXIS_WIDTH * fontScale;
   const plotWidth = width - 2 * GUTTER - axisWidth;
   const slotWidth = plotWidth / months.length;
+  // Centres each label beneath the last bar of its group.
+  const labelsOffset = axisWidth + (slotWidth * (barsPerLabel - 1)) / 2;
   const bars = months.map(({ distanceM }, index) => ({
     value: distanceM / 1000,
     frontColor: index === months.length - 1 ? colors.highlight : colors.action,
@@ -64,13 +66,13 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
         disablePress
         disableScroll
       />
-      <View style={[styles.labels, { marginLeft: axisWidth + slotWidth, width: plotWidth }]}>
+      <View style={[styles.labels, { marginLeft: labelsOffset, width: plotWidth }]}>
         {months
-          .filter((_totals, index) => (index + 1) % BARS_PER_LABEL === 0)
+          .filter((_totals, index) => (index + 1) % barsPerLabel === 0)
           .map(({ month }) => (
             <Typography
               key={month}
-              variant={isNarrow ? 'condensedLabel' : 'tab'}
+              variant="tab"
               color="textSubtle"
               align="center"
               style={styles.label}
