@@ -78,7 +78,7 @@ export function applyPageBounds<Row>(
   return query.orderByRaw(`?? ${direction}, ?? ${direction}`, columns).limit(rowCount);
 }
 
-function createPage<Row>(rows: Row[], order: SortOrder<Row>, limit: number): Page<Row> {
+export function createPage<Row>(rows: Row[], order: SortOrder<Row>, limit: number): Page<Row> {
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),

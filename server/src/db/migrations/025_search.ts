@@ -1,7 +1,7 @@
 import type { Knex } from 'knex';
 
 export async function up(db: Knex): Promise<void> {
-  for (const extension of ['cube', 'pg_trgm', 'unaccent']) {
+  for (const extension of ['btree_gist', 'cube', 'pg_trgm', 'unaccent']) {
     await db.raw('create extension if not exists ??', [extension]);
   }
   // An index needs an immutable function, which `unaccent` itself is not declared to be. A `return`

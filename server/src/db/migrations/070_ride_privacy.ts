@@ -49,9 +49,12 @@ export async function up(db: Knex): Promise<void> {
     table.double('sharedStartLng');
     table.index(['userId', 'sharedStartedAt', 'id']);
   });
+  // With the filters' columns in the index, a search reads the rows of only the rides that match.
   await db.raw(`
-    create index rides_discover_index on rides
-    using gist (create_earth_point("sharedStartLat", "sharedStartLng")) where visibility = 'public'
+    create index rides_discover_index on rides using gist (
+      create_earth_point("sharedStartLat", "sharedStartLng"),
+      difficulty, terrain, "sharedDistanceM", "sharedCurvatureScore"
+    ) where visibility = 'public'
   `);
 
   await db.schema.createTableLike('shared_ride_tracks', 'ride_tracks', (table) => {

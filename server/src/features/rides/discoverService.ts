@@ -11,9 +11,11 @@ import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import {
-  createDistanceExpression,
-  fetchNearestPage,
+  createNearestPageTemplate,
+  createSearchArea,
   filterWithinRadius,
+  type SearchArea,
+  type SearchPlaceholders,
 } from '../../db/nearestSearch';
 import { mapPage } from '../../db/pagination';
 import type { Viewer } from '../auth/sessionQueries';
@@ -23,31 +25,28 @@ import {
   type RiderSummaryRow,
 } from '../riders/riderSummaries';
 import { isVisibleRide } from '../visibility/visibilityConditions';
-import {
-  selectSharedFields,
-  serializeRideTimes,
-  START_FIELDS,
-  SUMMARY_FIELDS,
-  type RowOf,
-} from './rideColumns';
+import { selectSharedFields, START_FIELDS, SUMMARY_FIELDS, type RowOf } from './rideColumns';
 
 type DiscoveredRideRow = RowOf<Omit<DiscoveredRide, 'rider' | 'startDistanceM'>> & {
   rider: RiderSummaryRow;
+  sortDistance: number;
 };
 
-function createStartPoint(db: Knex): Knex.Raw {
-  return db.raw('create_earth_point(rides."sharedStartLat", rides."sharedStartLng")');
+interface DiscoverValues extends SearchArea, Pick<DiscoverFilters, 'difficulty' | 'terrain'> {
+  viewerId: string;
 }
 
-function applyFilters(query: Knex.QueryBuilder, filters: DiscoverFilters): void {
-  const { difficulty, terrain, distanceBand, twistiness } = filters;
+type RangeFilters = Pick<DiscoverFilters, 'distanceBand' | 'twistiness'>;
+
+function filterByRanges(
+  query: Knex.QueryBuilder,
+  { distanceBand, twistiness }: RangeFilters,
+): void {
   function filterByRange(column: string, min: number, max: number): void {
     query.where(column, '>=', min);
     if (max < Infinity) query.where(column, '<', max);
   }
 
-  if (difficulty) query.where('rides.difficulty', difficulty);
-  if (terrain) query.where('rides.terrain', terrain);
   if (distanceBand) {
     const { min, max } = DISTANCE_RANGES_KM[distanceBand];
     filterByRange('rides.sharedDistanceM', min * 1000, max * 1000);
@@ -59,23 +58,60 @@ function applyFilters(query: Knex.QueryBuilder, filters: DiscoverFilters): void 
 }
 
 /** It reads only shared columns, so no radius, order or filter can locate a hidden start. */
-function buildDiscoverQuery(db: Knex, viewerId: string, search: DiscoverSearch): Knex.QueryBuilder {
-  const area = { lat: search.lat, lng: search.lng, radiusM: search.radiusKm * 1000 };
+function buildDiscoverQuery(
+  db: Knex,
+  { viewerId, difficulty, terrain, ...area }: SearchPlaceholders<DiscoverValues>,
+  rangeFilters: RangeFilters,
+): Knex.QueryBuilder {
   // One opaque condition. Separate ones multiply to an estimate of a single row, for which the
   // planner sorts every ride in the radius and does not read the index in order of distance.
-  const isMatch = db
+  const isVisible = db
     .select(db.raw('true'))
-    .modify(applyFilters, search)
     .whereNot('rides.userId', viewerId)
     .where(isVisibleRide(viewerId));
-  return db('rides')
-    .where('rides.visibility', 'public')
-    .modify(filterWithinRadius, createStartPoint(db), area)
-    .whereRaw('?', [isMatch])
-    .select(
-      ...selectSharedFields([...SUMMARY_FIELDS, ...START_FIELDS]),
-      selectRiderSummary(db, 'rides.userId', 'rider'),
-    );
+  const query = db('rides').where('rides.visibility', 'public').whereRaw('?', [isVisible]);
+  if (difficulty) query.where('rides.difficulty', difficulty);
+  if (terrain) query.where('rides.terrain', terrain);
+  filterByRanges(query, rangeFilters);
+  const startPoint = db.raw('create_earth_point(rides."sharedStartLat", rides."sharedStartLng")');
+  const sortDistance = filterWithinRadius(db, query, startPoint, area);
+  return query.select(
+    ...selectSharedFields([...SUMMARY_FIELDS, ...START_FIELDS]),
+    selectRiderSummary(db, 'rides.userId', 'rider'),
+    { sortDistance },
+  );
+}
+
+const fetchDiscoverPage = createNearestPageTemplate<
+  DiscoverValues,
+  DiscoveredRideRow,
+  RangeFilters
+>(buildDiscoverQuery);
+
+/** Naming each field takes half the time of a rest and a spread. */
+function serializeDiscoveredRide(context: ServerContext, row: DiscoveredRideRow): DiscoveredRide {
+  return {
+    id: row.id,
+    userId: row.userId,
+    title: row.title,
+    difficulty: row.difficulty,
+    terrain: row.terrain,
+    visibility: row.visibility,
+    startedAt: row.startedAt.toISOString(),
+    endedAt: row.endedAt.toISOString(),
+    distanceM: row.distanceM,
+    movingTimeS: row.movingTimeS,
+    maxSpeedKmh: row.maxSpeedKmh,
+    avgSpeedKmh: row.avgSpeedKmh,
+    elevGainM: row.elevGainM,
+    curvatureScore: row.curvatureScore,
+    bendCount: row.bendCount,
+    outline: row.outline,
+    startLat: row.startLat,
+    startLng: row.startLng,
+    rider: serializeRiderSummary(context, row.rider),
+    startDistanceM: Math.round(row.sortDistance),
+  };
 }
 
 export async function discoverRides(
@@ -83,16 +119,8 @@ export async function discoverRides(
   viewer: Viewer,
   query: DiscoverSearch & PageQuery,
 ): Promise<Page<DiscoveredRide>> {
-  const { db } = context;
-  const page = await fetchNearestPage<DiscoveredRideRow>(
-    db,
-    buildDiscoverQuery(db, viewer.id, query),
-    { distance: createDistanceExpression(db, createStartPoint(db), query), idColumn: 'rides.id' },
-    query,
-  );
-  return mapPage(page, ({ sortDistance, rider, ...ride }) => ({
-    ...serializeRideTimes(ride),
-    rider: serializeRiderSummary(context, rider),
-    startDistanceM: Math.round(sortDistance),
-  }));
+  const { difficulty, terrain, distanceBand, twistiness } = query;
+  const values = { viewerId: viewer.id, difficulty, terrain, ...createSearchArea(query) };
+  const page = await fetchDiscoverPage(context.db, values, query, { distanceBand, twistiness });
+  return mapPage(page, (row) => serializeDiscoveredRide(context, row));
 }

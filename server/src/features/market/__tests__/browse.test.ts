@@ -1,17 +1,31 @@
 import { listingEndpoints, offsetPosition } from '@kelok/core';
-import { beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createListing } from '../../../../../dev/seed/factories/listings';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { startTestServer } from '../../../../test/startTestServer';
+import { SCAN_ROW_COUNT } from '../browseQueries';
 
 const { callApi, context } = await startTestServer();
 const CENTER = { lat: 16.06, lng: 108.21 };
 const buyer = await createUser(context);
 const seller = await createUser(context);
+const FILLER_TITLE = '-';
 
-beforeEach(() => context.db('listings').delete());
+beforeEach(() => context.db('listings').whereNot({ title: FILLER_TITLE }).delete());
+
+/** Inserts listings at the centre that no text of these tests matches. */
+async function insertFillerListings(count) {
+  await context.db.raw(
+    `insert into listings (id, "sellerId", title, category, condition, "priceMinor", currency,
+       lat, lng, "placeName", "createdAt", photos)
+     select gen_random_uuid(), :sellerId, :title, 'motorcycles', 'used', 1000, 'VND',
+       :lat, :lng, '', now(), '[]'
+     from generate_series(1, :count)`,
+    { ...CENTER, sellerId: seller.id, title: FILLER_TITLE, count },
+  );
+}
 
 async function createListings(overridesByTitle) {
   for (const [title, overrides] of Object.entries(overridesByTitle)) {
@@ -106,25 +120,98 @@ test.each([
   expect(body.details.fields).toEqual([field]);
 });
 
-test.each([
-  ['da lat', 'Xe cổ Đà Lạt'],
-  ['LẠT ĐÀ'.normalize('NFD'), 'Xe cổ Đà Lạt'],
-  ['กันน็อค', 'ขายหมวกกันน็อค'],
-  ['%', '99% new'],
-  ['％', '99% new'],
-  ['_', 'part_no'],
-  ['\\', 'left\\right'],
-  ["rider's?", "rider's?"],
-])('finds only the match of "%s"', async (text, title) => {
-  await createListings({ [title]: {}, other: {} });
+describe.each([
+  ['few listings, which it scans', 0],
+  ['many listings, for which it needs the text index', SCAN_ROW_COUNT],
+])('a text search among %s', (_description, fillerCount) => {
+  beforeAll(() => insertFillerListings(fillerCount));
+  afterAll(() => context.db('listings').delete());
 
-  expect(await listTitles({ text })).toEqual([title]);
-});
+  test.each([
+    ['da lat', 'Xe cổ Đà Lạt'],
+    ['LẠT ĐÀ'.normalize('NFD'), 'Xe cổ Đà Lạt'],
+    ['กันน็อค', 'ขายหมวกกันน็อค'],
+    ['rr', 'CBR250RR'],
+    ['z', 'Z900'],
+    ['🔥', 'Sale🔥'],
+    ['1½', '1½ years old'],
+    ['%', '99% new'],
+    ['％', '99% new'],
+    ['_', 'part_no'],
+    ['\\', 'left\\right'],
+    ["rider's?", "rider's?"],
+  ])('finds only the match of "%s"', async (text, title) => {
+    await createListings({ [title]: {}, other: {} });
 
-test.each(['placeName', 'description'])('searches %s', async (field) => {
-  await createListings({ match: { [field]: 'Hội An' }, other: {} });
+    expect(await listTitles({ text })).toEqual([title]);
+  });
 
-  expect(await listTitles({ text: 'hoi' })).toEqual(['match']);
+  test.each(['placeName', 'description'])('searches %s', async (field) => {
+    await createListings({ match: { [field]: 'Hội An' }, other: {} });
+
+    expect(await listTitles({ text: 'hoi' })).toEqual(['match']);
+  });
+
+  test('excludes a listing that has the trigrams of a word but not the word', async () => {
+    await createListings({ vespa: {}, 'vesp spa': {} });
+
+    expect(await listTitles({ text: 'vespa' })).toEqual(['vespa']);
+  });
+
+  test('ignores a word that normalizes to nothing', async () => {
+    await createListings({ vespa: {} });
+
+    expect(await listTitles({ text: 'vespa \u0301' })).toEqual(['vespa']);
+  });
+
+  test.each([{ category: 'motorcycles' }, { condition: 'used' }, { currency: 'VND' }])(
+    'filters by %o',
+    async (filter) => {
+      await createListings({
+        'vespa match': {},
+        'vespa other': { category: 'gear', condition: 'new', currency: 'THB' },
+      });
+
+      expect(await listTitles({ text: 'vespa', ...filter })).toEqual(['vespa match']);
+    },
+  );
+
+  test('pages from the cheapest matches to the most expensive one', async () => {
+    await createListings({
+      'vespa c': { priceMinor: 90_000_000 },
+      'vespa a': { priceMinor: 1 },
+      'vespa b': { priceMinor: 2 },
+    });
+
+    const titles = await listTitles({
+      text: 'vespa',
+      sort: 'lowestPrice',
+      currency: 'VND',
+      limit: 1,
+    });
+
+    expect(titles).toEqual(['vespa a', 'vespa b', 'vespa c']);
+  });
+
+  test('finds matches in every direction at the largest radius', async () => {
+    await createListings({
+      'vespa a': offsetPosition(CENTER, 0, 460_000),
+      'vespa b': offsetPosition(CENTER, 470_000, 0),
+      'vespa c': offsetPosition(CENTER, 0, -480_000),
+      'vespa d': offsetPosition(CENTER, -490_000, 0),
+      'vespa outside': offsetPosition(CENTER, 0, 510_000),
+    });
+
+    const titles = await listTitles({ text: 'vespa', radiusKm: 500 });
+
+    expect(titles).toEqual(['vespa a', 'vespa b', 'vespa c', 'vespa d']);
+  });
+
+  test('excludes sold and hidden matches', async () => {
+    await createListings({ 'vespa sold': { state: 'sold' }, 'vespa hidden': { hidden: true } });
+
+    expect(await listTitles({ text: 'vespa' })).toEqual([]);
+  });
 });
 
 test('excludes sold, removed and hidden listings', async () => {
