@@ -12,7 +12,7 @@ import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 import { useTheme } from '@/theme/useTheme';
 
 export const CHART_HEIGHT = 160;
-const Y_AXIS_WIDTH = 40;
+const Y_AXIS_WIDTH = 48;
 const BAR_SPACING = 6;
 const SECTION_COUNT = 4;
 /** A month's name in Thai or Vietnamese is as wide as several bars. */
