@@ -39,7 +39,11 @@ function buildProfileQuery(db: Knex, { viewerId, userId }: ProfileKey): Knex.Que
 
 export async function getProfile(context: ServerContext, key: ProfileKey): Promise<Profile> {
   const { db } = context;
-  const row: ProfileRow | undefined = await buildProfileQuery(db, key).first();
+  // Concurrently, because one query grows with the followers and the other with the rides.
+  const [row, metrics] = await Promise.all([
+    buildProfileQuery(db, key).first<ProfileRow | undefined>(),
+    calculateRiderMetrics(db, key),
+  ]);
   if (!row) throw createNotFoundError('rider', key.userId);
   const isOwn = key.viewerId === key.userId;
   return {
@@ -49,7 +53,7 @@ export async function getProfile(context: ServerContext, key: ProfileKey): Promi
     followingCount: row.followingCount,
     followerState: row.followerState,
     canMessage: !isOwn && row.canMessage,
-    metrics: await calculateRiderMetrics(db, key),
+    metrics,
     motorcycles: await listPublicMotorcycles(context, key.userId),
     achievements: isOwn ? await listAwards(db, key.userId) : [],
     followRequestCount: isOwn ? row.followRequestCount : 0,
