@@ -128,13 +128,25 @@ export async function recordDelivery(
     .returning<Recipient[]>(['userId', 'isMuted']);
 }
 
-export const listReadReceipts = createQueryTemplate<MemberKey, ReadReceipt>((db, viewer) =>
-  buildAudienceQuery(db, viewer)
-    .where('readSequence', '>', 0)
-    .orderByRaw('"userId" = ? desc, "readSequence" desc, "userId"', [viewer.userId])
-    .limit(MAX_READ_RECEIPT_COUNT)
-    .select('userId', 'readSequence as sequence'),
+const fetchReadReceipts = createQueryTemplate<MemberKey, { receipts: ReadReceipt[] }>(
+  (db, viewer) => {
+    const receipts = buildAudienceQuery(db, viewer)
+      .where('readSequence', '>', 0)
+      .orderByRaw('"userId" = ? desc, "readSequence" desc, "userId"', [viewer.userId])
+      .limit(MAX_READ_RECEIPT_COUNT)
+      .select('userId', 'readSequence as sequence');
+    return buildMemberThreadsQuery(db, viewer.userId)
+      .where('member.threadId', viewer.threadId)
+      .select(db.raw('to_json(array(select receipt from ? as receipt)) as receipts', [receipts]));
+  },
 );
+
+/** Throws `not_found` unless `viewer` may open the thread. */
+export async function getReadReceipts(db: Knex, viewer: MemberKey): Promise<ReadReceipt[]> {
+  const [thread] = await fetchReadReceipts(db, viewer);
+  if (!thread) throw createNotFoundError('thread', viewer.threadId);
+  return thread.receipts;
+}
 
 /** Returns false when the member had already read that far. */
 export async function advanceReadSequence(

@@ -14,9 +14,9 @@ import {
   advanceReadSequence,
   assertCanSend,
   getMembership,
+  getReadReceipts,
   getThreadRevision,
   getUserIds,
-  listReadReceipts,
   listRecipients,
   type MemberKey,
 } from './memberQueries';
@@ -40,7 +40,7 @@ export async function syncThread(
   // The revision is read first, so the messages include at least every change up to it.
   const { revision, sendRestriction } = await getMembership(db, viewer);
   const thread = await getThread(context, viewer);
-  const readReceipts = await listReadReceipts(db, viewer);
+  const readReceipts = await getReadReceipts(db, viewer);
   const state = { thread, revision, sendRestriction, readReceipts };
 
   const canCatchUp =
@@ -65,9 +65,10 @@ export async function listMessages(
   viewer: MemberKey,
   pageQuery: PageQuery,
 ): Promise<Page<ListedMessage>> {
-  await getThreadRevision(context.db, viewer);
+  // This is also the membership check.
+  const readReceipts = await getReadReceipts(context.db, viewer);
   const { items, nextCursor } = await fetchMessagePage(context, viewer, pageQuery);
-  return { items: addReadBy(items, await listReadReceipts(context.db, viewer)), nextCursor };
+  return { items: addReadBy(items, readReceipts), nextCursor };
 }
 
 export async function markThreadRead(
