@@ -35,7 +35,7 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 }
 
 /** Uses connections with no timeout, because a migration or the wait for one can take long. */
-async function prepareDatabase(databaseUrl: string, jobs: JobQueue): Promise<void> {
+export async function prepareDatabase(databaseUrl: string, jobs: JobQueue): Promise<void> {
   const db = await connectDatabase(databaseUrl, 2);
   try {
     await migrateDatabase(db);
