@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -23,39 +23,55 @@ function getFigureVariant(value: string, isNarrow: boolean): TextVariant {
   return isLong ? 'smallFigure' : 'figure';
 }
 
-/** One edge-to-edge row of labelled figures, with rules between and beneath them. */
+/**
+ * One edge-to-edge row of labelled figures, with rules between and beneath them. The labels are
+ * laid out apart from the figures, which therefore share a baseline when a label or a unit wraps.
+ */
 export function FigureColumns({ columns }: { columns: readonly FigureColumn[] }): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
+  const divider = <View style={[styles.divider, isNarrow && styles.narrowDivider]} />;
   return (
-    <View style={styles.row}>
-      {columns.map(({ label, value, unit }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
-          style={[styles.column, index > 0 && styles.ruled, index > 0 && isNarrow && styles.narrow]}
-        >
-          <Typography variant={isNarrow ? 'condensedLabel' : 'label'} color="textSubtle">
-            {label}
-          </Typography>
-          <Figure value={value} unit={unit} variant={getFigureVariant(value, isNarrow)} />
-        </View>
-      ))}
+    <View style={styles.container}>
+      <View aria-hidden style={styles.labelRow}>
+        {columns.map(({ label }, index) => (
+          <Fragment key={label}>
+            {index > 0 && divider}
+            <Typography
+              variant={isNarrow ? 'condensedLabel' : 'label'}
+              color="textSubtle"
+              style={styles.label}
+            >
+              {label}
+            </Typography>
+          </Fragment>
+        ))}
+      </View>
+      <View style={styles.figureRow}>
+        {columns.map(({ label, value, unit }, index) => (
+          <Fragment key={label}>
+            {index > 0 && divider}
+            <View
+              accessible
+              role="group"
+              aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+              style={styles.figure}
+            >
+              <Figure value={value} unit={unit} variant={getFigureVariant(value, isNarrow)} />
+            </View>
+          </Fragment>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.divider },
-  column: {
-    flex: 1,
-    justifyContent: 'space-between',
-    paddingLeft: GUTTER,
-    paddingTop: SPACE.x3,
-    paddingBottom: SPACE.x2,
-  },
-  ruled: { borderLeftWidth: 1, borderLeftColor: colors.divider },
-  narrow: { paddingLeft: SPACE.x3 },
+  container: { paddingLeft: GUTTER, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  labelRow: { flexDirection: 'row' },
+  label: { flex: 1, paddingTop: SPACE.x3 },
+  figureRow: { flexDirection: 'row', alignItems: 'baseline' },
+  figure: { flex: 1, paddingBottom: SPACE.x2 },
+  divider: { alignSelf: 'stretch', width: 1, marginRight: GUTTER, backgroundColor: colors.divider },
+  narrowDivider: { marginRight: SPACE.x3 },
 }));
