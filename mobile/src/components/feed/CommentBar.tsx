@@ -62,7 +62,9 @@ export function CommentBar(props: CommentBarProps): ReactNode {
       {suggestionProps && <MentionSuggestions {...suggestionProps} />}
       {edit && (
         <View style={styles.editHeader}>
-          <Typography variant="captionStrong">{t('feed.comment.edit')}</Typography>
+          <Typography variant="captionStrong" style={styles.editTitle}>
+            {t('feed.comment.edit')}
+          </Typography>
           <ActionButton
             label={t('common.cancel')}
             appearance="link"
@@ -107,8 +109,8 @@ const useStyles = createThemedStyles((colors) => ({
   editHeader: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginVertical: -SPACE.x2,
   },
+  editTitle: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.x2 },
 }));

@@ -31,10 +31,10 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
   const [storedDraft, setStoredDraft] = useDraft('post', postDraftSchema);
   const [draft, setDraft] = useState({ ...EMPTY_POST_DRAFT, ...storedDraft, ...initialFields });
   // A ride alone is not kept: it would reappear, unasked, on the next post.
-  const isWorthKeeping = !isPostDraftEmpty({ ...draft, rideId: null });
+  const shouldStoreDraft = !isPostDraftEmpty({ ...draft, rideId: null });
 
   const storeDraft = useEffectEvent(setStoredDraft);
-  useEffect(() => storeDraft(isWorthKeeping ? draft : undefined), [draft, isWorthKeeping]);
+  useEffect(() => storeDraft(shouldStoreDraft ? draft : undefined), [draft, shouldStoreDraft]);
 
   function showPost(): void {
     setStoredDraft(undefined);
@@ -70,7 +70,7 @@ export function PostComposer({ initialFields }: { initialFields: Partial<PostDra
         />
       }
     >
-      {isWorthKeeping && (
+      {shouldStoreDraft && (
         <DraftStatus>
           <Notice tone="neutral" icon="save" message={t('feed.composer.draftKept')}>
             <ActionButton
