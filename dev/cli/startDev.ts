@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { runCommand } from '@kelok/server/runCommand';
 
-import { SAMPLE_OPERATOR } from '../fakes/sampleOperator';
+import { SAMPLE_OPERATOR_ENVIRONMENT } from '../fakes/sampleOperator';
 import { writeSampleRegion } from '../maps/writeSampleRegion';
 import { seedDatabase } from '../seed/seedDatabase';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
@@ -28,8 +28,7 @@ function startExpo(isPhone: boolean, port: string, apiUrl: string): ChildProcess
     // Expo's interactive menu and QR code help only with a phone.
     stdio: [isPhone ? 'inherit' : 'ignore', 'inherit', 'inherit'],
     env: {
-      EXPO_PUBLIC_OPERATOR_NAME: SAMPLE_OPERATOR.name,
-      EXPO_PUBLIC_OPERATOR_ADDRESS: SAMPLE_OPERATOR.address,
+      ...SAMPLE_OPERATOR_ENVIRONMENT,
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

@@ -1,7 +1,10 @@
 import { checkAutolinking } from './checkAutolinking';
 import { checkBundles } from './checkBundles';
 import { checkNativeProjects } from './checkNativeProjects';
+import { checkReleaseSettings, exportBundles } from './exportBundles';
 
+checkReleaseSettings();
+exportBundles();
 checkBundles();
 checkNativeProjects();
 checkAutolinking();

@@ -18,23 +18,14 @@ import { nativeShareSheet } from './nativeShareSheet';
 import { nativePlatformSignIn } from './nativePlatformSignIn';
 import { nativeTokenStore } from './nativeTokenStore';
 
-/** The caller passes `value`, because Expo inlines only a literal `process.env.EXPO_PUBLIC_*`. */
-function requireSetting(name: string, value: string | undefined): string {
-  if (!value) throw new Error(`${name} was not set when the bundle was built`);
-  return value;
-}
-
+/** `metro.config.ts` fails a release build that lacks one of the `EXPO_PUBLIC_*` settings. */
 export function createNativeServices(): DeviceServices {
-  const baseURL = requireSetting('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
   return {
     // The global fetch throws on form parts that name a file by URI.
-    http: { baseURL, adapter: 'xhr' },
+    http: { baseURL: process.env.EXPO_PUBLIC_API_URL ?? '', adapter: 'xhr' },
     operator: {
-      name: requireSetting('EXPO_PUBLIC_OPERATOR_NAME', process.env.EXPO_PUBLIC_OPERATOR_NAME),
-      address: requireSetting(
-        'EXPO_PUBLIC_OPERATOR_ADDRESS',
-        process.env.EXPO_PUBLIC_OPERATOR_ADDRESS,
-      ),
+      name: process.env.EXPO_PUBLIC_OPERATOR_NAME ?? '',
+      address: process.env.EXPO_PUBLIC_OPERATOR_ADDRESS ?? '',
     },
     createSocket: (url) => new WebSocket(url),
     status: createNativeStatus(),
