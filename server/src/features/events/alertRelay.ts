@@ -9,11 +9,7 @@ import { notifyRiders, withdrawNotifications } from '../notifications/notificati
 import { getAlertPosition, isOpenAlert, type AlertRow } from '../safety/alertQueries';
 import type { Condition } from '../visibility/visibilityConditions';
 import { isLiveRide } from './eventQueries';
-import {
-  listParticipantIds,
-  publishToParticipants,
-  type ParticipantKey,
-} from './participantQueries';
+import { publishToParticipants, type ParticipantKey } from './participantQueries';
 
 const RECOVERY_WINDOW_MINUTES = 10;
 /**
@@ -51,12 +47,28 @@ async function isWithinNotificationLimit(
   return notifiedIds.includes(id) || notifiedIds.length < MAX_NOTIFIED_ALERT_COUNT;
 }
 
+/** Empty unless the ride is live. Its end and a leave, which erase an alert's position, then wait. */
+async function lockLiveParticipantIds(
+  transaction: Knex,
+  eventId: string,
+  now: Date,
+): Promise<string[]> {
+  const liveRide = transaction('events').where({ id: eventId }).where(isLiveRide(now)).forShare();
+  return transaction('participants')
+    .where({ eventId })
+    .whereExists(liveRide)
+    .forKeyShare()
+    .pluck('userId');
+}
+
 async function relayAlertToRide(
   context: ServerContext,
   transaction: Knex,
   alertId: string,
   { eventId, userId }: ParticipantKey,
 ): Promise<void> {
+  const participantIds = await lockLiveParticipantIds(transaction, eventId, context.clock.now());
+  if (!participantIds.includes(userId)) return;
   const key = { type: 'ride_alert', actorId: userId, refId: eventId, sourceId: alertId } as const;
   const openAlert = await transaction<AlertRow>('safety_alerts')
     .where({ id: alertId })
@@ -72,7 +84,7 @@ async function relayAlertToRide(
     const position = getAlertPosition(openAlert);
     await notifyRiders(context, transaction, {
       ...key,
-      recipientIds: await listParticipantIds(transaction, eventId),
+      recipientIds: participantIds,
       detail: position ? formatCoordinates(position) : '',
     });
   }

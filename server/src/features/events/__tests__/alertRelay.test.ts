@@ -9,6 +9,7 @@ import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createUser } from '../../../../../dev/seed/factories/users';
 import { createAlertScenario } from '../../../../test/alertScenario';
 import { startTestServer } from '../../../../test/startTestServer';
+import { runWithAdvisoryLock } from '../../../db/runWithAdvisoryLock';
 import { recoverAlertRelaysJob, relayAlertJob } from '../alertRelay';
 
 const server = await startTestServer();
@@ -187,6 +188,30 @@ test("erases the alert's position from notifications when the ride ends", async 
   expect(await context.db('notifications').where({ userId: admin.id }).pluck('detail')).toEqual([
     '',
   ]);
+});
+
+test.each([
+  ['the ride ends', ({ admin, callEvent }) => callEvent(admin, 'setState', { state: 'ended' })],
+  ['its rider leaves', ({ user, callEvent }) => callEvent(user, 'leave')],
+])('a relay in progress does not restore the position after %s', async (_title, runAction) => {
+  const scenario = await createScenario();
+  const { id: alertId } = await scenario.submitAlert();
+  await expect.poll(scenario.listNotifications).toHaveLength(1);
+  const listWaitingLocks = () =>
+    context
+      .db('pg_stat_activity')
+      .whereRaw('datname = current_database()')
+      .where({ wait_event: 'advisory' });
+  let relay;
+
+  await runWithAdvisoryLock(context.db, `ride-alerts:${scenario.user.id}`, async () => {
+    relay = relayAlertJob.handleJob(context, { alertId });
+    await expect.poll(listWaitingLocks).not.toHaveLength(0);
+    await runAction(scenario);
+  });
+  await relay;
+
+  expect(await scenario.listNotifications()).toEqual([]);
 });
 
 test('texts the contact while the event tables are locked', async () => {
