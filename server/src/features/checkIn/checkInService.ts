@@ -11,8 +11,9 @@ import { getSafetyAlert } from '../safety/alertService';
 import type { LockedAlertContext } from '../safety/alertTransitions';
 import { findArmedCheckIn, getCheckIn, updateCheckIn, type CheckInRow } from './checkInQueries';
 import { scheduleOverdueAlert, withdrawOverdueAlert } from './overdueAlerts';
+import { protectArrivalPosition } from './protectArrivalPosition';
 import { deleteUnwatchedRides } from './trackedRideQueries';
-import { setLinkArrival } from './trackingLinkQueries';
+import { findLiveLink, setLinkArrival } from './trackingLinkQueries';
 
 /** Counts only new check-ins: a refused extension or arrival would alarm the contacts. */
 const CREATION_LIMIT: RateLimit = { name: 'check-in', maxCount: 60, windowS: 3600 };
@@ -91,6 +92,9 @@ export async function submitCheckIn(
 ): Promise<CheckIn> {
   const isStored = await hasRows(context.db('check_ins').where({ id: request.id }));
   if (!isStored) await context.rateLimiter.consume(CREATION_LIMIT, userId);
+  if (!isStored && (await findLiveLink(context.db, userId, context.clock.now()))?.arrivedAt) {
+    await protectArrivalPosition(context, userId);
+  }
   return runWithUserLock(context.db, userId, async (db) => {
     await applyRequest({ ...context, db }, userId, request);
     await deleteUnwatchedRides(db, context.clock.now(), { userId });

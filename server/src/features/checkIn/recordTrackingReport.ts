@@ -7,22 +7,23 @@ import { protectPosition } from '../rides/liveZones';
 import { resolveReportedPosition } from '../safety/alertService';
 import { findArmedCheckIn } from './checkInQueries';
 import { updateOverduePosition } from './overdueAlerts';
+import { protectArrivalPosition } from './protectArrivalPosition';
 import { findTrackedRide, upsertTrackedRide } from './trackedRideQueries';
-import { findLiveLink, updateLink, type TrackingLinkRow } from './trackingLinkQueries';
+import { findLiveLink, updateLink } from './trackingLinkQueries';
 
 /** Movement this soon after an arrival is parking. */
 const PARKING_DURATION_MINUTES = 5;
 
-function hasLeftAgain({ arrivedAt }: TrackingLinkRow, report: TrackingReport, now: Date): boolean {
-  if (!arrivedAt || report.rideState !== 'riding') return false;
-  return arrivedAt < subMinutes(now, PARKING_DURATION_MINUTES);
-}
-
-async function isFirstAfterArrival({ db, clock }: ServerContext, userId: string): Promise<boolean> {
-  const link = await findLiveLink(db, userId, clock.now());
-  if (!link?.arrivedAt) return false;
-  const ride = await findTrackedRide(db, userId);
-  return !ride || ride.reportedAt <= link.arrivedAt;
+/** Also true for a phone that drifts indoors, which looks like riding. */
+async function hasLeftAgain(
+  { db, clock }: ServerContext,
+  userId: string,
+  { rideState }: TrackingReport,
+): Promise<boolean> {
+  if (rideState !== 'riding') return false;
+  const now = clock.now();
+  const arrivedAt = (await findLiveLink(db, userId, now))?.arrivedAt;
+  return !!arrivedAt && arrivedAt < subMinutes(now, PARKING_DURATION_MINUTES);
 }
 
 export async function recordTrackingReport(
@@ -31,10 +32,8 @@ export async function recordTrackingReport(
   report: TrackingReport,
 ): Promise<void> {
   if (report.sensitivePosition) await protectPosition(context, userId, report.sensitivePosition);
-  // Drift indoors can look like a new departure, after which the page shows positions again.
-  if (report.position && (await isFirstAfterArrival(context, userId))) {
-    await protectPosition(context, userId, report.position);
-  }
+  const isDeparture = await hasLeftAgain(context, userId, report);
+  if (isDeparture) await protectArrivalPosition(context, userId);
   await runWithUserLock(context.db, userId, async (db) => {
     const now = context.clock.now();
     const checkIn = await findArmedCheckIn(db, userId);
@@ -43,14 +42,14 @@ export async function recordTrackingReport(
 
     const { rideState, batteryPercent, country } = report;
     const position = resolveReportedPosition(report.position, now);
-    const trail = extendTrail((await findTrackedRide(db, userId))?.trail ?? [], position);
+    const arrivedAt = link && !isDeparture ? link.arrivedAt : null;
+    const wholeTrail = extendTrail((await findTrackedRide(db, userId))?.trail ?? [], position);
+    // A later departure must not reveal where the rider went after "I've arrived".
+    const trail = arrivedAt ? wholeTrail.slice(-1) : wholeTrail;
     await upsertTrackedRide(db, { userId, rideState, batteryPercent, trail, reportedAt: now });
     if (checkIn?.alertId && position) {
       await updateOverduePosition({ ...context, db }, checkIn.alertId, position);
     }
-    if (link) {
-      const arrivedAt = hasLeftAgain(link, report, now) ? null : link.arrivedAt;
-      await updateLink(db, link.id, { country, arrivedAt });
-    }
+    if (link) await updateLink(db, link.id, { country, arrivedAt });
   });
 }

@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { createCheckInScenario } from '../../../../test/checkInScenario';
 import { startTestServer } from '../../../../test/startTestServer';
 import { insertPrivacyZone } from '../../rides/privacyZoneQueries';
+import { findTrackingView } from '../findTrackingView';
 import { renderTrackingPage } from '../page/renderTrackingPage';
 import { purgeTrackingJob } from '../purgeTrackingJob';
 
@@ -159,6 +160,11 @@ describe('after an arrival with the recording still on', () => {
     return ride;
   }
 
+  function reportMinuteLater(sendReport, lat) {
+    advanceMinutes(1);
+    return sendReport({ position: { ...POSITION, lat, ageMs: 0 } });
+  }
+
   test('the page has no position and no trail', async () => {
     const { fetchPage } = await createArrivedRide();
 
@@ -172,6 +178,36 @@ describe('after an arrival with the recording still on', () => {
     await sendReport();
 
     expect(await fetchPage()).not.toMatch(/16\.18|Recent trail/);
+  });
+
+  test('the place stays hidden when a new check-in precedes the next report', async () => {
+    const { submitCheckIn, fetchPage } = await createArrivedRide();
+
+    await submitCheckIn({ id: randomUUID() });
+
+    expect(await fetchPage()).not.toMatch(/16\.18|Recent trail/);
+  });
+
+  test('a home that the rider reached after the answer stays hidden', async () => {
+    const { sendReport, fetchPage } = await createArrivedRide();
+    await reportMinuteLater(sendReport, 16.19);
+    await reportMinuteLater(sendReport, 16.21);
+    advanceMinutes(30);
+
+    await reportMinuteLater(sendReport, 16.21);
+
+    expect(await fetchPage()).not.toContain('16.21');
+  });
+
+  test('the trail of a new departure has no position from the time as arrived', async () => {
+    const { link, sendReport } = await createArrivedRide();
+    for (const lat of [16.2, 16.22, 16.24]) await reportMinuteLater(sendReport, lat);
+    advanceMinutes(30);
+
+    await reportMinuteLater(sendReport, 16.26);
+
+    const { details } = await findTrackingView(context, link.url.split('/').at(-1));
+    expect(details.trail).toMatchObject([{ lat: 16.26 }]);
   });
 
   test('the page has the position during an alert', async () => {
