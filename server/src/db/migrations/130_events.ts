@@ -32,8 +32,11 @@ export async function up(db: Knex): Promise<void> {
     table.double('lastLat');
     table.double('lastLng');
     addTimestamp(table, 'lastSeenAt');
-    // Where and since when the rider has stayed, as a `create_earth_point`.
-    table.specificType('stopPoint', 'cube');
+    // The `create_earth_point` of the last position, even inside a zone. It is sent to nobody.
+    table.specificType('reportedPoint', 'cube');
+    // Where and since when the rider has stayed.
+    table.double('stopLat');
+    table.double('stopLng');
     addTimestamp(table, 'stoppedAt');
     table.enum('signal', ['fuel', 'break', 'breakdown']);
     addTimestamp(table, 'signalledAt');

@@ -1,4 +1,4 @@
-import { snapPosition, type AgedPosition, type LiveRider, type RideSignal } from '@kelok/core';
+import type { AgedPosition, LiveRider, RideSignal } from '@kelok/core';
 import { subMinutes } from 'date-fns';
 import type { Knex } from 'knex';
 
@@ -10,7 +10,7 @@ import { serializeRiderSummary } from '../riders/riderSummaries';
 import type { AlertRow, PositionColumns } from '../safety/alertQueries';
 import { isOpenRideAlert } from './alertRelay';
 import { isLiveRide } from './eventQueries';
-import { isApproximateForRecipient } from './parkedRiders';
+import { isApproximateForRecipient, snapStopPosition } from './parkedRiders';
 import {
   buildVisibleParticipantsQuery,
   listParticipantIds,
@@ -89,13 +89,12 @@ export async function listLiveRiders(
   const items = participants.map((participant): LiveRider => {
     const { rider, isSharing, lastLat: lat, lastLng: lng, lastSeenAt: locatedAt } = participant;
     const alert = alerts.find(({ userId }) => userId === rider.id);
-    const position = serializePosition({ lat, lng, locatedAt }, now);
-    const isApproximate = participant.isApproximate && position !== null;
+    const position = participant.isApproximate ? snapStopPosition(participant) : { lat, lng };
     return {
       ...serializeRiderSummary(context, rider),
       isSharing,
-      precision: isApproximate ? 'approximate' : participant.precision,
-      position: isApproximate ? { ...position, ...snapPosition(position) } : position,
+      precision: participant.isApproximate ? 'approximate' : participant.precision,
+      position: position && serializePosition({ locatedAt, ...position }, now),
       signal: getCurrentSignal(participant, now),
       alert: alert ? { kind: alert.kind, position: serializePosition(alert, now) } : null,
     };

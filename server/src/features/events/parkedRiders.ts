@@ -1,13 +1,33 @@
+import { snapPosition, type LatLng } from '@kelok/core';
 import { subMinutes } from 'date-fns';
 import type { Knex } from 'knex';
 
 import { isOpenRideAlert } from './alertRelay';
+import type { ParticipantRow } from './participantQueries';
 
-/** Above the 200 m by which a shared fix can be off indoors. */
-export const STOP_RADIUS_M = 300;
+const STOP_RADIUS_M = 300;
+/** `STOP_RADIUS_M` plus the 200 m by which a shared fix can be off indoors. */
+const DEPARTURE_RADIUS_M = 500;
 const PARKING_DELAY_MINUTES = 5;
-/** More than twice the error of `snapPosition`, so riding to the rounded position is enough. */
+/** Above the 1.3 km by which `snapStopPosition` can miss the rider, so riding there is enough. */
 const HELPER_DISTANCE_M = 2000;
+
+export type StopColumns = Pick<ParticipantRow, 'stopLat' | 'stopLng'>;
+
+/** Rounding each fix instead would show a home near a grid line by alternating between its cells. */
+export function snapStopPosition({ stopLat: lat, stopLng: lng }: StopColumns): LatLng | null {
+  return lat === null || lng === null ? null : snapPosition({ lat, lng });
+}
+
+/** A condition: the row `report` continues the stop of the row `participants`. */
+export function isSameStop(db: Knex, now: Date): Knex.Raw {
+  return db.raw(
+    `(report."ignoresZones" is not true
+       and create_earth_point(report.lat, report.lng) <-> create_earth_point("stopLat", "stopLng")
+         <= case when "stoppedAt" < ? then ${DEPARTURE_RADIUS_M} else ${STOP_RADIUS_M} end)`,
+    [subMinutes(now, PARKING_DELAY_MINUTES)],
+  );
+}
 
 /**
  * A condition: the row `recipient` gets only a rounded position of the row `participants`. A long
@@ -26,8 +46,7 @@ export function isApproximateForRecipient(db: Knex, now: Date): Knex.Raw {
     `(participants."stoppedAt" < :parkedBefore
        and participants."precision" = 'exact'
        and participants.signal is distinct from 'breakdown'
-       and (create_earth_point(participants."lastLat", participants."lastLng")
-         <-> create_earth_point(recipient."lastLat", recipient."lastLng") <= :distanceM) is not true
+       and (participants."reportedPoint" <-> recipient."reportedPoint" <= :distanceM) is not true
        and not exists :openAlerts)`,
     {
       parkedBefore: subMinutes(now, PARKING_DELAY_MINUTES),

@@ -16,7 +16,9 @@ interface SharingColumns {
   lastLat: number | null;
   lastLng: number | null;
   lastSeenAt: Date | null;
-  stopPoint: string | null;
+  reportedPoint: string | null;
+  stopLat: number | null;
+  stopLng: number | null;
   stoppedAt: Date | null;
   signal: RideSignal | null;
   signalledAt: Date | null;
@@ -32,7 +34,9 @@ export const NOT_SHARING: SharingColumns = {
   lastLat: null,
   lastLng: null,
   lastSeenAt: null,
-  stopPoint: null,
+  reportedPoint: null,
+  stopLat: null,
+  stopLng: null,
   stoppedAt: null,
   signal: null,
   signalledAt: null,

@@ -10,9 +10,13 @@ import { buildNearbyZonesQuery } from '../rides/liveZones';
 import { isOpenRideAlert } from './alertRelay';
 import type { ParticipantKey } from './participantQueries';
 
-interface ConcealedReport extends ParticipantKey {
+/** `lat` and `lng` are what the other participants may get of `reportedLat` and `reportedLng`. */
+export interface ConcealedReport extends ParticipantKey {
   precision: PositionPrecision;
-  position: LatLng | null;
+  lat: number | null;
+  lng: number | null;
+  reportedLat: number;
+  reportedLng: number;
   ageMs: number;
   ignoresZones?: boolean;
 }
@@ -39,8 +43,18 @@ export async function concealReports(
      join events on events.id = report."eventId"`,
     { zones, reports: JSON.stringify(reports) },
   );
-  return rows.map(({ lat, lng, zoneCenters, meetingPoint, ...report }) => ({
-    ...report,
-    ...concealPosition({ lat, lng }, zoneCenters, meetingPoint),
-  }));
+  return rows.map((row) => {
+    const { precision, position } = concealPosition(row, row.zoneCenters, row.meetingPoint);
+    return {
+      eventId: row.eventId,
+      userId: row.userId,
+      precision,
+      lat: position?.lat ?? null,
+      lng: position?.lng ?? null,
+      reportedLat: row.lat,
+      reportedLng: row.lng,
+      ageMs: row.ageMs,
+      ignoresZones: row.ignoresZones,
+    };
+  });
 }

@@ -1,33 +1,29 @@
-import {
-  snapPosition,
-  type LatLng,
-  type PositionPrecision,
-  type PositionReport,
-} from '@kelok/core';
+import type { LatLng, PositionPrecision, PositionReport } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import type { ServerContext } from '../../context';
 import { isVisibleRider } from '../visibility/visibilityConditions';
 import { isLiveRide } from './eventQueries';
-import { isApproximateForRecipient, STOP_RADIUS_M } from './parkedRiders';
+import {
+  isApproximateForRecipient,
+  isSameStop,
+  snapStopPosition,
+  type StopColumns,
+} from './parkedRiders';
 import type { ParticipantKey } from './participantQueries';
-import { concealReports } from './positionPrivacy';
+import { concealReports, type ConcealedReport } from './positionPrivacy';
 
 /** Adds little to a refresh interval of 10 s, and leaves a process four batches a second. */
 export const POSITION_BATCH_INTERVAL_MS = 250;
 
-interface PositionUpdate extends ParticipantKey {
-  precision: PositionPrecision;
-  lat: number | null;
-  lng: number | null;
-  ageMs: number;
-  ignoresZones?: boolean;
-}
-
-interface AcceptedUpdate extends PositionUpdate {
+interface AcceptedUpdate
+  extends
+    ParticipantKey,
+    StopColumns,
+    Pick<ConcealedReport, 'precision' | 'lat' | 'lng' | 'ageMs'> {
   previousPrecision: PositionPrecision;
   recipientIds: string[];
-  /** The participants who may get only a rounded position. */
+  /** Those of `recipientIds` who get only a rounded position. */
   distantIds: string[];
 }
 
@@ -37,18 +33,14 @@ interface AcceptedUpdate extends PositionUpdate {
  */
 async function storePositions(
   db: Knex,
-  updates: readonly PositionUpdate[],
+  updates: readonly ConcealedReport[],
   now: Date,
 ): Promise<AcceptedUpdate[]> {
   const reports = db.raw(
     `json_to_recordset(?) as report
        ("eventId" uuid, "userId" uuid, "precision" text, lat float8, lng float8, "ageMs" float8,
-        "ignoresZones" boolean)`,
+        "reportedLat" float8, "reportedLng" float8, "ignoresZones" boolean)`,
     [JSON.stringify(updates)],
-  );
-  const isStationary = db.raw(
-    `(create_earth_point(lat, lng) <-> "stopPoint" <= ? and "ignoresZones" is not true) as "isStationary"`,
-    [STOP_RADIUS_M],
   );
   // Waiting for a row that is being changed would hold up every ride, and could deadlock.
   const accepted = db
@@ -59,26 +51,27 @@ async function storePositions(
     .where(isLiveRide(now))
     .forNoKeyUpdate('participants')
     .skipLocked()
-    .select('report.*', 'participants.precision as previousPrecision', isStationary);
+    .select('report.*', 'participants.precision as previousPrecision')
+    .select(db.raw('? as "isSameStop"', [isSameStop(db, now)]));
   const recipients = db('participants as recipient')
     .where('recipient.eventId', db.ref('accepted.eventId'))
     .whereNot('recipient.userId', db.ref('accepted.userId'))
     .where(isVisibleRider(db.ref('accepted.userId'), 'recipient.userId'))
     .select('recipient.userId');
-  const distantRecipients = db('participants as recipient')
-    .where('recipient.eventId', db.ref('accepted.eventId'))
-    .where(isApproximateForRecipient(db, now))
-    .select('recipient.userId');
+  const distantRecipients = recipients.clone().where(isApproximateForRecipient(db, now));
   const { rows } = await db.raw<{ rows: AcceptedUpdate[] }>(
     `with accepted as :accepted
      update participants
      set "precision" = accepted."precision", "lastLat" = lat, "lastLng" = lng,
        "lastSeenAt" = cast(:now as timestamptz) - "ageMs" * interval '1 millisecond',
-       "stopPoint" = case when "isStationary" then "stopPoint" else create_earth_point(lat, lng) end,
-       "stoppedAt" = case when "isStationary" then "stoppedAt" else cast(:now as timestamptz) end
+       "reportedPoint" = create_earth_point("reportedLat", "reportedLng"),
+       "stopLat" = case when "isSameStop" then "stopLat" else lat end,
+       "stopLng" = case when "isSameStop" then "stopLng" else lng end,
+       "stoppedAt" = case when "isSameStop" then "stoppedAt" else cast(:now as timestamptz) end
      from accepted
      where participants."eventId" = accepted."eventId" and participants."userId" = accepted."userId"
-     returning accepted.*, to_json(array :recipients) as "recipientIds",
+     returning accepted."eventId", accepted."userId", accepted."precision", "previousPrecision",
+       lat, lng, "ageMs", "stopLat", "stopLng", to_json(array :recipients) as "recipientIds",
        to_json(array :distantRecipients) as "distantIds"`,
     { accepted, now, recipients, distantRecipients },
   );
@@ -86,20 +79,17 @@ async function storePositions(
 }
 
 function publishPosition({ db, realtime }: ServerContext, update: AcceptedUpdate): void {
-  const { eventId, userId, lat, lng, ageMs, precision, recipientIds } = update;
+  const { eventId, userId, lat, lng, ageMs, precision, recipientIds, distantIds } = update;
   if (lat === null || lng === null) return;
   const event = { type: 'position', eventId, userId, lat, lng, ageMs } as const;
-  const distantIds = new Set(update.distantIds);
-  realtime.publish(
-    db,
-    recipientIds.filter((id) => !distantIds.has(id)),
-    precision === 'exact' ? event : { ...event, precision },
-  );
-  realtime.publish(
-    db,
-    recipientIds.filter((id) => distantIds.has(id)),
-    { ...event, ...snapPosition(event), precision: 'approximate' },
-  );
+  let nearbyIds = recipientIds;
+  const roundedPosition = distantIds.length > 0 && snapStopPosition(update);
+  if (roundedPosition) {
+    realtime.publish(db, distantIds, { precision: 'approximate', ...event, ...roundedPosition });
+    const distantIdSet = new Set(distantIds);
+    nearbyIds = recipientIds.filter((id) => !distantIdSet.has(id));
+  }
+  realtime.publish(db, nearbyIds, precision === 'exact' ? event : { precision, ...event });
 }
 
 /** Stores and forwards what the other participants may see of `reports`, one for each rider. */
@@ -108,10 +98,7 @@ export async function relayPositions(
   reports: PositionReport[],
 ): Promise<void> {
   const { db, clock, realtime } = context;
-  const updates = (await concealReports(db, reports)).map(({ position, ...report }) => ({
-    ...report,
-    ...(position ?? { lat: null, lng: null }),
-  }));
+  const updates = await concealReports(db, reports);
   const acceptedUpdates = await storePositions(db, updates, clock.now());
   const updateBySenderId = new Map(acceptedUpdates.map((update) => [update.userId, update]));
 

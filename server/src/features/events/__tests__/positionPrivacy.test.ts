@@ -41,6 +41,10 @@ async function createScenario(meetingPoint = createPosition(5000)) {
     createReport,
     relayPosition: (fields) =>
       relayPositions(context, [createReport({ ...fields, userId: sender.id })]),
+    async relayViewerPosition(position) {
+      await startSharing(context, { eventId, userId: viewer.id });
+      await relayPositions(context, [createReport({ ...position, userId: viewer.id })]);
+    },
     async getSender() {
       const { body } = await callApi(viewer, eventEndpoints.listLiveRiders, {
         params: { eventId },
@@ -164,28 +168,66 @@ describe('at a home with no zone', () => {
     expect(await getSender()).toMatchObject(expected);
   });
 
-  test('a socket gets a rounded position from a phone that drifts', async () => {
+  test('a socket gets a rounded position', async () => {
     const { viewer, relayPosition } = await createParkedScenario();
     const socket = await openTestSocket(url, viewer);
 
-    await relayPosition(offsetPosition(NEW_HOME, 0, -150));
+    await relayPosition(NEW_HOME);
 
     expect(await socket.waitForEvents('position')).toMatchObject([
       { ...ROUNDED_HOME, precision: 'approximate' },
     ]);
   });
 
+  test('a fix that drifts into the next grid cell does not move the rounded position', async () => {
+    const { viewer, relayPosition, getSender } = await createParkedScenario();
+    const socket = await openTestSocket(url, viewer);
+
+    await relayPosition({ ...NEW_HOME, lng: 108.2355 });
+
+    expect(await socket.waitForEvents('position')).toMatchObject([ROUNDED_HOME]);
+    expect((await getSender()).position).toMatchObject(ROUNDED_HOME);
+  });
+
+  test('a fix that drifts from the edge of the stop radius stays rounded', async () => {
+    const { relayPosition, getSender } = await createScenario();
+    await relayPosition(offsetPosition(NEW_HOME, 0, -290));
+    await relayPosition(NEW_HOME);
+    advanceMinutes(6);
+
+    await relayPosition(offsetPosition(NEW_HOME, 0, 190));
+
+    expect((await getSender()).precision).toBe('approximate');
+  });
+
   test.each([
     [1900, 'exact'],
     [2100, 'approximate'],
   ])('for a participant %i m away, precision is %s', async (distanceM, expected) => {
-    const { eventId, viewer, createReport, getSender } = await createParkedScenario();
-    const position = offsetPosition(NEW_HOME, distanceM, 0);
-    await startSharing(context, { eventId, userId: viewer.id });
+    const { relayViewerPosition, getSender } = await createParkedScenario();
 
-    await relayPositions(context, [createReport({ ...position, userId: viewer.id })]);
+    await relayViewerPosition(offsetPosition(NEW_HOME, distanceM, 0));
 
     expect((await getSender()).precision).toBe(expected);
+  });
+
+  test('the position is exact for a nearby participant whom a zone hides', async () => {
+    const { viewer, relayViewerPosition, getSender } = await createParkedScenario();
+    await protectPosition(context, viewer.id, ROUNDED_HOME);
+
+    await relayViewerPosition(ROUNDED_HOME);
+
+    expect((await getSender()).position).toMatchObject(NEW_HOME);
+  });
+
+  test("a nearby participant's socket gets the exact position", async () => {
+    const { viewer, relayPosition, relayViewerPosition } = await createParkedScenario();
+    await relayViewerPosition(ROUNDED_HOME);
+    const socket = await openTestSocket(url, viewer);
+
+    await relayPosition(NEW_HOME);
+
+    expect(await socket.waitForEvents('position')).toMatchObject([NEW_HOME]);
   });
 
   test.each([
@@ -195,7 +237,7 @@ describe('at a home with no zone', () => {
       ({ eventId, sender }) => setSignal(context, { eventId, userId: sender.id }, 'breakdown'),
     ],
     ['"Show me here"', ({ relayPosition }) => relayPosition({ ...NEW_HOME, ignoresZones: true })],
-    ['riding on', ({ relayPosition }) => relayPosition(offsetPosition(NEW_HOME, 0, 400))],
+    ['riding on', ({ relayPosition }) => relayPosition(offsetPosition(NEW_HOME, 0, 600))],
   ])('%s makes the position exact again', async (_title, runAction) => {
     const scenario = await createParkedScenario();
 
