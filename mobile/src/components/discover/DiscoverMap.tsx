@@ -122,7 +122,8 @@ export function DiscoverMap({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, minHeight: 190 },
+  // Not `flex: 1`: Yoga would add the map's share of the free space to its `minHeight`.
+  container: { height: '48%', minHeight: 190 },
   toolbar: {
     position: 'absolute',
     top: SPACE.x3,

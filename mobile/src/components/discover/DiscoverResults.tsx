@@ -63,7 +63,7 @@ export function DiscoverResults({
   const rides = query.data ?? [];
   const selectedRide = rides.find(({ id }) => id === selectedId);
   return (
-    <>
+    <View style={styles.container}>
       <DiscoverMap
         {...mapProps}
         search={search}
@@ -71,31 +71,29 @@ export function DiscoverResults({
         selectedRide={selectedRide}
         onSelect={(rideId) => setSelectedId(rideId === selectedId ? null : rideId)}
       />
-      <View style={styles.list}>
-        <PagedList
-          // A new key scrolls back to the top, where the selected ride is.
-          key={selectedId}
-          items={rides}
-          query={query}
-          renderItem={({ item }) =>
-            item === selectedRide ? null : <DiscoveredRideRow ride={item} />
-          }
-          skeleton={<SkeletonRows pictureSize={RIDE_OUTLINE_SIZE} />}
-          emptyState={<NoResults criteria={criteria} onWiden={onWiden} />}
-          ListHeaderComponent={
-            selectedRide && (
-              <View testID="selected-route" style={styles.selected}>
-                <DiscoveredRideRow ride={selectedRide} />
-              </View>
-            )
-          }
-        />
-      </View>
-    </>
+      <PagedList
+        // A new key scrolls back to the top, where the selected ride is.
+        key={selectedId}
+        items={rides}
+        query={query}
+        renderItem={({ item }) =>
+          item === selectedRide ? null : <DiscoveredRideRow ride={item} />
+        }
+        skeleton={<SkeletonRows pictureSize={RIDE_OUTLINE_SIZE} />}
+        emptyState={<NoResults criteria={criteria} onWiden={onWiden} />}
+        ListHeaderComponent={
+          selectedRide && (
+            <View testID="selected-route" style={styles.selected}>
+              <DiscoveredRideRow ride={selectedRide} />
+            </View>
+          )
+        }
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { flex: 1.1 },
+  container: { flex: 1 },
   selected: { backgroundColor: colors.accentSurface },
 }));
