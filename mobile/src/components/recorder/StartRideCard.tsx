@@ -38,7 +38,13 @@ export function StartRideCard(): ReactNode {
       icon={status === 'idle' ? 'play' : 'navigation'}
       onPress={() => router.push('/recorder')}
     >
-      <ProtectionCaption />
+      {status === 'interrupted' || status === 'stopped' ? (
+        <Typography variant="caption" color="onInkSubtle">
+          {t(`recorder.banner.${status}`)}
+        </Typography>
+      ) : (
+        <ProtectionCaption />
+      )}
     </ActionCard>
   );
 }
