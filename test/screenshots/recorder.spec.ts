@@ -1,4 +1,5 @@
 import { createLiveRide } from '../../dev/seed/factories/events';
+import { createEmergencyContact } from '../../dev/seed/factories/safety';
 import { createUser } from '../../dev/seed/factories/users';
 import { seedDatabase } from '../../dev/seed/seedDatabase';
 import { createRoadFixes } from '../../dev/tracks/createRoadFixes';
@@ -12,14 +13,14 @@ test.beforeAll(({ server }) => seedDatabase(server.context));
 
 test('a followed route, a group ride, a check-in and a live link at once', async ({
   server: { context },
-  openSeededPhone,
+  openPhone,
   captureScreen,
   translate,
 }) => {
-  const admin = await context.db('users').where({ username: 'an_tren_deo' }).first();
-  const group = await context.db('groups').where({ name: 'Da Nang Riders' }).first();
-  await createLiveRide(context, admin, { groupId: group.id, participants: [] });
-  const phone = await openSeededPhone('/rides');
+  const user = await createUser(context);
+  await createEmergencyContact(context, user);
+  await createLiveRide(context, user);
+  const phone = await openPhone(user, '/rides');
   const tapButton = (key) => phone.tapButton(translate(key));
   const tapTile = (key) => phone.tapButton(new RegExp(`^${translate(key)}: `));
 
@@ -40,12 +41,6 @@ test('a followed route, a group ride, a check-in and a live link at once', async
   await captureScreen(phone, 'recorder-full-offline');
   await phone.restartApp('/recorder');
   await captureScreen(phone, 'recorder-full-interrupted');
-
-  // Later tests sign in as the same rider, and would show the check-in's banner.
-  await phone.setState({ isOnline: true });
-  await tapTile('checkIn.title');
-  await tapButton('checkIn.arrive');
-  await phone.getButton(translate('checkIn.arm')).waitFor();
 });
 
 test('high speed and full storage', async ({ server, openPhone, captureScreen, translate }) => {
