@@ -22,14 +22,11 @@ interface TileContent extends StatusAppearance {
   onPress: () => void;
 }
 
-function Tile({
-  icon,
-  tone,
-  label,
-  value,
-  onPress,
-  isCompact,
-}: TileContent & { isCompact: boolean }): ReactNode {
+interface TileProps extends TileContent {
+  isCompact: boolean;
+}
+
+function Tile({ icon, tone, label, value, onPress, isCompact }: TileProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
@@ -84,11 +81,13 @@ function useLinkTile(): TileContent {
 
 export function TrackingTiles({ direction }: { direction: 'row' | 'column' }): ReactNode {
   const styles = useStyles();
+  const checkInTile = useCheckInTile();
+  const linkTile = useLinkTile();
   const isCompact = useIsNarrowScreen() && direction === 'column';
   return (
     <View style={styles[direction]}>
-      <Tile {...useCheckInTile()} isCompact={isCompact} />
-      <Tile {...useLinkTile()} isCompact={isCompact} />
+      <Tile {...checkInTile} isCompact={isCompact} />
+      <Tile {...linkTile} isCompact={isCompact} />
     </View>
   );
 }

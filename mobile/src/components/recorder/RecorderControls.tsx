@@ -12,6 +12,7 @@ import { useRecorderStatus } from '@/hooks/useActiveRide';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useErrorToast } from '@/hooks/useErrorText';
 import { useLocationAccess } from '@/hooks/useLocation';
+import { SPACE } from '@/theme/metrics';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 const BUTTONS = {
@@ -83,5 +84,5 @@ export function RecorderControls(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   button: { flex: 1 },
-  iconAbove: { flexDirection: 'column', gap: 0, paddingBottom: 0 },
+  iconAbove: { flexDirection: 'column', gap: 0, paddingBottom: SPACE.x1 },
 });

@@ -19,7 +19,8 @@ import { FollowedRouteButton } from './FollowedRouteButton';
 import { RecorderStatusPill } from './RecorderStatusPill';
 
 const FOLLOW_ZOOM = 14;
-/** Fits three controls down the left edge: minimize, the group ride and the followed route. */
+/** Fits the left edge's controls (minimize and the group ride) above the scale bar. */
+const MIN_HEIGHT = 212;
 const MIN_HEIGHT_WITH_ROUTE = 256;
 
 export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
@@ -38,9 +39,10 @@ export function RecorderMap({ ride }: { ride: ActiveRide | null }): ReactNode {
   const target = isCenteredOnRider
     ? { center: position, zoom: FOLLOW_ZOOM }
     : { positions: routeSegments.flat() };
+  const minHeight = insets.top + (route ? MIN_HEIGHT_WITH_ROUTE : MIN_HEIGHT);
 
   return (
-    <View style={[styles.map, route && { minHeight: insets.top + MIN_HEIGHT_WITH_ROUTE }]}>
+    <View style={[styles.map, { minHeight }]}>
       <RouteMap
         style={StyleSheet.absoluteFill}
         focus={{ ...target, topInset: topBarHeight, bottomInset: route ? TARGET_SIZE.glove : 0 }}

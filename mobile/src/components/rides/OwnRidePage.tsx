@@ -22,7 +22,7 @@ export function OwnRidePage({ title, renderContent }: OwnRidePageProps): ReactNo
   const { ride, query } = useRide(rideId);
   if (ride && ride.userId !== account.id) return <Redirect href={`/ride/${ride.id}`} />;
   return (
-    <FormPage eyebrow={t('rides.views.history')} title={title}>
+    <FormPage eyebrow={t('common.tabs.rides')} title={title}>
       {ride ? (
         renderContent(ride)
       ) : (

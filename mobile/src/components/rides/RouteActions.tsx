@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,12 +14,14 @@ import {
 } from '@/hooks/queries/useSavedRoutes';
 import { useErrorToast } from '@/hooks/useErrorText';
 import type { SavedRoute } from '@/lib/rides/savedRoute';
-import { SPACE } from '@/theme/metrics';
+import { CORNER, SPACE } from '@/theme/metrics';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
+import { createThemedStyles } from '@/theme/useTheme';
 
 /** The bar at the foot of a route: keep it on the phone, or follow it in the recorder. */
 export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
   const onError = useErrorToast();
   const { data: savedRoutes = [] } = useSavedRoutesQuery();
@@ -41,7 +43,9 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   return (
     <PageFooter style={styles.bar}>
       {isNarrow ? (
-        <IconButton {...saveProps} appearance="floating" />
+        <View style={styles.outline}>
+          <IconButton {...saveProps} />
+        </View>
       ) : (
         <ActionButton {...saveProps} appearance="outlined" />
       )}
@@ -58,7 +62,14 @@ export function RouteActions({ route }: { route: SavedRoute }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2, paddingVertical: SPACE.x2 },
-  follow: { flex: 1 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: 'row', gap: SPACE.x2, paddingVertical: SPACE.x2 },
+  outline: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.x1,
+    borderWidth: 1,
+    borderColor: colors.text,
+    borderRadius: CORNER.control,
+  },
+  follow: { flex: 1, paddingHorizontal: SPACE.x2 },
+}));

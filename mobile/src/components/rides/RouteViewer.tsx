@@ -14,7 +14,7 @@ import { createRouteMarkers } from '@/components/map/routeMarkers';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { MapLine, MapMarker } from '@/device/MapRenderer';
 import { useReplay } from '@/hooks/useReplay';
-import { CORNER, SPACE } from '@/theme/metrics';
+import { CORNER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { ElevationChart } from './ElevationChart';
@@ -39,7 +39,11 @@ function RouteReplay({ lines, endMarkers, frames, children }: RouteReplayProps):
     <>
       <RouteMap
         style={{ height: mapHeight }}
-        focus={{ positions: frames, topInset: insets.top + SPACE.x8, bottomInset: SPACE.x12 }}
+        focus={{
+          positions: frames,
+          topInset: insets.top + SPACE.x8,
+          bottomInset: TARGET_SIZE.finger + SPACE.x3,
+        }}
         lines={lines}
         markers={[...endMarkers, ...createRouteMarkers({ rider: replay.frame })]}
         controls={
