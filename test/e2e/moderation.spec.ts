@@ -27,7 +27,7 @@ test('a third report, by long-press, puts a post under review', async ({ openPho
   await phone.getText(post.text).click({ delay: 900 });
   await phone.tapButton('Report');
   await phone.getByRole('radio', 'Spam').click();
-  await phone.tapButton('Send report');
+  await phone.getByRole('dialog', 'Report this post').getByLabel('Send report').click();
 
   await expect(phone.getText('A moderator will take a look')).toBeVisible();
   await expect((await openPhone(author)).getText('Under review')).toBeVisible();

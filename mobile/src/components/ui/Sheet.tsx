@@ -73,34 +73,33 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          aria-modal
-          role="dialog"
-          aria-label={title}
-          style={[
-            styles.content,
-            { paddingBottom: footer ? footerHeight + SPACE.x4 : bottomPadding },
-          ]}
-        >
-          <View style={styles.header}>
-            <Typography variant="subheading" role="heading" style={styles.title}>
-              {title}
-            </Typography>
-            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+      <View aria-modal role="dialog" aria-label={title} style={styles.dialog}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: footer ? footerHeight + SPACE.x4 : bottomPadding },
+            ]}
+          >
+            <View style={styles.header}>
+              <Typography variant="subheading" role="heading" style={styles.title}>
+                {title}
+              </Typography>
+              <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+            </View>
+            <TextInputContext value={{ Input: SheetTextInput }}>{children}</TextInputContext>
           </View>
-          <TextInputContext value={{ Input: SheetTextInput }}>{children}</TextInputContext>
-        </View>
-      </BottomSheetScrollView>
-      {!!footer && (
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          // The sheet takes the height of the scrolled content, so the footer overlaps its padding.
-          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
-        >
-          {footer}
-        </View>
-      )}
+        </BottomSheetScrollView>
+        {!!footer && (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            // The sheet takes the height of the scrolled content, so the footer overlaps its padding.
+            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
     </BottomSheetModal>
   );
 }
@@ -114,6 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   scrim: { backgroundColor: colors.scrim },
   handle: { backgroundColor: colors.controlBorder },
+  dialog: { flex: 1 },
   content: { paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.x3 },
   footer: {
