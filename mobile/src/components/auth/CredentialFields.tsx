@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { FormTextField, type FormTextFieldProps } from '@/components/ui/FormTextField';
 import { SPACE } from '@/theme/metrics';
-import { getTextStyle } from '@/theme/textStyles';
+import { getMaxFontScale, getTextStyle } from '@/theme/textStyles';
 
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 /** One dash for each digit. */
@@ -59,6 +59,7 @@ export function CodeField<Values extends FieldValues, Output>(
       label={t('auth.code.label')}
       placeholder={CODE_PLACEHOLDER}
       formatError={t('auth.code.invalid')}
+      maxFontSizeMultiplier={getMaxFontScale('figure')}
       inputStyle={styles.code}
     />
   );

@@ -31,5 +31,13 @@ export function ThemedTextInput({
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    // iOS recycles native inputs, and one with no `letterSpacing` keeps that of its previous use.
+    letterSpacing: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });
