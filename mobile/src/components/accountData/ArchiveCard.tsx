@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Heading } from '@/components/ui/Heading';
 import { Typography } from '@/components/ui/Typography';
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -29,9 +30,7 @@ export function ArchiveCard({
         <Typography variant="label" color="onInkSubtle">
           {label}
         </Typography>
-        <Typography variant="heading" color="onInk" role="heading">
-          {title}
-        </Typography>
+        <Heading color="onInk">{title}</Heading>
         <Typography variant="caption" color="onInkSubtle">
           {caption}
         </Typography>

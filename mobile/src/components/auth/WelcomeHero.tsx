@@ -22,7 +22,7 @@ const ROAD_POINTS = [
 ] as const;
 
 /** The path is scaled instead of the SVG, which would distort the road's width. */
-function Road(): ReactNode {
+function RoadIllustration(): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -55,7 +55,7 @@ export function WelcomeHero(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.hero}>
-      <Road />
+      <RoadIllustration />
       <View style={styles.text}>
         <Typography variant="eyebrow" color="highlight">
           {t('auth.welcome.eyebrow')}

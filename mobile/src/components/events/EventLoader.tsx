@@ -24,7 +24,7 @@ export function EventLoader({
 
   return (
     <Page>
-      <BackBar>{null}</BackBar>
+      <BackBar />
       <QueryFallback
         query={query}
         skeleton={

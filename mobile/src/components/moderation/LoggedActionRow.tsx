@@ -50,7 +50,7 @@ export function LoggedActionRow({ action }: { action: LoggedModerationAction }):
           </Typography>
         </View>
         <SnapshotList snapshots={action.snapshots} />
-        <View style={styles.lift}>
+        <View style={styles.footer}>
           {action.isLifted ? (
             <Badge tone="neutral" icon="rotate-ccw" label={t('moderation.lifted')} />
           ) : (
@@ -76,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.divider,
   },
   body: { gap: SPACE.x2, paddingHorizontal: GUTTER },
-  lift: { alignItems: 'flex-end' },
+  footer: { alignItems: 'flex-end' },
 }));

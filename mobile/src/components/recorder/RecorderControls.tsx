@@ -83,6 +83,6 @@ export function RecorderControls(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: SPACE.x2 },
   iconAbove: { flexDirection: 'column', gap: 0, paddingBottom: SPACE.x1 },
 });

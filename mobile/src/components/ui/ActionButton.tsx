@@ -48,7 +48,7 @@ export function ActionButton({
       onPress={() => onPress()}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, styles[size], styles[appearance], style]}
+      style={[styles.button, styles[size], icon && styles.withIcon, styles[appearance], style]}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {!isBusy && icon && <Icon name={icon} color={color} size={size === 'glove' ? 22 : 18} />}
@@ -78,6 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
   compact: { minWidth: TARGET_SIZE.finger, minHeight: TARGET_SIZE.finger },
   regular: { minHeight: 52 },
   glove: { minHeight: TARGET_SIZE.glove, borderRadius: CORNER.card, paddingHorizontal: SPACE.x2 },
+  // A wrapped label fills the row, which moves the icon out to the padding.
+  withIcon: { paddingHorizontal: SPACE.x4 },
   filled: { backgroundColor: colors.action },
   outlined: { borderWidth: 1, borderColor: colors.text },
   highlighted: { backgroundColor: colors.highlight },

@@ -5,8 +5,8 @@ import { SPACE } from '@/theme/metrics';
 
 import { BackButton } from './BackButton';
 
-/** Takes the place of `PageHeader` on a page whose content holds the title. */
-export function BackBar({ children }: { children: ReactNode }): ReactNode {
+/** Replaces `PageHeader` on a page whose content holds the title. */
+export function BackBar({ children }: { children?: ReactNode }): ReactNode {
   return (
     <View style={styles.bar}>
       <BackButton />

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 2,
     borderBottomColor: colors.divider,
   },
-  rootHeader: { paddingLeft: GUTTER, paddingBottom: SPACE.x1 },
+  rootHeader: { paddingLeft: GUTTER },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
   text: { flex: 1 },
 }));

@@ -57,11 +57,13 @@ export function TextField({
           ]}
         />
         {secureTextEntry && (
-          <IconButton
-            icon={isRevealed ? 'eye-off' : 'eye'}
-            label={t(isRevealed ? 'common.hideText' : 'common.showText')}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
+          <View style={styles.revealButton}>
+            <IconButton
+              icon={isRevealed ? 'eye-off' : 'eye'}
+              label={t(isRevealed ? 'common.hideText' : 'common.showText')}
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          </View>
         )}
       </View>
     </FieldFrame>
@@ -72,5 +74,7 @@ const styles = StyleSheet.create({
   input: { paddingHorizontal: SPACE.x4, paddingVertical: SPACE.x3 },
   inputAfterUnit: { paddingLeft: SPACE.x2, paddingRight: SPACE.x1 },
   unit: { marginLeft: SPACE.x3 },
+  // Aligns the icon with that of a `PickerField`.
+  revealButton: { marginRight: SPACE.x1 },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 });
