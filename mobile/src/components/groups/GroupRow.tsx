@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -32,6 +32,18 @@ function useStatusBadge({ id, membership }: GroupItem): { label: string; tone: T
   if (!membership) return null;
   const { state } = membership;
   return { label: t(`groups.states.${state}`), tone: state === 'invited' ? 'warning' : 'neutral' };
+}
+
+function IconCaption({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.caption}>
+      <Icon name={icon} size={12} color="textSubtle" />
+      <Typography variant="caption" color="textSubtle" numberOfLines={2} style={styles.text}>
+        {text}
+      </Typography>
+    </View>
+  );
 }
 
 interface GroupRowProps {
@@ -67,15 +79,8 @@ export function GroupRow({ group, appearance = 'row', children }: GroupRowProps)
             <Typography variant="subheading" numberOfLines={2}>
               {name}
             </Typography>
-            <Typography variant="caption" color="textSubtle" numberOfLines={2}>
-              <Icon name={GROUP_VISIBILITY_ICONS[visibility]} size={12} color="textSubtle" />
-              {` ${caption}`}
-            </Typography>
-            {!hasCountColumn && (
-              <Typography variant="caption" color="textSubtle">
-                {countLabel}
-              </Typography>
-            )}
+            <IconCaption icon={GROUP_VISIBILITY_ICONS[visibility]} text={caption} />
+            {!hasCountColumn && <IconCaption icon="users" text={countLabel} />}
             {badge && !isCard && (
               <View style={styles.rowBadge}>
                 <Badge {...badge} />
@@ -118,6 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
   picture: { width: GROUP_PICTURE_SIZE, height: GROUP_PICTURE_SIZE, borderRadius: CORNER.control },
   cover: { aspectRatio: COVER_ASPECT_RATIO },
   text: { flex: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
   count: { alignItems: 'flex-end' },
   rowBadge: { flexDirection: 'row', marginTop: SPACE.x1 },
   coverBadge: { position: 'absolute', top: SPACE.x3, left: SPACE.x3 },
