@@ -14,10 +14,12 @@ import { GUTTER, SPACE } from '@/theme/metrics';
 interface RiderSearchListProps<Rider> {
   text: string;
   onChangeText: (text: string) => void;
+  /** The debounced `text` for which `query` runs. */
+  searchText: string;
   riders: readonly Rider[];
   query: UseInfiniteQueryResult;
   renderRider: (rider: Rider) => ReactElement;
-  /** The title of an empty list while `text` is empty. */
+  /** The title of an empty list while `searchText` is empty. */
   promptTitle: string;
   /** Hidden during a search, because it would push the results under the keyboard. */
   header?: ReactElement;
@@ -27,6 +29,7 @@ interface RiderSearchListProps<Rider> {
 export function RiderSearchList<Rider extends RiderSummary>({
   text,
   onChangeText,
+  searchText,
   riders,
   query,
   renderRider,
@@ -34,7 +37,6 @@ export function RiderSearchList<Rider extends RiderSummary>({
   header,
 }: RiderSearchListProps<Rider>): ReactNode {
   const { t } = useTranslation();
-  const isSearching = text.trim() !== '';
   return (
     <>
       <SearchField
@@ -47,12 +49,12 @@ export function RiderSearchList<Rider extends RiderSummary>({
         items={riders}
         query={query}
         renderItem={({ item }) => renderRider(item)}
-        ListHeaderComponent={isSearching ? null : header}
+        ListHeaderComponent={text === '' ? header : null}
         skeleton={<SkeletonRows isRound pictureSize={RIDER_ROW_AVATAR_SIZE} />}
         emptyState={
           <StatusMessage
             icon="search"
-            title={isSearching ? t('chat.noRidersTitle') : promptTitle}
+            title={searchText ? t('chat.noRidersTitle') : promptTitle}
             message={t('chat.findRiderMessage')}
           />
         }

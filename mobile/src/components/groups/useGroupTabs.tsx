@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { createPostGridTab, createPostListTab } from '@/components/feed/postTabs';
 import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
-import { Badge } from '@/components/ui/Badge';
 import type { ListTab } from '@/components/ui/ListTab';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -47,6 +45,7 @@ function usePhotosTab({ id }: GroupDetail): ListTab {
 function useMembersTab({ id, membership, isLastAdmin }: GroupDetail): ListTab {
   const { t } = useTranslation();
   const { riders, query } = useGroupMembers(id, 'active');
+  const adminStatus = { label: t('groups.admin'), tone: 'info' } as const;
   return {
     query,
     rows: riders.map((member) => ({
@@ -55,22 +54,12 @@ function useMembersTab({ id, membership, isLastAdmin }: GroupDetail): ListTab {
         <MemberRow
           groupId={id}
           rider={member}
-          renderControls={(changeMember) => (
-            <>
-              {member.membership?.role === 'admin' && (
-                <View>
-                  <Badge tone="info" label={t('groups.admin')} />
-                </View>
-              )}
-              {membership?.role === 'admin' && (
-                <MemberMenuButton
-                  member={member}
-                  isLastAdmin={isLastAdmin}
-                  onAction={changeMember}
-                />
-              )}
-            </>
-          )}
+          status={member.membership?.role === 'admin' ? adminStatus : undefined}
+          renderControls={(changeMember) =>
+            membership?.role === 'admin' && (
+              <MemberMenuButton member={member} isLastAdmin={isLastAdmin} onAction={changeMember} />
+            )
+          }
         />
       ),
     })),

@@ -15,7 +15,8 @@ export default function NewMessageScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const [text, setText] = useState('');
-  const query = useRiderSearchQuery(useDebouncedValue(text.trim()));
+  const searchText = useDebouncedValue(text.trim());
+  const query = useRiderSearchQuery(searchText);
 
   return (
     <Page>
@@ -24,6 +25,7 @@ export default function NewMessageScreen(): ReactNode {
       <RiderSearchList
         text={text}
         onChangeText={setText}
+        searchText={searchText}
         riders={(query.data ?? []).filter(({ id }) => id !== account.id)}
         query={query}
         renderRider={(rider) => (
