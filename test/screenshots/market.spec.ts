@@ -12,7 +12,7 @@ test('browse and detail', async ({ openSeededPhone, captureScreen, translate }) 
   await captureScreen(phone, 'market');
   await phone.tapButton(/^KTM RC 390/);
   await captureScreen(phone, 'market-listing');
-  await phone.getText(translate('market.paymentMessage')).scrollIntoViewIfNeeded();
+  await phone.getText(translate('market.approximateArea')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'market-listing-end');
   await phone.tapButton(translate('common.back'));
 

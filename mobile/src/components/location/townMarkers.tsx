@@ -14,10 +14,12 @@ function TownLabel({ town }: { town: Town }): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
   return (
-    <View style={styles.label}>
-      <Typography variant="captionStrong" color="textSubtle">
-        {getTownName(town, language)}
-      </Typography>
+    <View style={styles.marker}>
+      <View style={styles.label}>
+        <Typography variant="captionStrong" color="textSubtle">
+          {getTownName(town, language)}
+        </Typography>
+      </View>
     </View>
   );
 }
@@ -30,5 +32,7 @@ export function createTownMarkers(position: LatLng): MapMarker[] {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // A marker is centred on its position, so the padding moves the label from under a pin's tip.
+  marker: { paddingTop: SPACE.x6 },
   label: { paddingHorizontal: SPACE.x2, borderRadius: CORNER.pill, backgroundColor: colors.card },
 }));

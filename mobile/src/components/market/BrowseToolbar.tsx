@@ -10,10 +10,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { usePlaceLabel, type Place } from '@/hooks/usePlace';
 import { SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { CARD_PADDING } from './ListingCard';
 
 interface ToolbarButtonProps {
+  /** Omitted on a narrow screen, so that the three buttons fit in one row. */
   icon: IconName;
   /** Names the setting whose value is `text`. */
   name?: string;
@@ -22,13 +24,14 @@ interface ToolbarButtonProps {
 }
 
 function ToolbarButton({ icon, name, text, onPress }: ToolbarButtonProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       label={name ? `${name}: ${text}` : text}
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon name={icon} size={15} color="accent" />
+      {!isNarrow && <Icon name={icon} size={15} color="accent" />}
       <Typography variant="captionStrong" color="accent" style={styles.text}>
         {text}
       </Typography>
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACE.x3,
+    columnGap: SPACE.x4,
     paddingHorizontal: CARD_PADDING,
   },
   button: {

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PriceText } from '@/components/ui/PriceText';
 import { Section } from '@/components/ui/Section';
 import { Typography } from '@/components/ui/Typography';
+import { useAccount } from '@/hooks/useAccount';
 import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMarketCenter } from '@/hooks/useMarketCenter';
@@ -47,6 +48,7 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
   const entry = useFirstOutboxEntry(listing.id);
   const distance = useDistanceLabel(useMarketCenter().place, listing);
   const day = useDayLabel(listing.createdAt);
+  const isSeller = useAccount().id === listing.seller.id;
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <PhotoCarousel photos={listing.photoUrls} aspectRatio={PHOTO_ASPECT_RATIO} />
@@ -85,13 +87,15 @@ export function ListingDetail({ listing }: { listing: DisplayedListing }): React
           <Typography selectable>{listing.description}</Typography>
         </Section>
       )}
-      <Notice
-        tone="warning"
-        icon="shield"
-        title={t('market.paymentTitle')}
-        message={t('market.paymentMessage')}
-        style={styles.payment}
-      />
+      {!isSeller && (
+        <Notice
+          tone="warning"
+          icon="shield"
+          title={t('market.paymentTitle')}
+          message={t('market.paymentMessage')}
+          style={styles.payment}
+        />
+      )}
       <Section title={t('market.approximateArea')}>
         <AreaMap center={{ lat: listing.lat, lng: listing.lng }} />
       </Section>

@@ -11,10 +11,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipsField } from '@/components/ui/FilterChips';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FilterSheet } from '@/components/ui/FilterSheet';
 import { OptionalChipsField } from '@/components/ui/OptionalChipsField';
 import { PriceField } from '@/components/ui/PriceField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DEFAULT_FILTERS, type ListingFilters } from '@/lib/market/listingFilters';
 import { SPACE } from '@/theme/metrics';
@@ -98,20 +99,24 @@ export function ListingFilterSheet({
           />
         </PriceColumn>
       </View>
-      <ChipsField
-        label={t('market.currency')}
-        options={CURRENCIES}
-        getOptionLabel={(option) => option}
-        value={currency}
-        onChange={(option) => setValues({ ...values, currency: option })}
-      />
-      <ChipsField
-        label={t('market.radius')}
-        options={RADIUS_OPTIONS_KM}
-        getOptionLabel={(value) => t('market.kilometers', { value })}
-        value={values.radiusKm}
-        onChange={(radiusKm) => setValues({ ...values, radiusKm })}
-      />
+      <FieldFrame label={t('market.currency')}>
+        <SegmentedControl
+          label={t('market.currency')}
+          options={CURRENCIES}
+          getOptionLabel={(option) => option}
+          value={currency}
+          onChange={(option) => setValues({ ...values, currency: option })}
+        />
+      </FieldFrame>
+      <FieldFrame label={t('market.radius')}>
+        <SegmentedControl
+          label={t('market.radius')}
+          options={RADIUS_OPTIONS_KM}
+          getOptionLabel={(value) => t('market.kilometers', { value })}
+          value={values.radiusKm}
+          onChange={(radiusKm) => setValues({ ...values, radiusKm })}
+        />
+      </FieldFrame>
       <OptionalChipsField
         label={t('market.category')}
         options={LISTING_CATEGORIES}
