@@ -27,7 +27,7 @@ export const GROUP_NOTIFICATION_TEXTS = {
   group_promoted: {
     en: 'You are now a group admin',
     id: 'Kamu sekarang admin grup',
-    th: 'คุณเป็นแอดมินกลุ่มแล้ว',
+    th: 'คุณเป็นผู้ดูแลกลุ่มแล้ว',
     vi: 'Bạn đã trở thành quản trị viên nhóm',
     fil: 'Admin ka na ng grupo',
     ms: 'Anda kini admin kumpulan',
