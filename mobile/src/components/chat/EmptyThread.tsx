@@ -12,7 +12,7 @@ export function EmptyThread({ conversation }: { conversation: Conversation }): R
     <ScrollView contentContainerStyle={styles.content}>
       <StatusMessage
         icon={sendRestriction ? 'lock' : 'message-circle'}
-        title={t('chat.noMessages')}
+        title={t(sendRestriction ? 'chat.emptyThread.restrictedTitle' : 'chat.noMessages')}
         message={t(`chat.emptyThread.${sendRestriction ? 'restricted' : thread.kind}`)}
       />
     </ScrollView>

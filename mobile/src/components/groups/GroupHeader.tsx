@@ -25,7 +25,14 @@ export function GroupHeader({ group, children }: GroupHeaderProps): ReactNode {
   const countText = useFormatter().formatNumber(memberCount);
   return (
     <>
-      <GroupPicture group={group} style={styles.cover} />
+      <View>
+        <GroupPicture group={group} style={styles.cover} />
+        {membership?.role === 'admin' && (
+          <View style={styles.coverBadge}>
+            <Badge icon="shield" label={t('groups.admin')} />
+          </View>
+        )}
+      </View>
       <View style={styles.body}>
         <View>
           <Typography variant="eyebrow" color="accent">
@@ -43,9 +50,6 @@ export function GroupHeader({ group, children }: GroupHeaderProps): ReactNode {
               icon="users"
               label={`${countText} ${t('groups.memberUnit', { count: memberCount })}`}
             />
-            {membership?.role === 'admin' && (
-              <Badge tone="warning" icon="shield" label={t('groups.admin')} />
-            )}
           </View>
         </View>
         {description !== '' && <Typography>{description}</Typography>}
@@ -72,6 +76,7 @@ export function GroupHeaderSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: COVER_ASPECT_RATIO },
+  coverBadge: { position: 'absolute', top: SPACE.x3, left: GUTTER },
   body: { gap: SPACE.x3, paddingHorizontal: GUTTER, paddingTop: SPACE.x4, paddingBottom: SPACE.x3 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginTop: SPACE.x1 },
 });
