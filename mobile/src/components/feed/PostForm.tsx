@@ -41,7 +41,7 @@ export function PostForm(props: PostFormProps): ReactNode {
     onChange({ text }),
   );
   const length = countCharacters(draft.text.trim());
-  const counter = `${formatter.formatNumber(length)} / ${formatter.formatNumber(MAX_POST_LENGTH)}`;
+  const counter = `${formatter.formatNumber(length)}/${formatter.formatNumber(MAX_POST_LENGTH)}`;
   const audience = t(
     draft.group?.visibility === 'private'
       ? 'groups.picker.privateAudience'

@@ -22,7 +22,7 @@ const OUTLINE_SIZE = 52;
 
 function RideOption({ ride, onPress }: { ride: RideSummary; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const distance = `${useFormatter().formatKilometers(ride.distanceM)} ${t('common.units.km')}`;
+  const distance = `${useFormatter().formatKilometers(ride.distanceM)}\u00A0${t('common.units.km')}`;
   const caption = `${useDayLabel(ride.startedAt)} · ${distance}`;
   const visibility = t(`rides.visibility.${ride.visibility}`);
   return (

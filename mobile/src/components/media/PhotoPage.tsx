@@ -32,7 +32,7 @@ export function PhotoPage({ title, footer, children }: PhotoPageProps): ReactNod
         <PhotoOverlayButton icon="x" label={t('common.close')} onPress={router.back} />
         {title !== '' && (
           <View style={styles.title}>
-            <Typography variant="subheading" color="onInk">
+            <Typography variant="subheading" color="onInk" align="center">
               {title}
             </Typography>
           </View>

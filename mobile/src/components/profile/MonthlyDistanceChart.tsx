@@ -57,6 +57,7 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
         maxValue={stepKm * SECTION_COUNT}
         formatYLabel={(label) => formatter.formatNumber(Number(label))}
         yAxisLabelWidth={axisWidth}
+        yAxisLabelContainerStyle={styles.axisLabel}
         yAxisThickness={0}
         yAxisTextStyle={{ ...getTextStyle('tab', 'latin'), color: colors.textSubtle }}
         xAxisColor={colors.controlBorder}
@@ -87,6 +88,7 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
 
 const styles = StyleSheet.create({
   chart: { marginBottom: SPACE.x4, pointerEvents: 'none' },
+  axisLabel: { alignItems: 'flex-start' },
   labels: { flexDirection: 'row', marginTop: SPACE.x1 },
   label: { flex: 1 },
 });
