@@ -6,6 +6,7 @@ export class StorageError extends Error {}
 /** One account's directory. No other account's code receives it. */
 export class AccountFileStore implements FileStore {
   private isErased = false;
+  private readonly pendingWrites = new Set<Promise<void>>();
 
   constructor(
     private readonly files: FileStore,
@@ -78,15 +79,20 @@ export class AccountFileStore implements FileStore {
   /** Deletes every file, and ignores later writes so that work in progress cannot restore one. */
   async eraseAll(): Promise<void> {
     this.isErased = true;
+    await Promise.allSettled(this.pendingWrites);
     await this.files.deleteDirectory(`accounts/${this.accountId}`);
   }
 
   private async runWrite(path: string, write: () => Promise<void>): Promise<void> {
     if (this.isErased) return;
+    const pendingWrite = write();
+    this.pendingWrites.add(pendingWrite);
     try {
-      await write();
+      await pendingWrite;
     } catch (cause) {
       throw new StorageError(`cannot write ${path}`, { cause });
+    } finally {
+      this.pendingWrites.delete(pendingWrite);
     }
   }
 }
