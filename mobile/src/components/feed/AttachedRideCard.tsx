@@ -77,7 +77,12 @@ export function AttachedRideCard({ ride, onLongPress }: AttachedRideCardProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACE.x1, padding: SPACE.x3, borderRadius: CORNER.card, backgroundColor: colors.ink },
+  card: {
+    gap: SPACE.x1,
+    padding: SPACE.x3,
+    borderRadius: CORNER.card,
+    backgroundColor: colors.ink,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2, marginLeft: -SPACE.x1 },
   text: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.x2 },

@@ -58,7 +58,7 @@ export function GarageCard(props: GarageCardProps): ReactNode {
       {isLarge && <MotorcyclePicture photo={photo} style={styles.topPicture} />}
       <View style={styles.row}>
         {!isLarge && <MotorcyclePicture photo={photo} style={styles.sidePicture} />}
-        <View style={styles.text}>
+        <View style={[styles.text, isLarge && styles.largeText]}>
           <Typography variant={isCompact ? 'condensedLabel' : 'label'} color="textSubtle">
             {eyebrow}
           </Typography>
@@ -90,13 +90,14 @@ const useStyles = createThemedStyles((colors) => ({
   topPicture: { width: '100%', aspectRatio: 16 / 9 },
   sidePicture: { width: '35%', alignSelf: 'stretch' },
   text: { flex: 1, paddingLeft: SPACE.x3, paddingVertical: SPACE.x2 },
+  largeText: { paddingRight: SPACE.x2, paddingVertical: SPACE.x3 },
   alert: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
     maxWidth: '100%',
     gap: SPACE.x1,
-    marginTop: 2,
+    marginVertical: 2,
     paddingHorizontal: SPACE.x2,
     paddingVertical: 2,
     borderRadius: CORNER.small,

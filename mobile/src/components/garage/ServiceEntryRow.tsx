@@ -40,7 +40,9 @@ export function ServiceEntryRow({ motorcycleId, entry }: ServiceEntryRowProps): 
       {!isNarrow && <IconTile icon={SERVICE_ICONS[entry.kind]} />}
       <View style={styles.text}>
         <View style={styles.heading}>
-          <Typography variant="bodyStrong">{getWorkName(entry)}</Typography>
+          <Typography variant="bodyStrong" style={styles.workName}>
+            {getWorkName(entry)}
+          </Typography>
           {cost !== '' && <Typography variant="subheading">{cost}</Typography>}
         </View>
         {details !== '' && <Typography variant="caption">{details}</Typography>}
@@ -59,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: SPACE.x2,
   },
+  workName: { flexGrow: 1, flexBasis: '45%' },
 }));

@@ -69,5 +69,5 @@ export function RelationshipActions({ profile }: { profile: Profile }): ReactNod
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
-  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACE.x2 },
+  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACE.x2 },
 });

@@ -24,12 +24,13 @@ function MonthRow({ month, rideCount, distanceM }: MonthlyTotals): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
+  const monthName = formatter.formatDate(createLocalDate(`${month}-01`), 'monthWithYear');
+  // Vietnamese formats a month in lower case.
+  const title = monthName.charAt(0).toUpperCase() + monthName.slice(1);
   return (
     <View accessible style={styles.row}>
       <View style={styles.text}>
-        <Typography variant="bodyStrong">
-          {formatter.formatDate(createLocalDate(`${month}-01`), 'monthWithYear')}
-        </Typography>
+        <Typography variant="bodyStrong">{title}</Typography>
         <Typography variant="caption" color="textSubtle">
           {t('profile.statistics.rideCount', { count: rideCount })}
         </Typography>
