@@ -29,10 +29,13 @@ function calculateAxisStep(maximum: number): number {
 export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotals[] }): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const barsPerLabel = BARS_PER_LABEL[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const isNarrow = useIsNarrowScreen();
+  const barsPerLabel = BARS_PER_LABEL[isNarrow ? 'narrow' : 'regular'];
   const { width, fontScale } = useWindowDimensions();
   const axisWidth = Y_AXIS_WIDTH * fontScale;
-  const plotWidth = width - 2 * GUTTER - axisWidth;
+  // Keeps the last month's label, which is wider than its bar, inside the screen.
+  const endMargin = isNarrow ? SPACE.x2 : 0;
+  const plotWidth = width - 2 * GUTTER - axisWidth - endMargin;
   const slotWidth = plotWidth / months.length;
   // Centres each label beneath the last bar of its group.
   const labelsOffset = axisWidth + (slotWidth * (barsPerLabel - 1)) / 2;
@@ -88,7 +91,7 @@ export function MonthlyDistanceChart({ months }: { months: readonly MonthlyTotal
 
 const styles = StyleSheet.create({
   chart: { marginBottom: SPACE.x4, pointerEvents: 'none' },
-  axisLabel: { alignItems: 'flex-start' },
+  axisLabel: { justifyContent: 'flex-start' },
   labels: { flexDirection: 'row', marginTop: SPACE.x1 },
   label: { flex: 1 },
 });
