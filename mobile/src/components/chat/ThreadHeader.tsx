@@ -26,9 +26,8 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
   const isMuted = useIsMuted(thread);
   const typingUsernames = useTypingUsernames(thread.id);
   const isTyping = typingUsernames.length > 0;
-  const typingText = peer
-    ? t('chat.typing')
-    : t('chat.typingInGroup', { usernames: typingUsernames.join(', ') });
+  const typingNames = peer ? '' : typingUsernames.join(', ');
+  const typingText = `${typingNames} ${t('chat.typing')}`.trim();
 
   function openSubject(): void {
     if (peer) openRiderProfile(peer.id);
@@ -48,14 +47,26 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
           <Typography variant="bodyStrong" role="heading" numberOfLines={1}>
             {title}
           </Typography>
-          {(isTyping || isMuted) && (
-            <Typography
-              variant="caption"
-              color={isTyping ? 'accent' : 'textSubtle'}
-              numberOfLines={1}
-              ellipsizeMode="middle"
-            >
-              {isTyping ? typingText : t('chat.muted')}
+          {isTyping && (
+            <View style={styles.typing}>
+              {typingNames !== '' && (
+                <Typography
+                  variant="caption"
+                  color="accent"
+                  numberOfLines={1}
+                  style={styles.typingNames}
+                >
+                  {typingNames}
+                </Typography>
+              )}
+              <Typography variant="caption" color="accent">
+                {t('chat.typing')}
+              </Typography>
+            </View>
+          )}
+          {isMuted && !isTyping && (
+            <Typography variant="caption" color="textSubtle">
+              {t('chat.muted')}
             </Typography>
           )}
         </View>
@@ -86,4 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TARGET_SIZE.finger,
   },
   titles: { flex: 1 },
+  typing: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.x1 },
+  typingNames: { flexShrink: 1 },
 }));
