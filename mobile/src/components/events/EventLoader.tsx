@@ -3,14 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { BackBar } from '@/components/ui/BackBar';
 import { Page } from '@/components/ui/Page';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useGroupEvent } from '@/hooks/queries/useEvents';
 
-import { EVENT_MAP_HEIGHT } from './EventOverview';
+import { EventOverviewSkeleton } from './EventOverview';
 
 /** Loads the event of the route's `eventId`, and stands in for the screen until it has. */
 export function EventLoader({
@@ -25,15 +23,7 @@ export function EventLoader({
   return (
     <Page>
       <BackBar />
-      <QueryFallback
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={EVENT_MAP_HEIGHT} borderRadius={0} />
-            <SkeletonRows pictureSize={RIDER_ROW_AVATAR_SIZE} isRound />
-          </>
-        }
-      />
+      <QueryFallback query={query} skeleton={<EventOverviewSkeleton />} />
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { FigureColumns } from '@/components/ui/FigureColumns';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getEventKind, getMeetingPoint } from '@/lib/events/eventForm';
@@ -17,7 +18,7 @@ import { MeetingPointMap } from './MeetingPointMap';
 import { useEventStatus } from './useEventStatus';
 import { useOpenInMaps } from './useOpenInMaps';
 
-export const EVENT_MAP_HEIGHT = 168;
+const EVENT_MAP_HEIGHT = 168;
 
 /** What, when and where the event is. */
 export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
@@ -77,6 +78,22 @@ export function EventOverview({ event }: { event: GroupEvent }): ReactNode {
   );
 }
 
+export function EventOverviewSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Skeleton height={EVENT_MAP_HEIGHT} borderRadius={0} />
+      <View style={styles.skeleton}>
+        <Skeleton width="30%" height={12} />
+        <Skeleton width="80%" height={28} />
+        <Skeleton width="35%" height={24} />
+        <Skeleton height={72} />
+        <Skeleton width="60%" height={16} />
+      </View>
+    </>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   map: { height: EVENT_MAP_HEIGHT },
   directions: { position: 'absolute', right: SPACE.x4, bottom: SPACE.x6 },
@@ -87,5 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  skeleton: { gap: SPACE.x3, padding: GUTTER },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2, marginTop: SPACE.x1 },
 }));

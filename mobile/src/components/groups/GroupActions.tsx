@@ -11,12 +11,14 @@ import { useOutboxMutation } from '@/hooks/useOutboxMutation';
 import { changeMembershipOperation, updateGroupOperation } from '@/lib/groups/groupOperations';
 import type { GroupDetail } from '@/lib/groups/pendingGroups';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { InvitationButtons } from './MembershipButtons';
 import { UnsentChangeNotice } from './UnsentChangeNotice';
 
 function MemberActions({ group }: { group: GroupDetail }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <>
       {group.hidden && group.membership?.role === 'admin' && (
@@ -25,14 +27,14 @@ function MemberActions({ group }: { group: GroupDetail }): ReactNode {
       <View style={styles.buttons}>
         <ActionButton
           label={t('feed.composer.title')}
-          icon="plus"
+          icon={isNarrow ? undefined : 'plus'}
           size="compact"
           onPress={() => router.push(`/group/${group.id}/compose`)}
           style={styles.button}
         />
         <ActionButton
           label={t('chat.chat')}
-          icon="message-circle"
+          icon={isNarrow ? undefined : 'message-circle'}
           appearance="outlined"
           size="compact"
           onPress={() => router.push(`/messages/${group.threadId}`)}
