@@ -9,7 +9,7 @@ const LIGHT_MAP_COLORS = {
   minorRoad: '#FFFFFF',
   majorRoad: '#FFFFFF',
   highway: '#FCE7B5',
-  roadCasing: '#C6CEC9',
+  roadCasing: '#A9B4AD',
   track: '#A8A08C',
   label: LIGHT_COLORS.text,
   subtleLabel: LIGHT_COLORS.textSubtle,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { HomeZonePrompt } from '@/components/privacyZones/HomeZonePrompt';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon } from '@/components/ui/Icon';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { Typography } from '@/components/ui/Typography';
 import { useShareLinkMutation, useTrackingLink } from '@/hooks/queries/useCheckIn';
@@ -19,7 +19,7 @@ import { TrackingPage } from './TrackingPage';
 
 const FACTS = [
   { name: 'content', icon: 'map-pin' },
-  { name: 'zones', icon: 'home' },
+  { name: 'zones', icon: 'eye-off' },
   { name: 'expiry', icon: 'clock' },
 ] as const;
 
@@ -72,7 +72,7 @@ export function LiveLinkPage(): ReactNode {
       <HomeZonePrompt />
       {FACTS.map(({ name, icon }) => (
         <View key={name} style={styles.fact}>
-          <IconTile icon={icon} />
+          <Icon name={icon} size={20} color="accent" />
           <Typography style={styles.fill}>{t(`checkIn.link.facts.${name}`)}</Typography>
         </View>
       ))}
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     borderRadius: CORNER.control,
   },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x3, paddingTop: SPACE.x1 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x4, paddingTop: SPACE.x1 },
   buttons: { flexDirection: 'row', gap: SPACE.x3 },
   fill: { flex: 1 },
 }));

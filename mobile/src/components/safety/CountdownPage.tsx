@@ -97,6 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     minHeight: TARGET_SIZE.glove,
     paddingHorizontal: SPACE.x3,
+    paddingVertical: SPACE.x2,
     borderWidth: 1,
     borderColor: colors.onEmergency,
     borderRadius: CORNER.sheet,

@@ -7,7 +7,6 @@ import { RouteMap } from '@/components/map/RouteMap';
 import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { useInstalledRegions } from '@/hooks/queries/useMapRegions';
-import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 export default function RegionPreviewScreen(): ReactNode {
@@ -30,11 +29,7 @@ export default function RegionPreviewScreen(): ReactNode {
       <PageHeader eyebrow={t('maps.title')} title={region.name} />
       <RouteMap
         region={region}
-        // Fitting only the height fills a portrait screen with the region.
-        focus={{
-          positions: [north, south].map((lat) => ({ lat, lng: (west + east) / 2 })),
-          bottomInset: SPACE.x4,
-        }}
+        focus={{ positions: outline }}
         lines={[{ id: 'bounds', segments: [outline], color: colors.accent }]}
         style={styles.map}
       />
