@@ -81,6 +81,7 @@ export function RidePoster({ title, view, width, ref }: RidePosterProps): ReactN
   const formatter = useFormatter();
   const styles = useStyles();
   const { distance, climb, bends } = useRouteFigures(view);
+  const isNarrow = width < MIN_LARGE_FIGURE_WIDTH;
   return (
     <View ref={ref} collapsable={false} style={[styles.poster, { width }]}>
       <PosterRoute view={view} width={width} />
@@ -99,16 +100,14 @@ export function RidePoster({ title, view, width, ref }: RidePosterProps): ReactN
         <View style={styles.figures}>
           {[distance, climb, bends].map(({ label, value, unit }) => (
             <View key={label} style={styles.column}>
-              <Typography variant="label" color="onInkSubtle">
+              <Typography variant={isNarrow ? 'condensedLabel' : 'label'} color="onInkSubtle">
                 {label}
               </Typography>
               <Figure
                 isOnInk
                 value={value}
                 unit={unit}
-                variant={
-                  width < MIN_LARGE_FIGURE_WIDTH || value.length > 5 ? 'smallFigure' : 'figure'
-                }
+                variant={isNarrow || value.length > 5 ? 'smallFigure' : 'figure'}
               />
             </View>
           ))}
