@@ -56,6 +56,7 @@ export function LoggedActionRow({ action }: { action: LoggedModerationAction }):
           ) : (
             <ActionButton
               label={t(`moderation.${liftKind}.action`)}
+              icon="rotate-ccw"
               appearance="outlined"
               size="compact"
               isBusy={lift.isPending && lift.variables === action.id}

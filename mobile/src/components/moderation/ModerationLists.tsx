@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RIDER_ROW_AVATAR_SIZE } from '@/components/riders/RiderRow';
 import { PagedList } from '@/components/ui/PagedList';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { ViewSwitch } from '@/components/ui/ViewSwitch';
 import { useActionLogQuery, useReportQueueQuery } from '@/hooks/queries/useModeration';
 
 import { LoggedActionRow } from './LoggedActionRow';
 import { ReportCaseRow } from './ReportCaseRow';
+import { ReportCaseSkeleton } from './ReportCaseSkeleton';
 
 const LIST_NAMES = ['queue', 'log'] as const;
 
@@ -21,7 +20,7 @@ function ReportQueue(): ReactNode {
       items={query.data ?? []}
       query={query}
       renderItem={({ item }) => <ReportCaseRow reportCase={item} />}
-      skeleton={<SkeletonRows pictureSize={RIDER_ROW_AVATAR_SIZE} isRound />}
+      skeleton={<ReportCaseSkeleton />}
       emptyState={
         <StatusMessage
           icon="check-circle"
@@ -42,7 +41,7 @@ function ActionLog(): ReactNode {
       items={query.data ?? []}
       query={query}
       renderItem={({ item }) => <LoggedActionRow action={item} />}
-      skeleton={<SkeletonRows pictureSize={RIDER_ROW_AVATAR_SIZE} isRound />}
+      skeleton={<ReportCaseSkeleton />}
       emptyState={
         <StatusMessage
           icon="list"

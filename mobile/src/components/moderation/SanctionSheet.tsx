@@ -26,7 +26,8 @@ interface SanctionSheetProps {
 export function SanctionSheet(props: SanctionSheetProps): ReactNode {
   const { type, reportCase, mutation, onConfirm, onClose } = props;
   const { t } = useTranslation();
-  const [reason, setReason] = useState(reportCase.reasons[0]?.reason ?? 'other');
+  const defaultReason = reportCase.reasons[0]?.reason ?? 'other';
+  const [reason, setReason] = useState(defaultReason);
   const title = t(`moderation.confirm.${type}`, { username: reportCase.author.username });
   const footer = (
     <View style={styles.footer}>
@@ -38,7 +39,7 @@ export function SanctionSheet(props: SanctionSheetProps): ReactNode {
       <Typography variant="caption" color="textSubtle">
         {t(`moderation.effects.${type}`, { days: SUSPENSION_DAYS })}
       </Typography>
-      <ReasonOptions value={reason} onChange={setReason} />
+      <ReasonOptions firstReason={defaultReason} value={reason} onChange={setReason} />
     </Sheet>
   );
 }

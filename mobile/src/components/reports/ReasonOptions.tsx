@@ -9,17 +9,23 @@ import { Typography } from '@/components/ui/Typography';
 import { SPACE, TARGET_SIZE } from '@/theme/metrics';
 
 interface ReasonOptionsProps {
+  /** Moves to the top of the list. */
+  firstReason?: ReportReason;
   value: ReportReason | null;
   onChange: (reason: ReportReason) => void;
 }
 
 /** Denser than `ListRow`, so that every reason is in view on a small phone. */
-export function ReasonOptions({ value, onChange }: ReasonOptionsProps): ReactNode {
+export function ReasonOptions({
+  firstReason = REPORT_REASONS[0],
+  value,
+  onChange,
+}: ReasonOptionsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <RadioGroup
       label={t('reports.reason')}
-      options={REPORT_REASONS}
+      options={[...new Set([firstReason, ...REPORT_REASONS])]}
       getOptionLabel={(reason) => t(`reports.reasons.${reason}`)}
       value={value}
       onChange={onChange}

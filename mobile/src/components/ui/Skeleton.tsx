@@ -19,16 +19,15 @@ export function Skeleton({
   return <View style={{ width, height, borderRadius, backgroundColor: colors.control }} />;
 }
 
-/** The shape of a list whose rows have a picture and two lines of text. */
-export function SkeletonRows({
-  pictureSize,
-  isRound = false,
-}: {
+interface SkeletonRowProps {
   pictureSize: number;
   isRound?: boolean;
-}): ReactNode {
-  return [0, 1, 2, 3].map((index) => (
-    <View key={index} style={styles.row}>
+}
+
+/** The shape of a row that has a picture and two lines of text. */
+export function SkeletonRow({ pictureSize, isRound = false }: SkeletonRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
       <Skeleton
         width={pictureSize}
         height={pictureSize}
@@ -39,7 +38,11 @@ export function SkeletonRows({
         <Skeleton width="40%" height={12} />
       </View>
     </View>
-  ));
+  );
+}
+
+export function SkeletonRows(props: SkeletonRowProps): ReactNode {
+  return [0, 1, 2, 3].map((index) => <SkeletonRow key={index} {...props} />);
 }
 
 const styles = StyleSheet.create({
