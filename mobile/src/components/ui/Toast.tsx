@@ -3,14 +3,15 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from '@/store/toastStore';
-import { CORNER, FLOATING_SHADOW, GUTTER, SPACE } from '@/theme/metrics';
+import { CORNER, FLOATING_SHADOW, SPACE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { Icon } from './Icon';
 import { Typography } from './Typography';
 
 const TOAST_DURATION_MS = 4000;
 /** Below the page header, where neither the keyboard nor the tab bar covers it. */
-const TOP_OFFSET = 96;
+const TOP_OFFSET = 88;
 
 /** Mounted once at the root; `showToast` fills it. */
 export function Toast(): ReactNode {
@@ -28,7 +29,8 @@ export function Toast(): ReactNode {
   if (!toast) return null;
   return (
     <View role="status" style={[styles.toast, { top: insets.top + TOP_OFFSET }]}>
-      <Typography variant="captionStrong" color="onAction">
+      <Icon name="info" size={20} color="onAction" />
+      <Typography variant="captionStrong" color="onAction" style={styles.message}>
         {toast.message}
       </Typography>
     </View>
@@ -38,13 +40,21 @@ export function Toast(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   toast: {
     position: 'absolute',
-    alignSelf: 'center',
-    marginHorizontal: GUTTER,
+    left: SPACE.x3,
+    right: SPACE.x3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    minHeight: 64,
     paddingHorizontal: SPACE.x4,
     paddingVertical: SPACE.x3,
-    borderRadius: CORNER.control,
+    // Separates the toast from an ink-filled control beneath it.
+    borderWidth: 2,
+    borderColor: colors.background,
+    borderRadius: CORNER.card,
     backgroundColor: colors.action,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',
   },
+  message: { flex: 1 },
 }));
