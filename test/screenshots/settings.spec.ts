@@ -65,7 +65,6 @@ test('data export', async ({
   const phone = await openSeededPhone('/settings/export');
   await captureScreen(phone, 'settings-export');
   await phone.tapButton(translate('settings.export.prepare'));
-  await captureScreen(phone, 'settings-export-preparing');
   await phone.getButton(translate('settings.export.download')).waitFor();
   await captureScreen(phone, 'settings-export-ready');
   await phone.setState({ isStorageFull: true });
@@ -75,9 +74,11 @@ test('data export', async ({
   await phone.page.route(`${server.url}/me/export/*`, () => undefined);
   await phone.tapButton(translate('common.retry'));
   await captureScreen(phone, 'settings-export-downloading');
-  await server.context.db('data_exports').update({ state: 'failed' });
-  await phone.restartApp('/settings/export');
-  await captureScreen(phone, 'settings-export-failed');
+  for (const state of ['preparing', 'failed']) {
+    await server.context.db('data_exports').update({ state });
+    await phone.restartApp('/settings/export');
+    await captureScreen(phone, `settings-export-${state}`);
+  }
   await captureQueryStates(phone, '/settings/export', 'settings-export');
 });
 

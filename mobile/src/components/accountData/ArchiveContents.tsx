@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ExplanationRow } from '@/components/settings/ExplanationRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { SPACE } from '@/theme/metrics';
-
-import { ExplanationRow } from './ExplanationRow';
 
 const CONTENTS = [
   { name: 'rides', icon: 'map' },

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExplanationRow } from '@/components/settings/ExplanationRow';
 import { Section } from '@/components/ui/Section';
-
-import { ExplanationRow } from './ExplanationRow';
 
 const EFFECTS = [
   { name: 'content', icon: 'eye-off' },

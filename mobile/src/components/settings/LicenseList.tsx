@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { DisclosureRow } from '@/components/ui/DisclosureRow';
 import { Section } from '@/components/ui/Section';
 import { Typography } from '@/components/ui/Typography';
 import { GUTTER, SPACE } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
 
 import licenses from '../../../assets/licenses.json';
 
@@ -17,6 +18,7 @@ const SECTIONS = licenses.map(({ license, text, notices }) => ({
 
 export function LicenseList(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <SectionList
       sections={SECTIONS}
@@ -24,7 +26,7 @@ export function LicenseList(): ReactNode {
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Typography color="textSubtle" style={styles.item}>
+        <Typography color="textSubtle" style={styles.intro}>
           {t('settings.licenses.intro')}
         </Typography>
       }
@@ -51,7 +53,14 @@ export function LicenseList(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { paddingTop: SPACE.x1, paddingBottom: SPACE.x8 },
-  item: { paddingHorizontal: GUTTER, paddingTop: SPACE.x3 },
-});
+  intro: { paddingHorizontal: GUTTER, paddingTop: SPACE.x3 },
+  item: {
+    gap: SPACE.x1,
+    marginHorizontal: GUTTER,
+    paddingVertical: SPACE.x3,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));

@@ -7,12 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Section } from '@/components/ui/Section';
 import { SubmitButton } from '@/components/ui/SubmitButton';
-import { Typography } from '@/components/ui/Typography';
 import { useSignOutOthersMutation } from '@/hooks/queries/useSecurity';
 import { useAccount } from '@/hooks/useAccount';
 import { requestConfirmation } from '@/store/confirmationStore';
 import { showToast } from '@/store/toastStore';
 import { SPACE } from '@/theme/metrics';
+
+import { ExplanationRow } from './ExplanationRow';
 
 export function SecuritySections({ signInMethod, otherSessionCount }: SecuritySummary): ReactNode {
   const { t } = useTranslation();
@@ -34,10 +35,11 @@ export function SecuritySections({ signInMethod, otherSessionCount }: SecuritySu
   return (
     <>
       <Section title={t('settings.security.method')}>
-        <Typography variant="subheading">
-          {t(`settings.security.methods.${signInMethod}`)}
-        </Typography>
-        <Typography color="textSubtle">{email}</Typography>
+        <ExplanationRow
+          icon="at-sign"
+          title={t(`settings.security.methods.${signInMethod}`)}
+          description={email}
+        />
         {signInMethod === 'email' && (
           <ActionButton
             label={t('settings.password.title')}
@@ -49,12 +51,15 @@ export function SecuritySections({ signInMethod, otherSessionCount }: SecuritySu
         )}
       </Section>
       <Section title={t('settings.security.devices')}>
-        <Typography variant="subheading">
-          {otherSessionCount > 0
-            ? t('settings.security.otherDevices', { count: otherSessionCount })
-            : t('settings.security.onlyThisPhone')}
-        </Typography>
-        <Typography color="textSubtle">{t('settings.security.devicesHint')}</Typography>
+        <ExplanationRow
+          icon="smartphone"
+          title={
+            otherSessionCount > 0
+              ? t('settings.security.otherDevices', { count: otherSessionCount })
+              : t('settings.security.onlyThisPhone')
+          }
+          description={t('settings.security.devicesHint')}
+        />
         {otherSessionCount > 0 && (
           <View style={styles.actions}>
             <SubmitButton
@@ -70,5 +75,5 @@ export function SecuritySections({ signInMethod, otherSessionCount }: SecuritySu
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACE.x2, marginTop: SPACE.x4, marginBottom: SPACE.x2 },
+  actions: { gap: SPACE.x2, marginVertical: SPACE.x2 },
 });

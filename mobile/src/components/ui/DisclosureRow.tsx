@@ -44,7 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.x4,
     minHeight: 56,
-    paddingVertical: SPACE.x2,
+    paddingVertical: SPACE.x3,
   },
   label: { flex: 1 },
   content: { gap: SPACE.x3, paddingBottom: SPACE.x4 },

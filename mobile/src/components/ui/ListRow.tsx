@@ -59,6 +59,6 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { ...createRowStyle(colors), gap: SPACE.x4, minHeight: 56, paddingVertical: SPACE.x2 },
+  row: { ...createRowStyle(colors), gap: SPACE.x4, minHeight: 56 },
   text: { flex: 1 },
 }));
