@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { releaseReservation } from '@kelok/server/features/chat/offerService';
 import { setListingState } from '@kelok/server/features/market/listingService';
 
@@ -116,5 +118,5 @@ test('group and thread states', async ({
     username,
   });
   await captureScreen(phone, 'chat-typing');
-  await captureQueryStates(phone, `/messages/${threadId}`, 'chat-thread');
+  await captureQueryStates(phone, `/messages/${randomUUID()}`, 'chat-thread');
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { setEventState } from '@kelok/server/features/events/eventService';
 import { setSignal } from '@kelok/server/features/events/liveRideService';
 import { relayPositions } from '@kelok/server/features/events/relayPositions';
@@ -64,7 +66,7 @@ test('detail', async ({
   await captureScreen(adminPhone, 'event-menu');
   await adminPhone.restartApp(`/event/${event.id}/edit`);
   await captureScreen(adminPhone, 'event-edit');
-  await captureQueryStates(adminPhone, `/event/${event.id}`, 'event');
+  await captureQueryStates(adminPhone, `/event/${randomUUID()}`, 'event');
 });
 
 test('cancelled and live', async ({ openPhone, server: { context }, captureScreen, translate }) => {
