@@ -16,6 +16,7 @@ import type { TrackedRider } from '@/lib/events/trackedRiders';
 import { isTracking } from '@/lib/recorder/RideRecorder';
 import { requestConfirmation } from '@/store/confirmationStore';
 import { SPACE } from '@/theme/metrics';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { GloveTile } from './GloveTile';
 import { SIGNAL_ICONS } from './signalIcons';
@@ -38,6 +39,7 @@ export function LiveRideControls({
   const { t } = useTranslation();
   const { positionSharing, recorder, services } = useAccountRuntime();
   const { requestAccess } = useLocationAccess();
+  const isNarrow = useIsNarrowScreen();
   const showError = useErrorToast();
   const { signal: ownSignal, isUnsent, setSignal } = useOwnSignal(eventId, riders);
 
@@ -79,7 +81,7 @@ export function LiveRideControls({
         <View style={styles.row}>
           {ridersTile}
           <ActionButton
-            icon="radio"
+            icon={isNarrow ? undefined : 'radio'}
             label={t('events.live.share')}
             appearance="highlighted"
             size="glove"

@@ -51,7 +51,8 @@ export function RiderNotices({
               title={t(`events.alerts.${rider.alertKind}`, { username: rider.username })}
               details={[
                 describeDistance(rider),
-                rider.position && formatCoordinates(rider.position),
+                // The no-break space keeps the latitude and the longitude on one line.
+                rider.position && formatCoordinates(rider.position).replace(' ', '\u00A0'),
               ]}
               destination={rider.position}
               onPress={() => onFollow(rider.id)}
