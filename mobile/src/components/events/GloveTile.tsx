@@ -7,6 +7,9 @@ import { Typography } from '@/components/ui/Typography';
 import { CORNER, SPACE, TARGET_SIZE } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
+/** Above this scale, a one-word label is wider than a tile on a 320 pt screen. */
+const MAX_FONT_SCALE = 1.3;
+
 const CONTENT_COLORS = {
   plain: 'text',
   outlined: 'text',
@@ -39,7 +42,12 @@ export function GloveTile({ icon, label, appearance, isOn, onPress }: GloveTileP
       style={[styles.tile, styles[appearance]]}
     >
       <Icon name={icon} size={22} color={color} />
-      <Typography variant="captionStrong" color={color} align="center">
+      <Typography
+        variant="captionStrong"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -53,7 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACE.x1,
     minHeight: TARGET_SIZE.glove,
-    paddingHorizontal: 2,
     paddingVertical: 6,
     borderRadius: CORNER.card,
     borderWidth: 1,
