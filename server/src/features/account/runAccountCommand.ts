@@ -5,6 +5,7 @@ import { usernameSchema } from '@kelok/core';
 import type { Knex } from 'knex';
 
 import { createMediaStorage } from '../../adapters/createMediaStorage';
+import type { MediaStorage } from '../../adapters/MediaStorage';
 import { configSchema, parseEnvironment, type Environment } from '../../config';
 import { connectDatabase } from '../../db/connectDatabase';
 import { JobQueue } from '../../jobs/JobQueue';
@@ -12,6 +13,7 @@ import { createLogger } from '../../logger';
 import { iterateArchiveEntries } from '../dataExport/archiveEntries';
 import { createZipStream } from '../dataExport/createZipStream';
 import { deleteAccountJob } from '../deletion/deleteAccount';
+import { getObjectKey } from '../media/mediaService';
 import type { UserRow } from './userQueries';
 
 const USAGE = `Usage: npm run account -- export <username> <email> <zip-path>
@@ -31,6 +33,19 @@ async function getUserId(db: Knex, username: string, email: string): Promise<str
   return user.id;
 }
 
+/** With another server's storage settings, the archive would lack every photo. */
+async function assertStorageMatchesDatabase(db: Knex, mediaStorage: MediaStorage): Promise<void> {
+  const latestPhoto = await db('media')
+    .where({ isStored: true })
+    .orderBy('usedAt', 'desc')
+    .first<{ id: string } | undefined>('id');
+  if (latestPhoto && !(await mediaStorage.readObject(getObjectKey(latestPhoto.id, 'list')))) {
+    throw new Error(
+      `The media storage lacks photo ${latestPhoto.id}. Use the server's MEDIA_DIRECTORY or S3_BUCKET_URL`,
+    );
+  }
+}
+
 /** Exports or deletes an account for a rider who cannot sign in. Returns the line to print. */
 export async function runAccountCommand(
   [action, username, email, zipPath]: readonly string[],
@@ -45,6 +60,7 @@ export async function runAccountCommand(
     const userId = await getUserId(db, username, email);
     if (zipPath) {
       const mediaStorage = createMediaStorage(environment);
+      await assertStorageMatchesDatabase(db, mediaStorage);
       const archive = createZipStream(iterateArchiveEntries({ db, mediaStorage }, userId));
       await pipeline(archive, createWriteStream(zipPath, { mode: 0o600 }));
       return `${zipPath} holds the data of ${username}`;

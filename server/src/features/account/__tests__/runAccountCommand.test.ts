@@ -2,8 +2,9 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createFollow } from '../../../../../dev/seed/factories/relationships';
 import { createDirectThread, createMessage } from '../../../../../dev/seed/factories/threads';
 import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
@@ -47,6 +48,17 @@ test("refuses an address that is not the account's", async () => {
   await expect(
     runAccountCommand(['delete', username, 'stranger@kelok.test'], environment),
   ).rejects.toThrow('not stranger@kelok.test');
+});
+
+test("refuses an export from a storage that lacks the server's photos", async () => {
+  const user = await createUser(context);
+  await createPhoto(context, user);
+  onTestFinished(() => context.db('media').delete());
+  const zipPath = join(directory, 'archive.zip');
+
+  await expect(
+    runAccountCommand(['export', user.username, user.email, zipPath], environment),
+  ).rejects.toThrow("Use the server's MEDIA_DIRECTORY");
 });
 
 test('refuses an export with no path', async () => {
