@@ -42,6 +42,8 @@ export const test = base.extend({
         await page.screenshot({ path: `screenshots/${project.name}-${colorScheme}/${name}.png` });
       }
       await page.emulateMedia({ colorScheme: 'light' });
+      // The page gets the change with its next frame, which must precede the test's next action.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
     });
   },
 
