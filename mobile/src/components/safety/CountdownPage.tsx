@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    gap: SPACE.x2,
+    gap: SPACE.x4,
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x3,
   },

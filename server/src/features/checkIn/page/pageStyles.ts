@@ -28,7 +28,11 @@ a:active { opacity: 0.65; }
 
 header { padding: 16px 20px; border-bottom: 2px solid var(--divider); }
 header p { margin-top: 4px; color: var(--subtle); }
-h1 { margin-top: 16px; font: 600 1.75rem/1.3 var(--condensed); overflow-wrap: anywhere; }
+h1 {
+  margin-top: 16px; font: 600 1.75rem/1.3 var(--condensed);
+  overflow-wrap: anywhere; text-wrap: balance;
+}
+h1:lang(th) { text-wrap: wrap; }
 h2 { font: 600 1.1875rem/1.4 var(--condensed); }
 .masthead { display: flex; align-items: center; gap: 8px; }
 .masthead b { flex: 1; font: 600 1.1875rem var(--condensed); }
