@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import { refetchActiveQueries } from '@/lib/chat/refetchActiveQueries';
+import { refetchActiveQueries, refetchQuery } from '@/lib/chat/refetchActiveQueries';
 import type { RealtimeClient } from '@/lib/realtime/RealtimeClient';
 import type { RuntimeContext } from '@/lib/runtime/RuntimeContext';
 
@@ -25,9 +25,11 @@ export function syncEventQueries({
       refetchActiveQueries(queryClient, eventQueryKeys.detail(eventId));
       refreshRiders(eventQueryKeys.riders(eventId));
     }),
-    realtime.subscribe('riders_changed', ({ eventId }) =>
-      refreshRiders(eventQueryKeys.riders(eventId)),
-    ),
+    // Also while the map is closed, so that it shows a crash even if the signal is gone by then.
+    realtime.subscribe('riders_changed', ({ eventId }) => {
+      const query = queryClient.getQueryCache().find({ queryKey: eventQueryKeys.riders(eventId) });
+      if (query) void refetchQuery(queryClient, query);
+    }),
     realtime.subscribe('visibility_changed', () => refreshRiders(eventQueryKeys.allRiders)),
     realtime.subscribe('position', (event) =>
       updateTrackedRider(queryClient, event, {

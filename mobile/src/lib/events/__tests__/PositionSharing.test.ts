@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
 import { eventEndpoints, offsetPosition, privacyZoneEndpoints } from '@kelok/core';
 
+import { eventQueryKeys } from '@/lib/events/eventQueryKeys';
 import { createRideUpload } from '@/lib/rides/createRideUpload';
 import { createZoneOperation } from '@/lib/rides/privacyZoneOperations';
 
@@ -210,4 +211,19 @@ test('notifies once, on the lock screen, of a rider who is left behind', async (
   await countSentPositions(phone, 40);
 
   expect(showNotification.mock.calls).toMatchObject([[{ title: 'minh is away from the group' }]]);
+});
+
+test("fetches a participant's crash at once while the map is closed", async () => {
+  const phone = await createSharingPhone();
+  const rider = createLiveRider('linh', 100);
+  phone.api.setResponse(eventEndpoints.listLiveRiders, { items: [rider] });
+  await countSentPositions(phone, 10);
+  const alert = { kind: 'crash', position: rider.position };
+  phone.api.setResponse(eventEndpoints.listLiveRiders, { items: [{ ...rider, alert }] });
+
+  phone.socketServer.replayEvents({ type: 'riders_changed', eventId: EVENT_ID });
+  await flushPromises();
+
+  const riders = phone.accountRuntime.queryClient.getQueryData(eventQueryKeys.riders(EVENT_ID));
+  expect(riders).toMatchObject([{ alertKind: 'crash' }]);
 });
