@@ -1,12 +1,13 @@
 import type { Conversation } from '@kelok/core';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Page } from '@/components/ui/Page';
 import { useConversation, useMarkRead, useUnsentMessages } from '@/hooks/queries/useConversation';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { ListingBanner } from './ListingBanner';
 import { MessageList } from './MessageList';
@@ -15,14 +16,12 @@ import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { UnsentMessageRow } from './UnsentMessageRow';
 
-/** On a shorter screen, the keyboard and the listing's banner leave room for only one message. */
-const MIN_TALL_SCREEN_HEIGHT = 720;
-
 function ConversationPage({ conversation }: { conversation: Conversation }): ReactNode {
   const { thread } = conversation;
-  const isTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isShort = useIsShortScreen();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const showsListing = thread.kind === 'listing' && (isTall || !isKeyboardVisible);
+  // On a short screen, the keyboard and the listing's banner would leave room for only one message.
+  const showsListing = thread.kind === 'listing' && !(isShort && isKeyboardVisible);
   useMarkRead(conversation, useIsFocused());
   return (
     <Page>

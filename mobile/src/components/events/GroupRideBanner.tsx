@@ -3,7 +3,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -14,19 +14,18 @@ import { useOwnEvents } from '@/hooks/queries/useEvents';
 import { useSharedEventId } from '@/hooks/queries/useLiveRide';
 import { useNow } from '@/hooks/useNow';
 import { GUTTER, SPACE, TARGET_SIZE } from '@/theme/metrics';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { useEventTimeLabel } from './useEventTimeLabel';
 
 /** A ride further ahead does not deserve room on the recorder. */
 const MAX_LEAD_HOURS = 24;
-/** On a shorter screen the banner would crop the figures, so a button on the map replaces it. */
-const MIN_BANNER_SCREEN_HEIGHT = 720;
 
 function RideLink({ ride, isSharing }: { ride: EventSummary; isSharing: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const insets = useSafeAreaInsets();
   const timeLabel = useEventTimeLabel(ride.startsAt);
   const isLive = ride.state === 'live';
@@ -41,7 +40,8 @@ function RideLink({ ride, isSharing }: { ride: EventSummary; isSharing: boolean 
     else router.push(`/event/${ride.id}`);
   }
 
-  if (height < MIN_BANNER_SCREEN_HEIGHT) {
+  // On a short screen the banner would crop the figures, so a button on the map replaces it.
+  if (isShort) {
     return (
       <View style={[styles.mapButton, { marginTop: insets.top }]}>
         <IconButton icon={icon} label={label} appearance="filled" size="glove" onPress={openRide} />

@@ -42,7 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.control,
   },
   // A segment is at least as wide as its label, and moves to a second row if that does not fit.
-  target: { flexGrow: 1, flexShrink: 1 },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: TARGET_SIZE.finger },
   segment: {
     minHeight: TARGET_SIZE.finger,
     justifyContent: 'center',

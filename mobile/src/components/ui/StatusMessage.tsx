@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CORNER, GUTTER, SPACE } from '@/theme/metrics';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { ActionButton } from './ActionButton';
@@ -19,10 +20,12 @@ interface StatusMessageProps {
 /** Stands in place of content that is empty, failed, denied or gone, and offers one next step. */
 export function StatusMessage({ icon, title, message, action }: StatusMessageProps): ReactNode {
   const styles = useStyles();
+  // The compact form keeps the action clear of a tab's floating button.
+  const isShort = useIsShortScreen();
   return (
-    <View style={styles.container}>
-      <View style={styles.iconTile}>
-        <Icon name={icon} size={26} color="highlight" />
+    <View style={[styles.container, isShort && styles.compactContainer]}>
+      <View style={[styles.iconTile, isShort && styles.compactIconTile]}>
+        <Icon name={icon} size={isShort ? 22 : 26} color="highlight" />
       </View>
       <Heading align="center">{title}</Heading>
       <Typography color="textSubtle" align="center" style={styles.message}>
@@ -42,6 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.x8,
   },
+  compactContainer: { paddingVertical: SPACE.x2 },
   iconTile: {
     width: 64,
     height: 64,
@@ -51,6 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER.card,
     backgroundColor: colors.ink,
   },
+  compactIconTile: { width: 44, height: 44, marginBottom: SPACE.x1, borderRadius: CORNER.control },
   message: { maxWidth: 300 },
   action: { minWidth: 140, marginTop: SPACE.x4, paddingHorizontal: SPACE.x6 },
 }));
