@@ -16,11 +16,10 @@ import {
   createMessage,
 } from '../../../../../dev/seed/factories/threads';
 import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { updateUser } from '../../account/userQueries';
 import { startChatServer } from './startChatServer';
 
-const { url, callApi, context, createPair, sendMessage, syncThread, listThreads } =
+const { openSocket, callApi, context, createPair, sendMessage, syncThread, listThreads } =
   await startChatServer();
 
 const SUSPENSION = { status: 'suspended', suspendedUntil: addDays(new Date(), 7) };
@@ -55,7 +54,7 @@ test.each([
 
 test('refuses typing from a rider who is not a member', async () => {
   const { threadId } = await createPair();
-  const socket = await openTestSocket(url, await createUser(context));
+  const socket = await openSocket(await createUser(context));
 
   socket.sendEvent({ type: 'typing', threadId });
 
@@ -65,7 +64,7 @@ test('refuses typing from a rider who is not a member', async () => {
 test('refuses messages and typing from a suspended rider', async () => {
   const { sender, threadId } = await createPair();
   await updateUser(context.db, sender.id, SUSPENSION);
-  const socket = await openTestSocket(url, sender);
+  const socket = await openSocket(sender);
 
   socket.sendEvent({ type: 'typing', threadId });
 
@@ -126,7 +125,7 @@ test.each([
   [['unblock'], 0],
 ])("after %j, the other rider's socket has %i visibility_changed", async (names, expectedCount) => {
   const { sender, recipient } = await createPair();
-  const socket = await openTestSocket(url, recipient);
+  const socket = await openSocket(recipient);
 
   for (const name of names) {
     await callApi(sender, relationshipEndpoints[name], { params: { userId: recipient.id } });
@@ -179,7 +178,7 @@ test.each([
 ])('sends no group message to the open socket of a member who %s', async (_name, excludeMember) => {
   const [sender, member] = await createUsers(context, 2);
   const threadId = await createGroupThread(context, [sender, member]);
-  const socket = await openTestSocket(url, member);
+  const socket = await openSocket(member);
   await excludeMember(member, sender);
 
   await createMessage(context, sender, threadId);

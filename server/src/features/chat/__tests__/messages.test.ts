@@ -6,11 +6,10 @@ import { expect, test } from 'vitest';
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createPushToken } from '../../../../../dev/seed/factories/pushTokens';
 import { createMessage } from '../../../../../dev/seed/factories/threads';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { setMessageHidden } from '../setMessageHidden';
 import { startChatServer } from './startChatServer';
 
-const { url, callApi, context, fakes, createPair, sendMessage, syncThread, muteThread } =
+const { openSocket, callApi, context, fakes, createPair, sendMessage, syncThread, muteThread } =
   await startChatServer();
 
 function listPushJobs(threadId) {
@@ -25,7 +24,7 @@ function setHidden({ id }, hidden) {
 
 test("delivers a message to the recipient's socket", async () => {
   const { sender, recipient, threadId } = await createPair();
-  const socket = await openTestSocket(url, recipient);
+  const socket = await openSocket(recipient);
 
   const { body: message } = await sendMessage(sender, threadId, {
     body: '🏍'.repeat(MAX_MESSAGE_LENGTH),
@@ -148,7 +147,7 @@ test('replaces a copy whose revision is ahead of the server, as after a restored
 test('tells an open socket and a later sync that a message was hidden', async () => {
   const { sender, recipient, threadId } = await createPair();
   const message = await createMessage(context, sender, threadId);
-  const socket = await openTestSocket(url, recipient);
+  const socket = await openSocket(recipient);
 
   await setHidden(message, true);
 

@@ -4,11 +4,10 @@ import { expect, test } from 'vitest';
 import { createListing } from '../../../../../dev/seed/factories/listings';
 import { createMessage } from '../../../../../dev/seed/factories/threads';
 import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { offer, startOfferServer } from './startOfferServer';
 
 const server = await startOfferServer();
-const { url, callApi, context, createPair, sendMessage, syncThread } = server;
+const { openSocket, callApi, context, createPair, sendMessage, syncThread } = server;
 const { createBid, createListingWithBid, answerOffer, getStates } = server;
 
 function updateListing({ id }, changes) {
@@ -18,7 +17,7 @@ function updateListing({ id }, changes) {
 test("delivers an offer to the seller's socket", async () => {
   const [buyer, seller] = await createUsers(context, 2);
   const params = { listingId: (await createListing(context, seller)).id };
-  const socket = await openTestSocket(url, seller);
+  const socket = await openSocket(seller);
   const { body: thread } = await callApi(buyer, chatEndpoints.openListingThread, { params });
 
   await sendMessage(buyer, thread.threadId, { offer });
@@ -47,7 +46,7 @@ test.each([
 
 test('tells the buyer of an answer by socket and by notification', async () => {
   const { seller, buyer, message } = await createListingWithBid();
-  const socket = await openTestSocket(url, buyer);
+  const socket = await openSocket(buyer);
 
   const { body: answered } = await answerOffer(seller, message, 'accepted');
 

@@ -7,11 +7,19 @@ import {
   createMessage,
 } from '../../../../../dev/seed/factories/threads';
 import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { startChatServer } from './startChatServer';
 
-const { url, callApi, context, fakes, createPair, syncThread, listThreads, markRead, muteThread } =
-  await startChatServer();
+const {
+  openSocket,
+  callApi,
+  context,
+  fakes,
+  createPair,
+  syncThread,
+  listThreads,
+  markRead,
+  muteThread,
+} = await startChatServer();
 
 function openDirectThread(user, peer) {
   return callApi(user, chatEndpoints.openDirectThread, { params: { userId: peer.id } });
@@ -97,7 +105,7 @@ test('does not mark a message as read before it is sent', async () => {
 test("sends a read receipt to the sender's socket", async () => {
   const { sender, recipient, threadId } = await createPair();
   const { sequence } = await createMessage(context, sender, threadId);
-  const socket = await openTestSocket(url, sender);
+  const socket = await openSocket(sender);
 
   await markRead(recipient, threadId, sequence);
 
@@ -143,9 +151,9 @@ test('keeps a read position for each member of a group, and never moves it back'
 
 test('forwards typing to the other members', async () => {
   const { sender, recipient, threadId } = await createPair();
-  const socket = await openTestSocket(url, recipient);
+  const socket = await openSocket(recipient);
 
-  (await openTestSocket(url, sender)).sendEvent({ type: 'typing', threadId });
+  (await openSocket(sender)).sendEvent({ type: 'typing', threadId });
 
   expect(await socket.waitForEvents('typing')).toEqual([
     { type: 'typing', threadId, userId: sender.id, username: sender.username },

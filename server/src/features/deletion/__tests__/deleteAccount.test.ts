@@ -28,7 +28,6 @@ import { createUser, createUsers } from '../../../../../dev/seed/factories/users
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
 import { createAlertScenario, waitForDispatcher } from '../../../../test/alertScenario';
 import { createCheckInScenario } from '../../../../test/checkInScenario';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { updateProfile } from '../../account/accountService';
 import { answerOffer } from '../../chat/offerService';
@@ -41,7 +40,7 @@ import { deleteAccountJob } from '../deleteAccount';
 import { purgeAccountsJob } from '../purgeAccountsJob';
 
 const server = await startTestServer();
-const { callApi, context, fakes, url } = server;
+const { callApi, context, fakes, url, openSocket } = server;
 const { db } = context;
 
 async function deleteAccount(user) {
@@ -90,7 +89,7 @@ describe('the account', () => {
 
   test('loses its sockets', async () => {
     const user = await createUser(context);
-    const socket = await openTestSocket(url, user);
+    const socket = await openSocket(user);
 
     await deleteAccount(user);
 
@@ -298,7 +297,7 @@ describe('other riders', () => {
     const [user, peer] = await createUsers(context, 2);
     const threadId = await createDirectThread(context, user, peer);
     await createMessage(context, user, threadId);
-    const socket = await openTestSocket(url, peer);
+    const socket = await openSocket(peer);
 
     await deleteAccount(user);
 

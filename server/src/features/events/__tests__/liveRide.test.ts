@@ -7,13 +7,12 @@ import { createPushToken } from '../../../../../dev/seed/factories/pushTokens';
 import { createBlock } from '../../../../../dev/seed/factories/relationships';
 import { createRideUpload } from '../../../../../dev/seed/factories/rides';
 import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { endMembership } from '../../groups/membershipChanges';
 import { listAwards } from '../../profiles/achievementService';
 import { relayPositions } from '../relayPositions';
 
-const { context, callApi, fakes, url } = await startTestServer();
+const { context, callApi, fakes, openSocket } = await startTestServer();
 
 /** `sender` is sharing, and `viewer`, the admin, only watches. */
 async function createScenario() {
@@ -52,9 +51,9 @@ const SHARING_ENDINGS = [
 describe('positions', () => {
   test("a position reaches a fellow participant's socket", async () => {
     const { viewer, sender, position } = await createScenario();
-    const viewerSocket = await openTestSocket(url, viewer);
+    const viewerSocket = await openSocket(viewer);
 
-    (await openTestSocket(url, sender)).sendEvent(position);
+    (await openSocket(sender)).sendEvent(position);
 
     expect(await viewerSocket.waitForEvents('position')).toEqual([
       { ...position, userId: sender.id },
@@ -70,7 +69,7 @@ describe('positions', () => {
     ['12 hours', () => fakes.clock.advanceTime(MAX_EVENT_DURATION_MS)],
   ])('an open socket gets no position after %s', async (_title, applyChange) => {
     const scenario = await createScenario();
-    const socket = await openTestSocket(url, scenario.viewer);
+    const socket = await openSocket(scenario.viewer);
     await applyChange(scenario);
 
     await scenario.relayPosition();
@@ -94,7 +93,7 @@ describe('positions', () => {
 
   test('tells a rider who is not sharing to check the event', async () => {
     const { viewer, ride, position } = await createScenario();
-    const socket = await openTestSocket(url, viewer);
+    const socket = await openSocket(viewer);
 
     socket.sendEvent(position);
 
@@ -105,7 +104,7 @@ describe('positions', () => {
 
   test('refuses a position outside the range of latitudes', async () => {
     const { sender, position } = await createScenario();
-    const socket = await openTestSocket(url, sender);
+    const socket = await openSocket(sender);
 
     socket.sendEvent({ ...position, lat: 91 });
 

@@ -6,7 +6,6 @@ import { describe, expect, test } from 'vitest';
 import { createLiveRide } from '../../../../../dev/seed/factories/events';
 import { createAlertRequest } from '../../../../../dev/seed/factories/safety';
 import { createUsers } from '../../../../../dev/seed/factories/users';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { insertPrivacyZone, listZoneCenters } from '../../rides/privacyZoneQueries';
 import { submitAlert } from '../../safety/alertService';
@@ -14,7 +13,7 @@ import { protectPosition } from '../../rides/liveZones';
 import { setSignal, startSharing } from '../liveRideService';
 import { relayPositions } from '../relayPositions';
 
-const { context, callApi, url, advanceMinutes } = await startTestServer();
+const { context, callApi, openSocket, advanceMinutes } = await startTestServer();
 
 const ZONE_CENTER = { lat: 16.05, lng: 108.2 };
 const HOME = createPosition(250);
@@ -77,7 +76,7 @@ test('riding home erases the last position', async () => {
 
 test('a socket gets no position from inside a zone', async () => {
   const { viewer, relayPosition } = await createScenario();
-  const socket = await openTestSocket(url, viewer);
+  const socket = await openSocket(viewer);
 
   await relayPosition(HOME);
   await socket.waitForEvents('riders_changed');
@@ -99,7 +98,7 @@ test.each([240, -400])(
 
 test('hides the start of a recording that has no zone yet', async () => {
   const { sender, createReport, getSender } = await createScenario();
-  const socket = await openTestSocket(url, sender);
+  const socket = await openSocket(sender);
   const sensitivePosition = createPosition(-9000);
 
   socket.sendEvent(createReport({ ...sensitivePosition, sensitivePosition }));
@@ -118,7 +117,7 @@ test('a start that has a zone gets no second one', async () => {
 
 test('does not forward sensitivePosition', async () => {
   const { viewer, sender, createReport, relayPosition } = await createScenario();
-  const socket = await openTestSocket(url, viewer);
+  const socket = await openSocket(viewer);
   const position = createPosition(600);
 
   await relayPosition({ ...position, sensitivePosition: HOME });
@@ -170,7 +169,7 @@ describe('at a home with no zone', () => {
 
   test('a socket gets a rounded position', async () => {
     const { viewer, relayPosition } = await createParkedScenario();
-    const socket = await openTestSocket(url, viewer);
+    const socket = await openSocket(viewer);
 
     await relayPosition(NEW_HOME);
 
@@ -181,7 +180,7 @@ describe('at a home with no zone', () => {
 
   test('a fix that drifts into the next grid cell does not move the rounded position', async () => {
     const { viewer, relayPosition, getSender } = await createParkedScenario();
-    const socket = await openTestSocket(url, viewer);
+    const socket = await openSocket(viewer);
 
     await relayPosition({ ...NEW_HOME, lng: 108.2355 });
 
@@ -223,7 +222,7 @@ describe('at a home with no zone', () => {
   test("a nearby participant's socket gets the exact position", async () => {
     const { viewer, relayPosition, relayViewerPosition } = await createParkedScenario();
     await relayViewerPosition(ROUNDED_HOME);
-    const socket = await openTestSocket(url, viewer);
+    const socket = await openSocket(viewer);
 
     await relayPosition(NEW_HOME);
 

@@ -11,13 +11,12 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { createComment, createPost } from '../../../../../dev/seed/factories/posts';
 import { createFollow } from '../../../../../dev/seed/factories/relationships';
 import { createMessage } from '../../../../../dev/seed/factories/threads';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { setMembershipState } from '../membershipChanges';
 import { startGroupServer } from './startGroupServer';
 
 const {
   context,
-  url,
+  openSocket,
   callApi,
   createScenario,
   getGroup,
@@ -135,7 +134,7 @@ test('a removed author hears of no comment or like on their post', async () => {
 
 test('the open socket of a removed member gets the removal and no further message', async () => {
   const { admin, member, group } = await createScenario();
-  const socket = await openTestSocket(url, member);
+  const socket = await openSocket(member);
   await changeMember(admin, group, member, 'remove');
 
   await createMessage(context, admin, group.threadId);

@@ -8,10 +8,9 @@ import { createListing, LISTING_FIELDS } from '../../../../../dev/seed/factories
 import { createPhoto } from '../../../../../dev/seed/factories/photos';
 import { createListingThread } from '../../../../../dev/seed/factories/threads';
 import { createUser } from '../../../../../dev/seed/factories/users';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 
-const { callApi, context, url, listIds } = await startTestServer();
+const { callApi, context, openSocket, listIds } = await startTestServer();
 const EXACT_POSITION = { lat: 16.067812, lng: 108.220834 };
 
 async function createInput(seller, overrides = {}) {
@@ -149,7 +148,7 @@ test("sends thread_changed to a buyer's socket when the listing is sold", async 
   const { seller, listing, params } = await createSellerWithListing();
   const buyer = await createUser(context);
   const threadId = await createListingThread(context, buyer, listing);
-  const socket = await openTestSocket(url, buyer);
+  const socket = await openSocket(buyer);
 
   await setState(seller, params, 'sold');
 

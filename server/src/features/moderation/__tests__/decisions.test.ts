@@ -17,12 +17,11 @@ import { createPost } from '../../../../../dev/seed/factories/posts';
 import { createReport } from '../../../../../dev/seed/factories/reports';
 import { createUser, createUsers } from '../../../../../dev/seed/factories/users';
 import { TEST_PASSWORD } from '../../../../../dev/seed/testLogins';
-import { openTestSocket } from '../../../../test/openTestSocket';
 import { startTestServer } from '../../../../test/startTestServer';
 import { findOpenCase } from '../reportQueries';
 import { setRole } from '../setRole';
 
-const { callApi, context, fakes, url } = await startTestServer();
+const { callApi, context, fakes, openSocket } = await startTestServer();
 const moderator = await createUser(context, { role: 'moderator' });
 
 let author, reporter;
@@ -178,7 +177,7 @@ test('a ban refuses open sessions and sign-in', async () => {
 });
 
 test('a ban tells an open socket, then closes it', async () => {
-  const socket = await openTestSocket(url, author);
+  const socket = await openSocket(author);
 
   await sendDecision(await createCase(), 'ban');
 
