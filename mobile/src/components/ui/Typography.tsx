@@ -23,9 +23,12 @@ export function Typography({
   const text = Children.toArray(textProps.children)
     .filter((child) => typeof child === 'string')
     .join('');
+  const maxFontScale = getMaxFontScale(variant);
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
+      // Android scales `lineHeight` past `maxFontSizeMultiplier`.
+      allowFontScaling={maxFontScale > 1}
       {...textProps}
       style={[
         getTextStyle(variant, detectScript(text)),
