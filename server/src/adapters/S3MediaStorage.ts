@@ -14,7 +14,7 @@ export const s3SettingsSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string(),
 });
 
-/** Sends each request once. The phone's outbox and the job queue repeat a failed one. */
+/** Sends each request once, and leaves any retry to the caller. */
 export class S3MediaStorage implements MediaStorage {
   private readonly client: AwsClient;
 
